@@ -1,0 +1,3 @@
+import type { Mutation } from '../sync/mutation';
+
+export const profileMutations: Mutation[] = [];

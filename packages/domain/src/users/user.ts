@@ -1,0 +1,61 @@
+import type { InferType } from 'yup';
+import { LOCALES, type Locale } from '../locales';
+import {
+    NOTIFICATION_CATEGORIES,
+    type NotificationCategory,
+} from '../notifications/notification';
+import type { Instant } from '../time/zoned-time';
+import {
+    createEnumField,
+    createListField,
+    createObjectSchema,
+    createOptionalTextField,
+    createTextField,
+    createWeekdayField,
+    makeOptional,
+} from '../validation/fields';
+
+export const MAX_NAME_LENGTH = 100;
+export const IDENTITY_PROVIDERS = ['apple', 'google'] as const;
+export type IdentityProviderName = (typeof IDENTITY_PROVIDERS)[number];
+
+export interface User {
+    id: string;
+    /** Empty until the provider or the user supplies a name. */
+    displayName: string;
+    locale: Locale;
+    /** 0 is Sunday. */
+    weekStart: number;
+    mutedNotifications: NotificationCategory[];
+    createdAt: Instant;
+}
+
+export interface SessionResult {
+    token: string;
+    user: User;
+}
+
+export const signInSchema = createObjectSchema({
+    provider: createEnumField(IDENTITY_PROVIDERS),
+    idToken: createTextField(8192),
+    /** Required when the ID token has a `nonce` claim. */
+    nonce: createOptionalTextField(256),
+    /** Apple only: exchanged for the refresh token that account deletion revokes. */
+    authorizationCode: createOptionalTextField(1024),
+    displayName: createOptionalTextField(MAX_NAME_LENGTH),
+    locale: createEnumField(LOCALES).optional(),
+});
+export type SignInInput = InferType<typeof signInSchema>;
+
+export const userPatchSchema = createObjectSchema(
+    makeOptional({
+        displayName: createTextField(MAX_NAME_LENGTH),
+        locale: createEnumField(LOCALES),
+        weekStart: createWeekdayField(),
+        mutedNotifications: createListField(
+            createEnumField(NOTIFICATION_CATEGORIES),
+            { max: NOTIFICATION_CATEGORIES.length },
+        ),
+    }),
+);
+export type UserPatch = InferType<typeof userPatchSchema>;
