@@ -1,0 +1,76 @@
+import { createAuthenticationError } from '@marva/domain/errors';
+import { addMinutes } from '@marva/domain/time/zoned-time';
+import { errors, jwtVerify, SignJWT, type CryptoKey } from 'jose';
+import { subtle } from 'node:crypto';
+import type { ServerContext } from '../context';
+
+export interface Session {
+    id: string;
+    userId: string;
+}
+
+const SESSION_LIFETIME_MINUTES = 30 * 24 * 60;
+const ALGORITHM = 'HS256';
+
+export function importSessionKey(secret: string): Promise<CryptoKey> {
+    return subtle.importKey(
+        'raw',
+        Buffer.from(secret),
+        { name: 'HMAC', hash: 'SHA-256' },
+        false,
+        ['sign', 'verify'],
+    );
+}
+
+/** Returns a token that lasts 30 days: for a new session of `userId`, or for `sessionId`, which it extends. */
+export async function issueToken(
+    { db, clock, sessionKey }: ServerContext,
+    userId: string,
+    sessionId?: string,
+): Promise<string> {
+    const now = clock.getNow();
+    const expiresAt = addMinutes(now, SESSION_LIFETIME_MINUTES);
+    const query = sessionId
+        ? db
+              .updateTable('sessions')
+              .set({ expires_at: expiresAt })
+              .where('id', '=', sessionId)
+              .returning('id')
+        : db
+              .insertInto('sessions')
+              .values({ user_id: userId, expires_at: expiresAt })
+              .returning('id');
+    const session = await query.executeTakeFirst();
+    if (!session) throw createAuthenticationError('the session was revoked');
+    return new SignJWT({ sid: session.id })
+        .setProtectedHeader({ alg: ALGORITHM })
+        .setSubject(userId)
+        .setIssuedAt(new Date(now))
+        .setExpirationTime(new Date(expiresAt))
+        .sign(sessionKey);
+}
+
+/** Returns the session that `token` names, or throws `unauthenticated` if it is invalid, expired or revoked. */
+export async function authenticateToken(
+    { db, clock, sessionKey }: ServerContext,
+    token: unknown,
+): Promise<Session> {
+    if (typeof token !== 'string')
+        throw createAuthenticationError('a bearer token is required');
+    const { payload } = await jwtVerify<{ sid: string }>(token, sessionKey, {
+        algorithms: [ALGORITHM],
+        requiredClaims: ['sid', 'exp'],
+        currentDate: new Date(clock.getNow()),
+    }).catch((error: unknown) => {
+        throw error instanceof errors.JOSEError
+            ? createAuthenticationError('the token is invalid or expired')
+            : error;
+    });
+    const session = await db
+        .selectFrom('sessions')
+        .select(['id', 'user_id as userId'])
+        .where('id', '=', payload.sid)
+        .executeTakeFirst();
+    if (!session) throw createAuthenticationError('the session was revoked');
+    return session;
+}
