@@ -1,0 +1,104 @@
+import { sortBy } from '@marva/domain/collections';
+import type { ErrorBody } from '@marva/domain/errors';
+import type { Instant } from '@marva/domain/time/zoned-time';
+import { createMutex } from './mutex';
+import { listKeys, type KeyValueStorage } from './storage';
+
+/** A later release must open every entry of this format. */
+export const QUEUE_FORMAT_VERSION = 1;
+
+export interface QueuedMutation {
+    formatVersion: number;
+    /** The idempotency key. */
+    id: string;
+    sequence: number;
+    circleId: string;
+    name: string;
+    input: object;
+    queuedAt: Instant;
+    /** Set when the server refused the mutation: it is listed under "Not saved" and no longer sent. */
+    error?: ErrorBody;
+}
+
+/** The durable queue of one user. Each mutation has its own key, so no write can overwrite another, even from a second tab. */
+export class MutationQueue {
+    private entries: readonly QueuedMutation[] = [];
+    private readonly runExclusive = createMutex();
+    private readonly prefix: string;
+
+    constructor(
+        private readonly storage: KeyValueStorage,
+        userId: string,
+        private readonly onChange: (entries: readonly QueuedMutation[]) => void,
+        private readonly freeStorage: () => Promise<void>,
+    ) {
+        this.prefix = `marva/queue/${userId}/`;
+    }
+
+    private setEntries(entries: QueuedMutation[]): void {
+        this.entries = sortBy(entries, (entry) => entry.sequence);
+        this.onChange(this.entries);
+    }
+
+    /** Adds the stored entries that are not in memory: all of them at start, later those of other tabs. */
+    loadEntries(): Promise<void> {
+        return this.runExclusive(async () => {
+            const knownKeys = new Set(
+                this.entries.map((entry) => this.prefix + entry.id),
+            );
+            const keys = (await listKeys(this.storage, this.prefix)).filter(
+                (key) => !knownKeys.has(key),
+            );
+            const values = await Promise.all(
+                keys.map((key) => this.storage.getItem(key)),
+            );
+            const loadedEntries = values.flatMap((value) =>
+                value ? [JSON.parse(value) as QueuedMutation] : [],
+            );
+            if (loadedEntries.length > 0)
+                this.setEntries([...this.entries, ...loadedEntries]);
+        });
+    }
+
+    findNextEntry(): QueuedMutation | undefined {
+        return this.entries.find((entry) => !entry.error);
+    }
+
+    appendEntry(
+        entry: Omit<QueuedMutation, 'formatVersion' | 'sequence'>,
+    ): Promise<void> {
+        // The clock orders entries across tabs; the increment orders them when the clock goes back.
+        const sequence = Math.max(
+            Date.parse(entry.queuedAt),
+            (this.entries.at(-1)?.sequence ?? 0) + 1,
+        );
+        return this.saveEntry({
+            ...entry,
+            formatVersion: QUEUE_FORMAT_VERSION,
+            sequence,
+        });
+    }
+
+    /** Stores `entry` before showing it. If storage is full, frees it and tries once more. */
+    saveEntry(entry: QueuedMutation): Promise<void> {
+        return this.runExclusive(async () => {
+            const writeEntry = (): Promise<void> =>
+                this.storage.setItem(
+                    this.prefix + entry.id,
+                    JSON.stringify(entry),
+                );
+            await writeEntry().catch(() => this.freeStorage().then(writeEntry));
+            this.setEntries([
+                ...this.entries.filter(({ id }) => id !== entry.id),
+                entry,
+            ]);
+        });
+    }
+
+    removeEntry(entryId: string): Promise<void> {
+        return this.runExclusive(async () => {
+            await this.storage.removeItem(this.prefix + entryId);
+            this.setEntries(this.entries.filter(({ id }) => id !== entryId));
+        });
+    }
+}

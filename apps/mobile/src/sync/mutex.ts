@@ -1,0 +1,13 @@
+export type RunExclusive = <Result>(
+    task: () => Promise<Result>,
+) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order. */
+export function createMutex(): RunExclusive {
+    let tail: Promise<unknown> = Promise.resolve();
+    return (task) => {
+        const result = tail.then(task);
+        tail = result.catch(() => undefined);
+        return result;
+    };
+}
