@@ -1,0 +1,129 @@
+import {
+    useNavigation,
+    usePreventRemove,
+    useRoute,
+} from '@react-navigation/native';
+import { createContext, useRef, type ReactNode } from 'react';
+import {
+    get,
+    useFormState,
+    type FieldError,
+    type FieldValues,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { navigationRef } from '../../navigation/actions';
+import { confirmAction, type Action } from '../../stores/feedback-store';
+import { Sheet, type SheetProps } from '../layout/Sheet';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { FORM_ERROR_NAME, type EntryForm } from './use-entry-form';
+
+interface FormSheetProps<Values extends FieldValues> extends Omit<
+    SheetProps,
+    'footer' | 'actions'
+> {
+    form: EntryForm<Values>;
+    submitLabel?: string;
+    isDestructive?: boolean;
+    /** A header button that closes the sheet when its handler resolves, unless it resolves to false. */
+    deleteAction?: Action | false;
+    /** Navigates after a save. Default: closes the sheet. */
+    onSaved?(): void;
+}
+
+/** Submits the enclosing form: the keyboard's Enter key in a field. */
+export const SubmitContext = createContext<(() => Promise<void>) | undefined>(
+    undefined,
+);
+
+/** Shows a failure of `form` that belongs to no field. */
+export function FormError<Values extends FieldValues>({
+    form,
+}: {
+    form: EntryForm<Values>;
+}): ReactNode {
+    const { errors } = useFormState({ control: form.control });
+    const message = (get(errors, FORM_ERROR_NAME) as FieldError | undefined)
+        ?.message;
+    return message ? <Banner tone='danger' text={message} /> : null;
+}
+
+/** A sheet that saves `form` once, shows a failed save, and asks before discarding typed input. */
+export function FormSheet<Values extends FieldValues>({
+    form,
+    submitLabel,
+    isDestructive,
+    deleteAction,
+    onSaved,
+    children,
+    ...sheet
+}: FormSheetProps<Values>): ReactNode {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { key: routeKey } = useRoute();
+    const { isDirty } = useFormState({ control: form.control });
+    const isFinishedRef = useRef(false);
+
+    usePreventRemove(isDirty, async ({ data }) => {
+        const shouldClose =
+            isFinishedRef.current ||
+            (await confirmAction({
+                title: t('common.discardTitle'),
+                message: t('common.discardMessage'),
+                confirmLabel: t('common.discard'),
+                cancelLabel: t('common.keepEditing'),
+                isDestructive: true,
+            }));
+        if (shouldClose) navigation.dispatch(data.action);
+    });
+
+    const closeSheet = (): void => {
+        // Saving may have replaced the navigator, as when it opens another circle.
+        if (
+            navigationRef.isReady() &&
+            navigationRef.getCurrentRoute()?.key === routeKey
+        )
+            navigation.goBack();
+    };
+    const finishForm = (leaveSheet: () => void = closeSheet): void => {
+        isFinishedRef.current = true;
+        leaveSheet();
+    };
+    const saveEntry = async (): Promise<void> => {
+        if (!isFinishedRef.current && (await form.submitForm()))
+            finishForm(onSaved);
+    };
+
+    return (
+        <Sheet
+            {...sheet}
+            actions={
+                deleteAction && (
+                    <IconButton
+                        isPlain
+                        icon='trash-outline'
+                        color='danger'
+                        label={deleteAction.label}
+                        onPress={async () =>
+                            (await deleteAction.onPress()) !== false &&
+                            finishForm()
+                        }
+                    />
+                )
+            }
+            footer={
+                <>
+                    <FormError form={form} />
+                    <Button
+                        label={submitLabel ?? t('common.save')}
+                        tone={isDestructive ? 'danger' : 'brand'}
+                        onPress={saveEntry}
+                    />
+                </>
+            }
+        >
+            <SubmitContext value={saveEntry}>{children}</SubmitContext>
+        </Sheet>
+    );
+}

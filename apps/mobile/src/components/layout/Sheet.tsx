@@ -1,0 +1,169 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+    Animated,
+    KeyboardAvoidingView,
+    Platform,
+    Pressable,
+    ScrollView,
+    StyleSheet,
+    View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEscapeKey } from '../../lib/escape-key';
+import { useFeedbackStore } from '../../stores/feedback-store';
+import { MOTION_DURATION_MS, RADIUS, useAppTheme } from '../../styles/theme';
+import { createThemedStyles } from '../../styles/themed-styles';
+import { useIsWideLayout } from '../../styles/use-wide-layout';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Stack';
+
+export interface SheetProps {
+    title: string;
+    /** The patient's name, unless the title has it. */
+    subtitle?: string;
+    /** Icon buttons before the close button. */
+    actions?: ReactNode;
+    /** Stays above the keyboard while the content scrolls. */
+    footer?: ReactNode;
+    children: ReactNode;
+}
+
+const SHEET_PADDING = 20;
+const ENTRY_OFFSET = 40;
+
+const useStyles = createThemedStyles(({ palette }) => ({
+    backdrop: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        overflow: 'hidden',
+        backgroundColor: palette.backdrop,
+    },
+    wideBackdrop: { justifyContent: 'center' },
+    sheet: {
+        flexShrink: 1,
+        width: '100%',
+        maxWidth: 560,
+        borderTopStartRadius: RADIUS.sheet,
+        borderTopEndRadius: RADIUS.sheet,
+        backgroundColor: palette.card,
+    },
+    wideSheet: { borderRadius: RADIUS.sheet, marginBottom: 24 },
+    header: {
+        paddingStart: SHEET_PADDING,
+        paddingEnd: 8,
+        paddingTop: 14,
+        paddingBottom: 4,
+    },
+    scroll: { flexGrow: 0 },
+    content: { paddingHorizontal: SHEET_PADDING, paddingVertical: 8, gap: 16 },
+    footer: { paddingHorizontal: SHEET_PADDING, paddingTop: 8, gap: 8 },
+}));
+
+/** The frame of a route with `isSheet`: a bottom sheet on a phone, a centred panel on a wide screen. Closing it goes back. */
+export function Sheet({
+    title,
+    subtitle,
+    actions,
+    footer,
+    children,
+}: SheetProps): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const isWide = useIsWideLayout();
+    const navigation = useNavigation();
+    const hasOpenDialog = useFeedbackStore(
+        (state) => state.openDialogCount > 0,
+    );
+    useEscapeKey(
+        useIsFocused() && !hasOpenDialog ? navigation.goBack : undefined,
+    );
+    useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+    // Paper sets the scale to 0 under reduced motion.
+    const duration = MOTION_DURATION_MS * useAppTheme().animation.scale;
+    const [translateY] = useState(
+        () => new Animated.Value(duration > 0 ? ENTRY_OFFSET : 0),
+    );
+    useEffect(
+        () =>
+            Animated.timing(translateY, {
+                toValue: 0,
+                duration,
+                useNativeDriver: Platform.OS !== 'web',
+            }).start(),
+        [translateY, duration],
+    );
+
+    return (
+        <KeyboardAvoidingView
+            behavior='padding'
+            style={[
+                styles.backdrop,
+                isWide && styles.wideBackdrop,
+                { paddingTop: insets.top + 24 },
+            ]}
+        >
+            <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={() => navigation.goBack()}
+                style={StyleSheet.absoluteFill}
+            />
+            <Animated.View
+                role='dialog'
+                aria-modal
+                aria-label={title}
+                style={[
+                    styles.sheet,
+                    isWide && styles.wideSheet,
+                    {
+                        paddingBottom: Math.max(insets.bottom, 16),
+                        transform: [{ translateY }],
+                    },
+                ]}
+            >
+                <Row gap={0} style={styles.header}>
+                    <Column gap={0} isFlexible>
+                        <AppText
+                            variant='title'
+                            role='heading'
+                            numberOfLines={3}
+                            isUserText
+                        >
+                            {title}
+                        </AppText>
+                        {subtitle ? (
+                            <AppText
+                                variant='caption'
+                                numberOfLines={2}
+                                isUserText
+                            >
+                                {subtitle}
+                            </AppText>
+                        ) : null}
+                    </Column>
+                    {actions}
+                    <IconButton
+                        isPlain
+                        icon='close'
+                        label={t('common.close')}
+                        onPress={navigation.goBack}
+                    />
+                </Row>
+                <ScrollView
+                    style={styles.scroll}
+                    contentContainerStyle={styles.content}
+                    keyboardShouldPersistTaps='handled'
+                >
+                    {children}
+                </ScrollView>
+                {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </Animated.View>
+        </KeyboardAvoidingView>
+    );
+}

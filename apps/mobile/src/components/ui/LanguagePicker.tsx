@@ -1,0 +1,28 @@
+import { LOCALES, type Locale } from '@marva/domain/locales';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LANGUAGE_NAMES } from '../../i18n/translator';
+import { ChoiceGroup } from './ChoiceGroup';
+
+const LANGUAGE_CHOICES = LOCALES.map((locale) => ({
+    value: locale,
+    label: LANGUAGE_NAMES[locale],
+}));
+
+export function LanguagePicker({
+    value,
+    onChange,
+}: {
+    value: Locale;
+    onChange(locale: Locale): unknown;
+}): ReactNode {
+    return (
+        <ChoiceGroup
+            label={useTranslation().t('common.language')}
+            choices={LANGUAGE_CHOICES}
+            selectedValues={[value]}
+            onSelect={onChange}
+            columnCount={2}
+        />
+    );
+}

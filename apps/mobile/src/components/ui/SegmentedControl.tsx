@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CARD_SHADOW, MIN_TOUCH_SIZE, RADIUS } from '../../styles/theme';
+import { createThemedStyles } from '../../styles/themed-styles';
+import { AppText } from './AppText';
+import type { Choice } from './ChoiceGroup';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+    choices: readonly Choice<Value>[];
+    value: Value;
+    onChange(value: Value): void;
+}
+
+const useStyles = createThemedStyles(({ palette }) => ({
+    track: {
+        flexDirection: 'row',
+        borderRadius: RADIUS.control,
+        borderWidth: 1,
+        borderColor: palette.outline,
+        backgroundColor: palette.divider,
+    },
+    segment: {
+        flexGrow: 1,
+        flexShrink: 1,
+        minHeight: MIN_TOUCH_SIZE,
+        padding: 3,
+    },
+    equalSegment: { flexBasis: 0 },
+    face: {
+        flexGrow: 1,
+        justifyContent: 'center',
+        paddingHorizontal: 4,
+        borderRadius: RADIUS.control - 3,
+    },
+    selectedFace: { backgroundColor: palette.card, boxShadow: CARD_SHADOW },
+}));
+
+/** Switches between the views of one screen. */
+export function SegmentedControl<Value>({
+    choices,
+    value,
+    onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+    const styles = useStyles();
+    return (
+        <View role='tablist' style={styles.track}>
+            {choices.map((choice) => {
+                const isSelected = choice.value === value;
+                return (
+                    <Touchable
+                        key={String(choice.value)}
+                        role='tab'
+                        aria-selected={isSelected}
+                        onPress={() => onChange(choice.value)}
+                        style={[
+                            styles.segment,
+                            choices.length === 2 && styles.equalSegment,
+                        ]}
+                    >
+                        <View
+                            style={[
+                                styles.face,
+                                isSelected && styles.selectedFace,
+                            ]}
+                        >
+                            <AppText
+                                variant='label'
+                                color={isSelected ? 'brand' : 'secondary'}
+                                isCentered
+                            >
+                                {choice.label}
+                            </AppText>
+                        </View>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}

@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+import type { Session } from '../../stores/session-store';
+
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSession(): Session {
+    const session = use(SessionContext);
+    if (!session)
+        throw new Error('useSession must be called while a user is signed in');
+    return session;
+}

@@ -1,0 +1,45 @@
+// Hermes lacks Intl.PluralRules, without which i18next silently picks wrong plural forms.
+import 'intl-pluralrules';
+
+import type { Locale } from '@marva/domain/locales';
+import { createInstance, type i18n as I18nInstance } from 'i18next';
+import { isolateText } from './bidi';
+import { ar } from './locales/ar';
+import { en } from './locales/en';
+import { he } from './locales/he';
+import { ru } from './locales/ru';
+
+declare module 'i18next' {
+    interface CustomTypeOptions {
+        resources: { translation: typeof en };
+    }
+}
+
+export const TRANSLATIONS = { he, ar, ru, en };
+
+/** Each language under its own name. */
+export const LANGUAGE_NAMES: Record<Locale, string> = {
+    he: 'עברית',
+    ar: 'العربية',
+    ru: 'Русский',
+    en: 'English',
+};
+
+const instances = new Map<Locale, I18nInstance>();
+
+/** Returns the i18next instance of `locale`. Interpolated values are isolated, so a name keeps its own direction. */
+export function getI18n(locale: Locale): I18nInstance {
+    let instance = instances.get(locale);
+    if (!instance) {
+        instance = createInstance();
+        void instance.init({
+            lng: locale,
+            fallbackLng: false,
+            initAsync: false,
+            resources: { [locale]: { translation: TRANSLATIONS[locale] } },
+            interpolation: { escape: (text) => isolateText(text, locale) },
+        });
+        instances.set(locale, instance);
+    }
+    return instance;
+}

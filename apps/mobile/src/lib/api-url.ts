@@ -1,0 +1,9 @@
+/** The server's origin, fixed when the phone app is built. */
+export function getApiUrl(): string {
+    const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+    if (!apiUrl)
+        throw new Error(
+            'EXPO_PUBLIC_API_URL must be set when the app is built',
+        );
+    return apiUrl.replace(/\/$/, '');
+}

@@ -1,0 +1,1 @@
+export { SessionNavigator as RootContent } from './SessionNavigator';

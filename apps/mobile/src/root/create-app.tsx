@@ -1,0 +1,57 @@
+// Provides crypto.getRandomValues for uuid on Hermes.
+import 'react-native-get-random-values';
+
+import { loadAsync as loadFonts } from 'expo-font';
+import {
+    hideAsync as hideSplashScreen,
+    preventAutoHideAsync,
+} from 'expo-splash-screen';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { ICON_FONTS } from '../components/ui/Icon';
+import { restoreSession } from '../features/auth/session';
+import { setServices, type AppServices } from '../services';
+import { startClock } from '../stores/clock-store';
+import { restoreLocale, useLocaleStore } from '../stores/locale-store';
+import { FONTS_BY_LOCALE } from '../styles/typography';
+import { AppProviders } from './AppProviders';
+import { RootContent } from './RootContent';
+
+/** Loads what the first screen needs from the device alone. A font that fails to load falls back to the system's. */
+async function prepareApp(): Promise<void> {
+    await restoreLocale().catch(() => undefined);
+    await Promise.allSettled([
+        loadFonts({
+            ...ICON_FONTS,
+            ...FONTS_BY_LOCALE[useLocaleStore.getState().locale],
+        }),
+        restoreSession(),
+    ]);
+}
+
+export function createApp(services: AppServices): ComponentType {
+    setServices(services);
+    void preventAutoHideAsync();
+
+    return function MarvaApp(): ReactNode {
+        const [isReady, setIsReady] = useState(false);
+        useEffect(() => {
+            void prepareApp().then(() => setIsReady(true));
+            return startClock();
+        }, []);
+        useEffect(() => {
+            if (isReady)
+                void Promise.allSettled([
+                    hideSplashScreen(),
+                    ...Object.values(FONTS_BY_LOCALE).map((fonts) =>
+                        loadFonts(fonts),
+                    ),
+                ]);
+        }, [isReady]);
+
+        return isReady ? (
+            <AppProviders>
+                <RootContent />
+            </AppProviders>
+        ) : null;
+    };
+}

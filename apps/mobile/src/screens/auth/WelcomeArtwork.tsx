@@ -1,0 +1,98 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/ui/AppText';
+import { BrandMark } from '../../components/ui/BrandMark';
+import { Icon } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Stack';
+import { CARD_SHADOW, RADIUS, useAppTheme } from '../../styles/theme';
+import { createThemedStyles } from '../../styles/themed-styles';
+
+const FEATURES = [
+    {
+        name: 'medications',
+        icon: 'pill',
+        tone: 'warning',
+        position: { top: 34, start: 12 },
+    },
+    {
+        name: 'vitals',
+        icon: 'pulse',
+        tone: 'brand',
+        position: { top: 62, end: 12 },
+    },
+    {
+        name: 'calendar',
+        icon: 'calendar-outline',
+        tone: 'blue',
+        position: { bottom: 48, start: 16 },
+    },
+    {
+        name: 'caregivers',
+        icon: 'people-outline',
+        tone: 'violet',
+        position: { bottom: 22, end: 20 },
+    },
+] as const;
+
+const useStyles = createThemedStyles(({ palette, tones }) => ({
+    backdrop: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+    scene: {
+        width: '100%',
+        maxWidth: 360,
+        height: 280,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    ring: {
+        width: 224,
+        height: 224,
+        borderRadius: RADIUS.pill,
+        borderWidth: 1,
+        borderStyle: 'dashed',
+        borderColor: `${tones.brand.color}66`,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    chip: {
+        position: 'absolute',
+        paddingHorizontal: 12,
+        paddingVertical: 9,
+        borderRadius: RADIUS.pill,
+        borderWidth: 1,
+        borderColor: palette.outline,
+        backgroundColor: palette.card,
+        boxShadow: CARD_SHADOW,
+    },
+}));
+
+export function WelcomeArtwork(): ReactNode {
+    const { t } = useTranslation();
+    const { tones } = useAppTheme();
+    const styles = useStyles();
+    return (
+        <LinearGradient
+            aria-hidden
+            colors={[tones.brand.container, tones.blue.container]}
+            start={[0, 0]}
+            end={[1, 1]}
+            style={[styles.backdrop, { paddingTop: useSafeAreaInsets().top }]}
+        >
+            <View style={styles.scene}>
+                <View style={styles.ring}>
+                    <BrandMark size={100} />
+                </View>
+                {FEATURES.map(({ name, icon, tone, position }) => (
+                    <Row key={name} gap={6} style={[styles.chip, position]}>
+                        <Icon name={icon} size={16} color={tone} />
+                        <AppText variant='pill' allowFontScaling={false}>
+                            {t(`auth.features.${name}`)}
+                        </AppText>
+                    </Row>
+                ))}
+            </View>
+        </LinearGradient>
+    );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getContentStyle } from '../../components/layout/Screen';
+import { MessageCard } from '../../components/ui/MessageCard';
+import { Column } from '../../components/ui/Stack';
+import { selectCircle } from '../../features/circles/mutations';
+import { resumeSync } from '../../features/sync/mutations';
+import { useSyncStatus } from '../../features/sync/queries';
+
+/** Shown until the first pull of the active circle has completed. */
+export function CircleLoading(): ReactNode {
+    const { t } = useTranslation();
+    const { isOffline } = useSyncStatus();
+    return (
+        <Column
+            role='main'
+            isFlexible
+            style={[getContentStyle(), { justifyContent: 'center' }]}
+        >
+            {isOffline ? (
+                <MessageCard
+                    icon='cloud-offline-outline'
+                    tone='neutral'
+                    title={t('circles.notOnDevice')}
+                    message={t('circles.notOnDeviceMessage')}
+                    actions={[
+                        { label: t('common.retry'), onPress: resumeSync },
+                        {
+                            label: t('circles.switch'),
+                            onPress: () => selectCircle(null),
+                        },
+                    ]}
+                />
+            ) : (
+                <MessageCard title={t('circles.opening')} />
+            )}
+        </Column>
+    );
+}

@@ -1,0 +1,41 @@
+import { setStatusNote } from '@marva/domain/circles/mutations';
+import { ROLES } from '@marva/domain/permissions';
+import { describeMutation } from '../../features/sync/mutation-description';
+import type { Area } from '../../navigation/area';
+import { StatusNoteSheet } from './StatusNoteSheet';
+import { TodayScreen } from './TodayScreen';
+
+declare module '../../navigation/area' {
+    interface RouteParams {
+        Today: undefined;
+        StatusNote: undefined;
+    }
+}
+
+export const todayArea: Area = {
+    routes: {
+        Today: {
+            path: 'today',
+            component: TodayScreen,
+            access: 'care.read',
+            tab: {
+                roles: ROLES,
+                position: 0,
+                icon: 'home',
+                labelKey: 'common.today',
+            },
+        },
+        StatusNote: {
+            path: 'today/status',
+            component: StatusNoteSheet,
+            access: 'observations.log',
+            isSheet: true,
+        },
+    },
+    mutationDescriptions: [
+        describeMutation(setStatusNote, ({ statusNote }, { formatter }) => ({
+            title: formatter.t('today.statusNote'),
+            lines: [statusNote],
+        })),
+    ],
+};

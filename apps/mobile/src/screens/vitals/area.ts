@@ -1,0 +1,42 @@
+import { ROLES } from '@marva/domain/permissions';
+import { vitalDescriptions } from '../../features/vitals/mutations';
+import type { Area } from '../../navigation/area';
+import { CorrectReadingSheet, NewReadingSheet } from './ReadingSheet';
+import { VitalsScreen } from './VitalsScreen';
+
+declare module '../../navigation/area' {
+    interface RouteParams {
+        Vitals: { type?: string } | undefined;
+        NewReading: { type?: string } | undefined;
+        CorrectReading: { id: string };
+    }
+}
+
+export const vitalsArea: Area = {
+    routes: {
+        Vitals: {
+            path: 'vitals',
+            component: VitalsScreen,
+            access: 'care.read',
+            tab: {
+                roles: ROLES,
+                position: 2,
+                icon: 'pulse',
+                labelKey: 'vitals.title',
+            },
+        },
+        NewReading: {
+            path: 'vitals/new',
+            component: NewReadingSheet,
+            access: 'observations.log',
+            isSheet: true,
+        },
+        CorrectReading: {
+            path: 'vitals/:id/edit',
+            component: CorrectReadingSheet,
+            access: 'observations.log',
+            isSheet: true,
+        },
+    },
+    mutationDescriptions: vitalDescriptions,
+};

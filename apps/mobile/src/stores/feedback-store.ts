@@ -1,0 +1,52 @@
+import { create } from 'zustand';
+
+export interface Action {
+    label: string;
+    /** May return a promise; its rejection is shown as a toast. */
+    onPress(): unknown;
+}
+
+export type Toast = { id: number; action?: Action } & (
+    { text: string } | { error: unknown }
+);
+
+export interface Confirmation {
+    title: string;
+    message?: string;
+    confirmLabel: string;
+    cancelLabel?: string;
+    isDestructive?: boolean;
+}
+
+interface FeedbackState {
+    toast: Toast | null;
+    confirmation:
+        (Confirmation & { resolve(isConfirmed: boolean): void }) | null;
+    openDialogCount: number;
+}
+
+export const useFeedbackStore = create<FeedbackState>(() => ({
+    toast: null,
+    confirmation: null,
+    openDialogCount: 0,
+}));
+
+let toastCount = 0;
+
+export function showToast(text: string, action?: Action): void {
+    useFeedbackStore.setState({ toast: { id: ++toastCount, text, action } });
+}
+
+export function showErrorToast(error: unknown): void {
+    useFeedbackStore.setState({ toast: { id: ++toastCount, error } });
+}
+
+/** Asks in a dialog; resolves to false if the user cancels. */
+export function confirmAction(confirmation: Confirmation): Promise<boolean> {
+    useFeedbackStore.getState().confirmation?.resolve(false);
+    return new Promise((resolve) =>
+        useFeedbackStore.setState({
+            confirmation: { ...confirmation, resolve },
+        }),
+    );
+}
