@@ -1,0 +1,4 @@
+export const screens = [
+    { name: 'list', path: '/members' },
+    { name: 'invite', path: '/members/invite', isEmpty: true },
+];

@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './e2e/support/chromium';
+
+export default defineConfig({
+    fullyParallel: true,
+    workers: 2,
+    timeout: 180_000,
+    expect: { timeout: 20_000 },
+    forbidOnly: true,
+    reporter: 'list',
+    use: { launchOptions: getLaunchOptions(), actionTimeout: 30_000 },
+    projects: [
+        { name: 'browser', testDir: 'e2e/browser' },
+        {
+            name: 'screenshots',
+            testDir: 'e2e',
+            testMatch: 'screenshots.spec.ts',
+        },
+    ],
+});
