@@ -1,7 +1,8 @@
 import isDeepEqual from 'fast-deep-equal';
 import type { InferType } from 'yup';
 import { applyPatch } from '../collections';
-import { createValidationError } from '../errors';
+import { createNotFoundError, createValidationError } from '../errors';
+import { createAmountField, DEFAULT_CURRENCY } from '../money';
 import { defineDeletionMutations } from '../sync/deletion-mutations';
 import {
     defineMutation,
@@ -18,7 +19,6 @@ import {
     createDateField,
     createEnumField,
     createIdField,
-    createNumberField,
     createObjectSchema,
     createOptionalTextField,
     createRule,
@@ -26,20 +26,10 @@ import {
     makeOptional,
 } from '../validation/fields';
 import { normalizeTypedText } from '../validation/typed-text';
-import {
-    DEFAULT_CURRENCY,
-    EXPENSE_CATEGORIES,
-    MAX_EXPENSE_AMOUNT,
-    MIN_EXPENSE_AMOUNT,
-    type Expense,
-} from './records';
+import { EXPENSE_CATEGORIES, type Expense } from './records';
 
 const expenseFields = {
-    amount: createNumberField({
-        min: MIN_EXPENSE_AMOUNT,
-        max: MAX_EXPENSE_AMOUNT,
-        decimalCount: 2,
-    }),
+    amount: createAmountField(),
     currency: createStringField((text) =>
         normalizeTypedText(text).toUpperCase(),
     )
@@ -127,6 +117,33 @@ export const editExpense = defineMutation({
         if (edited.payerId !== expense.payerId)
             yield* assertPayer(edited.payerId);
         return { writes: [putRecord('expense', edited)] };
+    },
+});
+
+/** Has no generated route: the server applies it once it has stored an uploaded file as `receiptPath`. */
+export const attachReceipt = defineMutation({
+    name: 'expense.attachReceipt',
+    method: 'POST',
+    path: '/expenses/:id/receipt',
+    permission: 'expenses.manage',
+    schema: createObjectSchema({
+        id: createIdField(),
+        receiptPath: createStringField(),
+    }),
+    *apply({ id, receiptPath }) {
+        // A deleted expense accepts its receipt, so that a restore brings back both.
+        const stored = yield* findStoredRecord('expense', id);
+        if (!stored)
+            throw createNotFoundError(`expense "${id}" does not exist`);
+        return {
+            writes: [
+                {
+                    ...stored,
+                    type: 'expense',
+                    record: { ...stored.record, receiptPath },
+                },
+            ],
+        };
     },
 });
 

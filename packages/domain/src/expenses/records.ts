@@ -1,3 +1,4 @@
+import type { Amount } from '../money';
 import { defineRecord } from '../sync/record-definition';
 import type { LocalDate } from '../time/local-date';
 import type { Instant } from '../time/zoned-time';
@@ -12,14 +13,13 @@ export const EXPENSE_CATEGORIES = [
 ] as const;
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
-export const DEFAULT_CURRENCY = 'ILS';
-export const MIN_EXPENSE_AMOUNT = 0.01;
-export const MAX_EXPENSE_AMOUNT = 1_000_000;
+export const MAX_RECEIPT_MEGABYTES = 15;
+export const MAX_RECEIPT_MEGAPIXELS = 50;
 
 export interface Expense {
     id: string;
     circleId: string;
-    amount: number;
+    amount: Amount;
     /** An ISO 4217 code. */
     currency: string;
     category: ExpenseCategory;

@@ -15,6 +15,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
             expires_at timestamptz
         );
         CREATE INDEX ON receipt_files (circle_id, expense_id);
-        CREATE INDEX ON receipt_files (expires_at) WHERE expires_at IS NOT NULL;
     `.execute(db);
 }
