@@ -6,7 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useIsRtl } from '../stores/locale-store';
 import { useAppTheme } from '../styles/theme';
 import { useIsWideLayout } from '../styles/use-wide-layout';
-import { navigationRef, setMountedRouteTable } from './actions';
+import {
+    deferLaunchUrl,
+    navigationRef,
+    openDeferredPath,
+    setMountedRouteTable,
+} from './actions';
 import { GuardedRoute } from './GuardedRoute';
 import {
     TABS_ROUTE_NAME,
@@ -79,6 +84,11 @@ export function AppNavigator({
             theme={theme}
             linking={linking}
             initialState={initialState}
+            onReady={
+                shouldOpenLaunchUrl && table.tabRoutes.length === 0
+                    ? deferLaunchUrl
+                    : openDeferredPath
+            }
             direction={useIsRtl() ? 'rtl' : 'ltr'}
             documentTitle={{
                 formatter: (options) =>

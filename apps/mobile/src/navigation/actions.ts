@@ -4,12 +4,14 @@ import {
     getStateFromPath,
     type ParamListBase,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import type { RouteName, RouteParams } from './area';
 import { TABS_ROUTE_NAME, type RouteTable } from './route-table';
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
 let mountedTable: RouteTable | undefined;
+let deferredPath: string | undefined;
 
 export function setMountedRouteTable(table: RouteTable): void {
     mountedTable = table;
@@ -37,11 +39,36 @@ export function openScreen<Name extends RouteName>(
     navigateTo(name, params);
 }
 
+function findRoute(
+    path: string,
+): { name: string; params?: object } | undefined {
+    const state = getStateFromPath(path, mountedTable?.linkingConfig);
+    return state && findFocusedRoute(state);
+}
+
 /** Opens an app URL such as `/vitals?type=bp`; does nothing for an unknown one. */
 export function openPath(path: string): void {
-    const state = getStateFromPath(path, mountedTable?.linkingConfig);
-    const route = state && findFocusedRoute(state);
+    const route = findRoute(path);
     if (route) navigateTo(route.name, route.params);
+}
+
+/** Remembers the URL that launched the app until a circle is open, as after a sign-in. */
+export async function deferLaunchUrl(): Promise<void> {
+    deferredPath = (await Linking.getInitialURL())?.replace(
+        /^(https?:\/\/[^/]+|marva:\/)/,
+        '',
+    );
+}
+
+/** An account route, such as the form that just created the circle, is not opened again. */
+export function openDeferredPath(): void {
+    if (!deferredPath || !mountedTable?.tabRoutes.length) return;
+    const route = findRoute(deferredPath);
+    deferredPath = undefined;
+    const isAccountRoute = mountedTable.stackRoutes.some(
+        ({ name, access }) => name === route?.name && access === 'account',
+    );
+    if (route && !isAccountRoute) navigateTo(route.name, route.params);
 }
 
 export function goBack(): void {

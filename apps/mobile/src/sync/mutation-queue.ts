@@ -20,6 +20,29 @@ export interface QueuedMutation {
     error?: ErrorBody;
 }
 
+/** A damaged entry becomes a refused one, so it is reported and does not block the others. */
+function parseEntry(id: string, json: string): QueuedMutation {
+    try {
+        return JSON.parse(json) as QueuedMutation;
+    } catch {
+        const error = {
+            code: 'unreadable_entry',
+            message: `queue entry "${id}" is not valid JSON`,
+            details: {},
+        };
+        return {
+            formatVersion: QUEUE_FORMAT_VERSION,
+            id,
+            sequence: 0,
+            circleId: '',
+            name: '',
+            input: {},
+            queuedAt: new Date().toISOString(),
+            error,
+        };
+    }
+}
+
 /** The durable queue of one user. Each mutation has its own key, so no write can overwrite another, even from a second tab. */
 export class MutationQueue {
     private entries: readonly QueuedMutation[] = [];
@@ -52,8 +75,10 @@ export class MutationQueue {
             const values = await Promise.all(
                 keys.map((key) => this.storage.getItem(key)),
             );
-            const loadedEntries = values.flatMap((value) =>
-                value ? [JSON.parse(value) as QueuedMutation] : [],
+            const loadedEntries = keys.flatMap((key, index) =>
+                values[index]
+                    ? [parseEntry(key.slice(this.prefix.length), values[index])]
+                    : [],
             );
             if (loadedEntries.length > 0)
                 this.setEntries([...this.entries, ...loadedEntries]);

@@ -51,6 +51,7 @@ export class SyncEngine {
     private scheduledCycle: Promise<void> | null = null;
     private retryTimer: ReturnType<typeof setTimeout> | undefined;
     private retryCount = 0;
+    private shouldSkipBackoff = false;
     private isStopped = false;
 
     /** A stopped engine sends nothing: the token may already belong to the next user. */
@@ -156,8 +157,7 @@ export class SyncEngine {
 
     /** Sends the queue without waiting for the backoff. Resolves after the attempt, whatever its result. */
     flushQueue(): Promise<void> {
-        clearTimeout(this.retryTimer);
-        this.retryTimer = undefined;
+        this.shouldSkipBackoff = true;
         return this.scheduleCycle();
     }
 
@@ -183,6 +183,11 @@ export class SyncEngine {
     private scheduleCycle(): Promise<void> {
         this.scheduledCycle ??= this.runNetworkTask(async () => {
             this.scheduledCycle = null;
+            if (this.shouldSkipBackoff) {
+                clearTimeout(this.retryTimer);
+                this.retryTimer = undefined;
+                this.shouldSkipBackoff = false;
+            }
             if (this.isStopped) return;
             // A mutation that waits for its retry does not hold up other members' changes.
             if (!this.retryTimer)

@@ -10,6 +10,7 @@ import * as notes from './migrations/007-notes';
 import * as payroll from './migrations/008-payroll';
 import * as expenses from './migrations/009-expenses';
 import * as chat from './migrations/010-chat';
+import * as members from './migrations/011-members';
 
 /** A released migration never changes; a change of schema or record shape is a new entry. */
 const MIGRATIONS = {
@@ -23,6 +24,7 @@ const MIGRATIONS = {
     '008-payroll': payroll,
     '009-expenses': expenses,
     '010-chat': chat,
+    '011-members': members,
 };
 
 /** Applies the pending migrations in one transaction, under a lock shared by all instances. */

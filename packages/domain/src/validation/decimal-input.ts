@@ -22,7 +22,7 @@ export function parseDecimalInput(
     if (normalized === '') return { errorCode: 'required' };
 
     const signed = normalized
-        .replace(/^(-?)[₪$€£₽] ?| ?[₪$€£₽%]$/, '$1')
+        .replace(/^(-?)[₪$€£₽] ?| ?[₪$€£₽%٪]$/, '$1')
         .replace(/،/g, ',');
     const digits = signed.replace(/^[-+]/, '');
 

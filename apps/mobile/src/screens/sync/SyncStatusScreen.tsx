@@ -27,8 +27,8 @@ import { confirmAction } from '../../stores/feedback-store';
 
 function RefusalActions({ entry }: { entry: QueuedMutation }): ReactNode {
     const { t } = useFormatter();
-    // Another member's write won, so a retry cannot succeed.
-    if (entry.error?.details.actorId)
+    // A retry cannot succeed when another member's write won or the entry is damaged.
+    if (entry.error?.details.actorId || !entry.name)
         return (
             <Button
                 isCompact
