@@ -1,3 +1,313 @@
-import type { Mutation } from '../sync/mutation';
+import isDeepEqual from 'fast-deep-equal';
+import { applyPatch } from '../collections';
+import {
+    createConflictError,
+    createValidationError,
+    type ValidationIssue,
+} from '../errors';
+import { defineDeletionMutations } from '../sync/deletion-mutations';
+import {
+    defineMutation,
+    NO_WRITES,
+    putRecord,
+    type MutationOutcome,
+} from '../sync/mutation';
+import { findStoredRecord, listRecords, requireRecord } from '../sync/reads';
+import { toLocalDate } from '../time/zoned-time';
+import {
+    createBooleanField,
+    createDateField,
+    createEnumField,
+    createIdField,
+    createInstantField,
+    createListField,
+    createNumberField,
+    createObjectSchema,
+    createTextField,
+    createTimeField,
+    createWeekdayField,
+    makeOptional,
+} from '../validation/fields';
+import { resolveActionTime } from './action-time';
+import { doseMutations } from './dose-mutations';
+import { markMutations } from './mark-mutations';
+import {
+    FREQUENCIES,
+    MEDICATION_STATUSES,
+    type Medication,
+    type MedicationStatus,
+    type Schedule,
+} from './records';
+import {
+    findOpenInterruption,
+    isCurrentMedication,
+    normalizeSchedule,
+} from './schedule';
+import { planRevisions } from './schedule-change';
 
-export const medicationMutations: Mutation[] = [];
+export const MAX_TIME_COUNT = 12;
+export const MAX_INTERVAL_DAYS = 365;
+export const MAX_CURRENT_MEDICATION_COUNT = 100;
+
+type ChangeStamp = Pick<Medication, 'changedAt' | 'changedBy'>;
+
+/** The time of saving, which precedes the time of arrival for a queued write. */
+const changedAtField = createInstantField().optional();
+
+const medicationFields = {
+    name: createTextField(100),
+    doseText: createTextField(200),
+    times: createListField(createTimeField(), {
+        max: MAX_TIME_COUNT,
+    }).optional(),
+    frequency: createEnumField(FREQUENCIES).optional(),
+    repeatDays: createListField(createWeekdayField(), { max: 7 }).optional(),
+    intervalDays: createNumberField({ min: 2, max: MAX_INTERVAL_DAYS })
+        .nullable()
+        .optional(),
+    startDate: createDateField().optional(),
+    endDate: createDateField().nullable().optional(),
+    notifyOnMiss: createBooleanField().optional(),
+    active: createBooleanField().optional(),
+    changedAt: changedAtField,
+};
+
+function assertSchedule({
+    frequency,
+    times,
+    repeatDays,
+    intervalDays,
+    startDate,
+    endDate,
+}: Schedule): void {
+    const missingFields = {
+        times: frequency !== 'asNeeded' && times.length === 0,
+        repeatDays: frequency === 'weekdays' && repeatDays.length === 0,
+        intervalDays: frequency === 'interval' && intervalDays === null,
+    };
+    const issues: ValidationIssue[] = Object.entries(missingFields)
+        .filter(([, isMissing]) => isMissing)
+        .map(([path]) => ({
+            path,
+            code: 'required',
+            message: `${path} must not be empty when frequency is "${frequency}"`,
+        }));
+    if (endDate !== null && endDate < startDate) {
+        issues.push({
+            path: 'endDate',
+            code: 'course_ends_before_start',
+            message: `endDate must not be before startDate (${startDate}), received ${endDate}`,
+        });
+    }
+    if (issues.length > 0) throw createValidationError(...issues);
+}
+
+function applyStatus(
+    medication: Medication,
+    status: MedicationStatus,
+    { changedAt, changedBy }: ChangeStamp,
+): Medication {
+    const open = findOpenInterruption(medication);
+    if (status === (open?.status ?? 'active')) return medication;
+    const from = open && open.from > changedAt ? open.from : changedAt;
+    const interruptions = medication.interruptions.map((item) =>
+        item === open ? { ...item, until: from } : item,
+    );
+    if (status !== 'active')
+        interruptions.push({ status, from, until: null, byUser: changedBy });
+    return { ...medication, interruptions, active: status === 'active' };
+}
+
+function applyActiveFlag(
+    medication: Medication,
+    active: boolean | undefined,
+    stamp: ChangeStamp,
+): Medication {
+    return active === undefined || active === medication.active
+        ? medication
+        : applyStatus(medication, active ? 'active' : 'stopped', stamp);
+}
+
+function writeIfChanged(
+    previous: Medication,
+    next: Medication,
+    stamp: ChangeStamp,
+): MutationOutcome {
+    return isDeepEqual(previous, next)
+        ? NO_WRITES
+        : { writes: [putRecord('medication', { ...next, ...stamp })] };
+}
+
+export const addMedication = defineMutation({
+    name: 'medication.add',
+    method: 'POST',
+    path: '/medications',
+    permission: 'routines.edit',
+    schema: createObjectSchema({ id: createIdField(), ...medicationFields }),
+    *apply(input, { circleId, actor, now, timezone }) {
+        const stamp = {
+            changedAt: resolveActionTime(input.changedAt, now),
+            changedBy: actor.id,
+        };
+        const date = toLocalDate(stamp.changedAt, timezone);
+        const schedule = normalizeSchedule(
+            applyPatch<Schedule>(
+                {
+                    frequency: 'daily',
+                    times: [],
+                    repeatDays: [],
+                    intervalDays: null,
+                    startDate: date,
+                    endDate: null,
+                },
+                input,
+            ),
+        );
+        assertSchedule(schedule);
+        if (yield* findStoredRecord('medication', input.id)) return NO_WRITES;
+
+        const medications = yield* listRecords('medication');
+        if (
+            medications.filter((item) => isCurrentMedication(item, date))
+                .length >= MAX_CURRENT_MEDICATION_COUNT
+        ) {
+            throw createValidationError({
+                path: 'name',
+                code: 'too_many_medications',
+                message: `a circle has at most ${MAX_CURRENT_MEDICATION_COUNT} current medications`,
+                params: { max: MAX_CURRENT_MEDICATION_COUNT },
+            });
+        }
+        const medication: Medication = {
+            id: input.id,
+            circleId,
+            name: input.name,
+            doseText: input.doseText,
+            ...schedule,
+            notifyOnMiss: input.notifyOnMiss ?? true,
+            active: true,
+            revisions: [{ ...schedule, timezone, effectiveFrom: date }],
+            previousLabels: [],
+            interruptions: [],
+            createdAt: stamp.changedAt,
+            ...stamp,
+        };
+        return {
+            writes: [
+                putRecord(
+                    'medication',
+                    applyActiveFlag(medication, input.active, stamp),
+                ),
+            ],
+        };
+    },
+});
+
+export const editMedication = defineMutation({
+    name: 'medication.edit',
+    method: 'PATCH',
+    path: '/medications/:id',
+    permission: 'routines.edit',
+    schema: createObjectSchema({
+        id: createIdField(),
+        ...makeOptional(medicationFields),
+    }),
+    *apply(
+        { active, changedAt: deviceTime, ...patch },
+        { actor, now, timezone },
+    ) {
+        const medication = yield* requireRecord('medication', patch.id);
+        const changedAt = resolveActionTime(deviceTime, now);
+        const patched = applyPatch(medication, patch);
+        const schedule = normalizeSchedule(patched);
+        assertSchedule(schedule);
+
+        const doseEvents = yield* listRecords('doseEvent', {
+            from: toLocalDate(changedAt, timezone),
+            where: { medicationId: medication.id },
+        });
+        const { name, doseText, previousLabels, revisions } = medication;
+        const edited: Medication = {
+            ...patched,
+            ...schedule,
+            revisions: [
+                ...revisions,
+                ...planRevisions({
+                    medication,
+                    schedule,
+                    doseEvents,
+                    changedAt,
+                    now,
+                    timezone,
+                }),
+            ],
+            previousLabels:
+                patched.name === name && patched.doseText === doseText
+                    ? previousLabels
+                    : [...previousLabels, { name, doseText, until: changedAt }],
+        };
+        const stamp = { changedAt, changedBy: actor.id };
+        return writeIfChanged(
+            medication,
+            applyActiveFlag(edited, active, stamp),
+            stamp,
+        );
+    },
+});
+
+export const setMedicationStatus = defineMutation({
+    name: 'medication.setStatus',
+    method: 'POST',
+    path: '/medications/:id/status',
+    permission: 'routines.edit',
+    schema: createObjectSchema({
+        id: createIdField(),
+        status: createEnumField(MEDICATION_STATUSES),
+        /** The status that the actor saw. A queued pause or resume does not override a stop that they did not see. */
+        previousStatus: createEnumField(MEDICATION_STATUSES).optional(),
+        changedAt: changedAtField,
+    }),
+    *apply(
+        { id, status, previousStatus = 'stopped', changedAt },
+        { actor, now },
+    ) {
+        const medication = yield* requireRecord('medication', id);
+        const open = findOpenInterruption(medication);
+        if (
+            open?.status === 'stopped' &&
+            status !== 'stopped' &&
+            previousStatus !== 'stopped'
+        ) {
+            throw createConflictError(
+                'medication_stopped',
+                `medication "${id}" was stopped at ${open.from}`,
+                { actorId: open.byUser },
+            );
+        }
+        const stamp = {
+            changedAt: resolveActionTime(changedAt, now),
+            changedBy: actor.id,
+        };
+        return writeIfChanged(
+            medication,
+            applyStatus(medication, status, stamp),
+            stamp,
+        );
+    },
+});
+
+export const medicationDeletion = defineDeletionMutations({
+    type: 'medication',
+    path: '/medications',
+    permission: 'routines.edit',
+});
+
+export const medicationMutations = [
+    addMedication,
+    editMedication,
+    setMedicationStatus,
+    medicationDeletion.remove,
+    medicationDeletion.restore,
+    ...doseMutations,
+    ...markMutations,
+];

@@ -1,0 +1,77 @@
+import { putRecord, type MutationOutcome } from '../sync/mutation';
+import { listRecords, type RecordReader } from '../sync/reads';
+import { addDays } from '../time/local-date';
+import {
+    addMinutes,
+    getDayStart,
+    toLocalDate,
+    type Instant,
+} from '../time/zoned-time';
+import { resolveActionTime } from './action-time';
+import { getDeadline, listDoses, MISSED_AFTER_MINUTES } from './doses';
+import { buildMissedNotifications } from './notifications';
+import { getMedicationStatus } from './schedule';
+
+export interface MissedDoseOutcome extends MutationOutcome {
+    /** No dose becomes missed before this instant; null if none is scheduled. */
+    nextCheckAt: Instant | null;
+}
+
+/** Stores as missed the unmarked doses whose deadline passed between `since` (at most 90 days ago) and `now`. */
+export function* markMissedDoses(
+    since: Instant,
+    { now, timezone }: { now: Instant; timezone: string },
+): RecordReader<MissedDoseOutcome> {
+    const from = toLocalDate(
+        addMinutes(resolveActionTime(since, now), -MISSED_AFTER_MINUTES),
+        timezone,
+    );
+    const today = toLocalDate(now, timezone);
+    const medications = yield* listRecords('medication');
+    const doseEvents = yield* listRecords('doseEvent', {
+        from: addDays(from, -1),
+    });
+    const doses = listDoses(medications, doseEvents, {
+        from,
+        to: today,
+        timezone,
+        now,
+    });
+
+    const storedMissedIds = new Set(
+        doseEvents
+            .filter(({ state }) => state === 'missed')
+            .map(({ id }) => id),
+    );
+    const notifyingIds = new Set(
+        medications
+            .filter(({ notifyOnMiss }) => notifyOnMiss)
+            .map(({ id }) => id),
+    );
+    const missedDoses = doses
+        .filter(
+            ({ id, state }) => state === 'missed' && !storedMissedIds.has(id),
+        )
+        .map((dose) => ({
+            ...dose,
+            isAlerted: notifyingIds.has(dose.medicationId),
+        }));
+
+    const hasSchedule = medications.some(
+        (medication) =>
+            medication.times.length > 0 &&
+            getMedicationStatus(medication, today) === 'active',
+    );
+    const nextDoseAt =
+        doses.find(({ state }) => state === 'pending')?.scheduledAt ??
+        (hasSchedule ? getDayStart(addDays(today, 1), timezone) : null);
+    return {
+        writes: missedDoses.map((dose) => putRecord('doseEvent', dose)),
+        notifications: buildMissedNotifications(
+            missedDoses.filter(({ isAlerted }) => isAlerted),
+            now,
+            timezone,
+        ),
+        nextCheckAt: nextDoseAt && getDeadline(nextDoseAt),
+    };
+}
