@@ -37,8 +37,9 @@ export async function storeNotification(
         : sql`SELECT unnest(${userIds}::uuid[])`;
     const { rows } = await sql<{ id: string; locale: Locale }>`
         WITH inserted AS (
-            INSERT INTO notifications (user_id, circle_id, category, deduplication_key, actor_id, path, text, created_at)
-            SELECT id, ${circleId}, ${category}, ${deduplicationKey}, ${actorId}, ${path}, ${JSON.stringify(text)}, ${now}
+            INSERT INTO notifications (user_id, circle_id, category, deduplication_key, actor_id, path, text, created_at, required_roles)
+            SELECT id, ${circleId}, ${category}, ${deduplicationKey}, ${actorId}, ${path}, ${JSON.stringify(text)}, ${now},
+                CASE WHEN id <> ALL(${userIds}::uuid[]) THEN ${roles}::text[] END
             FROM users
             WHERE id IN (${audience}) AND id IS DISTINCT FROM ${actorId} AND ${category} <> ALL(muted_notifications)
             ON CONFLICT DO NOTHING

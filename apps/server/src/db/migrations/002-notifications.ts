@@ -9,6 +9,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
             category text NOT NULL,
             deduplication_key text NOT NULL,
             actor_id uuid,
+            required_roles text[],
             path text NOT NULL,
             text jsonb NOT NULL,
             created_at timestamptz NOT NULL,

@@ -1,3 +1,9 @@
 import type { Kysely } from 'kysely';
+import { createRecordTable } from '../record-table';
 
-export async function up(_db: Kysely<unknown>): Promise<void> {}
+export async function up(db: Kysely<unknown>): Promise<void> {
+    await createRecordTable(db, 'note', 'notes', {
+        text: `data->>'text' <> ''`,
+        kind: `data->>'kind' IN ('handover', 'visit')`,
+    });
+}
