@@ -1,0 +1,132 @@
+import isDeepEqual from 'fast-deep-equal';
+import { assertMemberReference } from '../circles/membership';
+import { createNotFoundError, createValidationError } from '../errors';
+import type {
+    NotificationRequest,
+    NotificationText,
+} from '../notifications/notification';
+import {
+    NO_WRITES,
+    putRecord,
+    type MutationContext,
+    type MutationOutcome,
+} from '../sync/mutation';
+import { findRecord, type RecordReader } from '../sync/reads';
+import type { LocalDate } from '../time/local-date';
+import { MAX_DATE } from '../validation/fields';
+import { buildOccurrence, getEventPath } from './occurrences';
+import type { CalendarEvent, ChangeStamp, EventDetails } from './records';
+import type { EventPatch } from './schemas';
+import { overrideOccurrence, patchSeries } from './series';
+
+const ASSIGNMENT_TEXT: NotificationText = {
+    en: {
+        title: 'An event was assigned to you',
+        body: 'Open Marva to see when.',
+    },
+    he: { title: 'אירוע חדש באחריותך', body: 'הפרטים מחכים במרווה.' },
+    ar: { title: 'موعد جديد بعهدتك', body: 'التفاصيل في مارفا.' },
+    ru: { title: 'Вам поручено событие', body: 'Подробности — в Марве.' },
+};
+
+export function createChangeStamp({
+    actor,
+    now,
+}: MutationContext): ChangeStamp {
+    return { updatedBy: actor.id, updatedAt: now };
+}
+
+/** Validates a change of assignee from `previousId` to `assigneeId`, and returns the notification for it. */
+export function* prepareAssignment(
+    previousId: string | null,
+    assigneeId: string | null | undefined,
+    path: string,
+    { actor, mutationId }: MutationContext,
+): RecordReader<NotificationRequest[]> {
+    if (!assigneeId || assigneeId === previousId || assigneeId === actor.id)
+        return [];
+    yield* assertMemberReference('assigneeId', assigneeId);
+    return [
+        {
+            category: 'assignment',
+            deduplicationKey: `event-assignment:${mutationId}`,
+            userIds: [assigneeId],
+            actorId: actor.id,
+            path,
+            text: ASSIGNMENT_TEXT,
+        },
+    ];
+}
+
+/** Refuses to extend the head of a split series over its continuation, which would double those occurrences. */
+function* assertEndsBeforeContinuation({
+    continuation,
+    recurrence,
+    repeatEndDate,
+}: CalendarEvent): RecordReader<void> {
+    if (
+        !continuation ||
+        !recurrence ||
+        (repeatEndDate ?? MAX_DATE) < continuation.date
+    )
+        return;
+    if (yield* findRecord('event', continuation.id)) {
+        throw createValidationError({
+            path: 'recurrence',
+            code: 'overlaps_continuation',
+            message: `recurrence must end before ${continuation.date}, when series "${continuation.id}" takes over`,
+        });
+    }
+}
+
+export function* writeSeriesPatch(
+    event: CalendarEvent,
+    patch: EventPatch,
+    context: MutationContext,
+): RecordReader<MutationOutcome> {
+    const patched = patchSeries(event, patch);
+    if (isDeepEqual(patched, event)) return NO_WRITES;
+    yield* assertEndsBeforeContinuation(patched);
+    return {
+        writes: [
+            putRecord('event', { ...patched, ...createChangeStamp(context) }),
+        ],
+        notifications: yield* prepareAssignment(
+            event.assigneeId,
+            patch.assigneeId,
+            getEventPath(event.id),
+            context,
+        ),
+    };
+}
+
+export function* writeOccurrencePatch(
+    event: CalendarEvent,
+    date: LocalDate,
+    patch: Partial<EventDetails>,
+    context: MutationContext,
+): RecordReader<MutationOutcome> {
+    if (!event.recurrence)
+        return yield* writeSeriesPatch(event, patch, context);
+    if (event.overrides[date]?.isDeleted)
+        throw createNotFoundError(
+            `the occurrence of event "${event.id}" on ${date} is deleted`,
+        );
+
+    const patched = overrideOccurrence(
+        event,
+        date,
+        patch,
+        createChangeStamp(context),
+    );
+    if (patched === event) return NO_WRITES;
+    return {
+        writes: [putRecord('event', patched)],
+        notifications: yield* prepareAssignment(
+            buildOccurrence(event, date, event.timezone).assigneeId,
+            patch.assigneeId,
+            getEventPath(event.id, date),
+            context,
+        ),
+    };
+}

@@ -1,0 +1,64 @@
+import type { DateRange } from '../sync/records';
+import {
+    addDays,
+    getMonthEnd,
+    getMonthStart,
+    getWeekday,
+    listDates,
+    type LocalDate,
+    type LocalMonth,
+} from '../time/local-date';
+import type { DetailsPredicate } from './occurrences';
+import type { CoveredDates } from './period';
+import type { EventType } from './records';
+
+/** An empty list does not restrict. */
+export interface EventFilter {
+    types: EventType[];
+    /** Null selects the occurrences without an assignee. */
+    assigneeIds: (string | null)[];
+}
+
+export const EMPTY_FILTER: EventFilter = { types: [], assigneeIds: [] };
+
+export function isFilterActive({ types, assigneeIds }: EventFilter): boolean {
+    return types.length + assigneeIds.length > 0;
+}
+
+export function createFilterPredicate({
+    types,
+    assigneeIds,
+}: EventFilter): DetailsPredicate {
+    return ({ type, assigneeId }) =>
+        (types.length === 0 || types.includes(type)) &&
+        (assigneeIds.length === 0 || assigneeIds.includes(assigneeId));
+}
+
+/** Returns the whole weeks that contain `month`. `weekStart` 0 is Sunday. */
+export function getMonthGridRange(
+    month: LocalMonth,
+    weekStart: number,
+): Required<DateRange> {
+    const getWeekStartDate = (date: LocalDate): LocalDate =>
+        addDays(date, -((getWeekday(date) - weekStart + 7) % 7));
+    return {
+        from: getWeekStartDate(getMonthStart(month)),
+        to: addDays(getWeekStartDate(getMonthEnd(month)), 6),
+    };
+}
+
+/** Lists each of `items` under every date of `range` that it covers, preserving order. */
+export function groupByCoveredDate<Item extends CoveredDates>(
+    items: readonly Item[],
+    { from, to }: Required<DateRange>,
+): Map<LocalDate, Item[]> {
+    const groups = new Map<LocalDate, Item[]>();
+    for (const item of items) {
+        for (const date of listDates(
+            item.firstDate > from ? item.firstDate : from,
+            item.lastDate < to ? item.lastDate : to,
+        ))
+            groups.set(date, [...(groups.get(date) ?? []), item]);
+    }
+    return groups;
+}
