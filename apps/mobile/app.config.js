@@ -1,7 +1,28 @@
 const path = require('node:path');
 
+const nativeTexts = require('./native-texts.json');
+
 const BRAND_COLOR = '#0F6E56';
 const APPLICATION_ID = process.env.APPLICATION_ID || 'care.marva.app';
+
+/** The app's name and permission texts as the operating system shows them, by language. */
+function getLocalizedTexts() {
+    return Object.fromEntries(
+        Object.entries(nativeTexts).map(([locale, texts]) => [
+            locale,
+            {
+                android: { app_name: texts.appName },
+                ios: {
+                    CFBundleDisplayName: texts.appName,
+                    NSCameraUsageDescription: texts.camera,
+                    NSPhotoLibraryUsageDescription: texts.photos,
+                    NSCalendarsUsageDescription: texts.calendar,
+                    NSCalendarsWriteOnlyAccessUsageDescription: texts.calendar,
+                },
+            },
+        ]),
+    );
+}
 
 /** Google's iOS SDK returns to the app through its client id, reversed. */
 function getGooglePlugins() {
@@ -31,7 +52,10 @@ module.exports = ({ projectRoot }) => {
         version: require('./package.json').version,
         userInterfaceStyle: 'automatic',
         icon: getAssetPath('icon.png'),
+        locales: getLocalizedTexts(),
         ios: {
+            config: { usesNonExemptEncryption: false },
+            infoPlist: { CFBundleAllowMixedLocalizations: true },
             bundleIdentifier: APPLICATION_ID,
             supportsTablet: true,
             usesAppleSignIn: true,
@@ -39,6 +63,16 @@ module.exports = ({ projectRoot }) => {
         android: {
             package: APPLICATION_ID,
             allowBackup: false,
+            // Without it, Android 12 and later may delay a dose reminder.
+            permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+            // The system's own forms pick a photo and add an event, so neither needs a permission.
+            blockedPermissions: [
+                'SYSTEM_ALERT_WINDOW',
+                'READ_CALENDAR',
+                'WRITE_CALENDAR',
+                'USE_BIOMETRIC',
+                'USE_FINGERPRINT',
+            ].map((name) => `android.permission.${name}`),
             adaptiveIcon: {
                 foregroundImage: getAssetPath('adaptive-icon.png'),
                 backgroundColor: BRAND_COLOR,
@@ -51,6 +85,32 @@ module.exports = ({ projectRoot }) => {
         },
         plugins: [
             'expo-apple-authentication',
+            'expo-background-task',
+            [
+                'expo-calendar',
+                {
+                    writeOnlyAccess: true,
+                    calendarPermission: nativeTexts.en.calendar,
+                    writeOnlyCalendarPermission: nativeTexts.en.calendar,
+                    remindersPermission: false,
+                },
+            ],
+            [
+                'expo-image-picker',
+                {
+                    cameraPermission: nativeTexts.en.camera,
+                    photosPermission: nativeTexts.en.photos,
+                    microphonePermission: false,
+                },
+            ],
+            [
+                'expo-notifications',
+                {
+                    icon: getAssetPath('notification-icon.png'),
+                    color: BRAND_COLOR,
+                },
+            ],
+            ['expo-secure-store', { faceIDPermission: false }],
             [
                 'expo-splash-screen',
                 {

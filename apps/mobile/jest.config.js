@@ -16,6 +16,7 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
     testTimeout: 120_000,
     maxWorkers: 2,
+    globalSetup: require.resolve('./src/testing/global-setup.js'),
     projects: ['ios', 'android'].map((platform) => ({
         displayName: platform,
         preset: `jest-expo/${platform}`,

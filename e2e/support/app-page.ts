@@ -48,6 +48,7 @@ export async function openAppPage(
         viewport: { width, height },
         timezoneId: TEST_TIMEZONE,
         reducedMotion: 'reduce',
+        permissions: ['notifications'],
         storageState: {
             cookies: [],
             origins: [

@@ -7,23 +7,27 @@ import { listKeys, type KeyValueStorage } from './storage';
 /** A later release must open every entry of this format. */
 export const QUEUE_FORMAT_VERSION = 1;
 
-export interface QueuedMutation {
+export interface QueueEntry {
     formatVersion: number;
     /** The idempotency key. */
     id: string;
     sequence: number;
-    circleId: string;
-    name: string;
-    input: object;
+
     queuedAt: Instant;
     /** Set when the server refused the mutation: it is listed under "Not saved" and no longer sent. */
     error?: ErrorBody;
 }
 
-/** A damaged entry becomes a refused one, so it is reported and does not block the others. */
-function parseEntry(id: string, json: string): QueuedMutation {
+export interface QueuedMutation extends QueueEntry {
+    circleId: string;
+    name: string;
+    input: object;
+}
+
+/** A damaged entry becomes a refused one without a payload, so it is reported and does not block the others. */
+function parseEntry(id: string, json: string): QueueEntry {
     try {
-        return JSON.parse(json) as QueuedMutation;
+        return JSON.parse(json) as QueueEntry;
     } catch {
         const error = {
             code: 'unreadable_entry',
@@ -34,31 +38,29 @@ function parseEntry(id: string, json: string): QueuedMutation {
             formatVersion: QUEUE_FORMAT_VERSION,
             id,
             sequence: 0,
-            circleId: '',
-            name: '',
-            input: {},
+
             queuedAt: new Date().toISOString(),
             error,
         };
     }
 }
 
-/** The durable queue of one user. Each mutation has its own key, so no write can overwrite another, even from a second tab. */
-export class MutationQueue {
-    private entries: readonly QueuedMutation[] = [];
+/** The durable queue under `namespace`, which includes the user id. Each mutation has its own key, so no write can overwrite another, even from a second tab. */
+export class MutationQueue<Entry extends QueueEntry = QueuedMutation> {
+    private entries: readonly Entry[] = [];
     private readonly runExclusive = createMutex();
     private readonly prefix: string;
 
     constructor(
         private readonly storage: KeyValueStorage,
-        userId: string,
-        private readonly onChange: (entries: readonly QueuedMutation[]) => void,
+        namespace: string,
+        private readonly onChange: (entries: readonly Entry[]) => void,
         private readonly freeStorage: () => Promise<void>,
     ) {
-        this.prefix = `marva/queue/${userId}/`;
+        this.prefix = `marva/queue/${namespace}/`;
     }
 
-    private setEntries(entries: QueuedMutation[]): void {
+    private setEntries(entries: Entry[]): void {
         this.entries = sortBy(entries, (entry) => entry.sequence);
         this.onChange(this.entries);
     }
@@ -77,7 +79,12 @@ export class MutationQueue {
             );
             const loadedEntries = keys.flatMap((key, index) =>
                 values[index]
-                    ? [parseEntry(key.slice(this.prefix.length), values[index])]
+                    ? [
+                          parseEntry(
+                              key.slice(this.prefix.length),
+                              values[index],
+                          ) as Entry,
+                      ]
                     : [],
             );
             if (loadedEntries.length > 0)
@@ -85,12 +92,12 @@ export class MutationQueue {
         });
     }
 
-    findNextEntry(): QueuedMutation | undefined {
+    findNextEntry(): Entry | undefined {
         return this.entries.find((entry) => !entry.error);
     }
 
     appendEntry(
-        entry: Omit<QueuedMutation, 'formatVersion' | 'sequence'>,
+        entry: Omit<Entry, 'formatVersion' | 'sequence'>,
     ): Promise<void> {
         // The clock orders entries across tabs; the increment orders them when the clock goes back.
         const sequence = Math.max(
@@ -101,11 +108,11 @@ export class MutationQueue {
             ...entry,
             formatVersion: QUEUE_FORMAT_VERSION,
             sequence,
-        });
+        } as Entry);
     }
 
     /** Stores `entry` before showing it. If storage is full, frees it and tries once more. */
-    saveEntry(entry: QueuedMutation): Promise<void> {
+    saveEntry(entry: Entry): Promise<void> {
         return this.runExclusive(async () => {
             const writeEntry = (): Promise<void> =>
                 this.storage.setItem(

@@ -16,8 +16,10 @@ export interface RecordDefinition<Value extends { id: string }> {
     readPermission: Permission;
     /** Narrows `readPermission` to single records. May depend only on the member's `id`, `role` and `caregiverId`. */
     canRead?(member: Member, record: Value): boolean;
-    /** Path of the generated list route, under the circle. */
+    /** Path of the list route, under the circle. */
     listPath?: string;
+    /** A server module defines the route at `listPath`, so none is generated. */
+    hasOwnListRoute?: boolean;
     /** String fields that the list route accepts as equality filters. */
     listFilters?: readonly string[];
     /** Socket event that announces a change. Default: `circle.changed`. */

@@ -6,6 +6,7 @@ import { readToken, writeToken } from '../../lib/token-storage';
 import type { SignInCredential } from '../../services';
 import { useLocaleStore } from '../../stores/locale-store';
 import { useSessionStore } from '../../stores/session-store';
+import { createMutex } from '../../sync/mutex';
 import { readStoredAccount, writeStoredAccount } from './account';
 import { startSessionRuntime } from './session-runtime';
 
@@ -18,6 +19,7 @@ export interface SessionEnd {
 }
 
 const sessionEndListeners = new Set<(end: SessionEnd) => Promise<void>>();
+const runExclusive = createMutex();
 let stopRuntime: (() => void) | undefined;
 
 /** Registers the cleanup of what a feature stores or schedules on the device for a user. */
@@ -43,7 +45,7 @@ async function readUntilSuccess<Value>(
 }
 
 /** Resumes the stored session without the network. The cache opens even while secure storage is unreadable. */
-export async function restoreSession(): Promise<void> {
+async function openStoredSession(): Promise<void> {
     if (useSessionStore.getState().isRestored) return;
     const account = await readUntilSuccess(readStoredAccount);
     if (account) {
@@ -63,6 +65,11 @@ export async function restoreSession(): Promise<void> {
         useSessionStore.setState({ token: null });
     }
     useSessionStore.setState({ isRestored: true });
+}
+
+/** Both the app and its background task call this; the session opens once. */
+export function restoreSession(): Promise<void> {
+    return runExclusive(openStoredSession);
 }
 
 export async function signIn(credential: SignInCredential): Promise<void> {
