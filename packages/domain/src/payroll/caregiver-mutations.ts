@@ -1,0 +1,152 @@
+import isDeepEqual from 'fast-deep-equal';
+import { assertMemberReference } from '../circles/membership';
+import { applyPatch } from '../collections';
+import { createConflictError, createValidationError } from '../errors';
+import { LOCALES } from '../locales';
+import { createAmountField } from '../money';
+import { defineDeletionMutations } from '../sync/deletion-mutations';
+import { defineMutation, deleteRecord, NO_WRITES, putRecord, type MutationOutcome, type RecordWrite } from '../sync/mutation';
+import { findRecord, findStoredRecord, listRecords, requireRecord, type RecordReader } from '../sync/reads';
+import type { Instant } from '../time/zoned-time';
+import {
+    createBooleanField, createDateField, createEnumField, createIdField, createListField, createNumberField,
+    createObjectSchema, createTextField, createWeekdayField, makeOptional,
+} from '../validation/fields';
+import { unlinkCaregiverAccount } from './member-removal';
+import { CAREGIVER_ORIGINS, DOCUMENT_KINDS, PAY_TYPES, PREMIUM_UNITS, type Caregiver, type CaregiverProfile } from './records';
+
+const premiumRateField = createAmountField({ min: 0 });
+const percentField = createNumberField({ min: 0, max: 100, decimalCount: 2 });
+
+const caregiverFields = {
+    name: createTextField(100),
+    origin: createEnumField(CAREGIVER_ORIGINS),
+    userId: createIdField().nullable().optional(),
+    startDate: createDateField(),
+    payType: createEnumField(PAY_TYPES),
+    baseRate: createAmountField(),
+    restDayRate: premiumRateField,
+    holidayRate: premiumRateField,
+    restWeekday: createWeekdayField(),
+    leaveDaysPerYear: createNumberField({ min: 0, max: 366, decimalCount: 2 }),
+    employeeDeductPct: percentField,
+    employerSsPct: percentField,
+    active: createBooleanField().optional(),
+    endDate: createDateField().nullable().optional(),
+    priorLeaveDays: createNumberField({ min: 0, max: 9999, decimalCount: 2 }).nullable().optional(),
+    premiumUnit: createEnumField(PREMIUM_UNITS).optional(),
+    setAsidePct: percentField.nullable().optional(),
+    holidaysPerYear: createNumberField({ min: 0, max: 366 }).nullable().optional(),
+    documents: createListField(
+        createObjectSchema({ kind: createEnumField(DOCUMENT_KINDS), expiryDate: createDateField() }),
+        { max: DOCUMENT_KINDS.length },
+    ).optional(),
+    payslipLocale: createEnumField(LOCALES).nullable().optional(),
+};
+
+function toProfile({ id, circleId, name, restWeekday, active }: Caregiver): CaregiverProfile {
+    return { id, circleId, name, restWeekday, active };
+}
+
+function assertConsistent({ startDate, endDate, documents }: Caregiver): void {
+    if (endDate && endDate < startDate) {
+        throw createValidationError({
+            path: 'endDate',
+            code: 'end_before_start',
+            message: `endDate must not be before startDate (${startDate}), received ${endDate}`,
+        });
+    }
+    if (new Set(documents.map(({ kind }) => kind)).size < documents.length) {
+        throw createValidationError({ path: 'documents', code: 'invalid', message: 'documents must have at most one item of each kind' });
+    }
+}
+
+function* setMemberLink(userId: string | null | undefined, caregiverId: string | null): RecordReader<RecordWrite[]> {
+    const member = userId && (yield* findRecord('member', userId));
+    return member ? [putRecord('member', { ...member, caregiverId })] : [];
+}
+
+/** Writes `caregiver` with its profile, and moves the account link if it differs from that of `previous`. */
+function* writeCaregiver(caregiver: Caregiver, now: Instant, previous?: Caregiver): RecordReader<MutationOutcome> {
+    assertConsistent(caregiver);
+    const { id, userId, documents } = caregiver;
+    const writes = [
+        putRecord('caregiver', { ...caregiver, documentCheckAt: documents.length > 0 ? now : null }),
+        putRecord('caregiverProfile', toProfile(caregiver)),
+    ];
+    if (userId !== previous?.userId) {
+        yield* assertMemberReference('userId', userId);
+        writes.push(
+            ...(userId ? yield* unlinkCaregiverAccount(userId) : []),
+            ...(yield* setMemberLink(previous?.userId, null)),
+            ...(yield* setMemberLink(userId, id)),
+        );
+    }
+    return { writes };
+}
+
+export const addCaregiver = defineMutation({
+    name: 'caregiver.add',
+    method: 'POST',
+    path: '/caregivers',
+    permission: 'payroll.manage',
+    schema: createObjectSchema({ id: createIdField(), ...caregiverFields }),
+    *apply(input, { circleId, now }) {
+        if (yield* findStoredRecord('caregiver', input.id)) return NO_WRITES;
+        const caregiver: Caregiver = {
+            ...input,
+            circleId,
+            userId: input.userId ?? null,
+            active: input.active ?? true,
+            endDate: input.endDate ?? null,
+            priorLeaveDays: input.priorLeaveDays ?? null,
+            premiumUnit: input.premiumUnit ?? 'hour',
+            setAsidePct: input.setAsidePct ?? null,
+            holidaysPerYear: input.holidaysPerYear ?? null,
+            documents: input.documents ?? [],
+            payslipLocale: input.payslipLocale ?? null,
+            documentCheckAt: null,
+        };
+        return yield* writeCaregiver(caregiver, now);
+    },
+});
+
+export const editCaregiver = defineMutation({
+    name: 'caregiver.edit',
+    method: 'PATCH',
+    path: '/caregivers/:id',
+    permission: 'payroll.manage',
+    schema: createObjectSchema({ id: createIdField(), ...makeOptional(caregiverFields) }),
+    *apply(patch, { now }) {
+        const previous = yield* requireRecord('caregiver', patch.id);
+        const caregiver = applyPatch(previous, patch);
+        return isDeepEqual(caregiver, previous) ? NO_WRITES : yield* writeCaregiver(caregiver, now, previous);
+    },
+});
+
+const { remove } = defineDeletionMutations({ type: 'caregiver', path: '/caregivers', permission: 'payroll.manage' });
+
+/** Deletes a caregiver with the shifts and drafts. One with a final payslip can only be made inactive. */
+export const deleteCaregiver = defineMutation<{ id: string }>({
+    ...remove,
+    *apply({ id }, context) {
+        const caregiver = yield* findRecord('caregiver', id);
+        if (!caregiver) return yield* remove.apply({ id }, context);
+
+        const filter = { where: { caregiverId: id } };
+        const payslips = yield* listRecords('payslip', filter);
+        if (payslips.some((payslip) => payslip.state === 'final')) {
+            throw createConflictError('caregiver_has_payslips', `caregiver "${id}" has a final payslip; set active to false instead`);
+        }
+        const shifts = yield* listRecords('shift', filter);
+        return {
+            writes: [
+                deleteRecord('caregiver', caregiver),
+                deleteRecord('caregiverProfile', toProfile(caregiver)),
+                ...payslips.map((payslip) => deleteRecord('payslip', payslip)),
+                ...shifts.map((shift) => deleteRecord('shift', shift)),
+                ...(yield* setMemberLink(caregiver.userId, null)),
+            ],
+        };
+    },
+});

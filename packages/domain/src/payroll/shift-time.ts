@@ -1,0 +1,80 @@
+import {
+    addDays,
+    getMonthEnd,
+    getMonthStart,
+    getWeekday,
+    listDates,
+    MINUTE_MS,
+    type LocalDate,
+    type LocalMonth,
+} from '../time/local-date';
+import { fromEpochMs, getDayStart, toLocalDate, type Instant } from '../time/zoned-time';
+import type { Shift, WorkKind } from './records';
+
+export const MAX_SHIFT_DAYS = 31;
+export const MAX_LEAVE_DAYS = 366;
+export const MINUTES_PER_DAY = 24 * 60;
+
+export type Interval = Pick<Shift, 'start' | 'end'>;
+
+export interface ClosedInterval {
+    start: Instant;
+    end: Instant;
+}
+
+/** Inclusive local dates. */
+export interface DateSpan {
+    from: LocalDate;
+    to: LocalDate;
+}
+
+/** Seconds are dropped, so that a duration agrees with the displayed times. */
+function toEpochMinute(instant: Instant): number {
+    return Math.floor(Date.parse(instant) / MINUTE_MS);
+}
+
+/** A running shift occupies only its first minute until it ends. */
+function toMinuteRange({ start, end }: Interval): [number, number] {
+    const startMinute = toEpochMinute(start);
+    return [startMinute, end ? toEpochMinute(end) : startMinute + 1];
+}
+
+export function countElapsedMinutes({ start, end }: ClosedInterval): number {
+    return Math.max(0, toEpochMinute(end) - toEpochMinute(start));
+}
+
+export function countOverlapMinutes(first: Interval, second: Interval): number {
+    const [firstStart, firstEnd] = toMinuteRange(first);
+    const [secondStart, secondEnd] = toMinuteRange(second);
+    return Math.max(0, Math.min(firstEnd, secondEnd) - Math.max(firstStart, secondStart));
+}
+
+export function toInterval({ from, to }: DateSpan, timezone: string): ClosedInterval {
+    return { start: getDayStart(from, timezone), end: getDayStart(addDays(to, 1), timezone) };
+}
+
+/** An interval that ends at midnight does not include the new date. */
+export function toDateSpan({ start, end }: Interval, timezone: string): DateSpan {
+    return {
+        from: toLocalDate(start, timezone),
+        to: toLocalDate(end ? fromEpochMs(Date.parse(end) - 1) : start, timezone),
+    };
+}
+
+export function getMonthInterval(month: LocalMonth, timezone: string): ClosedInterval {
+    return toInterval({ from: getMonthStart(month), to: getMonthEnd(month) }, timezone);
+}
+
+/** Lists the dates of `span` other than the weekly rest day. */
+export function listLeaveDates({ from, to }: DateSpan, restWeekday: number): LocalDate[] {
+    return listDates(from, to).filter((date) => getWeekday(date) !== restWeekday);
+}
+
+/** Returns `restDay` when at least half of `interval` falls on the weekly rest day. */
+export function suggestShiftKind(interval: Interval, restWeekday: number, timezone: string): WorkKind {
+    const startDate = toLocalDate(interval.start, timezone);
+    const restDate = addDays(startDate, (restWeekday - getWeekday(startDate) + 7) % 7);
+    const restMinutes = countOverlapMinutes(interval, toInterval({ from: restDate, to: restDate }, timezone));
+    const [startMinute, endMinute] = toMinuteRange(interval);
+    return restMinutes > 0 && 2 * restMinutes >= endMinute - startMinute ? 'restDay' : 'regular';
+}
