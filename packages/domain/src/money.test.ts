@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { applyPercent, fromMinorUnits, scaleAmount, sumAmounts, toMinorUnits } from './money';
+import {
+    applyPercent,
+    fromMinorUnits,
+    scaleAmount,
+    sumAmounts,
+    toMinorUnits,
+} from './money';
 
 test('amounts add without floating-point error', () => {
     expect(sumAmounts([0.1, 0.2])).toBe(0.3);
@@ -16,10 +22,19 @@ test('a half rounds away from zero', () => {
 
 test('scaleAmount equals BigInt arithmetic up to the largest rate and month', () => {
     fc.assert(
-        fc.property(fc.nat(100_000_000), fc.nat(31 * 24 * 60 + 60), (rate, minutes) => {
-            const expected = (2n * BigInt(rate) * BigInt(minutes) + 60n) / 120n;
-            expect(toMinorUnits(scaleAmount(fromMinorUnits(rate), minutes, 60))).toBe(Number(expected));
-        }),
+        fc.property(
+            fc.nat(100_000_000),
+            fc.nat(31 * 24 * 60 + 60),
+            (rate, minutes) => {
+                const expected =
+                    (2n * BigInt(rate) * BigInt(minutes) + 60n) / 120n;
+                expect(
+                    toMinorUnits(
+                        scaleAmount(fromMinorUnits(rate), minutes, 60),
+                    ),
+                ).toBe(Number(expected));
+            },
+        ),
         { seed: 5, numRuns: 500 },
     );
 });

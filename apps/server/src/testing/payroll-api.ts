@@ -4,12 +4,16 @@ import { requireSuccess } from './test-server';
 
 /** Posts `body` to `path` and returns the first changed record. */
 export async function postRecord(member, path, body?) {
-    return requireSuccess(await member.sendCircleRequest('POST', path, body)).changes[0].record;
+    return requireSuccess(await member.sendCircleRequest('POST', path, body))
+        .changes[0].record;
 }
 
 /** Adds a caregiver who is linked to `circle.caregiver`, and returns the id. */
 export async function createCaregiver(circle, terms = {}) {
-    const input = buildCaregiverInput({ userId: circle.caregiver.id, ...terms });
+    const input = buildCaregiverInput({
+        userId: circle.caregiver.id,
+        ...terms,
+    });
     await postRecord(circle.admin, '/caregivers', input);
     return input.id;
 }
@@ -19,7 +23,17 @@ export async function createApprovedShifts({ admin }, shifts) {
     await postRecord(admin, '/shifts/approve', { shifts });
 }
 
-export async function createFinalPayslip({ admin }, caregiverId, month, adjustments?) {
-    const { id } = await postRecord(admin, '/payslips', { id: randomUUID(), caregiverId, month, adjustments });
+export async function createFinalPayslip(
+    { admin },
+    caregiverId,
+    month,
+    adjustments?,
+) {
+    const { id } = await postRecord(admin, '/payslips', {
+        id: randomUUID(),
+        caregiverId,
+        month,
+        adjustments,
+    });
     return postRecord(admin, `/payslips/${id}/finalize`);
 }

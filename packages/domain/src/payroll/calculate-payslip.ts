@@ -1,7 +1,22 @@
 import { applyPercent, scaleAmount, sumAmounts, type Amount } from '../money';
-import { addMonths, getMonthEnd, getMonthStart, listDates, type LocalMonth } from '../time/local-date';
+import {
+    addMonths,
+    getMonthEnd,
+    getMonthStart,
+    listDates,
+    type LocalMonth,
+} from '../time/local-date';
 import { calculateLeaveBalance } from './leave-balance';
-import type { Adjustment, Caregiver, PayLine, PayslipCalculation, PayTerms, Shift, WorkKind, WorkTime } from './records';
+import type {
+    Adjustment,
+    Caregiver,
+    PayLine,
+    PayslipCalculation,
+    PayTerms,
+    Shift,
+    WorkKind,
+    WorkTime,
+} from './records';
 import { calculateWorkTime } from './work-time';
 
 export interface PayslipInputs {
@@ -20,7 +35,10 @@ export function countMonthDays(month: LocalMonth): number {
 }
 
 /** The share of the monthly base for the calendar days of employment in `month`. */
-export function buildBaseLine({ startDate, endDate, baseRate }: Caregiver, month: LocalMonth): PayLine {
+export function buildBaseLine(
+    { startDate, endDate, baseRate }: Caregiver,
+    month: LocalMonth,
+): PayLine {
     const quantity = listDates(getMonthStart(month), getMonthEnd(month)).filter(
         (date) => date >= startDate && date <= (endDate ?? date),
     ).length;
@@ -33,7 +51,11 @@ export function buildBaseLine({ startDate, endDate, baseRate }: Caregiver, month
     };
 }
 
-function buildWorkLine(kind: WorkKind, rate: Amount, { minutes, premiumDays }: WorkTime): PayLine {
+function buildWorkLine(
+    kind: WorkKind,
+    rate: Amount,
+    { minutes, premiumDays }: WorkTime,
+): PayLine {
     const isPerDay = kind !== 'regular' && premiumDays !== null;
     const quantity = isPerDay ? premiumDays[kind] : minutes[kind];
     return {
@@ -81,7 +103,10 @@ export function calculatePayslip(inputs: PayslipInputs): PayslipCalculation {
     const workTime = calculateWorkTime(shifts, month, caregiver, timezone);
 
     const baseLine: PayLine = isMonthly
-        ? { ...buildBaseLine(caregiver, month), ...(basePay !== null && { unit: 'fixed', amount: basePay }) }
+        ? {
+              ...buildBaseLine(caregiver, month),
+              ...(basePay !== null && { unit: 'fixed', amount: basePay }),
+          }
         : buildWorkLine('regular', caregiver.baseRate, workTime);
     const premiumLines = [
         buildWorkLine('restDay', caregiver.restDayRate, workTime),
@@ -92,7 +117,9 @@ export function calculatePayslip(inputs: PayslipInputs): PayslipCalculation {
     const gross = sumItems([...lines, ...adjustments.filter(isAddition)]);
     const employeeDeduct = applyPercent(gross, caregiver.employeeDeductPct);
     const net = sumAmounts([gross, -employeeDeduct]);
-    const withheldAmount = sumItems(adjustments.filter((adjustment) => !isAddition(adjustment)));
+    const withheldAmount = sumItems(
+        adjustments.filter((adjustment) => !isAddition(adjustment)),
+    );
     const employerSs = applyPercent(gross, caregiver.employerSsPct);
     const setAside = applyPercent(baseLine.amount, caregiver.setAsidePct ?? 0);
     return {
@@ -117,6 +144,10 @@ export function calculatePayslip(inputs: PayslipInputs): PayslipCalculation {
         employerSs,
         setAside,
         totalCost: sumAmounts([gross, employerSs, setAside]),
-        leaveBalance: calculateLeaveBalance(caregiver, shifts, getMonthStart(addMonths(month, 1))).balanceDays,
+        leaveBalance: calculateLeaveBalance(
+            caregiver,
+            shifts,
+            getMonthStart(addMonths(month, 1)),
+        ).balanceDays,
     };
 }

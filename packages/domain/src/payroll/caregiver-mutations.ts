@@ -5,15 +5,43 @@ import { createConflictError, createValidationError } from '../errors';
 import { LOCALES } from '../locales';
 import { createAmountField } from '../money';
 import { defineDeletionMutations } from '../sync/deletion-mutations';
-import { defineMutation, deleteRecord, NO_WRITES, putRecord, type MutationOutcome, type RecordWrite } from '../sync/mutation';
-import { findRecord, findStoredRecord, listRecords, requireRecord, type RecordReader } from '../sync/reads';
+import {
+    defineMutation,
+    deleteRecord,
+    NO_WRITES,
+    putRecord,
+    type MutationOutcome,
+    type RecordWrite,
+} from '../sync/mutation';
+import {
+    findRecord,
+    findStoredRecord,
+    listRecords,
+    requireRecord,
+    type RecordReader,
+} from '../sync/reads';
 import type { Instant } from '../time/zoned-time';
 import {
-    createBooleanField, createDateField, createEnumField, createIdField, createListField, createNumberField,
-    createObjectSchema, createTextField, createWeekdayField, makeOptional,
+    createBooleanField,
+    createDateField,
+    createEnumField,
+    createIdField,
+    createListField,
+    createNumberField,
+    createObjectSchema,
+    createTextField,
+    createWeekdayField,
+    makeOptional,
 } from '../validation/fields';
 import { unlinkCaregiverAccount } from './member-removal';
-import { CAREGIVER_ORIGINS, DOCUMENT_KINDS, PAY_TYPES, PREMIUM_UNITS, type Caregiver, type CaregiverProfile } from './records';
+import {
+    CAREGIVER_ORIGINS,
+    DOCUMENT_KINDS,
+    PAY_TYPES,
+    PREMIUM_UNITS,
+    type Caregiver,
+    type CaregiverProfile,
+} from './records';
 
 const premiumRateField = createAmountField({ min: 0 });
 const percentField = createNumberField({ min: 0, max: 100, decimalCount: 2 });
@@ -33,18 +61,31 @@ const caregiverFields = {
     employerSsPct: percentField,
     active: createBooleanField().optional(),
     endDate: createDateField().nullable().optional(),
-    priorLeaveDays: createNumberField({ min: 0, max: 9999, decimalCount: 2 }).nullable().optional(),
+    priorLeaveDays: createNumberField({ min: 0, max: 9999, decimalCount: 2 })
+        .nullable()
+        .optional(),
     premiumUnit: createEnumField(PREMIUM_UNITS).optional(),
     setAsidePct: percentField.nullable().optional(),
-    holidaysPerYear: createNumberField({ min: 0, max: 366 }).nullable().optional(),
+    holidaysPerYear: createNumberField({ min: 0, max: 366 })
+        .nullable()
+        .optional(),
     documents: createListField(
-        createObjectSchema({ kind: createEnumField(DOCUMENT_KINDS), expiryDate: createDateField() }),
+        createObjectSchema({
+            kind: createEnumField(DOCUMENT_KINDS),
+            expiryDate: createDateField(),
+        }),
         { max: DOCUMENT_KINDS.length },
     ).optional(),
     payslipLocale: createEnumField(LOCALES).nullable().optional(),
 };
 
-function toProfile({ id, circleId, name, restWeekday, active }: Caregiver): CaregiverProfile {
+function toProfile({
+    id,
+    circleId,
+    name,
+    restWeekday,
+    active,
+}: Caregiver): CaregiverProfile {
     return { id, circleId, name, restWeekday, active };
 }
 
@@ -57,21 +98,35 @@ function assertConsistent({ startDate, endDate, documents }: Caregiver): void {
         });
     }
     if (new Set(documents.map(({ kind }) => kind)).size < documents.length) {
-        throw createValidationError({ path: 'documents', code: 'invalid', message: 'documents must have at most one item of each kind' });
+        throw createValidationError({
+            path: 'documents',
+            code: 'invalid',
+            message: 'documents must have at most one item of each kind',
+        });
     }
 }
 
-function* setMemberLink(userId: string | null | undefined, caregiverId: string | null): RecordReader<RecordWrite[]> {
+function* setMemberLink(
+    userId: string | null | undefined,
+    caregiverId: string | null,
+): RecordReader<RecordWrite[]> {
     const member = userId && (yield* findRecord('member', userId));
     return member ? [putRecord('member', { ...member, caregiverId })] : [];
 }
 
 /** Writes `caregiver` with its profile, and moves the account link if it differs from that of `previous`. */
-function* writeCaregiver(caregiver: Caregiver, now: Instant, previous?: Caregiver): RecordReader<MutationOutcome> {
+function* writeCaregiver(
+    caregiver: Caregiver,
+    now: Instant,
+    previous?: Caregiver,
+): RecordReader<MutationOutcome> {
     assertConsistent(caregiver);
     const { id, userId, documents } = caregiver;
     const writes = [
-        putRecord('caregiver', { ...caregiver, documentCheckAt: documents.length > 0 ? now : null }),
+        putRecord('caregiver', {
+            ...caregiver,
+            documentCheckAt: documents.length > 0 ? now : null,
+        }),
         putRecord('caregiverProfile', toProfile(caregiver)),
     ];
     if (userId !== previous?.userId) {
@@ -116,15 +171,24 @@ export const editCaregiver = defineMutation({
     method: 'PATCH',
     path: '/caregivers/:id',
     permission: 'payroll.manage',
-    schema: createObjectSchema({ id: createIdField(), ...makeOptional(caregiverFields) }),
+    schema: createObjectSchema({
+        id: createIdField(),
+        ...makeOptional(caregiverFields),
+    }),
     *apply(patch, { now }) {
         const previous = yield* requireRecord('caregiver', patch.id);
         const caregiver = applyPatch(previous, patch);
-        return isDeepEqual(caregiver, previous) ? NO_WRITES : yield* writeCaregiver(caregiver, now, previous);
+        return isDeepEqual(caregiver, previous)
+            ? NO_WRITES
+            : yield* writeCaregiver(caregiver, now, previous);
     },
 });
 
-const { remove } = defineDeletionMutations({ type: 'caregiver', path: '/caregivers', permission: 'payroll.manage' });
+const { remove } = defineDeletionMutations({
+    type: 'caregiver',
+    path: '/caregivers',
+    permission: 'payroll.manage',
+});
 
 /** Deletes a caregiver with the shifts and drafts. One with a final payslip can only be made inactive. */
 export const deleteCaregiver = defineMutation<{ id: string }>({
@@ -136,7 +200,10 @@ export const deleteCaregiver = defineMutation<{ id: string }>({
         const filter = { where: { caregiverId: id } };
         const payslips = yield* listRecords('payslip', filter);
         if (payslips.some((payslip) => payslip.state === 'final')) {
-            throw createConflictError('caregiver_has_payslips', `caregiver "${id}" has a final payslip; set active to false instead`);
+            throw createConflictError(
+                'caregiver_has_payslips',
+                `caregiver "${id}" has a final payslip; set active to false instead`,
+            );
         }
         const shifts = yield* listRecords('shift', filter);
         return {

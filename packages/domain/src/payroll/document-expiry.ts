@@ -1,5 +1,8 @@
 import { sortBy } from '../collections';
-import type { NotificationRequest, NotificationText } from '../notifications/notification';
+import type {
+    NotificationRequest,
+    NotificationText,
+} from '../notifications/notification';
 import { NO_WRITES, putRecord, type MutationOutcome } from '../sync/mutation';
 import { findRecord, type RecordReader } from '../sync/reads';
 import { addDays, countDaysBetween, type LocalDate } from '../time/local-date';
@@ -11,35 +14,69 @@ const LAST_NOTICE_DAYS = 14;
 const NOTICE_TIME = '08:00';
 
 const EXPIRY_TEXT: NotificationText = {
-    en: { title: 'A caregiver’s document expires soon', body: 'Open Marva to see which one to renew.' },
-    he: { title: 'תוקף של מסמך העסקה עומד לפוג', body: 'במרווה אפשר לראות מה צריך לחדש.' },
-    ar: { title: 'وثيقة توظيف تنتهي صلاحيتها قريبًا', body: 'التفاصيل عمّا يلزم تجديده في مارفا.' },
-    ru: { title: 'Скоро истекает документ сиделки', body: 'Откройте Марву и посмотрите, что продлить.' },
+    en: {
+        title: 'A caregiver’s document expires soon',
+        body: 'Open Marva to see which one to renew.',
+    },
+    he: {
+        title: 'תוקף של מסמך העסקה עומד לפוג',
+        body: 'במרווה אפשר לראות מה צריך לחדש.',
+    },
+    ar: {
+        title: 'وثيقة توظيف تنتهي صلاحيتها قريبًا',
+        body: 'التفاصيل عمّا يلزم تجديده في مارفا.',
+    },
+    ru: {
+        title: 'Скоро истекает документ сиделки',
+        body: 'Откройте Марву и посмотрите, что продлить.',
+    },
 };
 
 /** A document that outlasts the employment needs no renewal. */
-function listRenewableDocuments({ active, endDate, documents }: Caregiver): CaregiverDocument[] {
-    return documents.filter(({ expiryDate }) => active && (!endDate || expiryDate < endDate));
+function listRenewableDocuments({
+    active,
+    endDate,
+    documents,
+}: Caregiver): CaregiverDocument[] {
+    return documents.filter(
+        ({ expiryDate }) => active && (!endDate || expiryDate < endDate),
+    );
 }
 
 /** Lists the documents that have expired or are within the first notice period, earliest first. */
-export function listExpiringDocuments(caregiver: Caregiver, today: LocalDate): CaregiverDocument[] {
-    return sortBy(listRenewableDocuments(caregiver), ({ expiryDate }) => expiryDate).filter(
-        ({ expiryDate }) => countDaysBetween(today, expiryDate) <= FIRST_NOTICE_DAYS,
+export function listExpiringDocuments(
+    caregiver: Caregiver,
+    today: LocalDate,
+): CaregiverDocument[] {
+    return sortBy(
+        listRenewableDocuments(caregiver),
+        ({ expiryDate }) => expiryDate,
+    ).filter(
+        ({ expiryDate }) =>
+            countDaysBetween(today, expiryDate) <= FIRST_NOTICE_DAYS,
     );
 }
 
 /** Requests the latest due notice of each document, and moves `documentCheckAt` to the next notice. */
-export function* checkDocumentExpiry(caregiverId: string, now: Instant, timezone: string): RecordReader<MutationOutcome> {
+export function* checkDocumentExpiry(
+    caregiverId: string,
+    now: Instant,
+    timezone: string,
+): RecordReader<MutationOutcome> {
     const caregiver = yield* findRecord('caregiver', caregiverId);
-    if (!caregiver?.documentCheckAt || caregiver.documentCheckAt > now) return NO_WRITES;
+    if (!caregiver?.documentCheckAt || caregiver.documentCheckAt > now)
+        return NO_WRITES;
 
     const notifications: NotificationRequest[] = [];
     const futureInstants: Instant[] = [];
     for (const { kind, expiryDate } of listRenewableDocuments(caregiver)) {
         if (expiryDate < toLocalDate(now, timezone)) continue;
         for (const dayCount of [LAST_NOTICE_DAYS, FIRST_NOTICE_DAYS]) {
-            const dueAt = toInstant(addDays(expiryDate, -dayCount), NOTICE_TIME, timezone);
+            const dueAt = toInstant(
+                addDays(expiryDate, -dayCount),
+                NOTICE_TIME,
+                timezone,
+            );
             if (dueAt > now) {
                 futureInstants.push(dueAt);
                 continue;
@@ -55,5 +92,8 @@ export function* checkDocumentExpiry(caregiverId: string, now: Instant, timezone
         }
     }
     const documentCheckAt = futureInstants.sort()[0] ?? null;
-    return { writes: [putRecord('caregiver', { ...caregiver, documentCheckAt })], notifications };
+    return {
+        writes: [putRecord('caregiver', { ...caregiver, documentCheckAt })],
+        notifications,
+    };
 }

@@ -13,9 +13,15 @@ export interface LeaveBalance {
 
 /** Counts the whole months from `startDate` to the start of `date`. */
 function countCompletedMonths(startDate: LocalDate, date: LocalDate): number {
-    const toMonthIndex = (value: LocalDate): number => Number(value.slice(0, 4)) * 12 + Number(value.slice(5, 7));
+    const toMonthIndex = (value: LocalDate): number =>
+        Number(value.slice(0, 4)) * 12 + Number(value.slice(5, 7));
     const isLastMonthPartial = date.slice(8) < startDate.slice(8);
-    return Math.max(0, toMonthIndex(date) - toMonthIndex(startDate) - Number(isLastMonthPartial));
+    return Math.max(
+        0,
+        toMonthIndex(date) -
+            toMonthIndex(startDate) -
+            Number(isLastMonthPartial),
+    );
 }
 
 /** Returns the balance at the start of `date`. Approved leave from `date` on counts only with `includesFutureLeave`. */
@@ -25,7 +31,10 @@ export function calculateLeaveBalance(
     date: LocalDate,
     { includesFutureLeave = false }: { includesFutureLeave?: boolean } = {},
 ): LeaveBalance {
-    const completedMonthCount = countCompletedMonths(startDate, endDate && endDate < date ? addDays(endDate, 1) : date);
+    const completedMonthCount = countCompletedMonths(
+        startDate,
+        endDate && endDate < date ? addDays(endDate, 1) : date,
+    );
     const leaveDates = shifts
         .filter(isApproved)
         .flatMap((shift) => shift.leaveDates)
@@ -33,5 +42,10 @@ export function calculateLeaveBalance(
     // Days have two decimals, as amounts do, and share their exact arithmetic.
     const earnedDays = scaleAmount(leaveDaysPerYear, completedMonthCount, 12);
     const takenDays = sumAmounts([priorLeaveDays ?? 0, leaveDates.length]);
-    return { completedMonthCount, earnedDays, takenDays, balanceDays: sumAmounts([earnedDays, -takenDays]) };
+    return {
+        completedMonthCount,
+        earnedDays,
+        takenDays,
+        balanceDays: sumAmounts([earnedDays, -takenDays]),
+    };
 }

@@ -1,11 +1,27 @@
 import { createConflictError } from '../errors';
 import { buildExpense } from '../expenses/mutations';
 import { DEFAULT_CURRENCY } from '../money';
-import { defineMutation, deleteRecord, NO_WRITES, putRecord, type RecordWrite } from '../sync/mutation';
-import { findRecord, findStoredRecord, listRecords, requireRecord, type RecordReader } from '../sync/reads';
+import {
+    defineMutation,
+    deleteRecord,
+    NO_WRITES,
+    putRecord,
+    type RecordWrite,
+} from '../sync/mutation';
+import {
+    findRecord,
+    findStoredRecord,
+    listRecords,
+    requireRecord,
+    type RecordReader,
+} from '../sync/reads';
 import { addMonths, getMonthStart } from '../time/local-date';
 import { toLocalDate } from '../time/zoned-time';
-import { createIdField, createObjectSchema, createOptionalTextField } from '../validation/fields';
+import {
+    createIdField,
+    createObjectSchema,
+    createOptionalTextField,
+} from '../validation/fields';
 import { getPayslipExpenseId, getPayslipStatus } from './payslip-history';
 import type { Payslip } from './records';
 
@@ -16,14 +32,20 @@ export const addPayslipExpense = defineMutation({
     path: '/payslips/:id/expense',
     permission: 'payroll.manage',
     isOnlineOnly: true,
-    schema: createObjectSchema({ id: createIdField(), note: createOptionalTextField(500) }),
+    schema: createObjectSchema({
+        id: createIdField(),
+        note: createOptionalTextField(500),
+    }),
     *apply({ id, note }, context) {
         const payslip = yield* requireRecord('payslip', id);
         const { caregiverId, month, totalCost } = payslip;
         const expenseId = getPayslipExpenseId(payslip);
         if (yield* findRecord('expense', expenseId)) return NO_WRITES;
 
-        const status = getPayslipStatus(payslip, yield* listRecords('payslip', { where: { caregiverId, month } }));
+        const status = getPayslipStatus(
+            payslip,
+            yield* listRecords('payslip', { where: { caregiverId, month } }),
+        );
         if (status !== 'final' || totalCost === 0) {
             throw createConflictError(
                 'payslip_not_payable',
@@ -33,7 +55,15 @@ export const addPayslipExpense = defineMutation({
         const today = toLocalDate(context.now, context.timezone);
         const payDate = getMonthStart(addMonths(month, 1));
         const expense = buildExpense(
-            { id: expenseId, amount: totalCost, category: 'caregiver', date: payDate < today ? payDate : today, payerId: context.actor.id, note, payslipId: id },
+            {
+                id: expenseId,
+                amount: totalCost,
+                category: 'caregiver',
+                date: payDate < today ? payDate : today,
+                payerId: context.actor.id,
+                note,
+                payslipId: id,
+            },
             context,
         );
         return { writes: [putRecord('expense', expense)] };
@@ -41,10 +71,21 @@ export const addPayslipExpense = defineMutation({
 });
 
 /** Moves the month's expense to `correction`. A deleted one is updated too, so that a restore has the corrected amount. */
-export function* updatePayslipExpense(correction: Payslip): RecordReader<RecordWrite[]> {
-    const stored = yield* findStoredRecord('expense', getPayslipExpenseId(correction));
+export function* updatePayslipExpense(
+    correction: Payslip,
+): RecordReader<RecordWrite[]> {
+    const stored = yield* findStoredRecord(
+        'expense',
+        getPayslipExpenseId(correction),
+    );
     if (!stored) return [];
-    if (correction.totalCost === 0) return [deleteRecord('expense', stored.record)];
-    const record = { ...stored.record, amount: correction.totalCost, currency: DEFAULT_CURRENCY, payslipId: correction.id };
+    if (correction.totalCost === 0)
+        return [deleteRecord('expense', stored.record)];
+    const record = {
+        ...stored.record,
+        amount: correction.totalCost,
+        currency: DEFAULT_CURRENCY,
+        payslipId: correction.id,
+    };
     return [{ type: 'expense', record, isDeleted: stored.isDeleted }];
 }

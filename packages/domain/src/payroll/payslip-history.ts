@@ -2,8 +2,19 @@ import isDeepEqual from 'fast-deep-equal';
 import { groupBy, sortBy } from '../collections';
 import { deriveId } from '../ids';
 import { sumAmounts, type Amount } from '../money';
-import { addMonths, getMonth, type LocalDate, type LocalMonth } from '../time/local-date';
-import type { Adjustment, Caregiver, Payslip, PayslipCalculation, Shift } from './records';
+import {
+    addMonths,
+    getMonth,
+    type LocalDate,
+    type LocalMonth,
+} from '../time/local-date';
+import type {
+    Adjustment,
+    Caregiver,
+    Payslip,
+    PayslipCalculation,
+    Shift,
+} from './records';
 import { calculateWorkTime } from './work-time';
 
 // Every `payslips` parameter holds the payslips of one caregiver.
@@ -25,11 +36,16 @@ export interface QuarterTotal {
 /** Lists the final payslips that no final correction supersedes: at most one per month. */
 export function listEffectivePayslips(payslips: readonly Payslip[]): Payslip[] {
     const finals = payslips.filter((payslip) => payslip.state === 'final');
-    const supersededIds = new Set(finals.map((payslip) => payslip.supersedesId));
+    const supersededIds = new Set(
+        finals.map((payslip) => payslip.supersedesId),
+    );
     return finals.filter((payslip) => !supersededIds.has(payslip.id));
 }
 
-export function findMonthPayslips(payslips: readonly Payslip[], month: LocalMonth): MonthPayslips {
+export function findMonthPayslips(
+    payslips: readonly Payslip[],
+    month: LocalMonth,
+): MonthPayslips {
     const monthPayslips = payslips.filter((payslip) => payslip.month === month);
     return {
         draft: monthPayslips.find((payslip) => payslip.state === 'draft'),
@@ -39,41 +55,74 @@ export function findMonthPayslips(payslips: readonly Payslip[], month: LocalMont
 
 export type PayslipStatus = 'draft' | 'correction' | 'final' | 'superseded';
 
-export function getPayslipStatus(payslip: Payslip, payslips: readonly Payslip[]): PayslipStatus {
-    if (payslip.state === 'draft') return payslip.supersedesId ? 'correction' : 'draft';
-    return findMonthPayslips(payslips, payslip.month).final?.id === payslip.id ? 'final' : 'superseded';
+export function getPayslipStatus(
+    payslip: Payslip,
+    payslips: readonly Payslip[],
+): PayslipStatus {
+    if (payslip.state === 'draft')
+        return payslip.supersedesId ? 'correction' : 'draft';
+    return findMonthPayslips(payslips, payslip.month).final?.id === payslip.id
+        ? 'final'
+        : 'superseded';
 }
 
 /** Returns last month until its payslip is final, then the current one, within the months of employment. */
-export function getMonthToPay({ startDate, endDate }: Caregiver, payslips: readonly Payslip[], today: LocalDate): LocalMonth {
+export function getMonthToPay(
+    { startDate, endDate }: Caregiver,
+    payslips: readonly Payslip[],
+    today: LocalDate,
+): LocalMonth {
     const lastMonth = addMonths(getMonth(today), -1);
-    const month = findMonthPayslips(payslips, lastMonth).final ? getMonth(today) : lastMonth;
+    const month = findMonthPayslips(payslips, lastMonth).final
+        ? getMonth(today)
+        : lastMonth;
     if (month < getMonth(startDate)) return getMonth(startDate);
     return endDate && getMonth(endDate) < month ? getMonth(endDate) : month;
 }
 
-export function isPayslipCurrent(payslip: Payslip, calculation: PayslipCalculation): boolean {
+export function isPayslipCurrent(
+    payslip: Payslip,
+    calculation: PayslipCalculation,
+): boolean {
     return isDeepEqual(payslip, { ...payslip, ...calculation });
 }
 
 /** True when the approved `shifts` no longer total what `payslip` froze. */
-export function hasWorkTimeChanged(payslip: Payslip, shifts: readonly Shift[], timezone: string): boolean {
-    return !isDeepEqual(payslip.workTime, calculateWorkTime(shifts, payslip.month, payslip.terms, timezone));
+export function hasWorkTimeChanged(
+    payslip: Payslip,
+    shifts: readonly Shift[],
+    timezone: string,
+): boolean {
+    return !isDeepEqual(
+        payslip.workTime,
+        calculateWorkTime(shifts, payslip.month, payslip.terms, timezone),
+    );
 }
 
 /** Lists last month's adjustments that `calculation` lacks, except advances and unpaid days. */
-export function listRepeatableAdjustments(payslips: readonly Payslip[], calculation: PayslipCalculation): Adjustment[] {
-    const { final, draft } = findMonthPayslips(payslips, addMonths(calculation.month, -1));
+export function listRepeatableAdjustments(
+    payslips: readonly Payslip[],
+    calculation: PayslipCalculation,
+): Adjustment[] {
+    const { final, draft } = findMonthPayslips(
+        payslips,
+        addMonths(calculation.month, -1),
+    );
     return ((final ?? draft)?.adjustments ?? []).filter(
         ({ kind, amount, label }) =>
             kind !== 'advance' &&
             amount > 0 &&
-            !calculation.adjustments.some((existing) => existing.kind === kind && existing.label === label),
+            !calculation.adjustments.some(
+                (existing) =>
+                    existing.kind === kind && existing.label === label,
+            ),
     );
 }
 
 /** Totals the effective payslips by calendar quarter, newest first. */
-export function listQuarterTotals(payslips: readonly Payslip[]): QuarterTotal[] {
+export function listQuarterTotals(
+    payslips: readonly Payslip[],
+): QuarterTotal[] {
     const quarters = groupBy(
         sortBy(listEffectivePayslips(payslips), ({ month }) => month, 'desc'),
         ({ month }) => addMonths(month, -((Number(month.slice(5)) - 1) % 3)),
@@ -88,10 +137,15 @@ export function listQuarterTotals(payslips: readonly Payslip[]): QuarterTotal[] 
 }
 
 export function sumSetAside(payslips: readonly Payslip[]): Amount {
-    return sumAmounts(listEffectivePayslips(payslips).map((payslip) => payslip.setAside));
+    return sumAmounts(
+        listEffectivePayslips(payslips).map((payslip) => payslip.setAside),
+    );
 }
 
 /** A month's payslip and all its corrections share one expense. */
-export function getPayslipExpenseId({ caregiverId, month }: Pick<Payslip, 'caregiverId' | 'month'>): string {
+export function getPayslipExpenseId({
+    caregiverId,
+    month,
+}: Pick<Payslip, 'caregiverId' | 'month'>): string {
     return deriveId('payslip-expense', caregiverId, month);
 }

@@ -3,11 +3,23 @@ import { expenseDeletion } from '../expenses/mutations';
 import { createPayrollCircle } from '../testing/payroll-circle';
 import { editCaregiver } from './caregiver-mutations';
 import { addPayslipExpense } from './payslip-expense';
-import { getMonthToPay, getPayslipStatus, hasWorkTimeChanged, listQuarterTotals, listRepeatableAdjustments, sumSetAside } from './payslip-history';
-import { deletePayslipDraft, finalizePayslip, savePayslip } from './payslip-mutations';
+import {
+    getMonthToPay,
+    getPayslipStatus,
+    hasWorkTimeChanged,
+    listQuarterTotals,
+    listRepeatableAdjustments,
+    sumSetAside,
+} from './payslip-history';
+import {
+    deletePayslipDraft,
+    finalizePayslip,
+    savePayslip,
+} from './payslip-mutations';
 import { editShift } from './shift-mutations';
 
-const createMonthlyCircle = (terms = {}) => createPayrollCircle({ payType: 'monthly', baseRate: 6000, ...terms });
+const createMonthlyCircle = (terms = {}) =>
+    createPayrollCircle({ payType: 'monthly', baseRate: 6000, ...terms });
 const TRAVEL = { label: 'Travel', amount: 200, kind: 'addition' };
 
 test('a month has one draft, and saving it again changes nothing', () => {
@@ -15,42 +27,77 @@ test('a month has one draft, and saving it again changes nothing', () => {
     circle.addDraft('2026-12');
     const draft = circle.addDraft('2026-12', { adjustments: [TRAVEL] });
     expect(circle.listRecords('payslip')).toEqual([draft]);
-    expect(circle.applyMutation('admin', savePayslip, draft)).toEqual({ writes: [] });
-    expect(() => circle.addDraft('2026-11', { id: draft.id })).toThrow('another caregiver or month');
+    expect(circle.applyMutation('admin', savePayslip, draft)).toEqual({
+        writes: [],
+    });
+    expect(() => circle.addDraft('2026-11', { id: draft.id })).toThrow(
+        'another caregiver or month',
+    );
 });
 
 test.each([
     [{ ...TRAVEL, amount: -6000.01 }, 'gross negative'],
-    [{ ...TRAVEL, amount: -5, kind: 'advance' }, 'adjustments[0].amount must be above 0'],
+    [
+        { ...TRAVEL, amount: -5, kind: 'advance' },
+        'adjustments[0].amount must be above 0',
+    ],
     [{ ...TRAVEL, amount: 1_000_000 }, 'totalCost of at most'],
 ])('the adjustment %o is refused', (adjustment, expected) => {
-    expect(() => createMonthlyCircle().addDraft('2026-12', { adjustments: [adjustment] })).toThrow(expected);
+    expect(() =>
+        createMonthlyCircle().addDraft('2026-12', {
+            adjustments: [adjustment],
+        }),
+    ).toThrow(expected);
 });
 
 test('a final payslip is locked and retains names and rates; its correction supersedes it once final', () => {
     const circle = createMonthlyCircle();
     const original = circle.addFinal('2026-12');
-    circle.requireMutation(editCaregiver, { id: circle.caregiverId, name: 'Maria Cruz', baseRate: 6500 });
+    circle.requireMutation(editCaregiver, {
+        id: circle.caregiverId,
+        name: 'Maria Cruz',
+        baseRate: 6500,
+    });
     for (const mutation of [savePayslip, deletePayslipDraft])
-        expect(circle.applyMutation('admin', mutation, original).error.code).toBe('payslip_final');
+        expect(
+            circle.applyMutation('admin', mutation, original).error.code,
+        ).toBe('payslip_final');
 
-    const listStatuses = () => circle.listRecords('payslip').map((payslip, _, payslips) => getPayslipStatus(payslip, payslips));
+    const listStatuses = () =>
+        circle
+            .listRecords('payslip')
+            .map((payslip, _, payslips) => getPayslipStatus(payslip, payslips));
     const correction = circle.addDraft('2026-12');
     expect(listStatuses()).toEqual(['final', 'correction']);
     circle.requireMutation(finalizePayslip, correction);
     expect(listStatuses()).toEqual(['superseded', 'final']);
     expect(circle.listRecords('payslip')).toMatchObject([
-        { caregiverName: 'Maria Santos', terms: { baseRate: 6000 }, gross: 6000 },
+        {
+            caregiverName: 'Maria Santos',
+            terms: { baseRate: 6000 },
+            gross: 6000,
+        },
         { caregiverName: 'Maria Cruz', gross: 6500, supersedesId: original.id },
     ]);
 });
 
 test('a change of shifts after finalizing is detected; a change of terms is not one', () => {
     const circle = createPayrollCircle();
-    const { id } = circle.addApprovedShift('2026-12-05 08:00', '2026-12-05 16:00');
+    const { id } = circle.addApprovedShift(
+        '2026-12-05 08:00',
+        '2026-12-05 16:00',
+    );
     const payslip = circle.addFinal('2026-12');
-    const hasChanged = () => hasWorkTimeChanged(payslip, circle.listRecords('shift'), circle.timezone);
-    circle.requireMutation(editCaregiver, { id: circle.caregiverId, premiumUnit: 'day' });
+    const hasChanged = () =>
+        hasWorkTimeChanged(
+            payslip,
+            circle.listRecords('shift'),
+            circle.timezone,
+        );
+    circle.requireMutation(editCaregiver, {
+        id: circle.caregiverId,
+        premiumUnit: 'day',
+    });
     expect(hasChanged()).toBe(false);
     circle.requireMutation(editShift, { id, kind: 'holiday' });
     expect(hasChanged()).toBe(true);
@@ -59,17 +106,28 @@ test('a change of shifts after finalizing is detected; a change of terms is not 
 test('a final payslip becomes one expense, which a correction updates even while it is deleted', () => {
     const circle = createMonthlyCircle();
     const draft = circle.addDraft('2026-12');
-    expect(circle.applyMutation('admin', addPayslipExpense, draft).error.code).toBe('payslip_not_payable');
+    expect(
+        circle.applyMutation('admin', addPayslipExpense, draft).error.code,
+    ).toBe('payslip_not_payable');
     circle.requireMutation(finalizePayslip, draft);
     const expense = circle.requireMutation(addPayslipExpense, draft);
-    expect(expense).toMatchObject({ amount: 6420, category: 'caregiver', date: '2027-01-01', payslipId: draft.id });
+    expect(expense).toMatchObject({
+        amount: 6420,
+        category: 'caregiver',
+        date: '2027-01-01',
+        payslipId: draft.id,
+    });
 
     circle.requireMutation(expenseDeletion.remove, expense);
     const correction = circle.addFinal('2026-12', { adjustments: [TRAVEL] });
     expect(circle.listRecords('expense')).toEqual([]);
     circle.requireMutation(expenseDeletion.restore, expense);
-    expect(circle.applyMutation('admin', addPayslipExpense, correction)).toEqual({ writes: [] });
-    expect(circle.listRecords('expense')).toEqual([{ ...expense, amount: 6634, payslipId: correction.id }]);
+    expect(
+        circle.applyMutation('admin', addPayslipExpense, correction),
+    ).toEqual({ writes: [] });
+    expect(circle.listRecords('expense')).toEqual([
+        { ...expense, amount: 6634, payslipId: correction.id },
+    ]);
 
     circle.addFinal('2026-12', { basePay: 0 });
     expect(circle.listRecords('expense')).toEqual([]);
@@ -79,15 +137,28 @@ test('last month’s adjustments are offered again, except advances and unpaid d
     const circle = createMonthlyCircle();
     const insurance = { label: 'Insurance', amount: 150, kind: 'deduction' };
     const previous = circle.addFinal('2026-11', {
-        adjustments: [TRAVEL, insurance, { label: 'Cash', amount: 400, kind: 'advance' }, { label: 'Unpaid', amount: -200, kind: 'addition' }],
+        adjustments: [
+            TRAVEL,
+            insurance,
+            { label: 'Cash', amount: 400, kind: 'advance' },
+            { label: 'Unpaid', amount: -200, kind: 'addition' },
+        ],
     });
-    expect(listRepeatableAdjustments([previous], circle.addDraft('2026-12'))).toEqual([TRAVEL, insurance]);
-    expect(listRepeatableAdjustments([previous], circle.addDraft('2026-12', { adjustments: [TRAVEL] }))).toEqual([insurance]);
+    expect(
+        listRepeatableAdjustments([previous], circle.addDraft('2026-12')),
+    ).toEqual([TRAVEL, insurance]);
+    expect(
+        listRepeatableAdjustments(
+            [previous],
+            circle.addDraft('2026-12', { adjustments: [TRAVEL] }),
+        ),
+    ).toEqual([insurance]);
 });
 
 test('quarter and set-aside totals exclude drafts and superseded payslips', () => {
     const circle = createMonthlyCircle({ setAsidePct: 10 });
-    for (const month of ['2026-09', '2026-10', '2026-11', '2026-11']) circle.addFinal(month);
+    for (const month of ['2026-09', '2026-10', '2026-11', '2026-11'])
+        circle.addFinal(month);
     circle.addDraft('2026-12');
     const payslips = circle.listRecords('payslip');
     expect(listQuarterTotals(payslips)).toMatchObject([
@@ -102,8 +173,17 @@ test.each([
     [{}, ['2026-12'], '2027-01'],
     [{ startDate: '2027-01-03' }, [], '2027-01'],
     [{ endDate: '2026-08-10' }, [], '2026-08'],
-])('the month to pay for terms %o and final months %o is %s', (terms, finalMonths, expected) => {
-    const circle = createMonthlyCircle(terms);
-    const payslips = finalMonths.map((month) => circle.addFinal(month));
-    expect(getMonthToPay(circle.getRecord('caregiver', circle.caregiverId), payslips, '2027-01-07')).toBe(expected);
-});
+])(
+    'the month to pay for terms %o and final months %o is %s',
+    (terms, finalMonths, expected) => {
+        const circle = createMonthlyCircle(terms);
+        const payslips = finalMonths.map((month) => circle.addFinal(month));
+        expect(
+            getMonthToPay(
+                circle.getRecord('caregiver', circle.caregiverId),
+                payslips,
+                '2027-01-07',
+            ),
+        ).toBe(expected);
+    },
+);

@@ -2,13 +2,30 @@ import isDeepEqual from 'fast-deep-equal';
 import { createConflictError, createValidationError } from '../errors';
 import { createAmountField, MAX_AMOUNT, MIN_AMOUNT } from '../money';
 import { defineDeletionMutations } from '../sync/deletion-mutations';
-import { defineMutation, deleteRecord, NO_WRITES, putRecord } from '../sync/mutation';
+import {
+    defineMutation,
+    deleteRecord,
+    NO_WRITES,
+    putRecord,
+} from '../sync/mutation';
 import { findStoredRecord, listRecords, requireRecord } from '../sync/reads';
-import { createEnumField, createIdField, createListField, createMonthField, createObjectSchema, createTextField, idSchema } from '../validation/fields';
+import {
+    createEnumField,
+    createIdField,
+    createListField,
+    createMonthField,
+    createObjectSchema,
+    createTextField,
+    idSchema,
+} from '../validation/fields';
 import { calculatePayslip, isAddition } from './calculate-payslip';
 import { updatePayslipExpense } from './payslip-expense';
 import { findMonthPayslips } from './payslip-history';
-import { ADJUSTMENT_KINDS, type Payslip, type PayslipCalculation } from './records';
+import {
+    ADJUSTMENT_KINDS,
+    type Payslip,
+    type PayslipCalculation,
+} from './records';
 import { listCaregiverShifts } from './shift-rules';
 import { getShiftWindow } from './work-time';
 
@@ -22,11 +39,18 @@ export const adjustmentSchema = createObjectSchema({
 
 function assertDraft({ id, state }: Payslip): void {
     if (state === 'final') {
-        throw createConflictError('payslip_final', `payslip "${id}" is final; save a correction under a new id`);
+        throw createConflictError(
+            'payslip_final',
+            `payslip "${id}" is final; save a correction under a new id`,
+        );
     }
 }
 
-function assertAmounts({ adjustments, gross, totalCost }: PayslipCalculation): void {
+function assertAmounts({
+    adjustments,
+    gross,
+    totalCost,
+}: PayslipCalculation): void {
     adjustments.forEach((adjustment, index) => {
         if (isAddition(adjustment) || adjustment.amount > 0) return;
         throw createValidationError({
@@ -64,25 +88,48 @@ export const savePayslip = defineMutation({
         id: createIdField(),
         caregiverId: createIdField(),
         month: createMonthField(),
-        adjustments: createListField(adjustmentSchema, { max: MAX_ADJUSTMENT_COUNT }).nullable().optional(),
+        adjustments: createListField(adjustmentSchema, {
+            max: MAX_ADJUSTMENT_COUNT,
+        })
+            .nullable()
+            .optional(),
         basePay: createAmountField({ min: 0 }).nullable().optional(),
     }),
-    *apply({ id, caregiverId, month, adjustments, basePay }, { circleId, now, timezone }) {
+    *apply(
+        { id, caregiverId, month, adjustments, basePay },
+        { circleId, now, timezone },
+    ) {
         const stored = (yield* findStoredRecord('payslip', id))?.record;
         if (stored) assertDraft(stored);
-        if (stored && (stored.caregiverId !== caregiverId || stored.month !== month)) {
-            throw createValidationError({ path: 'id', code: 'invalid', message: `id "${id}" belongs to a payslip of another caregiver or month` });
+        if (
+            stored &&
+            (stored.caregiverId !== caregiverId || stored.month !== month)
+        ) {
+            throw createValidationError({
+                path: 'id',
+                code: 'invalid',
+                message: `id "${id}" belongs to a payslip of another caregiver or month`,
+            });
         }
 
         const calculation = calculatePayslip({
             caregiver: yield* requireRecord('caregiver', caregiverId),
             patientName: (yield* requireRecord('circle', circleId)).patientName,
-            shifts: yield* listCaregiverShifts(caregiverId, getShiftWindow(month)),
-            month, timezone, adjustments, basePay,
+            shifts: yield* listCaregiverShifts(
+                caregiverId,
+                getShiftWindow(month),
+            ),
+            month,
+            timezone,
+            adjustments,
+            basePay,
         });
         assertAmounts(calculation);
 
-        const { draft, final } = findMonthPayslips(yield* listRecords('payslip', { where: { caregiverId, month } }), month);
+        const { draft, final } = findMonthPayslips(
+            yield* listRecords('payslip', { where: { caregiverId, month } }),
+            month,
+        );
         const payslip: Payslip = {
             ...calculation,
             id,
@@ -95,7 +142,8 @@ export const savePayslip = defineMutation({
         };
         if (isDeepEqual(payslip, draft)) return NO_WRITES;
         const writes = [putRecord('payslip', payslip)];
-        if (draft && draft.id !== id) writes.push(deleteRecord('payslip', draft));
+        if (draft && draft.id !== id)
+            writes.push(deleteRecord('payslip', draft));
         return { writes };
     },
 });
@@ -113,7 +161,12 @@ export const finalizePayslip = defineMutation({
         if (payslip.state === 'final') return NO_WRITES;
         return {
             writes: [
-                putRecord('payslip', { ...payslip, state: 'final', finalizedBy: actor.id, finalizedAt: now }),
+                putRecord('payslip', {
+                    ...payslip,
+                    state: 'final',
+                    finalizedBy: actor.id,
+                    finalizedAt: now,
+                }),
                 ...(yield* updatePayslipExpense(payslip)),
             ],
         };
@@ -121,6 +174,11 @@ export const finalizePayslip = defineMutation({
 });
 
 export const deletePayslipDraft = defineMutation({
-    ...defineDeletionMutations({ type: 'payslip', path: '/payslips', permission: 'payroll.manage', assertAllowed: assertDraft }).remove,
+    ...defineDeletionMutations({
+        type: 'payslip',
+        path: '/payslips',
+        permission: 'payroll.manage',
+        assertAllowed: assertDraft,
+    }).remove,
     isOnlineOnly: true,
 });

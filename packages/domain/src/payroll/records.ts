@@ -146,7 +146,10 @@ export interface Payslip extends PayslipCalculation {
 }
 
 export function canAccessHours(member: Member, caregiverId: string): boolean {
-    return hasPermission(member.role, 'payroll.manage') || member.caregiverId === caregiverId;
+    return (
+        hasPermission(member.role, 'payroll.manage') ||
+        member.caregiverId === caregiverId
+    );
 }
 
 export const payrollRecords = {
@@ -166,7 +169,10 @@ export const payrollRecords = {
         history: {
             keyType: 'instant',
             // The leave balance needs every leave record, and a running shift must stay reachable.
-            getSortKey: (shift) => shift.kind === 'leave' || shift.end === null ? null : shift.start,
+            getSortKey: (shift) =>
+                shift.kind === 'leave' || shift.end === null
+                    ? null
+                    : shift.start,
         },
     }),
     payslip: defineRecord<Payslip>({

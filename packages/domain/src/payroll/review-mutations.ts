@@ -1,7 +1,20 @@
 import { createConflictError, type DomainError } from '../errors';
-import { defineMutation, NO_WRITES, putRecord, type Mutation, type MutationContext, type MutationOutcome, type RecordWrite } from '../sync/mutation';
+import {
+    defineMutation,
+    NO_WRITES,
+    putRecord,
+    type Mutation,
+    type MutationContext,
+    type MutationOutcome,
+    type RecordWrite,
+} from '../sync/mutation';
 import { findRecord, requireRecord } from '../sync/reads';
-import { createIdField, createListField, createNumberField, createObjectSchema } from '../validation/fields';
+import {
+    createIdField,
+    createListField,
+    createNumberField,
+    createObjectSchema,
+} from '../validation/fields';
 import type { Shift } from './records';
 import { assertNoOverlap } from './shift-rules';
 
@@ -20,18 +33,37 @@ const referenceSchema = createObjectSchema({
     revision: createNumberField({ min: 1, max: 2 ** 31 }).optional(),
 });
 
-function findReviewConflict(shift: Shift, { id, revision = shift.revision }: ShiftReference): DomainError | undefined {
-    if (shift.end === null) return createConflictError('shift_running', `shift "${id}" has no end`);
+function findReviewConflict(
+    shift: Shift,
+    { id, revision = shift.revision }: ShiftReference,
+): DomainError | undefined {
+    if (shift.end === null)
+        return createConflictError('shift_running', `shift "${id}" has no end`);
     return revision === shift.revision
         ? undefined
-        : createConflictError('shift_changed', `shift "${id}" has revision ${shift.revision}, received ${revision}`);
+        : createConflictError(
+              'shift_changed',
+              `shift "${id}" has revision ${shift.revision}, received ${revision}`,
+          );
 }
 
-function putReviewedShift(shift: Shift, state: ReviewState, { actor, now }: MutationContext): RecordWrite {
-    return putRecord('shift', { ...shift, state, reviewedBy: actor.id, reviewedAt: now });
+function putReviewedShift(
+    shift: Shift,
+    state: ReviewState,
+    { actor, now }: MutationContext,
+): RecordWrite {
+    return putRecord('shift', {
+        ...shift,
+        state,
+        reviewedBy: actor.id,
+        reviewedAt: now,
+    });
 }
 
-function defineReview(action: 'approve' | 'reject', state: ReviewState): Mutation<ShiftReference> {
+function defineReview(
+    action: 'approve' | 'reject',
+    state: ReviewState,
+): Mutation<ShiftReference> {
     return defineMutation<ShiftReference>({
         name: `shift.${action}`,
         method: 'POST',
@@ -43,7 +75,8 @@ function defineReview(action: 'approve' | 'reject', state: ReviewState): Mutatio
             if (shift.state === state) return NO_WRITES;
             const conflict = findReviewConflict(shift, reference);
             if (conflict) throw conflict;
-            if (shift.state === 'rejected') yield* assertNoOverlap(shift, context.timezone);
+            if (shift.state === 'rejected')
+                yield* assertNoOverlap(shift, context.timezone);
             return { writes: [putReviewedShift(shift, state, context)] };
         },
     });
@@ -59,7 +92,10 @@ export const approveShifts = defineMutation({
     path: '/shifts/approve',
     permission: 'payroll.manage',
     schema: createObjectSchema({
-        shifts: createListField(referenceSchema, { min: 1, max: MAX_BULK_APPROVAL_COUNT }),
+        shifts: createListField(referenceSchema, {
+            min: 1,
+            max: MAX_BULK_APPROVAL_COUNT,
+        }),
     }),
     *apply({ shifts: references }, context) {
         const outcome: MutationOutcome = { writes: [] };
@@ -68,7 +104,10 @@ export const approveShifts = defineMutation({
             if (shift?.state !== 'logged') continue;
             const conflict = findReviewConflict(shift, reference);
             if (conflict) outcome.error = conflict;
-            else outcome.writes.push(putReviewedShift(shift, 'approved', context));
+            else
+                outcome.writes.push(
+                    putReviewedShift(shift, 'approved', context),
+                );
         }
         return outcome;
     },

@@ -2,13 +2,37 @@ import isDeepEqual from 'fast-deep-equal';
 import { applyPatch } from '../collections';
 import { createValidationError } from '../errors';
 import { assertPermission } from '../permissions';
-import { defineDeletionMutations, type DeletionMutations } from '../sync/deletion-mutations';
-import { defineMutation, NO_WRITES, putRecord, type MutationContext, type MutationOutcome } from '../sync/mutation';
-import { findStoredRecord, requireRecord, type RecordReader } from '../sync/reads';
-import { createEnumField, createIdField, createInstantField, createObjectSchema, createOptionalTextField, makeOptional } from '../validation/fields';
+import {
+    defineDeletionMutations,
+    type DeletionMutations,
+} from '../sync/deletion-mutations';
+import {
+    defineMutation,
+    NO_WRITES,
+    putRecord,
+    type MutationContext,
+    type MutationOutcome,
+} from '../sync/mutation';
+import {
+    findStoredRecord,
+    requireRecord,
+    type RecordReader,
+} from '../sync/reads';
+import {
+    createEnumField,
+    createIdField,
+    createInstantField,
+    createObjectSchema,
+    createOptionalTextField,
+    makeOptional,
+} from '../validation/fields';
 import { assertNotFuture } from '../validation/time-rules';
 import { SHIFT_KINDS, WORK_KINDS, type Shift } from './records';
-import { assertHoursAccess, assertNoOverlap, assertValidDuration } from './shift-rules';
+import {
+    assertHoursAccess,
+    assertNoOverlap,
+    assertValidDuration,
+} from './shift-rules';
 import { listLeaveDates, suggestShiftKind, toDateSpan } from './shift-time';
 
 const referenceFields = { id: createIdField(), caregiverId: createIdField() };
@@ -20,13 +44,20 @@ const shiftFields = {
     note: createOptionalTextField(500),
 };
 
-type NewShift = Pick<Shift, 'id' | 'caregiverId' | 'start'> & Partial<Pick<Shift, 'end' | 'kind' | 'note'>>;
+type NewShift = Pick<Shift, 'id' | 'caregiverId' | 'start'> &
+    Partial<Pick<Shift, 'end' | 'kind' | 'note'>>;
 
 /** Validates `shift` and writes it with its leave dates. */
-function* writeShift(shift: Shift, restWeekday: number, timezone: string): RecordReader<MutationOutcome> {
+function* writeShift(
+    shift: Shift,
+    restWeekday: number,
+    timezone: string,
+): RecordReader<MutationOutcome> {
     assertValidDuration(shift, timezone);
     const isLeave = shift.kind === 'leave';
-    const leaveDates = isLeave ? listLeaveDates(toDateSpan(shift, timezone), restWeekday) : [];
+    const leaveDates = isLeave
+        ? listLeaveDates(toDateSpan(shift, timezone), restWeekday)
+        : [];
     if (isLeave && leaveDates.length === 0) {
         throw createValidationError({
             path: 'start',
@@ -44,9 +75,16 @@ function* createShift(
 ): RecordReader<MutationOutcome> {
     assertHoursAccess(actor, caregiverId);
     if (yield* findStoredRecord('shift', id)) return NO_WRITES;
-    const { restWeekday } = yield* requireRecord('caregiverProfile', caregiverId);
+    const { restWeekday } = yield* requireRecord(
+        'caregiverProfile',
+        caregiverId,
+    );
     const shift: Shift = {
-        id, circleId, caregiverId, start, end,
+        id,
+        circleId,
+        caregiverId,
+        start,
+        end,
         kind: kind ?? suggestShiftKind({ start, end }, restWeekday, timezone),
         state: 'logged',
         leaveDates: [],
@@ -91,15 +129,27 @@ export const editShift = defineMutation({
     method: 'PATCH',
     path: '/shifts/:id',
     permission: 'shifts.log',
-    schema: createObjectSchema({ id: createIdField(), ...makeOptional(shiftFields) }),
+    schema: createObjectSchema({
+        id: createIdField(),
+        ...makeOptional(shiftFields),
+    }),
     *apply(patch, { actor, timezone }) {
         const previous = yield* requireRecord('shift', patch.id);
         assertHoursAccess(actor, previous.caregiverId);
         const edited = applyPatch(previous, patch);
         if (isDeepEqual(edited, previous)) return NO_WRITES;
 
-        const { restWeekday } = yield* requireRecord('caregiverProfile', previous.caregiverId);
-        const shift: Shift = { ...edited, state: 'logged', revision: previous.revision + 1, reviewedBy: null, reviewedAt: null };
+        const { restWeekday } = yield* requireRecord(
+            'caregiverProfile',
+            previous.caregiverId,
+        );
+        const shift: Shift = {
+            ...edited,
+            state: 'logged',
+            revision: previous.revision + 1,
+            reviewedBy: null,
+            reviewedAt: null,
+        };
         return yield* writeShift(shift, restWeekday, timezone);
     },
 });
@@ -110,7 +160,8 @@ const { remove, restore } = defineDeletionMutations({
     permission: 'shifts.log',
     assertAllowed(shift, { actor }) {
         assertHoursAccess(actor, shift.caregiverId);
-        if (shift.state === 'approved') assertPermission(actor.role, 'payroll.manage');
+        if (shift.state === 'approved')
+            assertPermission(actor.role, 'payroll.manage');
     },
 });
 
@@ -123,7 +174,8 @@ export const shiftDeletion: DeletionMutations = {
             for (const { record } of outcome.writes) {
                 const shift = record as Shift;
                 yield* requireRecord('caregiverProfile', shift.caregiverId);
-                if (shift.state !== 'rejected') yield* assertNoOverlap(shift, context.timezone);
+                if (shift.state !== 'rejected')
+                    yield* assertNoOverlap(shift, context.timezone);
             }
             return outcome;
         },

@@ -3,19 +3,32 @@ import { createAccessError, createValidationError } from '../errors';
 import { listRecords, type RecordReader } from '../sync/reads';
 import { addDays, countDaysBetween } from '../time/local-date';
 import { canAccessHours, type Shift } from './records';
-import { countOverlapMinutes, MAX_LEAVE_DAYS, MAX_SHIFT_DAYS, toDateSpan, type DateSpan } from './shift-time';
+import {
+    countOverlapMinutes,
+    MAX_LEAVE_DAYS,
+    MAX_SHIFT_DAYS,
+    toDateSpan,
+    type DateSpan,
+} from './shift-time';
 
 export function assertHoursAccess(actor: Member, caregiverId: string): void {
     if (!canAccessHours(actor, caregiverId)) {
-        throw createAccessError(`member "${actor.id}" is not linked to the caregiver of this shift`);
+        throw createAccessError(
+            `member "${actor.id}" is not linked to the caregiver of this shift`,
+        );
     }
 }
 
 /** Lists the caregiver's finished work shifts that start within `span`, all leave, and the running shift. */
-export function* listCaregiverShifts(caregiverId: string, span: DateSpan): RecordReader<Shift[]> {
+export function* listCaregiverShifts(
+    caregiverId: string,
+    span: DateSpan,
+): RecordReader<Shift[]> {
     return [
         ...(yield* listRecords('shift', { ...span, where: { caregiverId } })),
-        ...(yield* listRecords('shift', { where: { caregiverId, kind: 'leave' } })),
+        ...(yield* listRecords('shift', {
+            where: { caregiverId, kind: 'leave' },
+        })),
         ...(yield* listRecords('shift', { where: { caregiverId, end: null } })),
     ];
 }
@@ -41,19 +54,29 @@ export function assertValidDuration(shift: Shift, timezone: string): void {
 }
 
 /** Refuses `shift` if it shares a minute with another that is not rejected, or is a second running shift. */
-export function* assertNoOverlap(shift: Shift, timezone: string): RecordReader<void> {
+export function* assertNoOverlap(
+    shift: Shift,
+    timezone: string,
+): RecordReader<void> {
     const { from, to } = toDateSpan(shift, timezone);
-    const candidates = yield* listCaregiverShifts(shift.caregiverId, { from: addDays(from, -MAX_SHIFT_DAYS), to });
+    const candidates = yield* listCaregiverShifts(shift.caregiverId, {
+        from: addDays(from, -MAX_SHIFT_DAYS),
+        to,
+    });
     const overlapping = candidates.find(
         (other) =>
             other.id !== shift.id &&
             other.state !== 'rejected' &&
-            ((!other.end && !shift.end) || countOverlapMinutes(shift, other) > 0),
+            ((!other.end && !shift.end) ||
+                countOverlapMinutes(shift, other) > 0),
     );
     if (overlapping) {
         throw createValidationError({
             path: 'start',
-            code: overlapping.kind === 'leave' ? 'leave_overlap' : 'shift_overlap',
+            code:
+                overlapping.kind === 'leave'
+                    ? 'leave_overlap'
+                    : 'shift_overlap',
             message: `start and end must not overlap shift "${overlapping.id}" (${overlapping.start} to ${overlapping.end})`,
         });
     }

@@ -8,7 +8,12 @@ import {
     type LocalDate,
     type LocalMonth,
 } from '../time/local-date';
-import { fromEpochMs, getDayStart, toLocalDate, type Instant } from '../time/zoned-time';
+import {
+    fromEpochMs,
+    getDayStart,
+    toLocalDate,
+    type Instant,
+} from '../time/zoned-time';
 import type { Shift, WorkKind } from './records';
 
 export const MAX_SHIFT_DAYS = 31;
@@ -46,35 +51,73 @@ export function countElapsedMinutes({ start, end }: ClosedInterval): number {
 export function countOverlapMinutes(first: Interval, second: Interval): number {
     const [firstStart, firstEnd] = toMinuteRange(first);
     const [secondStart, secondEnd] = toMinuteRange(second);
-    return Math.max(0, Math.min(firstEnd, secondEnd) - Math.max(firstStart, secondStart));
+    return Math.max(
+        0,
+        Math.min(firstEnd, secondEnd) - Math.max(firstStart, secondStart),
+    );
 }
 
-export function toInterval({ from, to }: DateSpan, timezone: string): ClosedInterval {
-    return { start: getDayStart(from, timezone), end: getDayStart(addDays(to, 1), timezone) };
-}
-
-/** An interval that ends at midnight does not include the new date. */
-export function toDateSpan({ start, end }: Interval, timezone: string): DateSpan {
+export function toInterval(
+    { from, to }: DateSpan,
+    timezone: string,
+): ClosedInterval {
     return {
-        from: toLocalDate(start, timezone),
-        to: toLocalDate(end ? fromEpochMs(Date.parse(end) - 1) : start, timezone),
+        start: getDayStart(from, timezone),
+        end: getDayStart(addDays(to, 1), timezone),
     };
 }
 
-export function getMonthInterval(month: LocalMonth, timezone: string): ClosedInterval {
-    return toInterval({ from: getMonthStart(month), to: getMonthEnd(month) }, timezone);
+/** An interval that ends at midnight does not include the new date. */
+export function toDateSpan(
+    { start, end }: Interval,
+    timezone: string,
+): DateSpan {
+    return {
+        from: toLocalDate(start, timezone),
+        to: toLocalDate(
+            end ? fromEpochMs(Date.parse(end) - 1) : start,
+            timezone,
+        ),
+    };
+}
+
+export function getMonthInterval(
+    month: LocalMonth,
+    timezone: string,
+): ClosedInterval {
+    return toInterval(
+        { from: getMonthStart(month), to: getMonthEnd(month) },
+        timezone,
+    );
 }
 
 /** Lists the dates of `span` other than the weekly rest day. */
-export function listLeaveDates({ from, to }: DateSpan, restWeekday: number): LocalDate[] {
-    return listDates(from, to).filter((date) => getWeekday(date) !== restWeekday);
+export function listLeaveDates(
+    { from, to }: DateSpan,
+    restWeekday: number,
+): LocalDate[] {
+    return listDates(from, to).filter(
+        (date) => getWeekday(date) !== restWeekday,
+    );
 }
 
 /** Returns `restDay` when at least half of `interval` falls on the weekly rest day. */
-export function suggestShiftKind(interval: Interval, restWeekday: number, timezone: string): WorkKind {
+export function suggestShiftKind(
+    interval: Interval,
+    restWeekday: number,
+    timezone: string,
+): WorkKind {
     const startDate = toLocalDate(interval.start, timezone);
-    const restDate = addDays(startDate, (restWeekday - getWeekday(startDate) + 7) % 7);
-    const restMinutes = countOverlapMinutes(interval, toInterval({ from: restDate, to: restDate }, timezone));
+    const restDate = addDays(
+        startDate,
+        (restWeekday - getWeekday(startDate) + 7) % 7,
+    );
+    const restMinutes = countOverlapMinutes(
+        interval,
+        toInterval({ from: restDate, to: restDate }, timezone),
+    );
     const [startMinute, endMinute] = toMinuteRange(interval);
-    return restMinutes > 0 && 2 * restMinutes >= endMinute - startMinute ? 'restDay' : 'regular';
+    return restMinutes > 0 && 2 * restMinutes >= endMinute - startMinute
+        ? 'restDay'
+        : 'regular';
 }

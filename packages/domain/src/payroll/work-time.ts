@@ -1,8 +1,29 @@
 import { groupBy, sortBy } from '../collections';
-import { addDays, getMonth, getMonthEnd, getMonthStart, getWeekday, type LocalDate, type LocalMonth } from '../time/local-date';
+import {
+    addDays,
+    getMonth,
+    getMonthEnd,
+    getMonthStart,
+    getWeekday,
+    type LocalDate,
+    type LocalMonth,
+} from '../time/local-date';
 import { toLocalDate } from '../time/zoned-time';
-import type { PayTerms, PremiumKind, Shift, WorkKind, WorkTime } from './records';
-import { countElapsedMinutes, countOverlapMinutes, getMonthInterval, MAX_SHIFT_DAYS, MINUTES_PER_DAY, type DateSpan } from './shift-time';
+import type {
+    PayTerms,
+    PremiumKind,
+    Shift,
+    WorkKind,
+    WorkTime,
+} from './records';
+import {
+    countElapsedMinutes,
+    countOverlapMinutes,
+    getMonthInterval,
+    MAX_SHIFT_DAYS,
+    MINUTES_PER_DAY,
+    type DateSpan,
+} from './shift-time';
 
 /** The start dates of all work shifts that can affect `month`: a long earlier one, and the rest of a rest day that begins on its last date. */
 export function getShiftWindow(month: LocalMonth): DateSpan {
@@ -13,10 +34,18 @@ export function getShiftWindow(month: LocalMonth): DateSpan {
 }
 
 /** Lists the shifts with any part in `month`, newest first. */
-export function listMonthShifts<Item extends Shift>(shifts: readonly Item[], month: LocalMonth, timezone: string): Item[] {
+export function listMonthShifts<Item extends Shift>(
+    shifts: readonly Item[],
+    month: LocalMonth,
+    timezone: string,
+): Item[] {
     const { start, end } = getMonthInterval(month, timezone);
     return sortBy(
-        shifts.filter((shift) => shift.start < end && (shift.end ? shift.end > start : shift.start >= start)),
+        shifts.filter(
+            (shift) =>
+                shift.start < end &&
+                (shift.end ? shift.end > start : shift.start >= start),
+        ),
         (shift) => shift.start + shift.id,
         'desc',
     );
@@ -31,18 +60,27 @@ export function isAwaitingApproval(shift: Shift): boolean {
 }
 
 /** Sums the elapsed time of finished `shifts` within `month`, whatever their state. */
-export function sumMonthMinutes(shifts: readonly Shift[], month: LocalMonth, timezone: string): Record<WorkKind, number> {
+export function sumMonthMinutes(
+    shifts: readonly Shift[],
+    month: LocalMonth,
+    timezone: string,
+): Record<WorkKind, number> {
     const interval = getMonthInterval(month, timezone);
     const minutes = { regular: 0, restDay: 0, holiday: 0 };
     for (const shift of shifts) {
-        if (shift.kind !== 'leave' && shift.end) minutes[shift.kind] += countOverlapMinutes(shift, interval);
+        if (shift.kind !== 'leave' && shift.end)
+            minutes[shift.kind] += countOverlapMinutes(shift, interval);
     }
     return minutes;
 }
 
 /** A weekly rest runs from its eve into the next morning, so a date next to `restWeekday` belongs to it. */
 function toRestDate(date: LocalDate, restWeekday: number): LocalDate {
-    return [addDays(date, 1), addDays(date, -1)].find((adjacentDate) => getWeekday(adjacentDate) === restWeekday) ?? date;
+    return (
+        [addDays(date, 1), addDays(date, -1)].find(
+            (adjacentDate) => getWeekday(adjacentDate) === restWeekday,
+        ) ?? date
+    );
 }
 
 /**
@@ -51,7 +89,17 @@ function toRestDate(date: LocalDate, restWeekday: number): LocalDate {
  */
 export function countPremiumDays(
     shifts: readonly Shift[],
-    { kind, period, restWeekday, timezone }: { kind: PremiumKind; period: string; restWeekday: number; timezone: string },
+    {
+        kind,
+        period,
+        restWeekday,
+        timezone,
+    }: {
+        kind: PremiumKind;
+        period: string;
+        restWeekday: number;
+        timezone: string;
+    },
 ): number {
     const entries = sortBy(
         shifts.filter((shift) => shift.kind === kind && isApproved(shift)),
@@ -60,11 +108,16 @@ export function countPremiumDays(
         date: toLocalDate(start, timezone),
         minutes: countElapsedMinutes({ start, end: end ?? start }),
     }));
-    const groups = groupBy(entries, ({ date }) => (kind === 'restDay' ? toRestDate(date, restWeekday) : date));
+    const groups = groupBy(entries, ({ date }) =>
+        kind === 'restDay' ? toRestDate(date, restWeekday) : date,
+    );
     let dayCount = 0;
     for (const group of groups.values()) {
         if (!group[0]?.date.startsWith(period)) continue;
-        const minutes = group.reduce((total, entry) => total + entry.minutes, 0);
+        const minutes = group.reduce(
+            (total, entry) => total + entry.minutes,
+            0,
+        );
         dayCount += Math.max(1, Math.round(minutes / MINUTES_PER_DAY));
     }
     return dayCount;
@@ -79,10 +132,23 @@ export function calculateWorkTime(
 ): WorkTime {
     const approvedShifts = shifts.filter(isApproved);
     const countDays = (kind: PremiumKind): number =>
-        countPremiumDays(approvedShifts, { kind, period: month, restWeekday, timezone });
+        countPremiumDays(approvedShifts, {
+            kind,
+            period: month,
+            restWeekday,
+            timezone,
+        });
     return {
         minutes: sumMonthMinutes(approvedShifts, month, timezone),
-        premiumDays: premiumUnit === 'day' ? { restDay: countDays('restDay'), holiday: countDays('holiday') } : null,
-        leaveDays: approvedShifts.flatMap((shift) => shift.leaveDates).filter((date) => getMonth(date) === month).length,
+        premiumDays:
+            premiumUnit === 'day'
+                ? {
+                      restDay: countDays('restDay'),
+                      holiday: countDays('holiday'),
+                  }
+                : null,
+        leaveDays: approvedShifts
+            .flatMap((shift) => shift.leaveDates)
+            .filter((date) => getMonth(date) === month).length,
     };
 }

@@ -23,12 +23,23 @@ export function buildCaregiverInput(overrides = {}) {
 
 /** The input of `logShift`. `start` and `end` are `YYYY-MM-DD HH:mm` in Jerusalem. */
 export function buildShiftInput(caregiverId, start, end, kind?) {
-    const parseWallTime = (text) => toInstant(...text.split(' '), 'Asia/Jerusalem');
-    return { id: randomUUID(), caregiverId, start: parseWallTime(start), end: parseWallTime(end), kind };
+    const parseWallTime = (text) =>
+        toInstant(...text.split(' '), 'Asia/Jerusalem');
+    return {
+        id: randomUUID(),
+        caregiverId,
+        start: parseWallTime(start),
+        end: parseWallTime(end),
+        kind,
+    };
 }
 
 /** 160 regular hours and 8 rest-day hours in December 2026. */
 export function buildDecemberShiftInputs(caregiverId) {
-    const dates = listDates('2026-12-01', '2026-12-28').filter((date) => getWeekday(date) < 5 || date === '2026-12-12');
-    return dates.map((date) => buildShiftInput(caregiverId, `${date} 08:00`, `${date} 16:00`));
+    const dates = listDates('2026-12-01', '2026-12-28').filter(
+        (date) => getWeekday(date) < 5 || date === '2026-12-12',
+    );
+    return dates.map((date) =>
+        buildShiftInput(caregiverId, `${date} 08:00`, `${date} 16:00`),
+    );
 }

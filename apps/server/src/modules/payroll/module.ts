@@ -9,7 +9,9 @@ async function notifyDocumentExpiry(context: ServerContext): Promise<void> {
         WHERE (data->>'documentCheckAt') COLLATE "C" <= ${context.clock.getNow()} AND NOT is_deleted
     `.execute(context.db);
     for (const row of rows) {
-        await writeCircle(context, row.circle_id, ({ now, timezone }) => checkDocumentExpiry(row.id, now, timezone));
+        await writeCircle(context, row.circle_id, ({ now, timezone }) =>
+            checkDocumentExpiry(row.id, now, timezone),
+        );
     }
 }
 
