@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import path from 'node:path';
 import { number, object, string, ValidationError } from 'yup';
 
@@ -29,6 +30,14 @@ export interface IdentityConfig {
     appleKey: { teamId: string; keyId: string; privateKey: string } | null;
 }
 
+function isEcPrivateKey(pem: string): boolean {
+    try {
+        return createPrivateKey(pem).asymmetricKeyType === 'ec';
+    } catch {
+        return false;
+    }
+}
+
 const appleKeyField = string()
     .default('')
     .when('APPLE_CLIENT_IDS', ([clientIds], field) =>
@@ -41,6 +50,12 @@ const environmentSchema = object({
         .matches(
             /^postgres(ql)?:\/\//,
             'DATABASE_URL must start with postgres://',
+        )
+        // The URL parser's own error would print the password.
+        .test(
+            'url',
+            'DATABASE_URL must be a URL; percent-encode special characters in the password',
+            (url) => !url || URL.canParse(url),
         ),
     DATABASE_POOL_SIZE: number().integer().min(4).default(20),
     HOST: string().default('0.0.0.0'),
@@ -61,7 +76,13 @@ const environmentSchema = object({
     APPLE_CLIENT_IDS: string().default(''),
     APPLE_TEAM_ID: appleKeyField,
     APPLE_KEY_ID: appleKeyField,
-    APPLE_PRIVATE_KEY: appleKeyField,
+    APPLE_PRIVATE_KEY: appleKeyField
+        .transform((text: string) => text.replaceAll('\\n', '\n'))
+        .test(
+            'key',
+            'APPLE_PRIVATE_KEY must be the contents of the .p8 file',
+            (pem) => !pem || isEcPrivateKey(pem),
+        ),
 }).test(
     'provider',
     'GOOGLE_CLIENT_IDS or APPLE_CLIENT_IDS is required',
@@ -105,10 +126,7 @@ export function readConfig(
                 ? {
                       teamId: values.APPLE_TEAM_ID,
                       keyId: values.APPLE_KEY_ID,
-                      privateKey: values.APPLE_PRIVATE_KEY.replaceAll(
-                          '\\n',
-                          '\n',
-                      ),
+                      privateKey: values.APPLE_PRIVATE_KEY,
                   }
                 : null,
         };

@@ -1,4 +1,3 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -11,10 +10,12 @@ import {
     explainConnectionError,
 } from './db/database';
 import { migrateDatabase } from './db/migrate';
+import { drainConnections } from './http/drain-connections';
 import { createExpressApp, MAX_BODY_BYTES } from './http/express-app';
 import { importSessionKey } from './http/sessions';
 import { createLogger } from './logger';
 import { MODULES } from './modules/registry';
+import { createSocketAdapter } from './sync/socket-adapter';
 import { acceptSockets } from './sync/socket-server';
 
 export interface RunningServer {
@@ -24,8 +25,8 @@ export interface RunningServer {
     close(): Promise<void>;
 }
 
-/** PostgreSQL refuses a NOTIFY payload of 8,000 bytes, which is the adapter's default threshold. */
-const NOTIFY_PAYLOAD_THRESHOLD = 7900;
+/** Above the idle timeout of common reverse proxies, so that a proxy never reuses a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
 /** Migrates the database and starts serving HTTP and Socket.IO. */
 export async function createServer(
@@ -47,13 +48,17 @@ export async function createServer(
         throw explainConnectionError(error, config.databaseUrl);
     });
 
-    const io = new SocketServer({
+    const io: SocketServer = new SocketServer({
         serveClient: false,
         cors: { origin: config.allowedOrigins },
         maxHttpBufferSize: MAX_BODY_BYTES,
-        adapter: createAdapter(pool, {
-            payloadThreshold: NOTIFY_PAYLOAD_THRESHOLD,
-            errorHandler: logConnectionError,
+        adapter: createSocketAdapter(pool, {
+            onError: logConnectionError,
+            // A client reconnects by itself, which checks its access again and pulls what it missed.
+            onReconnect() {
+                for (const socket of io.sockets.sockets.values())
+                    socket.conn.close();
+            },
         }),
     });
     const context: ServerContext = {
@@ -67,11 +72,15 @@ export async function createServer(
         sessionKey: await importSessionKey(config.sessionSecret),
         modules: [...MODULES, ...extraModules],
     };
-    const httpServer = createHttpServer(createExpressApp(context));
+    const httpServer = createHttpServer(
+        { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+        createExpressApp(context),
+    );
     io.attach(httpServer);
     acceptSockets(context);
 
     const closeServer = async (): Promise<void> => {
+        drainConnections(httpServer);
         await io.close();
         await pool.end();
     };

@@ -7,6 +7,10 @@ import type { Tables } from './tables';
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+/** With the system's keep-alive defaults, a host that vanishes in a transaction holds a circle's lock for two hours. */
+const SESSION_OPTIONS =
+    '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3';
 const MAX_PREPARED_STATEMENT_COUNT = 500;
 
 /** Connection exception, invalid authorization, missing database, rollback, insufficient resources, operator intervention, read-only. */
@@ -48,6 +52,8 @@ export function createPool(
         max: size,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
         keepAlive: true,
+        keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+        options: SESSION_OPTIONS,
         types: createTypeParsers(),
     });
     // Without both listeners, a database restart raises an unhandled `error` event.

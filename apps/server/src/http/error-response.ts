@@ -1,4 +1,8 @@
-import { createValidationError, DomainError } from '@marva/domain/errors';
+import {
+    createNotFoundError,
+    createValidationError,
+    DomainError,
+} from '@marva/domain/errors';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { isDatabaseOutage } from '../db/database';
@@ -20,6 +24,7 @@ export function toDomainError(error: unknown, logger: Logger): DomainError {
         status?: number;
         limit?: number;
     };
+    if (status === 404) return createNotFoundError('the file does not exist');
     if (status === 413)
         return new DomainError(
             413,

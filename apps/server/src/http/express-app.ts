@@ -1,4 +1,5 @@
 import { createNotFoundError } from '@marva/domain/errors';
+import compression from 'compression';
 import cors from 'cors';
 import express, { json as parseJson, type Express } from 'express';
 import type { ServerContext } from '../context';
@@ -7,6 +8,8 @@ import type { Route } from './route';
 import { createWebAppRouter } from './web-app';
 
 export const MAX_BODY_BYTES = 100 * 1024;
+/** Selects first pulls and long lists, which are slow on a mobile network. */
+const MIN_COMPRESSED_BYTES = 64 * 1024;
 
 export function createExpressApp(context: ServerContext): Express {
     const { config, logger, modules } = context;
@@ -22,6 +25,7 @@ export function createExpressApp(context: ServerContext): Express {
         });
         next();
     });
+    app.use('/v1', compression({ threshold: MIN_COMPRESSED_BYTES }));
     app.use(parseJson({ limit: MAX_BODY_BYTES }));
 
     for (const route of modules.flatMap((module) => module.routes ?? [])) {

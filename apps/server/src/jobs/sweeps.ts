@@ -1,4 +1,6 @@
-import { Logger, run } from 'graphile-worker';
+import { MINUTE_MS } from '@marva/domain/time/local-date';
+import { sql } from 'kysely';
+import { setTimeout as delay } from 'node:timers/promises';
 import type { ServerContext } from '../context';
 
 /** Runs every module's sweeps once. A failed sweep does not stop the others; the failures are thrown together. */
@@ -18,24 +20,41 @@ export async function runSweeps(context: ServerContext): Promise<void> {
         throw new AggregateError(errors, `${errors.length} sweeps failed`);
 }
 
-/** Schedules `runSweeps` once a minute on one of the instances. Returns the function that stops the schedule. */
-export async function scheduleSweeps(
-    context: ServerContext,
-): Promise<() => Promise<void>> {
-    const runner = await run({
-        pgPool: context.pool,
-        concurrency: 1,
-        noHandleSignals: true,
-        logger: new Logger(
-            () => (level) =>
-                context.logger.debug(
-                    { workerLevel: level },
-                    'job worker event',
-                ),
-        ),
-        // No named queue: graphile-worker holds a killed job's queue lock for four hours.
-        crontab: '* * * * * sweep ?max=1',
-        taskList: { sweep: () => runSweeps(context) },
+/** Does nothing while another instance is sweeping. PostgreSQL releases the lock of an instance that dies. */
+function runSweepsExclusively(context: ServerContext): Promise<void> {
+    return context.db.transaction().execute(async (transaction) => {
+        const { rows } = await sql<{
+            isAcquired: boolean;
+        }>`SELECT pg_try_advisory_xact_lock(hashtext('sweeps')) AS "isAcquired"`.execute(
+            transaction,
+        );
+        if (rows[0]?.isAcquired) await runSweeps(context);
     });
-    return () => runner.stop();
+}
+
+/** Runs the sweeps now and at each multiple of `intervalMs`. Returns the function that stops the schedule after the run in progress. */
+export function scheduleSweeps(
+    context: ServerContext,
+    intervalMs: number = MINUTE_MS,
+): () => Promise<void> {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const runSchedule = async (): Promise<void> => {
+        while (!signal.aborted) {
+            const nextRunMs =
+                (Math.floor(Date.now() / intervalMs) + 1) * intervalMs;
+            await runSweepsExclusively(context).catch((error: unknown) =>
+                context.logger.warn({ error }, 'sweeps incomplete'),
+            );
+            // The delay rejects only when it is aborted.
+            await delay(Math.max(0, nextRunMs - Date.now()), null, {
+                signal,
+            }).catch(() => undefined);
+        }
+    };
+    const completion = runSchedule();
+    return () => {
+        controller.abort();
+        return completion;
+    };
 }

@@ -1,0 +1,62 @@
+import { expect, test } from 'vitest';
+import {
+    createDatabase,
+    expectNoLostWrite,
+    holdLock,
+    startCircleDevices,
+    startInstance,
+    startWriteLoad,
+    writeReading,
+} from './fixtures';
+
+test('no acknowledged write is lost when the server is killed under load', async () => {
+    const database = await createDatabase();
+    let instance = await startInstance(database.url);
+    const { devices } = await startCircleDevices(instance);
+    const load = startWriteLoad(devices);
+
+    for (let killCount = 0; killCount < 2; killCount++) {
+        await load.waitForWrites(30);
+        await instance.sendSignal('SIGKILL');
+        instance = await startInstance(database.url, { PORT: instance.port });
+    }
+    await load.waitForWrites(10);
+    await expectNoLostWrite(database, devices, load);
+});
+
+test('SIGTERM under load ends the process with code 0, and devices continue on the next one', async () => {
+    const database = await createDatabase();
+    const instance = await startInstance(database.url);
+    const { devices } = await startCircleDevices(instance);
+    const load = startWriteLoad(devices);
+    await load.waitForWrites(30);
+
+    expect(await instance.sendSignal('SIGTERM')).toBe(0);
+    await startInstance(database.url, { PORT: instance.port });
+    await expectNoLostWrite(database, devices, load);
+});
+
+test('SIGTERM refuses new connections and completes the request in progress', async () => {
+    const database = await createDatabase();
+    const instance = await startInstance(database.url);
+    const { admin } = await instance.createCircle();
+    const lock = await holdLock(database, 'SELECT FROM circles FOR UPDATE');
+    const pendingWrite = writeReading(admin);
+    await lock.waitForBlockedQuery();
+
+    const exitCode = instance.sendSignal('SIGTERM');
+    await expect
+        .poll(() =>
+            instance
+                .sendRequest('GET', '/health')
+                .catch((error) => error.cause.code),
+        )
+        .toBe('ECONNREFUSED');
+    await lock.release();
+
+    const id = await pendingWrite;
+    expect(await exitCode).toBe(0);
+    expect(await database.queryRows('SELECT id FROM vital_readings')).toEqual([
+        { id },
+    ]);
+});
