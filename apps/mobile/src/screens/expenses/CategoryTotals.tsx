@@ -1,0 +1,39 @@
+import type { CurrencyTotals } from '@marva/domain/expenses/totals';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { Column, Row } from '../../components/ui/Stack';
+import { useFormatter } from '../../i18n/use-formatter';
+import { RADIUS, useAppTheme } from '../../styles/theme';
+import { CATEGORY_STYLES } from './category-styles';
+
+const styles = StyleSheet.create({
+    bar: { borderRadius: RADIUS.pill, overflow: 'hidden', marginBottom: 4 },
+    segment: { height: 12, flexBasis: 4 },
+    dot: { width: 10, height: 10, borderRadius: RADIUS.pill },
+    category: { flex: 1 },
+});
+
+/** One currency's total, with its categories as a bar and a legend. */
+export function CategoryTotals({ totals: { currency, amount, byCategory } }: { totals: CurrencyTotals }): ReactNode {
+    const { t, formatMoney } = useFormatter();
+    const { tones } = useAppTheme();
+    const subtotals = byCategory.map((subtotal) => ({ ...subtotal, fill: { backgroundColor: tones[CATEGORY_STYLES[subtotal.key].tone].color } }));
+    return (
+        <Column gap={6}>
+            <AppText variant='numeral' isCentered testID='expense-total'>{formatMoney(amount, currency)}</AppText>
+            <Row gap={2} style={styles.bar} aria-hidden>
+                {subtotals.map((subtotal) => (
+                    <View key={subtotal.key} style={[styles.segment, subtotal.fill, { flexGrow: (100 * subtotal.amount) / amount }]} />
+                ))}
+            </Row>
+            {subtotals.map((subtotal) => (
+                <Row key={subtotal.key} testID='category-total'>
+                    <View style={[styles.dot, subtotal.fill]} />
+                    <AppText style={styles.category}>{t(`expenses.categories.${subtotal.key}`)}</AppText>
+                    <AppText variant='label'>{formatMoney(subtotal.amount, currency)}</AppText>
+                </Row>
+            ))}
+        </Column>
+    );
+}
