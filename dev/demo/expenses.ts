@@ -20,7 +20,11 @@ const EXPENSES = [
     [-56, 'admin', 'equipment', 1250, 'Pressure-relief mattress', false],
 ] as const;
 
-function drawReceipt(title: string, date: string, amount: number): Promise<Buffer> {
+function drawReceipt(
+    title: string,
+    date: string,
+    amount: number,
+): Promise<Buffer> {
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="900" font-family="monospace" font-size="28" text-anchor="middle">
         <rect width="600" height="900" fill="#8a7a66"/>
         <rect x="50" y="50" width="500" height="800" fill="#fffdf7"/>
@@ -35,7 +39,14 @@ function drawReceipt(title: string, date: string, amount: number): Promise<Buffe
 }
 
 export async function seedExpenses(demo: Demo): Promise<void> {
-    for (const [dayOffset, role, category, amount, note, hasReceipt] of EXPENSES) {
+    for (const [
+        dayOffset,
+        role,
+        category,
+        amount,
+        note,
+        hasReceipt,
+    ] of EXPENSES) {
         const id = randomUUID();
         const date = addDays(demo.today, dayOffset);
         await demo.submitMutation(
@@ -45,7 +56,11 @@ export async function seedExpenses(demo: Demo): Promise<void> {
             dayOffset < 0 ? demo.getInstant(dayOffset, '17:20') : demo.now,
         );
         if (!hasReceipt) continue;
-        const receiptPath = await writeReceiptFile(demo.context, id, await drawReceipt(note, date, amount));
+        const receiptPath = await writeReceiptFile(
+            demo.context,
+            id,
+            await drawReceipt(note, date, amount),
+        );
         await demo.submitMutation(role, attachReceipt, { id, receiptPath });
     }
 }

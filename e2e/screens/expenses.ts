@@ -11,13 +11,15 @@ export const screens = [
     {
         name: 'payers',
         path: '/expenses',
-        interact: ({ page, t }) => page.getByRole('tab', { name: t('expenses.views.payers') }).click(),
+        interact: ({ page, t }) =>
+            page.getByRole('tab', { name: t('expenses.views.payers') }).click(),
     },
     { name: 'new', path: '/expenses/new' },
     {
         name: 'currency',
         path: '/expenses/new',
-        interact: ({ page, t }) => page.getByRole('button', { name: t('expenses.currency') }).click(),
+        interact: ({ page, t }) =>
+            page.getByRole('button', { name: t('expenses.currency') }).click(),
     },
     { name: 'edit', path: createPathBuilder('edit') },
     { name: 'receipt', path: createPathBuilder('receipt') },

@@ -5,11 +5,20 @@ import { useEffect } from 'react';
 import { sendRequest } from '../../api/client';
 import { isTransientError } from '../../api/http-client';
 import { getNow } from '../../lib/clock';
-import { getPhotoFormPart, listPhotoNames } from '../../lib/photos/photo-storage';
+import {
+    getPhotoFormPart,
+    listPhotoNames,
+} from '../../lib/photos/photo-storage';
 import { requireSession } from '../../stores/session-store';
 import { useSession } from '../auth/queries';
 import { useQueuedMutations, useSyncStatus } from '../sync/queries';
-import { deletePendingReceipt, loadPendingReceipts, updatePendingReceipt, usePendingReceiptStore, type PendingReceipt } from './pending-receipts';
+import {
+    deletePendingReceipt,
+    loadPendingReceipts,
+    updatePendingReceipt,
+    usePendingReceiptStore,
+    type PendingReceipt,
+} from './pending-receipts';
 import { getReceiptRoute } from './queries';
 
 const UPLOAD_TIMEOUT_MS = 180_000;
@@ -17,7 +26,10 @@ const RETRY_DELAY_MS = 15_000;
 /** How long a photo is retained for an expense that does not exist or that the user may no longer change. */
 const ORPHAN_RETENTION_MINUTES = 30 * 24 * 60;
 
-async function uploadReceipt({ name, circleId, expenseId, idempotencyKey }: PendingReceipt, signal: AbortSignal): Promise<void> {
+async function uploadReceipt(
+    { name, circleId, expenseId, idempotencyKey }: PendingReceipt,
+    signal: AbortSignal,
+): Promise<void> {
     // Another browser tab may have uploaded and deleted the photo.
     if ((await listPhotoNames()).includes(name)) {
         const body = new FormData();
@@ -30,7 +42,8 @@ async function uploadReceipt({ name, circleId, expenseId, idempotencyKey }: Pend
             idempotencyKey,
             signal,
             timeout: UPLOAD_TIMEOUT_MS,
-            onUploadProgress: ({ progress = 0 }) => updatePendingReceipt(name, { progress }),
+            onUploadProgress: ({ progress = 0 }) =>
+                updatePendingReceipt(name, { progress }),
         });
         await requireSession().engine.requestPull(circleId);
     }
@@ -38,7 +51,11 @@ async function uploadReceipt({ name, circleId, expenseId, idempotencyKey }: Pend
 }
 
 function isExpiredOrphan({ savedAt }: PendingReceipt, error: unknown): boolean {
-    return error instanceof DomainError && [403, 404].includes(error.status) && countMinutesBetween(savedAt, getNow()) > ORPHAN_RETENTION_MINUTES;
+    return (
+        error instanceof DomainError &&
+        [403, 404].includes(error.status) &&
+        countMinutesBetween(savedAt, getNow()) > ORPHAN_RETENTION_MINUTES
+    );
 }
 
 /** Uploads `receipt`, retrying after transient failures. Returns the function that cancels. */
@@ -46,13 +63,17 @@ function startUpload(receipt: PendingReceipt): () => void {
     const controller = new AbortController();
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     const attemptUpload = (): void =>
-        void uploadReceipt(receipt, controller.signal).catch(async (error: unknown) => {
-            updatePendingReceipt(receipt.name, { progress: undefined });
-            if (controller.signal.aborted) return;
-            if (isTransientError(error)) retryTimer = setTimeout(attemptUpload, RETRY_DELAY_MS);
-            else if (isExpiredOrphan(receipt, error)) await deletePendingReceipt(receipt.name);
-            else updatePendingReceipt(receipt.name, { error });
-        });
+        void uploadReceipt(receipt, controller.signal).catch(
+            async (error: unknown) => {
+                updatePendingReceipt(receipt.name, { progress: undefined });
+                if (controller.signal.aborted) return;
+                if (isTransientError(error))
+                    retryTimer = setTimeout(attemptUpload, RETRY_DELAY_MS);
+                else if (isExpiredOrphan(receipt, error))
+                    await deletePendingReceipt(receipt.name);
+                else updatePendingReceipt(receipt.name, { error });
+            },
+        );
     attemptUpload();
     return () => {
         controller.abort();
@@ -69,14 +90,24 @@ export function ReceiptUploader(): null {
         ({ receipts }) =>
             receipts.find(
                 ({ expenseId, error }) =>
-                    !error && !queue.some(({ name, input }) => name === addExpense.name && Reflect.get(input, 'id') === expenseId),
+                    !error &&
+                    !queue.some(
+                        ({ name, input }) =>
+                            name === addExpense.name &&
+                            Reflect.get(input, 'id') === expenseId,
+                    ),
             )?.name,
     );
 
     // Each change of connection repeats the load, which covers a failed one and the photos of a closed tab.
-    useEffect(() => void loadPendingReceipts(userId).catch(() => undefined), [userId, isOffline]);
+    useEffect(
+        () => void loadPendingReceipts(userId).catch(() => undefined),
+        [userId, isOffline],
+    );
     useEffect(() => {
-        const receipt = usePendingReceiptStore.getState().receipts.find(({ name }) => name === nextName);
+        const receipt = usePendingReceiptStore
+            .getState()
+            .receipts.find(({ name }) => name === nextName);
         return receipt && !isOffline ? startUpload(receipt) : undefined;
     }, [nextName, isOffline]);
     return null;

@@ -1,9 +1,18 @@
 import { applyPatch, pickChangedFields } from '@marva/domain/collections';
-import { addExpense, editExpense, expenseDeletion, removeReceipt, type NewExpenseInput } from '@marva/domain/expenses/mutations';
+import {
+    addExpense,
+    editExpense,
+    expenseDeletion,
+    removeReceipt,
+    type NewExpenseInput,
+} from '@marva/domain/expenses/mutations';
 import type { Expense } from '@marva/domain/expenses/records';
 import type { Mutation } from '@marva/domain/sync/mutation';
 import type { ParseKeys } from 'i18next';
-import { describeMutation, type MutationDescription } from '../sync/mutation-description';
+import {
+    describeMutation,
+    type MutationDescription,
+} from '../sync/mutation-description';
 import { deleteWithUndo, submitMutation } from '../sync/mutations';
 import { discardPendingReceipts, saveWithReceipt } from './pending-receipts';
 
@@ -14,12 +23,19 @@ export interface ReceiptChange {
 }
 
 /** Adds an expense, or changes the fields of `original` that `input` changes. */
-export async function saveExpense(input: NewExpenseInput, { photoUri, isRemoved }: ReceiptChange, original?: Expense): Promise<void> {
+export async function saveExpense(
+    input: NewExpenseInput,
+    { photoUri, isRemoved }: ReceiptChange,
+    original?: Expense,
+): Promise<void> {
     const { id } = input;
     const submitExpense = async (): Promise<void> => {
         if (!original) return submitMutation(addExpense, input);
-        const patch = pickChangedFields(original, input, [['amount', 'currency']]);
-        if (Object.keys(patch).length > 0) await submitMutation(editExpense, { ...patch, id });
+        const patch = pickChangedFields(original, input, [
+            ['amount', 'currency'],
+        ]);
+        if (Object.keys(patch).length > 0)
+            await submitMutation(editExpense, { ...patch, id });
     };
     if (photoUri) return saveWithReceipt(id, photoUri, submitExpense);
 
@@ -27,22 +43,36 @@ export async function saveExpense(input: NewExpenseInput, { photoUri, isRemoved 
     if (!original || !isRemoved) return;
     // A pending photo may already be on the server under a name that this form has not seen.
     const wasPending = (await discardPendingReceipts(id)) > 0;
-    await submitMutation(removeReceipt, { id, receiptPath: wasPending ? null : original.receiptPath });
+    await submitMutation(removeReceipt, {
+        id,
+        receiptPath: wasPending ? null : original.receiptPath,
+    });
 }
 
 export function deleteExpense(id: string, message: string): Promise<void> {
     return deleteWithUndo(expenseDeletion, id, message);
 }
 
-function describeExpenseMutation<Input extends Partial<NewExpenseInput>>(mutation: Mutation<Input>, titleKey: ParseKeys): MutationDescription {
+function describeExpenseMutation<Input extends Partial<NewExpenseInput>>(
+    mutation: Mutation<Input>,
+    titleKey: ParseKeys,
+): MutationDescription {
     return describeMutation(mutation, (input, { formatter, findRecord }) => {
         const { t, joinParts, formatMoney, formatDate } = formatter;
-        const { amount, currency, category, date, payerId, note } = applyPatch<Partial<NewExpenseInput>>(findRecord('expense', input.id) ?? {}, input);
+        const { amount, currency, category, date, payerId, note } = applyPatch<
+            Partial<NewExpenseInput>
+        >(findRecord('expense', input.id) ?? {}, input);
         return {
             title: t(titleKey),
             lines: [
-                joinParts(amount !== undefined && formatMoney(amount, currency), category && t(`expenses.categories.${category}`)),
-                joinParts(date && formatDate(date), findRecord('member', payerId)?.displayName),
+                joinParts(
+                    amount !== undefined && formatMoney(amount, currency),
+                    category && t(`expenses.categories.${category}`),
+                ),
+                joinParts(
+                    date && formatDate(date),
+                    findRecord('member', payerId)?.displayName,
+                ),
                 note,
             ],
         };
@@ -54,5 +84,8 @@ export const expenseDescriptions = [
     describeExpenseMutation(editExpense, 'expenses.changes.edit'),
     describeExpenseMutation(removeReceipt, 'expenses.changes.removeReceipt'),
     describeExpenseMutation(expenseDeletion.remove, 'expenses.changes.delete'),
-    describeExpenseMutation(expenseDeletion.restore, 'expenses.changes.restore'),
+    describeExpenseMutation(
+        expenseDeletion.restore,
+        'expenses.changes.restore',
+    ),
 ];

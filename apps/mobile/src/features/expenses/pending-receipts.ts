@@ -2,7 +2,12 @@ import { fromEpochMs, type Instant } from '@marva/domain/time/zoned-time';
 import { v4 as createUuid } from 'uuid';
 import { create } from 'zustand';
 import { getNow } from '../../lib/clock';
-import { deletePhoto, getPhotoUri, listPhotoNames, savePhoto } from '../../lib/photos/photo-storage';
+import {
+    deletePhoto,
+    getPhotoUri,
+    listPhotoNames,
+    savePhoto,
+} from '../../lib/photos/photo-storage';
 import { requireSession, useSessionStore } from '../../stores/session-store';
 import { DeviceStorageError } from '../../sync/storage';
 import { addSessionEndListener } from '../auth/session';
@@ -24,10 +29,16 @@ export interface PendingReceipt {
 }
 
 /** The signed-in user's pending receipts, oldest first. */
-export const usePendingReceiptStore = create<{ receipts: PendingReceipt[] }>(() => ({ receipts: [] }));
+export const usePendingReceiptStore = create<{ receipts: PendingReceipt[] }>(
+    () => ({ receipts: [] }),
+);
 
-function updateReceipts(getReceipts: (receipts: PendingReceipt[]) => PendingReceipt[]): void {
-    usePendingReceiptStore.setState(({ receipts }) => ({ receipts: getReceipts(receipts) }));
+function updateReceipts(
+    getReceipts: (receipts: PendingReceipt[]) => PendingReceipt[],
+): void {
+    usePendingReceiptStore.setState(({ receipts }) => ({
+        receipts: getReceipts(receipts),
+    }));
 }
 
 async function listUserPhotoNames(userId: string): Promise<string[]> {
@@ -35,39 +46,78 @@ async function listUserPhotoNames(userId: string): Promise<string[]> {
 }
 
 async function addStoredPhoto(name: string): Promise<void> {
-    const [userId = '', circleId = '', expenseId = '', savedAtMs, idempotencyKey = ''] = name.split(/[_.]/);
-    const receipt = { name, userId, circleId, expenseId, idempotencyKey, savedAt: fromEpochMs(Number(savedAtMs)), uri: await getPhotoUri(name) };
+    const [
+        userId = '',
+        circleId = '',
+        expenseId = '',
+        savedAtMs,
+        idempotencyKey = '',
+    ] = name.split(/[_.]/);
+    const receipt = {
+        name,
+        userId,
+        circleId,
+        expenseId,
+        idempotencyKey,
+        savedAt: fromEpochMs(Number(savedAtMs)),
+        uri: await getPhotoUri(name),
+    };
     if (useSessionStore.getState().session?.user.id !== userId) return;
-    updateReceipts((receipts) => receipts.some((other) => other.name === name) ? receipts : [...receipts, receipt]);
+    updateReceipts((receipts) =>
+        receipts.some((other) => other.name === name)
+            ? receipts
+            : [...receipts, receipt],
+    );
 }
 
 export async function loadPendingReceipts(userId: string): Promise<void> {
-    for (const name of (await listUserPhotoNames(userId)).sort()) await addStoredPhoto(name);
+    for (const name of (await listUserPhotoNames(userId)).sort())
+        await addStoredPhoto(name);
 }
 
-export function updatePendingReceipt(name: string, patch: Pick<PendingReceipt, 'progress' | 'error'>): void {
-    updateReceipts((receipts) => receipts.map((receipt) => (receipt.name === name ? { ...receipt, ...patch } : receipt)));
+export function updatePendingReceipt(
+    name: string,
+    patch: Pick<PendingReceipt, 'progress' | 'error'>,
+): void {
+    updateReceipts((receipts) =>
+        receipts.map((receipt) =>
+            receipt.name === name ? { ...receipt, ...patch } : receipt,
+        ),
+    );
 }
 
 export async function deletePendingReceipt(name: string): Promise<void> {
-    updateReceipts((receipts) => receipts.filter((receipt) => receipt.name !== name));
+    updateReceipts((receipts) =>
+        receipts.filter((receipt) => receipt.name !== name),
+    );
     await deletePhoto(name);
 }
 
 /** Deletes the pending receipts of `expenseId` and returns their count. */
-export async function discardPendingReceipts(expenseId: string): Promise<number> {
-    const receipts = usePendingReceiptStore.getState().receipts.filter((receipt) => receipt.expenseId === expenseId);
+export async function discardPendingReceipts(
+    expenseId: string,
+): Promise<number> {
+    const receipts = usePendingReceiptStore
+        .getState()
+        .receipts.filter((receipt) => receipt.expenseId === expenseId);
     for (const { name } of receipts) await deletePendingReceipt(name);
     return receipts.length;
 }
 
 /** Stores the photo at `photoUri`, then runs `submitExpense`. If either fails, neither is saved. */
-export async function saveWithReceipt(expenseId: string, photoUri: string, submitExpense: () => Promise<void>): Promise<void> {
+export async function saveWithReceipt(
+    expenseId: string,
+    photoUri: string,
+    submitExpense: () => Promise<void>,
+): Promise<void> {
     const { user, activeCircleId } = requireSession();
     const name = `${[user.id, activeCircleId, expenseId, Date.parse(getNow()), createUuid()].join('_')}.jpg`;
     try {
         await savePhoto(name, photoUri).catch((cause: unknown) => {
-            throw new DeviceStorageError(`the receipt of expense "${expenseId}" could not be stored`, { cause });
+            throw new DeviceStorageError(
+                `the receipt of expense "${expenseId}" could not be stored`,
+                { cause },
+            );
         });
         await submitExpense();
     } catch (error) {
@@ -80,5 +130,6 @@ export async function saveWithReceipt(expenseId: string, photoUri: string, submi
 
 addSessionEndListener(async ({ userId, shouldDiscardUnsent }) => {
     updateReceipts(() => []);
-    if (shouldDiscardUnsent) await Promise.all((await listUserPhotoNames(userId)).map(deletePhoto));
+    if (shouldDiscardUnsent)
+        await Promise.all((await listUserPhotoNames(userId)).map(deletePhoto));
 });

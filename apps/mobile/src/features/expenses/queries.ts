@@ -1,11 +1,23 @@
 import { sortBy } from '@marva/domain/collections';
 import type { Expense } from '@marva/domain/expenses/records';
-import { getMonth, type LocalDate, type LocalMonth } from '@marva/domain/time/local-date';
+import {
+    getMonth,
+    type LocalDate,
+    type LocalMonth,
+} from '@marva/domain/time/local-date';
 import { useMemo } from 'react';
 import { getServices } from '../../services';
 import { useSessionStore } from '../../stores/session-store';
-import { useRecordHistory, useRecords, type HistoryStatus, type ViewRecord } from '../sync/queries';
-import { usePendingReceiptStore, type PendingReceipt } from './pending-receipts';
+import {
+    useRecordHistory,
+    useRecords,
+    type HistoryStatus,
+    type ViewRecord,
+} from '../sync/queries';
+import {
+    usePendingReceiptStore,
+    type PendingReceipt,
+} from './pending-receipts';
 
 export type ViewExpense = ViewRecord<'expense'>;
 
@@ -15,23 +27,44 @@ export interface ReceiptSource {
 }
 
 /** The expenses from `from` to `to`, newest first. They are incomplete while `history` is loading or has failed. */
-export function useExpenses(from: LocalDate, to: LocalDate): { expenses: ViewExpense[]; history: HistoryStatus; isComplete: boolean } {
+export function useExpenses(
+    from: LocalDate,
+    to: LocalDate,
+): { expenses: ViewExpense[]; history: HistoryStatus; isComplete: boolean } {
     const history = useRecordHistory('expense', { from, to });
     const records = useRecords('expense');
     const expenses = useMemo(
-        () => sortBy(records.filter(({ date }) => date >= from && date <= to), ({ date, createdAt, id }) => date + createdAt + id, 'desc'),
+        () =>
+            sortBy(
+                records.filter(({ date }) => date >= from && date <= to),
+                ({ date, createdAt, id }) => date + createdAt + id,
+                'desc',
+            ),
         [records, from, to],
     );
-    return { expenses, history, isComplete: !history.isLoading && !history.error };
+    return {
+        expenses,
+        history,
+        isComplete: !history.isLoading && !history.error,
+    };
 }
 
 /** The month of `today`, or of the latest expense if that is later. */
 export function useLastExpenseMonth(today: LocalDate): LocalMonth {
-    return getMonth(useRecords('expense').reduce((latest, { date }) => (date > latest ? date : latest), today));
+    return getMonth(
+        useRecords('expense').reduce(
+            (latest, { date }) => (date > latest ? date : latest),
+            today,
+        ),
+    );
 }
 
-export function usePendingReceipt(expenseId: string | undefined): PendingReceipt | undefined {
-    return usePendingReceiptStore(({ receipts }) => receipts.findLast((receipt) => receipt.expenseId === expenseId));
+export function usePendingReceipt(
+    expenseId: string | undefined,
+): PendingReceipt | undefined {
+    return usePendingReceiptStore(({ receipts }) =>
+        receipts.findLast((receipt) => receipt.expenseId === expenseId),
+    );
 }
 
 export function getReceiptRoute(circleId: string, expenseId: string): string {
@@ -39,7 +72,9 @@ export function getReceiptRoute(circleId: string, expenseId: string): string {
 }
 
 /** The image source of the receipt of `expense`: its pending photo, or else the server's file. */
-export function useReceiptSource(expense: Expense | undefined): ReceiptSource | null {
+export function useReceiptSource(
+    expense: Expense | undefined,
+): ReceiptSource | null {
     const { id = '', circleId = '', receiptPath } = expense ?? {};
     const token = useSessionStore((state) => state.token);
     const pendingUri = usePendingReceipt(id)?.uri;

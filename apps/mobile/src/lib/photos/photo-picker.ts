@@ -1,4 +1,8 @@
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+    launchCameraAsync,
+    launchImageLibraryAsync,
+    requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { encodeJpeg } from './jpeg-encoder';
 
 export type PhotoSource = 'camera' | 'library';
@@ -13,14 +17,23 @@ const MAX_PIXEL_COUNT = 5_000_000;
 
 /** The library opens in the system's picker, which needs no permission. */
 export async function pickPhoto(source: PhotoSource): Promise<PhotoResult> {
-    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
-    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
+        return { status: 'denied' };
+    const launchPicker =
+        source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     try {
-        const asset = (await launchPicker({ mediaTypes: ['images'] })).assets?.[0];
+        const asset = (await launchPicker({ mediaTypes: ['images'] }))
+            .assets?.[0];
         if (!asset) return { status: 'cancelled' };
         const uri = await encodeJpeg(asset.uri, (width, height) => {
-            const scale = Math.min(1, Math.sqrt(MAX_PIXEL_COUNT / (width * height)));
-            return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+            const scale = Math.min(
+                1,
+                Math.sqrt(MAX_PIXEL_COUNT / (width * height)),
+            );
+            return {
+                width: Math.ceil(width * scale),
+                height: Math.ceil(height * scale),
+            };
         });
         return { status: 'picked', uri };
     } catch {

@@ -11,12 +11,17 @@ function getPhotoFile(name: string): File {
     return new File(getPhotoDirectory(), name);
 }
 
-export async function savePhoto(name: string, sourceUri: string): Promise<void> {
+export async function savePhoto(
+    name: string,
+    sourceUri: string,
+): Promise<void> {
     await new File(sourceUri).copy(getPhotoFile(name));
 }
 
 export async function listPhotoNames(): Promise<string[]> {
-    return getPhotoDirectory().list().map((file) => file.name);
+    return getPhotoDirectory()
+        .list()
+        .map((file) => file.name);
 }
 
 export async function getPhotoUri(name: string): Promise<string> {
@@ -25,7 +30,11 @@ export async function getPhotoUri(name: string): Promise<string> {
 
 /** Returns the value for `FormData.append`; React Native streams a part that has a `uri`. */
 export async function getPhotoFormPart(name: string): Promise<Blob> {
-    return { uri: getPhotoFile(name).uri, name, type: 'image/jpeg' } as unknown as Blob;
+    return {
+        uri: getPhotoFile(name).uri,
+        name,
+        type: 'image/jpeg',
+    } as unknown as Blob;
 }
 
 export async function deletePhoto(name: string): Promise<void> {

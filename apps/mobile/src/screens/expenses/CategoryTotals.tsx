@@ -15,23 +15,45 @@ const styles = StyleSheet.create({
 });
 
 /** One currency's total, with its categories as a bar and a legend. */
-export function CategoryTotals({ totals: { currency, amount, byCategory } }: { totals: CurrencyTotals }): ReactNode {
+export function CategoryTotals({
+    totals: { currency, amount, byCategory },
+}: {
+    totals: CurrencyTotals;
+}): ReactNode {
     const { t, formatMoney } = useFormatter();
     const { tones } = useAppTheme();
-    const subtotals = byCategory.map((subtotal) => ({ ...subtotal, fill: { backgroundColor: tones[CATEGORY_STYLES[subtotal.key].tone].color } }));
+    const subtotals = byCategory.map((subtotal) => ({
+        ...subtotal,
+        fill: {
+            backgroundColor: tones[CATEGORY_STYLES[subtotal.key].tone].color,
+        },
+    }));
     return (
         <Column gap={6}>
-            <AppText variant='numeral' isCentered testID='expense-total'>{formatMoney(amount, currency)}</AppText>
+            <AppText variant='numeral' isCentered testID='expense-total'>
+                {formatMoney(amount, currency)}
+            </AppText>
             <Row gap={2} style={styles.bar} aria-hidden>
                 {subtotals.map((subtotal) => (
-                    <View key={subtotal.key} style={[styles.segment, subtotal.fill, { flexGrow: (100 * subtotal.amount) / amount }]} />
+                    <View
+                        key={subtotal.key}
+                        style={[
+                            styles.segment,
+                            subtotal.fill,
+                            { flexGrow: (100 * subtotal.amount) / amount },
+                        ]}
+                    />
                 ))}
             </Row>
             {subtotals.map((subtotal) => (
                 <Row key={subtotal.key} testID='category-total'>
                     <View style={[styles.dot, subtotal.fill]} />
-                    <AppText style={styles.category}>{t(`expenses.categories.${subtotal.key}`)}</AppText>
-                    <AppText variant='label'>{formatMoney(subtotal.amount, currency)}</AppText>
+                    <AppText style={styles.category}>
+                        {t(`expenses.categories.${subtotal.key}`)}
+                    </AppText>
+                    <AppText variant='label'>
+                        {formatMoney(subtotal.amount, currency)}
+                    </AppText>
                 </Row>
             ))}
         </Column>

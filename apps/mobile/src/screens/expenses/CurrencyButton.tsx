@@ -7,9 +7,24 @@ import { Button } from '../../components/ui/Button';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 
 /** The API accepts any three-letter code. */
-const OFFERED_CURRENCIES = [DEFAULT_CURRENCY, 'USD', 'EUR', 'GBP', 'CAD', 'JOD', 'RUB', 'UAH'] as const;
+const OFFERED_CURRENCIES = [
+    DEFAULT_CURRENCY,
+    'USD',
+    'EUR',
+    'GBP',
+    'CAD',
+    'JOD',
+    'RUB',
+    'UAH',
+] as const;
 
-export function CurrencyButton({ value, onChange }: { value: string; onChange(currency: string): void }): ReactNode {
+export function CurrencyButton({
+    value,
+    onChange,
+}: {
+    value: string;
+    onChange(currency: string): void;
+}): ReactNode {
     const { t } = useTranslation();
     const [isOpen, setIsOpen] = useState(false);
     const label = t('expenses.currency');
@@ -31,7 +46,10 @@ export function CurrencyButton({ value, onChange }: { value: string; onChange(cu
                     <ChoiceGroup<string>
                         label={label}
                         columnCount={2}
-                        choices={OFFERED_CURRENCIES.map((code) => ({ value: code, label: t(`expenses.currencies.${code}`) }))}
+                        choices={OFFERED_CURRENCIES.map((code) => ({
+                            value: code,
+                            label: t(`expenses.currencies.${code}`),
+                        }))}
                         selectedValues={[value]}
                         onSelect={(currency) => {
                             onChange(currency);

@@ -8,44 +8,94 @@ import { Row } from '../../components/ui/Stack';
 import { Touchable } from '../../components/ui/Touchable';
 import { useMemberNames } from '../../features/circles/queries';
 import type { PendingReceipt } from '../../features/expenses/pending-receipts';
-import { usePendingReceipt, type ViewExpense } from '../../features/expenses/queries';
+import {
+    usePendingReceipt,
+    type ViewExpense,
+} from '../../features/expenses/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { CATEGORY_STYLES } from './category-styles';
 
-function UploadPill({ receipt: { error, progress } }: { receipt: PendingReceipt }): ReactNode {
+function UploadPill({
+    receipt: { error, progress },
+}: {
+    receipt: PendingReceipt;
+}): ReactNode {
     const { t } = useFormatter();
-    if (error) return <Pill tone='danger' icon='alert-circle-outline' label={t('expenses.uploadFailed')} />;
+    if (error)
+        return (
+            <Pill
+                tone='danger'
+                icon='alert-circle-outline'
+                label={t('expenses.uploadFailed')}
+            />
+        );
     return (
         <Pill
             tone='info'
             icon='cloud-upload-outline'
-            label={progress === undefined ? t('expenses.uploadWaiting') : t('expenses.uploading', { percent: `${Math.round(progress * 100)}%` })}
+            label={
+                progress === undefined
+                    ? t('expenses.uploadWaiting')
+                    : t('expenses.uploading', {
+                          percent: `${Math.round(progress * 100)}%`,
+                      })
+            }
         />
     );
 }
 
-export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: ViewExpense }): ReactNode {
+export const ExpenseRow = memo(function ExpenseRow({
+    expense,
+}: {
+    expense: ViewExpense;
+}): ReactNode {
     const { t, joinParts, formatDate, formatMoney } = useFormatter();
     const { id, category, payerId } = expense;
     const getMemberName = useMemberNames();
     const pendingReceipt = usePendingReceipt(id);
     return (
-        <Touchable testID='expense-row' onPress={() => openScreen('EditExpense', { id })}>
+        <Touchable
+            testID='expense-row'
+            onPress={() => openScreen('EditExpense', { id })}
+        >
             <ListRow
                 {...CATEGORY_STYLES[category]}
-                title={expense.note ?? t(expense.payslipId ? 'expenses.salary' : `expenses.categories.${category}`)}
-                trailing={<AppText variant='row'>{formatMoney(expense.amount, expense.currency)}</AppText>}
+                title={
+                    expense.note ??
+                    t(
+                        expense.payslipId
+                            ? 'expenses.salary'
+                            : `expenses.categories.${category}`,
+                    )
+                }
+                trailing={
+                    <AppText variant='row'>
+                        {formatMoney(expense.amount, expense.currency)}
+                    </AppText>
+                }
             >
                 <Row gap={4} style={{ maxWidth: '100%' }}>
-                    <AppText variant='caption'>{joinParts(formatDate(expense.date, 'short'), payerId && getMemberName(payerId))}</AppText>
+                    <AppText variant='caption'>
+                        {joinParts(
+                            formatDate(expense.date, 'short'),
+                            payerId && getMemberName(payerId),
+                        )}
+                    </AppText>
                     {expense.receiptPath || pendingReceipt ? (
-                        <View role='img' aria-label={t('expenses.receiptAttached')}>
+                        <View
+                            role='img'
+                            aria-label={t('expenses.receiptAttached')}
+                        >
                             <Icon name='receipt-outline' size={14} />
                         </View>
                     ) : null}
                 </Row>
-                {expense.isPending ? <PendingPill /> : pendingReceipt && <UploadPill receipt={pendingReceipt} />}
+                {expense.isPending ? (
+                    <PendingPill />
+                ) : (
+                    pendingReceipt && <UploadPill receipt={pendingReceipt} />
+                )}
             </ListRow>
         </Touchable>
     );

@@ -1,5 +1,8 @@
 import { addExpense } from '@marva/domain/expenses/mutations';
-import { EXPENSE_CATEGORIES, type Expense } from '@marva/domain/expenses/records';
+import {
+    EXPENSE_CATEGORIES,
+    type Expense,
+} from '@marva/domain/expenses/records';
 import { DEFAULT_CURRENCY } from '@marva/domain/money';
 import { getMonth } from '@marva/domain/time/local-date';
 import type { ReactNode } from 'react';
@@ -15,8 +18,16 @@ import { useNewId } from '../../components/form/use-new-id';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
-import { useCircle, useCurrentMember, useMemberNames } from '../../features/circles/queries';
-import { deleteExpense, saveExpense, type ReceiptChange } from '../../features/expenses/mutations';
+import {
+    useCircle,
+    useCurrentMember,
+    useMemberNames,
+} from '../../features/circles/queries';
+import {
+    deleteExpense,
+    saveExpense,
+    type ReceiptChange,
+} from '../../features/expenses/mutations';
 import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { goBack, openScreen } from '../../navigation/actions';
@@ -44,12 +55,23 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
             receipt: UNCHANGED_RECEIPT,
         },
         schema: addExpense.schema,
-        buildInput: (values, { readNumber }) => ({ ...values, id, amount: readNumber('amount') }),
-        onSubmit: (input): Promise<void> => saveExpense(input, form.getValues('receipt'), expense),
+        buildInput: (values, { readNumber }) => ({
+            ...values,
+            id,
+            amount: readNumber('amount'),
+        }),
+        onSubmit: (input): Promise<void> =>
+            saveExpense(input, form.getValues('receipt'), expense),
     });
     const { control } = form;
-    const { value: currency, onChange: setCurrency } = useController({ control, name: 'currency' }).field;
-    const { value: receipt, onChange: setReceipt } = useController({ control, name: 'receipt' }).field;
+    const { value: currency, onChange: setCurrency } = useController({
+        control,
+        name: 'currency',
+    }).field;
+    const { value: receipt, onChange: setReceipt } = useController({
+        control,
+        name: 'receipt',
+    }).field;
 
     return (
         <FormSheet
@@ -57,15 +79,31 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
             title={t(expense ? 'expenses.editTitle' : 'expenses.newTitle')}
             subtitle={useCircle().patientName}
             submitLabel={t('expenses.save')}
-            deleteAction={expense && { label: t('expenses.delete'), onPress: () => deleteExpense(id, t('expenses.deleted')) }}
+            deleteAction={
+                expense && {
+                    label: t('expenses.delete'),
+                    onPress: () => deleteExpense(id, t('expenses.deleted')),
+                }
+            }
             onSaved={() => {
                 goBack();
-                openScreen('Expenses', { month: getMonth(form.getValues('date')) });
+                openScreen('Expenses', {
+                    month: getMonth(form.getValues('date')),
+                });
             }}
         >
-            {expense?.payslipId ? <Banner text={t('expenses.fromPayslip')} /> : null}
+            {expense?.payslipId ? (
+                <Banner text={t('expenses.fromPayslip')} />
+            ) : null}
             <FieldPair>
-                <NumberField control={control} name='amount' label={t('expenses.amount')} isFlexible isLarge autoFocus={!expense} />
+                <NumberField
+                    control={control}
+                    name='amount'
+                    label={t('expenses.amount')}
+                    isFlexible
+                    isLarge
+                    autoFocus={!expense}
+                />
                 <Field label={t('expenses.currency')}>
                     <CurrencyButton value={currency} onChange={setCurrency} />
                 </Field>
@@ -75,15 +113,44 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
                 name='category'
                 label={t('expenses.category')}
                 columnCount={3}
-                choices={EXPENSE_CATEGORIES.map((value) => ({ value, label: t(`expenses.categories.${value}`), icon: CATEGORY_STYLES[value].icon }))}
+                choices={EXPENSE_CATEGORIES.map((value) => ({
+                    value,
+                    label: t(`expenses.categories.${value}`),
+                    icon: CATEGORY_STYLES[value].icon,
+                }))}
             />
-            <TextField control={control} name='note' label={t('common.optionalField', { label: t('common.note') })} placeholder={t('expenses.noteExample')} />
-            <ReceiptField expenseId={id} value={receipt} onChange={setReceipt} />
-            <PickerField control={control} name='date' mode='date' label={t('expenses.date')} />
-            <MemberField control={control} name='payerId' label={t('expenses.payer')} emptyLabel={t('expenses.otherPayer')} permission='care.mark' />
+            <TextField
+                control={control}
+                name='note'
+                label={t('common.optionalField', { label: t('common.note') })}
+                placeholder={t('expenses.noteExample')}
+            />
+            <ReceiptField
+                expenseId={id}
+                value={receipt}
+                onChange={setReceipt}
+            />
+            <PickerField
+                control={control}
+                name='date'
+                mode='date'
+                label={t('expenses.date')}
+            />
+            <MemberField
+                control={control}
+                name='payerId'
+                label={t('expenses.payer')}
+                emptyLabel={t('expenses.otherPayer')}
+                permission='care.mark'
+            />
             {expense && (
                 <AppText variant='caption'>
-                    {joinParts(t('expenses.addedBy', { name: getMemberName(expense.createdBy) }), formatDateTime(expense.createdAt))}
+                    {joinParts(
+                        t('expenses.addedBy', {
+                            name: getMemberName(expense.createdBy),
+                        }),
+                        formatDateTime(expense.createdAt),
+                    )}
                 </AppText>
             )}
         </FormSheet>
@@ -94,8 +161,14 @@ export function NewExpenseSheet(): ReactNode {
     return <ExpenseForm />;
 }
 
-export function EditExpenseSheet({ params }: ScreenProps<'EditExpense'>): ReactNode {
+export function EditExpenseSheet({
+    params,
+}: ScreenProps<'EditExpense'>): ReactNode {
     const { t } = useFormatter();
     const expense = useEditedRecord(useRecord('expense', params.id));
-    return expense ? <ExpenseForm expense={expense} /> : <MissingRecord title={t('expenses.editTitle')} isSheet />;
+    return expense ? (
+        <ExpenseForm expense={expense} />
+    ) : (
+        <MissingRecord title={t('expenses.editTitle')} isSheet />
+    );
 }

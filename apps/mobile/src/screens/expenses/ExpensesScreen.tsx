@@ -1,17 +1,28 @@
 import { calculateTotals } from '@marva/domain/expenses/totals';
-import { addMonths, getMonthEnd, getMonthStart } from '@marva/domain/time/local-date';
+import {
+    addMonths,
+    getMonthEnd,
+    getMonthStart,
+} from '@marva/domain/time/local-date';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { getContentStyle, Screen } from '../../components/layout/Screen';
 import { Card, CARD_PADDING, CardSegment } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
-import { ErrorCard, LoadingCard, MessageCard } from '../../components/ui/MessageCard';
+import {
+    ErrorCard,
+    LoadingCard,
+    MessageCard,
+} from '../../components/ui/MessageCard';
 import { PeriodStepper } from '../../components/ui/PeriodStepper';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Column } from '../../components/ui/Stack';
 import { useCircle } from '../../features/circles/queries';
-import { useExpenses, useLastExpenseMonth } from '../../features/expenses/queries';
+import {
+    useExpenses,
+    useLastExpenseMonth,
+} from '../../features/expenses/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
@@ -30,7 +41,15 @@ const styles = StyleSheet.create({
 
 export function ExpensesEntry(): ReactNode {
     const { t } = useFormatter();
-    return <ListRow icon='wallet-outline' tone='warning' title={t('expenses.title')} subtitle={t('expenses.entryHint')} onPress={() => openScreen('Expenses')} />;
+    return (
+        <ListRow
+            icon='wallet-outline'
+            tone='warning'
+            title={t('expenses.title')}
+            subtitle={t('expenses.entryHint')}
+            onPress={() => openScreen('Expenses')}
+        />
+    );
 }
 
 export function ExpensesScreen({ params }: ScreenProps<'Expenses'>): ReactNode {
@@ -38,11 +57,21 @@ export function ExpensesScreen({ params }: ScreenProps<'Expenses'>): ReactNode {
     const month = useMonthParam(params);
     const lastMonth = useLastExpenseMonth(today);
     const [view, setView] = useState<(typeof VIEWS)[number]>('all');
-    const { expenses, history, isComplete } = useExpenses(getMonthStart(month), getMonthEnd(month));
+    const { expenses, history, isComplete } = useExpenses(
+        getMonthStart(month),
+        getMonthEnd(month),
+    );
     // A partly cached month lists its expenses, but shows no total.
-    const totals = useMemo(() => (isComplete ? calculateTotals(expenses) : []), [expenses, isComplete]);
-    const addAction = { label: t('expenses.add'), onPress: () => openScreen('NewExpense') };
-    const stepMonth = (monthCount: number): void => openScreen('Expenses', { month: addMonths(month, monthCount) });
+    const totals = useMemo(
+        () => (isComplete ? calculateTotals(expenses) : []),
+        [expenses, isComplete],
+    );
+    const addAction = {
+        label: t('expenses.add'),
+        onPress: () => openScreen('NewExpense'),
+    };
+    const stepMonth = (monthCount: number): void =>
+        openScreen('Expenses', { month: addMonths(month, monthCount) });
 
     const header = (
         <Column style={styles.header}>
@@ -56,18 +85,41 @@ export function ExpensesScreen({ params }: ScreenProps<'Expenses'>): ReactNode {
                 />
                 {totals.length > 0 && (
                     <Column gap={16} style={styles.totals}>
-                        {totals.map((item) => <CategoryTotals key={item.currency} totals={item} />)}
+                        {totals.map((item) => (
+                            <CategoryTotals key={item.currency} totals={item} />
+                        ))}
                     </Column>
                 )}
             </Card>
-            {history.isLoading ? <LoadingCard /> : history.error && <ErrorCard error={history.error} onRetry={history.retry} />}
+            {history.isLoading ? (
+                <LoadingCard />
+            ) : (
+                history.error && (
+                    <ErrorCard error={history.error} onRetry={history.retry} />
+                )
+            )}
             {isComplete && expenses.length === 0 && (
-                <MessageCard icon='wallet-outline' title={t('expenses.emptyTitle')} message={t('expenses.emptyMessage')} actions={[addAction]} />
+                <MessageCard
+                    icon='wallet-outline'
+                    title={t('expenses.emptyTitle')}
+                    message={t('expenses.emptyMessage')}
+                    actions={[addAction]}
+                />
             )}
             {totals.length > 0 && (
-                <SegmentedControl choices={VIEWS.map((value) => ({ value, label: t(`expenses.views.${value}`) }))} value={view} onChange={setView} />
+                <SegmentedControl
+                    choices={VIEWS.map((value) => ({
+                        value,
+                        label: t(`expenses.views.${value}`),
+                    }))}
+                    value={view}
+                    onChange={setView}
+                />
             )}
-            {view === 'payers' && totals.map((item) => <PayerTotals key={item.currency} totals={item} />)}
+            {view === 'payers' &&
+                totals.map((item) => (
+                    <PayerTotals key={item.currency} totals={item} />
+                ))}
         </Column>
     );
 
@@ -75,7 +127,13 @@ export function ExpensesScreen({ params }: ScreenProps<'Expenses'>): ReactNode {
         <Screen
             title={t('expenses.title')}
             subtitle={useCircle().patientName}
-            actions={<IconButton icon='share-outline' label={t('expenses.exportTitle')} onPress={() => openScreen('ExportExpenses', { month })} />}
+            actions={
+                <IconButton
+                    icon='share-outline'
+                    label={t('expenses.exportTitle')}
+                    onPress={() => openScreen('ExportExpenses', { month })}
+                />
+            }
             addAction={(!isComplete || expenses.length > 0) && addAction}
             hasOwnScroll
         >
@@ -85,7 +143,10 @@ export function ExpensesScreen({ params }: ScreenProps<'Expenses'>): ReactNode {
                 windowSize={5}
                 ListHeaderComponent={header}
                 renderItem={({ item, index }) => (
-                    <CardSegment isFirst={index === 0} isLast={index === expenses.length - 1}>
+                    <CardSegment
+                        isFirst={index === 0}
+                        isLast={index === expenses.length - 1}
+                    >
                         <ExpenseRow expense={item} />
                     </CardSegment>
                 )}

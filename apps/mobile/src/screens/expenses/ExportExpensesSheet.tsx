@@ -16,21 +16,29 @@ import { useMonthParam } from './use-month-param';
 
 const PERIOD_NAMES = ['month', 'year', 'all'] as const;
 
-export function ExportExpensesSheet({ params }: ScreenProps<'ExportExpenses'>): ReactNode {
+export function ExportExpensesSheet({
+    params,
+}: ScreenProps<'ExportExpenses'>): ReactNode {
     const { t, formatMonth } = useFormatter();
     const { patientName } = useCircle();
     const getMemberName = useMemberNames();
     const month = useMonthParam(params);
     const year = month.slice(0, 4);
     const periods = {
-        month: { label: formatMonth(month), from: getMonthStart(month), to: getMonthEnd(month) },
+        month: {
+            label: formatMonth(month),
+            from: getMonthStart(month),
+            to: getMonthEnd(month),
+        },
         year: { label: year, from: `${year}-01-01`, to: `${year}-12-31` },
         all: { label: t('expenses.allTime'), from: MIN_DATE, to: MAX_DATE },
     };
     const [periodName, setPeriodName] = useState<keyof typeof periods>('month');
     const { label, from, to } = periods[periodName];
     const { expenses, history, isComplete } = useExpenses(from, to);
-    const countText = isComplete ? t('expenses.count', { count: expenses.length }) : undefined;
+    const countText = isComplete
+        ? t('expenses.count', { count: expenses.length })
+        : undefined;
 
     return (
         <Sheet
@@ -41,19 +49,36 @@ export function ExportExpensesSheet({ params }: ScreenProps<'ExportExpenses'>): 
                     icon='download-outline'
                     label={t('expenses.exportCsv')}
                     disabled={!isComplete || expenses.length === 0}
-                    onPress={() => shareTextFile(buildExpenseCsv(`${patientName} ${t('expenses.title')} ${label}`, expenses, t, getMemberName))}
+                    onPress={() =>
+                        shareTextFile(
+                            buildExpenseCsv(
+                                `${patientName} ${t('expenses.title')} ${label}`,
+                                expenses,
+                                t,
+                                getMemberName,
+                            ),
+                        )
+                    }
                 />
             }
         >
-            <Field label={t('expenses.period')} hint={history.isLoading ? t('common.loading') : countText}>
+            <Field
+                label={t('expenses.period')}
+                hint={history.isLoading ? t('common.loading') : countText}
+            >
                 <ChoiceGroup
                     label={t('expenses.period')}
-                    choices={PERIOD_NAMES.map((value) => ({ value, label: periods[value].label }))}
+                    choices={PERIOD_NAMES.map((value) => ({
+                        value,
+                        label: periods[value].label,
+                    }))}
                     selectedValues={[periodName]}
                     onSelect={setPeriodName}
                 />
             </Field>
-            {history.error && <ErrorCard error={history.error} onRetry={history.retry} />}
+            {history.error && (
+                <ErrorCard error={history.error} onRetry={history.retry} />
+            )}
         </Sheet>
     );
 }

@@ -7,7 +7,11 @@ import { ListRow } from '../../components/ui/ListRow';
 import { useMemberNames } from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 
-export function PayerTotals({ totals: { currency, byPayer } }: { totals: CurrencyTotals }): ReactNode {
+export function PayerTotals({
+    totals: { currency, byPayer },
+}: {
+    totals: CurrencyTotals;
+}): ReactNode {
     const { t, formatMoney } = useFormatter();
     const getMemberName = useMemberNames();
     return (
@@ -18,10 +22,22 @@ export function PayerTotals({ totals: { currency, byPayer } }: { totals: Currenc
                     testID='payer-total'
                     icon='wallet-outline'
                     tone='neutral'
-                    leading={payerId && <Avatar name={getMemberName(payerId)} size={40} />}
-                    title={payerId ? getMemberName(payerId) : t('expenses.otherPayer')}
+                    leading={
+                        payerId && (
+                            <Avatar name={getMemberName(payerId)} size={40} />
+                        )
+                    }
+                    title={
+                        payerId
+                            ? getMemberName(payerId)
+                            : t('expenses.otherPayer')
+                    }
                     subtitle={t('expenses.count', { count: expenseCount })}
-                    trailing={<AppText variant='row'>{formatMoney(amount, currency)}</AppText>}
+                    trailing={
+                        <AppText variant='row'>
+                            {formatMoney(amount, currency)}
+                        </AppText>
+                    }
                 />
             ))}
         </ListCard>

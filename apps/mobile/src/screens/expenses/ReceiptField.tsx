@@ -10,11 +10,18 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Row } from '../../components/ui/Stack';
 import type { ReceiptChange } from '../../features/expenses/mutations';
 import { updatePendingReceipt } from '../../features/expenses/pending-receipts';
-import { usePendingReceipt, useReceiptSource } from '../../features/expenses/queries';
+import {
+    usePendingReceipt,
+    useReceiptSource,
+} from '../../features/expenses/queries';
 import { useRecord } from '../../features/sync/queries';
 import { describeError } from '../../i18n/error-messages';
 import { useFormatter } from '../../i18n/use-formatter';
-import { pickPhoto, type PhotoResult, type PhotoSource } from '../../lib/photos/photo-picker';
+import {
+    pickPhoto,
+    type PhotoResult,
+    type PhotoSource,
+} from '../../lib/photos/photo-picker';
 import { openScreen } from '../../navigation/actions';
 import { RADIUS } from '../../styles/theme';
 import { ReceiptImage } from './ReceiptImage';
@@ -25,53 +32,116 @@ interface ReceiptFieldProps {
     onChange(value: ReceiptChange): void;
 }
 
-export function ReceiptField({ expenseId, value, onChange }: ReceiptFieldProps): ReactNode {
+export function ReceiptField({
+    expenseId,
+    value,
+    onChange,
+}: ReceiptFieldProps): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
     const { photoUri, isRemoved } = value;
     const [pickerStatus, setPickerStatus] = useState<PhotoResult['status']>();
     const pendingReceipt = usePendingReceipt(expenseId);
     const savedSource = useReceiptSource(useRecord('expense', expenseId));
-    const pickedSource = useMemo(() => (photoUri ? { uri: photoUri } : null), [photoUri]);
+    const pickedSource = useMemo(
+        () => (photoUri ? { uri: photoUri } : null),
+        [photoUri],
+    );
     const source = pickedSource ?? (isRemoved ? null : savedSource);
 
     const addPhoto = async (photoSource: PhotoSource): Promise<void> => {
         const result = await pickPhoto(photoSource);
         setPickerStatus(result.status);
-        if (result.status === 'picked') onChange({ ...value, photoUri: result.uri });
+        if (result.status === 'picked')
+            onChange({ ...value, photoUri: result.uri });
     };
 
     return (
-        <Field label={t('common.optionalField', { label: t('expenses.receipt') })}>
+        <Field
+            label={t('common.optionalField', { label: t('expenses.receipt') })}
+        >
             {source ? (
                 <ListCard>
                     <ListRow
                         leading={
                             <View aria-hidden>
-                                <IconTile icon='receipt-outline' tone='neutral' size={48} />
-                                <ReceiptImage source={source} style={[StyleSheet.absoluteFill, { borderRadius: RADIUS.control }]} />
+                                <IconTile
+                                    icon='receipt-outline'
+                                    tone='neutral'
+                                    size={48}
+                                />
+                                <ReceiptImage
+                                    source={source}
+                                    style={[
+                                        StyleSheet.absoluteFill,
+                                        { borderRadius: RADIUS.control },
+                                    ]}
+                                />
                             </View>
                         }
-                        title={t(pickedSource ? 'expenses.receiptAttached' : 'expenses.viewReceipt')}
+                        title={t(
+                            pickedSource
+                                ? 'expenses.receiptAttached'
+                                : 'expenses.viewReceipt',
+                        )}
                         titleColor={pickedSource ? 'text' : 'brand'}
-                        onPress={pickedSource ? undefined : () => openScreen('Receipt', { id: expenseId })}
+                        onPress={
+                            pickedSource
+                                ? undefined
+                                : () => openScreen('Receipt', { id: expenseId })
+                        }
                         trailing={
-                            <IconButton isPlain icon='close-circle-outline' label={t('expenses.removeReceipt')} onPress={() => onChange({ photoUri: null, isRemoved: savedSource !== null })} />
+                            <IconButton
+                                isPlain
+                                icon='close-circle-outline'
+                                label={t('expenses.removeReceipt')}
+                                onPress={() =>
+                                    onChange({
+                                        photoUri: null,
+                                        isRemoved: savedSource !== null,
+                                    })
+                                }
+                            />
                         }
                     />
                 </ListCard>
             ) : (
                 <Row>
-                    <Button isCompact isFlexible variant='outline' icon='camera-outline' label={t('expenses.camera')} onPress={() => addPhoto('camera')} />
-                    <Button isCompact isFlexible variant='outline' icon='image-outline' label={t('expenses.library')} onPress={() => addPhoto('library')} />
+                    <Button
+                        isCompact
+                        isFlexible
+                        variant='outline'
+                        icon='camera-outline'
+                        label={t('expenses.camera')}
+                        onPress={() => addPhoto('camera')}
+                    />
+                    <Button
+                        isCompact
+                        isFlexible
+                        variant='outline'
+                        icon='image-outline'
+                        label={t('expenses.library')}
+                        onPress={() => addPhoto('library')}
+                    />
                 </Row>
             )}
-            {(pickerStatus === 'denied' || pickerStatus === 'unreadable') && <Banner tone='warning' text={t(`expenses.photo.${pickerStatus}`)} />}
+            {(pickerStatus === 'denied' || pickerStatus === 'unreadable') && (
+                <Banner
+                    tone='warning'
+                    text={t(`expenses.photo.${pickerStatus}`)}
+                />
+            )}
             {pendingReceipt?.error && source === savedSource ? (
                 <Banner
                     tone='danger'
                     text={`${t('expenses.uploadFailed')}. ${describeError(formatter, pendingReceipt.error)}`}
-                    action={{ label: t('common.retry'), onPress: () => updatePendingReceipt(pendingReceipt.name, { error: undefined }) }}
+                    action={{
+                        label: t('common.retry'),
+                        onPress: () =>
+                            updatePendingReceipt(pendingReceipt.name, {
+                                error: undefined,
+                            }),
+                    }}
                 />
             ) : null}
         </Field>

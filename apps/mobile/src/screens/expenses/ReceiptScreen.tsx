@@ -16,21 +16,33 @@ export function ReceiptScreen({ params }: ScreenProps<'Receipt'>): ReactNode {
     const { t, joinParts, formatMoney, formatDate } = useFormatter();
     const expense = useRecord('expense', params.id);
     const source = useReceiptSource(expense);
-    const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+    const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>(
+        'loading',
+    );
     const [viewport, setViewport] = useState({ width: 0, height: 0 });
     const [isZoomed, setIsZoomed] = useState(false);
-    if (!expense || !source) return <MissingRecord title={t('expenses.receipt')} />;
+    if (!expense || !source)
+        return <MissingRecord title={t('expenses.receipt')} />;
 
     const scale = isZoomed ? ZOOM_SCALE : 1;
     return (
         <Screen
             title={t('expenses.receipt')}
-            subtitle={joinParts(formatMoney(expense.amount, expense.currency), formatDate(expense.date))}
+            subtitle={joinParts(
+                formatMoney(expense.amount, expense.currency),
+                formatDate(expense.date),
+            )}
             actions={
                 status === 'loaded' && (
                     <IconButton
-                        icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-                        label={t(isZoomed ? 'expenses.zoomOut' : 'expenses.zoomIn')}
+                        icon={
+                            isZoomed
+                                ? 'magnify-minus-outline'
+                                : 'magnify-plus-outline'
+                        }
+                        label={t(
+                            isZoomed ? 'expenses.zoomOut' : 'expenses.zoomIn',
+                        )}
                         onPress={() => setIsZoomed(!isZoomed)}
                     />
                 )
@@ -38,15 +50,25 @@ export function ReceiptScreen({ params }: ScreenProps<'Receipt'>): ReactNode {
             syncBanners='none'
             hasOwnScroll
         >
-            <View style={StyleSheet.absoluteFill} onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}>
+            <View
+                style={StyleSheet.absoluteFill}
+                onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+            >
                 {status !== 'failed' && viewport.width > 0 && (
                     <ScrollView tabIndex={0} maximumZoomScale={ZOOM_SCALE}>
-                        <ScrollView tabIndex={0} horizontal scrollEnabled={isZoomed}>
+                        <ScrollView
+                            tabIndex={0}
+                            horizontal
+                            scrollEnabled={isZoomed}
+                        >
                             <ReceiptImage
                                 source={source}
                                 contentFit='contain'
                                 allowDownscaling={false}
-                                style={{ width: viewport.width * scale, height: viewport.height * scale }}
+                                style={{
+                                    width: viewport.width * scale,
+                                    height: viewport.height * scale,
+                                }}
                                 onLoad={() => setStatus('loaded')}
                                 onError={() => setStatus('failed')}
                             />
@@ -64,7 +86,12 @@ export function ReceiptScreen({ params }: ScreenProps<'Receipt'>): ReactNode {
                             tone='neutral'
                             title={t('common.loadFailed')}
                             message={t('common.errors.connection')}
-                            actions={[{ label: t('common.retry'), onPress: () => setStatus('loading') }]}
+                            actions={[
+                                {
+                                    label: t('common.retry'),
+                                    onPress: () => setStatus('loading'),
+                                },
+                            ]}
                         />
                     )}
                 </View>

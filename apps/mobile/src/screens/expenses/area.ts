@@ -20,13 +20,44 @@ const access = 'expenses.manage';
 
 export const expensesArea: Area = {
     routes: {
-        Expenses: { path: 'expenses', component: ExpensesScreen, access, tab: { roles: ['family'], position: 3, icon: 'wallet', labelKey: 'expenses.title' } },
-        NewExpense: { path: 'expenses/new', component: NewExpenseSheet, access, isSheet: true },
-        EditExpense: { path: 'expenses/:id/edit', component: EditExpenseSheet, access, isSheet: true },
-        ExportExpenses: { path: 'expenses/export', component: ExportExpensesSheet, access, isSheet: true },
-        Receipt: { path: 'expenses/:id/receipt', component: ReceiptScreen, access },
+        Expenses: {
+            path: 'expenses',
+            component: ExpensesScreen,
+            access,
+            tab: {
+                roles: ['family'],
+                position: 3,
+                icon: 'wallet',
+                labelKey: 'expenses.title',
+            },
+        },
+        NewExpense: {
+            path: 'expenses/new',
+            component: NewExpenseSheet,
+            access,
+            isSheet: true,
+        },
+        EditExpense: {
+            path: 'expenses/:id/edit',
+            component: EditExpenseSheet,
+            access,
+            isSheet: true,
+        },
+        ExportExpenses: {
+            path: 'expenses/export',
+            component: ExportExpensesSheet,
+            access,
+            isSheet: true,
+        },
+        Receipt: {
+            path: 'expenses/:id/receipt',
+            component: ReceiptScreen,
+            access,
+        },
     },
-    moreEntries: [{ group: 'money', permission: access, component: ExpensesEntry }],
+    moreEntries: [
+        { group: 'money', permission: access, component: ExpensesEntry },
+    ],
     mutationDescriptions: expenseDescriptions,
     sessionEffect: ReceiptUploader,
 };
