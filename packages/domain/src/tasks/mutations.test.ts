@@ -7,10 +7,11 @@ import { addDays, listDates } from '../time/local-date';
 import { addMinutes, toLocalDate } from '../time/zoned-time';
 import { addTask, takeTask, taskDeletion, updateTask } from './mutations';
 import {
-    buildTaskHistory,
     getInstanceId,
+    groupByRoutine,
     listOverdueTasks,
     listTasksOn,
+    sortOpenFirst,
 } from './schedule';
 import {
     addTemplate,
@@ -248,17 +249,23 @@ describe('marks', () => {
     });
 
     test('the history has one row per routine, with untouched days open', () => {
-        const { circle, id } = createRoutine();
+        const { circle, id, listTasks } = createRoutine();
         circle.applyMutation('caregiver', updateTask, { id, state: 'done' });
         expect(
-            buildTaskHistory(
-                circle.listRecords('taskTemplate'),
-                circle.listRecords('taskInstance'),
-                listDates('2027-01-02', TOMORROW),
-            ),
+            groupByRoutine([...listTasks(), ...listTasks(TOMORROW)]),
         ).toMatchObject([
             { title: 'Walk', tasks: [{ state: 'done' }, { state: 'open' }] },
         ]);
+    });
+
+    test('a marked task moves behind the open ones only after a delay', () => {
+        const { circle, id, listTasks } = createRoutine({ time: '13:00' });
+        createRoutine({ title: 'Call', time: '19:00' }, circle);
+        circle.applyMutation('caregiver', updateTask, { id, state: 'done' });
+        const getFirstTitle = (minuteCount) =>
+            sortOpenFirst(listTasks(), addMinutes(circle.now, minuteCount))[0]
+                .title;
+        expect([0, 10].map(getFirstTitle)).toEqual(['Walk', 'Call']);
     });
 });
 

@@ -1,8 +1,10 @@
 import { groupBy, sortBy } from '../collections';
 import { deriveId } from '../ids';
 import { getWeekday, type LocalDate } from '../time/local-date';
-import { toLocalDate } from '../time/zoned-time';
+import { addMinutes, toLocalDate, type Instant } from '../time/zoned-time';
 import type { TaskInstance, TaskTemplate, TemplateRevision } from './records';
+
+const REORDER_DELAY_MINUTES = 5;
 
 export function getInstanceId(templateId: string, date: LocalDate): string {
     return deriveId(templateId, date);
@@ -65,6 +67,15 @@ export function sortByTime<
     );
 }
 
+/** Moves marked tasks to the end. One marked in the last few minutes keeps its index, so no row moves under a tap. */
+export function sortOpenFirst(
+    tasks: readonly TaskInstance[],
+    now: Instant,
+): TaskInstance[] {
+    const cutoff = addMinutes(now, -REORDER_DELAY_MINUTES);
+    return sortBy(tasks, ({ doneAt }) => (doneAt && doneAt < cutoff ? 1 : 0));
+}
+
 /** Lists the tasks of `date` in time order: those in `storedTasks`, and the routines' untouched instances. */
 export function listTasksOn(
     templates: readonly TaskTemplate[],
@@ -125,15 +136,13 @@ export interface TaskHistoryRow extends Pick<
     tasks: TaskInstance[];
 }
 
-/** Groups the tasks of `dates` into one row per routine or one-off task, named after its latest instance. */
-export function buildTaskHistory(
-    templates: readonly TaskTemplate[],
-    storedTasks: readonly TaskInstance[],
-    dates: readonly LocalDate[],
+/** Groups `allTasks`, which are in date order, into one row per routine, named after its latest instance. */
+export function groupByRoutine(
+    allTasks: readonly TaskInstance[],
 ): TaskHistoryRow[] {
     const groups = groupBy(
-        dates.flatMap((date) => listTasksOn(templates, storedTasks, date)),
-        (task) => task.templateId ?? task.id,
+        allTasks.filter((task) => task.templateId),
+        (task) => task.templateId as string,
     );
     return sortByTime(
         [...groups].map(([id, tasks]) => {

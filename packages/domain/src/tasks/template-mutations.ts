@@ -39,7 +39,7 @@ function normalizeWeekdays(weekdays: number[]): number[] {
 }
 
 /** Applies `patch` to every day from `effectiveFrom` on. Returns `template` itself if no day changes. */
-function reviseTemplate(
+export function reviseTemplate(
     template: TaskTemplate,
     patch: Partial<TemplateRevision>,
     effectiveFrom: LocalDate,

@@ -1,9 +1,13 @@
-import type { Instant } from './zoned-time';
+import { addMinutes, type Instant } from './zoned-time';
 
-/** Returns when the user acted: `reportedAt` for a queued write, or `now` if it is absent or from a fast clock. */
+const MAX_QUEUE_AGE_MINUTES = 90 * 24 * 60;
+
+/** Returns when the user acted: `deviceTime`, clamped to the 90 days up to `now`, so a wrong device clock never causes a refusal. */
 export function resolveActionTime(
-    reportedAt: Instant | null | undefined,
+    deviceTime: Instant | null | undefined,
     now: Instant,
 ): Instant {
-    return reportedAt && reportedAt < now ? reportedAt : now;
+    if (!deviceTime || deviceTime > now) return now;
+    const earliest = addMinutes(now, -MAX_QUEUE_AGE_MINUTES);
+    return deviceTime < earliest ? earliest : deviceTime;
 }

@@ -1,0 +1,31 @@
+import { sortBy } from '@marva/domain/collections';
+import { countDoneTasks } from '@marva/domain/tasks/schedule';
+import type { Formatter } from '../../i18n/formatter';
+import type { Task } from './queries';
+
+/** `Every day` or `Sun, Tue, Thu`, starting at `weekStart`. */
+export function formatRepeatDays(
+    { t, formatWeekday }: Formatter,
+    repeatDays: readonly number[],
+    weekStart = 0,
+): string {
+    if (repeatDays.length === 7) return t('tasks.everyDay');
+    return sortBy(repeatDays, (weekday) => (weekday + 7 - weekStart) % 7)
+        .map((weekday) =>
+            formatWeekday(weekday, repeatDays.length === 1 ? 'long' : 'short'),
+        )
+        .join(t('common.listSeparator'));
+}
+
+/** `2 of 5 done`; undefined without tasks. */
+export function formatProgress(
+    { t }: Formatter,
+    tasks: readonly Task[],
+): string | undefined {
+    return tasks.length > 0
+        ? t('tasks.progress', {
+              done: countDoneTasks(tasks),
+              total: tasks.length,
+          })
+        : undefined;
+}

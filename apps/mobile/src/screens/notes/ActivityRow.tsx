@@ -1,0 +1,174 @@
+import type { ActivityEntry } from '@marva/domain/notes/activity';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { Avatar } from '../../components/ui/Avatar';
+import { CARD_PADDING } from '../../components/ui/Card';
+import { IconTile } from '../../components/ui/IconTile';
+import { PendingPill } from '../../components/ui/Pill';
+import { Column, Row } from '../../components/ui/Stack';
+import { Touchable } from '../../components/ui/Touchable';
+import { UnreadDot } from '../../components/ui/UnreadDot';
+import { useMemberNames } from '../../features/circles/queries';
+import { formatReading } from '../../features/vitals/format';
+import type { Formatter } from '../../i18n/formatter';
+import { useFormatter } from '../../i18n/use-formatter';
+import { openScreen } from '../../navigation/actions';
+import { TASK_ICON } from '../tasks/task-states';
+import { VITAL_ICONS } from '../vitals/vital-types';
+import { NoteText } from './NoteText';
+
+interface EntryContent {
+    leading: ReactNode;
+    label: string;
+    lines: {
+        title: string;
+        comment?: string | null;
+        record: { id: string; isPending?: boolean };
+    }[];
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'flex-start',
+        gap: 12,
+        paddingHorizontal: CARD_PADDING,
+        paddingVertical: 11,
+    },
+    lines: { alignItems: 'flex-start' },
+    summary: { alignSelf: 'stretch', alignItems: 'flex-start' },
+});
+
+function describeEntry(
+    formatter: Formatter,
+    entry: ActivityEntry,
+    name: string,
+): EntryContent {
+    const { t, joinParts } = formatter;
+    switch (entry.kind) {
+        case 'note':
+            return {
+                leading: <Avatar name={name} size={40} />,
+                label: joinParts(
+                    t(`notes.kinds.${entry.note.kind}`),
+                    t(`circles.roles.${entry.note.byRole}`),
+                ),
+                lines: [{ title: name, record: entry.note }],
+            };
+        case 'task':
+            return {
+                leading: (
+                    <IconTile
+                        icon={TASK_ICON}
+                        tone={
+                            entry.task.state === 'done' ? 'success' : 'neutral'
+                        }
+                    />
+                ),
+                label: joinParts(t(`tasks.states.${entry.task.state}`), name),
+                lines: [
+                    {
+                        title: entry.task.title,
+                        comment: entry.task.note,
+                        record: entry.task,
+                    },
+                ],
+            };
+        case 'vital':
+            return {
+                leading: (
+                    <IconTile
+                        icon={VITAL_ICONS[entry.reading.type]}
+                        tone='blue'
+                    />
+                ),
+                label: joinParts(t(`vitals.types.${entry.reading.type}`), name),
+                lines: [
+                    {
+                        title: formatReading(formatter, entry.reading),
+                        comment: entry.reading.note,
+                        record: entry.reading,
+                    },
+                ],
+            };
+        case 'doses':
+            return {
+                leading: (
+                    <IconTile
+                        icon='pill'
+                        tone={entry.state === 'given' ? 'success' : 'neutral'}
+                    />
+                ),
+                label: joinParts(t(`notes.doseStates.${entry.state}`), name),
+                lines: entry.doses.map(({ dose, mark }) => ({
+                    title: joinParts(dose.name, mark.doseText),
+                    comment: mark.note,
+                    record: dose,
+                })),
+            };
+    }
+}
+
+export const ActivityRow = memo(function ActivityRow({
+    entry,
+    isUnseen,
+}: {
+    entry: ActivityEntry;
+    isUnseen: boolean;
+}): ReactNode {
+    const formatter = useFormatter();
+    const { leading, label, lines } = describeEntry(
+        formatter,
+        entry,
+        useMemberNames()(entry.byUser),
+    );
+    const note = entry.kind === 'note' ? entry.note : undefined;
+    const Container = note ? Touchable : View;
+    return (
+        <Container
+            {...(note && {
+                onPress: () => openScreen('Note', { id: note.id }),
+            })}
+            style={styles.row}
+            testID='activity-row'
+        >
+            {leading}
+            <Column gap={4} isFlexible style={styles.lines}>
+                <Row style={styles.summary}>
+                    <Column gap={1} isFlexible>
+                        {lines.map(({ title, comment }, index) => (
+                            <View key={index}>
+                                <AppText variant='row' isUserText>
+                                    {title}
+                                </AppText>
+                                {comment ? (
+                                    <AppText
+                                        variant='caption'
+                                        color='secondary'
+                                        isUserText
+                                    >
+                                        {comment}
+                                    </AppText>
+                                ) : null}
+                            </View>
+                        ))}
+                        <AppText variant='caption'>{label}</AppText>
+                    </Column>
+                    <Row gap={6}>
+                        {isUnseen && (
+                            <UnreadDot label={formatter.t('notes.unseen')} />
+                        )}
+                        <AppText variant='caption'>
+                            {formatter.formatTime(entry.occurredAt)}
+                        </AppText>
+                    </Row>
+                </Row>
+                {note && <NoteText note={note} numberOfLines={8} />}
+                {lines.some(({ record }) => record.isPending) && (
+                    <PendingPill />
+                )}
+            </Column>
+        </Container>
+    );
+});

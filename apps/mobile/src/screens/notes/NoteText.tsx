@@ -1,0 +1,29 @@
+import type { Note } from '@marva/domain/notes/records';
+import type { ReactNode } from 'react';
+import { AppText, type AppTextProps } from '../../components/ui/AppText';
+import { useMemberNames } from '../../features/circles/queries';
+import { useFormatter } from '../../i18n/use-formatter';
+
+/** The text of `note`, and who edited it. */
+export function NoteText({
+    note,
+    ...props
+}: { note: Note } & AppTextProps): ReactNode {
+    const { t, formatTimestamp } = useFormatter();
+    const getMemberName = useMemberNames();
+    return (
+        <>
+            <AppText {...props} isUserText>
+                {note.text}
+            </AppText>
+            {note.editedAt ? (
+                <AppText variant='caption'>
+                    {t('notes.edited', {
+                        name: getMemberName(note.editedBy),
+                        time: formatTimestamp(note.editedAt),
+                    })}
+                </AppText>
+            ) : null}
+        </>
+    );
+}
