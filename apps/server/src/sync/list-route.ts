@@ -18,13 +18,13 @@ import { cursorField, decodeCursor, encodeCursor } from '../http/cursor';
 import { defineCircleRoute, type Route } from '../http/route';
 import { buildRecordQuery } from './record-store';
 
-const MAX_PAGE_SIZE = 1000;
+export const MAX_PAGE_SIZE = 1000;
 
-const listCursorSchema = createObjectSchema({
+export const listCursorSchema = createObjectSchema({
     sortKey: createStringField(),
     id: createIdField(),
 });
-const limitField = createStringField()
+export const limitField = createStringField()
     .test(
         createRule<string>(
             'invalid',

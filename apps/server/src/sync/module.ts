@@ -94,8 +94,10 @@ const changesRoute: Route = {
 };
 
 const listRoutes = RECORD_TYPES.flatMap((type) => {
-    const { listPath } = getRecordDefinition(type);
-    return listPath ? [defineListRoute(type, listPath)] : [];
+    const { listPath, hasOwnListRoute } = getRecordDefinition(type);
+    return listPath && !hasOwnListRoute
+        ? [defineListRoute(type, listPath)]
+        : [];
 });
 
 /** The routes generated from the domain package's records and mutations. */
