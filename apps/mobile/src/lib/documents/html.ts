@@ -47,18 +47,24 @@ export function renderTable(
     </table>`;
 }
 
+/** Documents are printed on white in either colour scheme. */
+export const PRINT_COLORS = { brand: '#0f6e56', blue: '#2563eb', outline: '#e5e7eb', caption: '#4b5563', page: '#ffffff' };
+
 const PRINT_STYLES = new SafeHtml(`
     @page { size: A4; margin: 14mm; }
     body { margin: 0; color: #111827; font: 13px/1.45 system-ui, sans-serif; overflow-wrap: break-word; -webkit-print-color-adjust: exact; }
-    header { margin-bottom: 16px; padding-bottom: 10px; border-bottom: 2px solid #0f6e56; }
-    h1 { margin: 0; color: #0f6e56; font-size: 24px; }
+    header { margin-bottom: 16px; padding-bottom: 10px; border-bottom: 2px solid ${PRINT_COLORS.brand}; }
+    h1 { margin: 0; color: ${PRINT_COLORS.brand}; font-size: 24px; }
     h2 { margin: 20px 0 6px; font-size: 16px; break-after: avoid; }
     p { margin: 2px 0; }
     table { width: 100%; border-collapse: collapse; }
     tr, figure { margin: 0; break-inside: avoid; }
-    th, td { max-width: 300px; padding: 5px 8px; border-bottom: 1px solid #e5e7eb; text-align: start; vertical-align: top; }
-    th { background: #f3f4f6; color: #4b5563; }
-    .caption { color: #4b5563; }
+    th, td { max-width: 300px; padding: 5px 8px; border-bottom: 1px solid ${PRINT_COLORS.outline}; text-align: start; vertical-align: top; }
+    th { background: #f3f4f6; color: ${PRINT_COLORS.caption}; }
+    td > bdi { white-space: pre-line; }
+figure svg { display: block; width: 100%; }
+figure table { table-layout: fixed; }
+.caption { color: ${PRINT_COLORS.caption}; }
 `);
 
 /** Returns a printable page in the language and direction of `locale`. */

@@ -5,11 +5,9 @@ import {
     VITAL_TYPES,
     type VitalType,
 } from '@marva/domain/vitals/records';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { TextInput } from 'react-native';
 import { ChoiceField } from '../../components/form/ChoiceFields';
-import { FieldPair } from '../../components/form/Field';
 import { FormSheet } from '../../components/form/FormSheet';
 import { DateTimeField } from '../../components/form/PickerFields';
 import {
@@ -29,6 +27,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { getNow } from '../../lib/clock';
 import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
+import { PressureFields } from './PressureFields';
 import { parseVitalType, VITAL_ICONS } from './vital-types';
 
 function ReadingForm({
@@ -72,7 +71,6 @@ function ReadingForm({
         onSubmit: (input) => saveReading(input, reading),
     });
     const { control } = form;
-    const diastolicRef = useRef<TextInput>(null);
     const type = useWatch({ control, name: 'type' });
 
     return (
@@ -106,33 +104,13 @@ function ReadingForm({
                 />
             )}
             {type === 'bp' ? (
-                <FieldPair>
-                    <NumberField
-                        control={control}
-                        name='value1'
-                        label={t('vitals.systolic')}
-                        hint={t('vitals.units.bp')}
-                        isFlexible
-                        isLarge
-                        autoFocus
-                        onSubmitEditing={() => diastolicRef.current?.focus()}
-                    />
-                    <NumberField
-                        control={control}
-                        name='value2'
-                        inputRef={diastolicRef}
-                        label={t('vitals.diastolic')}
-                        hint={t('vitals.units.bp')}
-                        isFlexible
-                        isLarge
-                    />
-                </FieldPair>
+                <PressureFields form={form} />
             ) : (
                 <NumberField
                     key={type}
                     control={control}
                     name='value1'
-                    label={t(`vitals.types.${type}`)}
+                    label={t(type === 'spo2' ? 'vitals.oxygenLabel' : `vitals.types.${type}`)}
                     suffix={t(`vitals.units.${type}`)}
                     isLarge
                     autoFocus

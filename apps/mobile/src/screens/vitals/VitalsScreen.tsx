@@ -1,98 +1,97 @@
-import { isOwnerOrPermitted } from '@marva/domain/permissions';
-import { VITAL_TYPES } from '@marva/domain/vitals/records';
-import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { toLocalDate } from '@marva/domain/time/zoned-time';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { getContentStyle, Screen } from '../../components/layout/Screen';
-import { CardSegment } from '../../components/ui/Card';
-import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
-import { ListRow } from '../../components/ui/ListRow';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
 import { MessageCard } from '../../components/ui/MessageCard';
-import { PendingPill } from '../../components/ui/Pill';
-import {
-    useCircle,
-    useCurrentMember,
-    useMemberNames,
-} from '../../features/circles/queries';
-import { formatReading } from '../../features/vitals/format';
-import { useReadings, type Reading } from '../../features/vitals/queries';
+import { Heading } from '../../components/ui/Section';
+import { Column } from '../../components/ui/Stack';
+import { useCircle } from '../../features/circles/queries';
+import { useChartData, useLatestReadings } from '../../features/vitals/queries';
+import { useReadingPages } from '../../features/vitals/use-reading-pages';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
+import { ChartCard } from './ChartCard';
+import { LatestReadingCard } from './LatestReadingCard';
+import { ReadingRow } from './ReadingRow';
+import { TypeTabs } from './TypeTabs';
+import { usePeriodSelection } from './use-period-selection';
 import { parseVitalType, VITAL_ICONS } from './vital-types';
 
-function ReadingRow({ reading }: { reading: Reading }): ReactNode {
-    const formatter = useFormatter();
-    const getMemberName = useMemberNames();
-    const canCorrect = isOwnerOrPermitted(
-        useCurrentMember(),
-        reading.byUser,
-        'observations.correctAny',
-    );
-    return (
-        <ListRow
-            testID='reading-row'
-            title={formatReading(formatter, reading)}
-            subtitle={formatter.joinParts(
-                formatter.formatDateTime(reading.takenAt),
-                getMemberName(reading.byUser),
-                reading.correctedAt && formatter.t('vitals.corrected'),
-                reading.note,
-            )}
-            trailing={reading.isPending ? <PendingPill /> : undefined}
-            onPress={
-                canCorrect
-                    ? () => openScreen('CorrectReading', { id: reading.id })
-                    : undefined
-            }
-        />
-    );
-}
+const styles = StyleSheet.create({ footer: { paddingTop: 12 } });
 
 export function VitalsScreen({ params }: ScreenProps<'Vitals'>): ReactNode {
-    const { t } = useFormatter();
+    const { t, today, timezone } = useFormatter();
     const type = parseVitalType(params?.type);
-    const readings = useReadings(type);
-    const addAction = {
-        label: t('vitals.add'),
-        onPress: () => openScreen('NewReading', { type }),
+    const selection = usePeriodSelection();
+    const latestReadings = useLatestReadings();
+    const latestReading = latestReadings[type];
+    const { data, history } = useChartData(type, selection.period);
+    const { readings, isExhausted, loadEarlierPage } = useReadingPages(data);
+    const isPeriodComplete = !history.isLoading && !history.error;
+
+    const listRef = useRef<FlatList>(null);
+    useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [params]);
+
+    const openEntrySheet = (): void => {
+        selection.setLastDate(today);
+        openScreen('NewReading', { type });
     };
+    const openShareSheet = (): void =>
+        openScreen('ShareVitals', { type, days: String(selection.dayCount), to: selection.period.to });
+
+    const header = latestReading ? (
+        <View>
+            <Column>
+                <LatestReadingCard reading={latestReading} />
+                <ChartCard data={data} history={history} selection={selection} latestDate={toLocalDate(latestReading.takenAt, timezone)} />
+            </Column>
+            {readings.length > 0 && <Heading title={t('vitals.readingCount', { count: readings.length })} />}
+        </View>
+    ) : (
+        <MessageCard
+            icon={VITAL_ICONS[type]}
+            title={t('vitals.emptyTitle')}
+            message={t('vitals.emptyMessage')}
+            actions={[{ label: t('vitals.addFirst'), onPress: openEntrySheet }]}
+        />
+    );
+    const footer = isExhausted ? (
+        <AppText variant='caption' role='status' isCentered>
+            {t('vitals.noEarlierReadings')}
+        </AppText>
+    ) : (
+        <Button variant='outline' isCompact label={t('vitals.showEarlier')} onPress={loadEarlierPage} />
+    );
+
     return (
         <Screen
             title={t('vitals.title')}
             subtitle={useCircle().patientName}
-            toolbar={
-                <ChoiceGroup
-                    label={t('vitals.type')}
-                    choices={VITAL_TYPES.map((value) => ({
-                        value,
-                        label: t(`vitals.types.${value}`),
-                    }))}
-                    selectedValues={[type]}
-                    onSelect={(value) => openScreen('Vitals', { type: value })}
-                />
+            actions={
+                Object.keys(latestReadings).length > 0 && (
+                    <IconButton icon='share-outline' label={t('vitals.share.title')} onPress={openShareSheet} />
+                )
             }
-            addAction={addAction}
+            toolbar={<TypeTabs value={type} onChange={(value) => openScreen('Vitals', { type: value })} />}
+            addAction={{ label: t('vitals.add'), onPress: openEntrySheet }}
             hasOwnScroll
         >
             <FlatList
+                ref={listRef}
+                testID='reading-list'
                 data={readings}
                 contentContainerStyle={getContentStyle()}
-                ListEmptyComponent={
-                    <MessageCard
-                        icon={VITAL_ICONS[type]}
-                        title={t('vitals.emptyTitle')}
-                        actions={[
-                            { ...addAction, label: t('vitals.addFirst') },
-                        ]}
-                    />
-                }
+                initialNumToRender={6}
+                windowSize={5}
+                ListHeaderComponent={header}
+                ListFooterComponent={latestReading && isPeriodComplete ? footer : null}
+                ListFooterComponentStyle={styles.footer}
                 renderItem={({ item, index }) => (
-                    <CardSegment
-                        isFirst={index === 0}
-                        isLast={index === readings.length - 1}
-                    >
-                        <ReadingRow reading={item} />
-                    </CardSegment>
+                    <ReadingRow reading={item} previousTakenAt={readings[index - 1]?.takenAt} isLast={index === readings.length - 1} />
                 )}
             />
         </Screen>

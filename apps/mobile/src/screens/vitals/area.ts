@@ -2,6 +2,7 @@ import { ROLES } from '@marva/domain/permissions';
 import { vitalDescriptions } from '../../features/vitals/mutations';
 import type { Area } from '../../navigation/area';
 import { CorrectReadingSheet, NewReadingSheet } from './ReadingSheet';
+import { ShareVitalsSheet } from './ShareVitalsSheet';
 import { VitalsScreen } from './VitalsScreen';
 
 declare module '../../navigation/area' {
@@ -9,6 +10,7 @@ declare module '../../navigation/area' {
         Vitals: { type?: string } | undefined;
         NewReading: { type?: string } | undefined;
         CorrectReading: { id: string };
+        ShareVitals: { type?: string; days?: string; to?: string } | undefined;
     }
 }
 
@@ -31,6 +33,8 @@ export const vitalsArea: Area = {
             access: 'observations.log',
             isSheet: true,
         },
+        ShareVitals: {
+ path: 'vitals/share', component: ShareVitalsSheet, access: 'care.read', isSheet: true },
         CorrectReading: {
             path: 'vitals/:id/edit',
             component: CorrectReadingSheet,

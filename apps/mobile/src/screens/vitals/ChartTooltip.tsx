@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { clampValue } from '../../features/vitals/chart-axes';
+import { RADIUS } from '../../styles/theme';
+import { createThemedStyles } from '../../styles/themed-styles';
+
+const useStyles = createThemedStyles(({ palette }) => ({
+    tooltip: {
+        alignSelf: 'flex-start',
+        maxWidth: '100%',
+        paddingHorizontal: 12,
+        paddingVertical: 3,
+        borderRadius: RADIUS.control - 2,
+        backgroundColor: palette.text,
+    },
+}));
+
+interface ChartTooltipProps {
+    title: string;
+    caption: string;
+    x: number;
+    chartWidth: number;
+}
+
+/** Centred on `x`, as far as it stays inside the chart. */
+export function ChartTooltip({ title, caption, x, chartWidth }: ChartTooltipProps): ReactNode {
+    const [width, setWidth] = useState(0);
+    const translateX = width && clampValue(x - width / 2, 0, chartWidth - width);
+    return (
+        <View
+            testID='chart-tooltip'
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            style={[useStyles().tooltip, { opacity: width ? 1 : 0, transform: [{ translateX }] }]}
+        >
+            <AppText variant='label' color='page' isCentered>
+                {title}
+            </AppText>
+            <AppText variant='caption' color='page' isCentered>
+                {caption}
+            </AppText>
+        </View>
+    );
+}

@@ -1,0 +1,71 @@
+import { isSupportedDate } from '@marva/domain/validation/fields';
+import { PERIOD_DAY_COUNTS } from '@marva/domain/vitals/periods';
+import { useState, type ReactNode } from 'react';
+import { Field } from '../../components/form/Field';
+import { Sheet } from '../../components/layout/Sheet';
+import { Button } from '../../components/ui/Button';
+import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
+import { buildFileName, buildVitalsCsv, countReadings, renderVitalsDocument } from '../../features/vitals/documents';
+import { useVitalsSource } from '../../features/vitals/queries';
+import { useFormatter } from '../../i18n/use-formatter';
+import { sharePdf, shareTextFile } from '../../lib/share';
+import type { ScreenProps } from '../../navigation/area';
+import { DocumentFields } from './DocumentFields';
+import { HistoryBanner } from './HistoryBanner';
+import { usePeriodSelection } from './use-period-selection';
+import { parseVitalType } from './vital-types';
+
+export function ShareVitalsSheet({ params }: ScreenProps<'ShareVitals'>): ReactNode {
+    const { t, locale: appLocale } = useFormatter();
+    const type = parseVitalType(params?.type);
+    const selection = usePeriodSelection(
+        PERIOD_DAY_COUNTS.find((dayCount) => String(dayCount) === params?.days),
+        isSupportedDate(params?.to ?? '') ? params?.to : undefined,
+    );
+    const [locale, setLocale] = useState(appLocale);
+    const [hasAllTypes, setHasAllTypes] = useState(false);
+    const { source: fullSource, history } = useVitalsSource(selection.period, locale);
+    const source = { ...fullSource, charts: fullSource.charts.filter((chart) => hasAllTypes || chart.type === type) };
+    const readingCount = countReadings(source);
+    const isDisabled = readingCount === 0 || history.isLoading || history.error !== null;
+    const countText = readingCount > 0 ? t('vitals.readingCount', { count: readingCount }) : t('vitals.emptyPeriod');
+
+    return (
+        <Sheet
+            title={t('vitals.share.title')}
+            subtitle={source.circle.patientName}
+            footer={
+                <>
+                    <HistoryBanner history={history} />
+                    <Button
+                        icon='document-text-outline'
+                        label={t('vitals.share.pdf')}
+                        disabled={isDisabled}
+                        onPress={() => sharePdf(buildFileName(source, 'vitals.title'), renderVitalsDocument(source))}
+                    />
+                    <Button
+                        variant='outline'
+                        icon='grid-outline'
+                        label={t('vitals.share.csv')}
+                        disabled={isDisabled}
+                        onPress={() => shareTextFile(buildVitalsCsv(source))}
+                    />
+                </>
+            }
+        >
+            <Field label={t('vitals.share.scope')} hint={history.isLoading ? t('common.loading') : countText}>
+                <ChoiceGroup
+                    label={t('vitals.share.scope')}
+                    columnCount={2}
+                    choices={[
+                        { value: false, label: t(`vitals.types.${type}`) },
+                        { value: true, label: t('vitals.share.allTypes') },
+                    ]}
+                    selectedValues={[hasAllTypes]}
+                    onSelect={setHasAllTypes}
+                />
+            </Field>
+            <DocumentFields selection={selection} locale={locale} onLocaleChange={setLocale} />
+        </Sheet>
+    );
+}

@@ -1,0 +1,80 @@
+import { VITAL_TYPES, type VitalType } from '@marva/domain/vitals/records';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, ScrollView, View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { Touchable } from '../../components/ui/Touchable';
+import { clampValue } from '../../features/vitals/chart-axes';
+import { useIsRtl } from '../../stores/locale-store';
+import { GUTTER, MIN_TOUCH_SIZE, useAppTheme } from '../../styles/theme';
+import { createThemedStyles } from '../../styles/themed-styles';
+
+const useStyles = createThemedStyles(({ palette, tones }) => ({
+    scroll: { flexGrow: 0, marginHorizontal: -GUTTER, borderBottomWidth: 1, borderColor: palette.outline },
+    list: { flexDirection: 'row' },
+    tab: { paddingHorizontal: GUTTER, outlineOffset: -2 },
+    face: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+    underline: {
+        position: 'absolute',
+        bottom: 0,
+        width: '100%',
+        height: 2.5,
+        borderRadius: 2,
+        backgroundColor: tones.brand.color,
+    },
+}));
+
+/** A scrolling row of tabs that keeps the selected one in view. */
+export function TypeTabs({ value, onChange }: { value: VitalType; onChange(type: VitalType): void }): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const isRtl = useIsRtl();
+    const isAnimated = useAppTheme().animation.scale > 0;
+    const scrollRef = useRef<ScrollView>(null);
+    const [viewportWidth, setViewportWidth] = useState(0);
+    const [contentWidth, setContentWidth] = useState(0);
+    const [centers, setCenters] = useState<Partial<Record<VitalType, number>>>({});
+    const selectedCenter = centers[value];
+
+    useEffect(() => {
+        if (selectedCenter === undefined) return;
+        const maxOffset = contentWidth - viewportWidth;
+        const offset = clampValue(selectedCenter - viewportWidth / 2, 0, maxOffset);
+        // A right-to-left browser counts the scroll offset from the right edge, in negative numbers.
+        const origin = isRtl && Platform.OS === 'web' ? maxOffset : 0;
+        scrollRef.current?.scrollTo({ x: offset - origin, animated: isAnimated });
+    }, [selectedCenter, viewportWidth, contentWidth, isRtl, isAnimated]);
+
+    return (
+        <ScrollView
+            ref={scrollRef}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.scroll}
+            onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+            onContentSizeChange={(width) => setContentWidth(width)}
+        >
+            <View role='tablist' aria-label={t('vitals.type')} style={styles.list}>
+                {VITAL_TYPES.map((type) => (
+                    <Touchable
+                        key={type}
+                        role='tab'
+                        aria-selected={type === value}
+                        onPress={() => onChange(type)}
+                        onLayout={({ nativeEvent: { layout } }) =>
+                            setCenters((previous) => ({ ...previous, [type]: layout.x + layout.width / 2 }))
+                        }
+                        style={styles.tab}
+                    >
+                        <View style={styles.face}>
+                            <AppText variant='row' color={type === value ? 'brand' : 'caption'}>
+                                {t(`vitals.types.${type}`)}
+                            </AppText>
+                            {type === value && <View style={styles.underline} />}
+                        </View>
+                    </Touchable>
+                ))}
+            </View>
+        </ScrollView>
+    );
+}
