@@ -29,8 +29,14 @@ export interface InstantRange {
     end: Instant;
 }
 
-export function toInstantRange({ from, to }: Period, timezone: string): InstantRange {
-    return { start: getDayStart(from, timezone), end: getDayStart(addDays(to, 1), timezone) };
+export function toInstantRange(
+    { from, to }: Period,
+    timezone: string,
+): InstantRange {
+    return {
+        start: getDayStart(from, timezone),
+        end: getDayStart(addDays(to, 1), timezone),
+    };
 }
 
 /** Returns the readings of `type` taken within the range, oldest first. */
@@ -40,7 +46,12 @@ export function selectReadings<Reading extends VitalReading>(
     { start, end }: InstantRange,
 ): Reading[] {
     return sortBy(
-        readings.filter((reading) => reading.type === type && reading.takenAt >= start && reading.takenAt < end),
+        readings.filter(
+            (reading) =>
+                reading.type === type &&
+                reading.takenAt >= start &&
+                reading.takenAt < end,
+        ),
         (reading) => reading.takenAt + reading.id,
     );
 }

@@ -1,5 +1,14 @@
-import { getMonth, listDates, type LocalDate } from '@marva/domain/time/local-date';
-import { countPeriodDays, YEAR_DAY_COUNT, type Period } from '@marva/domain/vitals/periods';
+import type { Locale } from '@marva/domain/locales';
+import {
+    getMonth,
+    listDates,
+    type LocalDate,
+} from '@marva/domain/time/local-date';
+import {
+    countPeriodDays,
+    YEAR_DAY_COUNT,
+    type Period,
+} from '@marva/domain/vitals/periods';
 import type { VitalType } from '@marva/domain/vitals/records';
 import { VITAL_RANGES } from '@marva/domain/vitals/rules';
 import type { SeriesStatistics } from '@marva/domain/vitals/statistics';
@@ -24,8 +33,13 @@ const MIN_VALUE_SPANS: Record<VitalType, number> = {
     weight: 3,
 };
 
-/** An upper estimate for 12-point text. */
-const CHARACTER_WIDTH = 7;
+/** Upper estimates for 12-point text. */
+const CHARACTER_WIDTHS: Record<Locale, number> = {
+    en: 7,
+    ru: 7,
+    he: 6.5,
+    ar: 6.5,
+};
 const LABEL_PADDING = 6;
 const DAY_STEPS = [1, 2, 3, 7, 10, 14, 21, 28, 42];
 const MONTH_STEPS = [1, 2, 3, 4, 6];
@@ -35,13 +49,23 @@ export function clampValue(value: number, min: number, max: number): number {
 }
 
 /** Returns the extent of the value axis, which never exceeds the input range of `type`: oxygen ends at 100. */
-export function getValueDomain(type: VitalType, statistics: readonly SeriesStatistics[]): [number, number] {
+export function getValueDomain(
+    type: VitalType,
+    statistics: readonly SeriesStatistics[],
+): [number, number] {
     const min = Math.min(...statistics.map((series) => series.min));
     const max = Math.max(...statistics.map((series) => series.max));
     const span = MIN_VALUE_SPANS[type];
     if (max - min >= span) return [min, max];
     const top = Math.min((min + max + span) / 2, VITAL_RANGES[type].max);
     return [Math.max(top - span, 0), top];
+}
+
+/** The Levantine month names have no short form, so Arabic gets `17/12`. */
+function formatDayLabel(formatter: Formatter, date: LocalDate): string {
+    return formatter.locale === 'ar'
+        ? `${Number(date.slice(8))}/${Number(date.slice(5, 7))}`
+        : formatDayAndMonth(formatter, date);
 }
 
 /** Returns the densest evenly spaced ticks whose labels do not overlap: days, or months for a year. */
@@ -52,17 +76,31 @@ export function buildTimeTicks(
     getDayX: (date: LocalDate) => number,
 ): TimeTick[] {
     const isMonthly = countPeriodDays(period) >= YEAR_DAY_COUNT;
-    const dates = listDates(period.from, period.to).filter((date) => !isMonthly || date.endsWith('-15'));
+    const dates = listDates(period.from, period.to).filter(
+        (date) => !isMonthly || date.endsWith('-15'),
+    );
     const buildTick = (date: LocalDate): TimeTick => {
-        const label = isMonthly ? formatter.formatMonthName(getMonth(date), 'short') : formatDayAndMonth(formatter, date);
-        const labelWidth = label.length * CHARACTER_WIDTH + LABEL_PADDING;
+        const label = isMonthly
+            ? formatter.formatMonthName(getMonth(date), 'short')
+            : formatDayLabel(formatter, date);
+        const labelWidth =
+            label.length * CHARACTER_WIDTHS[formatter.locale] + LABEL_PADDING;
         const x = getDayX(date);
-        return { x, label, labelWidth, labelStart: clampValue(x - labelWidth / 2, 0, width - labelWidth) };
+        return {
+            x,
+            label,
+            labelWidth,
+            labelStart: clampValue(x - labelWidth / 2, 0, width - labelWidth),
+        };
     };
     for (const step of isMonthly ? MONTH_STEPS : DAY_STEPS) {
-        const ticks = dates.filter((_, index) => (dates.length - 1 - index) % step === 0).map(buildTick);
+        const ticks = dates
+            .filter((_, index) => (dates.length - 1 - index) % step === 0)
+            .map(buildTick);
         const hasOverlap = ticks.some(
-            (tick, index) => tick.labelStart + tick.labelWidth > (ticks[index + 1]?.labelStart ?? Infinity),
+            (tick, index) =>
+                tick.labelStart + tick.labelWidth >
+                (ticks[index + 1]?.labelStart ?? Infinity),
         );
         if (!hasOverlap) return ticks;
     }

@@ -1,9 +1,19 @@
 import { groupBy, sortBy } from '@marva/domain/collections';
-import { countDaysBetween, type LocalDate } from '@marva/domain/time/local-date';
+import {
+    countDaysBetween,
+    type LocalDate,
+} from '@marva/domain/time/local-date';
 import { toInstant, toLocalDate } from '@marva/domain/time/zoned-time';
-import { countPeriodDays, toInstantRange, type Period } from '@marva/domain/vitals/periods';
+import {
+    countPeriodDays,
+    toInstantRange,
+    type Period,
+} from '@marva/domain/vitals/periods';
 import type { VitalReading, VitalType } from '@marva/domain/vitals/records';
-import { calculateStatistics, type SeriesStatistics } from '@marva/domain/vitals/statistics';
+import {
+    calculateStatistics,
+    type SeriesStatistics,
+} from '@marva/domain/vitals/statistics';
 import { scaleLinear } from 'd3-scale';
 import type { Formatter } from '../../i18n/formatter';
 import { buildTimeTicks, getValueDomain, type TimeTick } from './chart-axes';
@@ -52,12 +62,22 @@ const GAP_FACTOR = 3;
 
 /** Breaks the line at an interval longer than `GAP_FACTOR` times the median one between measured days, or than half the period. */
 function splitAtGaps(points: ChartPoint[], dayCount: number): ChartPoint[][] {
-    const intervals = points.map((point, index) => countDaysBetween((points[index - 1] ?? point).date, point.date));
-    const dayIntervals = sortBy(intervals.filter((interval) => interval > 0), (interval) => interval);
-    const medianInterval = dayIntervals[Math.floor((dayIntervals.length - 1) / 2)] ?? 1;
+    const intervals = points.map((point, index) =>
+        countDaysBetween((points[index - 1] ?? point).date, point.date),
+    );
+    const dayIntervals = sortBy(
+        intervals.filter((interval) => interval > 0),
+        (interval) => interval,
+    );
+    const medianInterval =
+        dayIntervals[Math.floor((dayIntervals.length - 1) / 2)] ?? 1;
     const maxInterval = Math.min(GAP_FACTOR * medianInterval, dayCount / 2);
-    const startIndexes = intervals.flatMap((interval, index) => (index === 0 || interval > maxInterval ? [index] : []));
-    return startIndexes.map((startIndex, index) => points.slice(startIndex, startIndexes[index + 1]));
+    const startIndexes = intervals.flatMap((interval, index) =>
+        index === 0 || interval > maxInterval ? [index] : [],
+    );
+    return startIndexes.map((startIndex, index) =>
+        points.slice(startIndex, startIndexes[index + 1]),
+    );
 }
 
 /** Lays out at least one reading in a `width` by `height` box, left to right in every language. */
@@ -68,18 +88,31 @@ export function buildChartGeometry(
     height: number,
 ): ChartGeometry {
     const { timezone } = formatter;
-    const plot = { left: MARGINS.left, right: width, top: MARGINS.top, bottom: height - MARGINS.bottom };
+    const plot = {
+        left: MARGINS.left,
+        right: width,
+        top: MARGINS.top,
+        bottom: height - MARGINS.bottom,
+    };
     const { start, end } = toInstantRange(period, timezone);
     const timeScale = scaleLinear(
         [Date.parse(start), Date.parse(end)],
         [plot.left + TIME_AXIS_INSET, plot.right - TIME_AXIS_INSET],
     );
-    const valueScale = scaleLinear(getValueDomain(type, calculateStatistics(readings)), [plot.bottom, plot.top]).nice(VALUE_TICK_COUNT);
-    const getDayX = (date: LocalDate): number => timeScale(Date.parse(toInstant(date, '12:00', timezone)));
+    const valueScale = scaleLinear(
+        getValueDomain(type, calculateStatistics(readings)),
+        [plot.bottom, plot.top],
+    ).nice(VALUE_TICK_COUNT);
+    const getDayX = (date: LocalDate): number =>
+        timeScale(Date.parse(toInstant(date, '12:00', timezone)));
 
     const plotWidth = plot.right - plot.left;
     const isDense = readings.length * MIN_READING_SPACING > plotWidth;
-    const points = [...groupBy(readings, (reading) => toLocalDate(reading.takenAt, timezone))]
+    const points = [
+        ...groupBy(readings, (reading) =>
+            toLocalDate(reading.takenAt, timezone),
+        ),
+    ]
         .flatMap(([date, dayReadings]) =>
             isDense
                 ? [{ id: date, date, x: getDayX(date), readings: dayReadings }]
@@ -90,7 +123,10 @@ export function buildChartGeometry(
                       readings: [reading],
                   })),
         )
-        .map((point) => ({ ...point, statistics: calculateStatistics(point.readings) }));
+        .map((point) => ({
+            ...point,
+            statistics: calculateStatistics(point.readings),
+        }));
 
     const dayCount = countPeriodDays(period);
     const tickValues = valueScale.ticks(VALUE_TICK_COUNT);
@@ -115,11 +151,20 @@ export function buildChartGeometry(
 /** Vertical distance only decides between points at nearly the same time. */
 const VERTICAL_DISTANCE_WEIGHT = 0.05;
 
-export function findNearestPoint({ points, getY }: ChartGeometry, x: number, y: number): ChartPoint | undefined {
+export function findNearestPoint(
+    { points, getY }: ChartGeometry,
+    x: number,
+    y: number,
+): ChartPoint | undefined {
     const distances = points.map(
         (point) =>
             Math.abs(point.x - x) +
-            VERTICAL_DISTANCE_WEIGHT * Math.min(...point.statistics.map(({ mean }) => Math.abs(getY(mean) - y))),
+            VERTICAL_DISTANCE_WEIGHT *
+                Math.min(
+                    ...point.statistics.map(({ mean }) =>
+                        Math.abs(getY(mean) - y),
+                    ),
+                ),
     );
     return points[distances.indexOf(Math.min(...distances))];
 }

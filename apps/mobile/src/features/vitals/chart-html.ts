@@ -1,8 +1,20 @@
-import { calculateStatistics, STATISTIC_NAMES } from '@marva/domain/vitals/statistics';
+import {
+    calculateStatistics,
+    STATISTIC_NAMES,
+} from '@marva/domain/vitals/statistics';
 import { isolateText } from '../../i18n/bidi';
 import type { Formatter } from '../../i18n/formatter';
-import { PRINT_COLORS, renderHtml, renderTable, type SafeHtml } from '../../lib/documents/html';
-import { buildChartGeometry, type ChartData, type ChartGeometry } from './chart-geometry';
+import {
+    PRINT_COLORS,
+    renderHtml,
+    renderTable,
+    type SafeHtml,
+} from '../../lib/documents/html';
+import {
+    buildChartGeometry,
+    type ChartData,
+    type ChartGeometry,
+} from './chart-geometry';
 import { buildChartPaths, type ChartColors } from './chart-paths';
 import { formatReadingValue, formatSeriesName } from './format';
 
@@ -20,7 +32,10 @@ function renderSvg({ locale }: Formatter, geometry: ChartGeometry): SafeHtml {
         ({ d, stroke, strokeWidth, fill, opacity }) =>
             renderHtml`<path d="${d}" stroke="${stroke}" stroke-width="${strokeWidth}" fill="${fill}" opacity="${opacity}"/>`,
     );
-    const valueLabels = valueTicks.map(({ y, label }) => renderHtml`<text x="${plot.left - 6}" y="${y + 4}" text-anchor="end">${label}</text>`);
+    const valueLabels = valueTicks.map(
+        ({ y, label }) =>
+            renderHtml`<text x="${plot.left - 6}" y="${y + 4}" text-anchor="end">${label}</text>`,
+    );
     const timeLabels = timeTicks.map(
         ({ label, labelStart, labelWidth }) =>
             renderHtml`<text x="${labelStart + labelWidth / 2}" y="${height - 9}" text-anchor="middle">${isolateText(label, locale)}</text>`,
@@ -29,10 +44,18 @@ function renderSvg({ locale }: Formatter, geometry: ChartGeometry): SafeHtml {
 }
 
 /** A titled chart and its statistics, kept on one page. */
-export function renderChartFigure(formatter: Formatter, data: ChartData): SafeHtml {
+export function renderChartFigure(
+    formatter: Formatter,
+    data: ChartData,
+): SafeHtml {
     const { t, joinParts } = formatter;
     const { type, readings } = data;
-    const geometry = buildChartGeometry(formatter, data, CHART_WIDTH, CHART_HEIGHT);
+    const geometry = buildChartGeometry(
+        formatter,
+        data,
+        CHART_WIDTH,
+        CHART_HEIGHT,
+    );
     const caption = joinParts(
         t(`vitals.units.${type}`),
         t('vitals.readingCount', { count: readings.length }),
@@ -42,7 +65,12 @@ export function renderChartFigure(formatter: Formatter, data: ChartData): SafeHt
         ['', ...STATISTIC_NAMES.map((name) => t(`vitals.statistics.${name}`))],
         calculateStatistics(readings).map((statistics, seriesIndex) => [
             renderHtml`<span style="color: ${CHART_COLORS.series[seriesIndex]}">${seriesIndex === 0 ? '●' : '○'}</span> ${formatSeriesName(formatter, type, seriesIndex)}`,
-            ...STATISTIC_NAMES.map((name) => formatReadingValue(formatter, { type, value1: statistics[name] })),
+            ...STATISTIC_NAMES.map((name) =>
+                formatReadingValue(formatter, {
+                    type,
+                    value1: statistics[name],
+                }),
+            ),
         ]),
     );
     return renderHtml`<figure><h2>${t(`vitals.types.${type}`)}</h2><p class="caption">${caption}</p>${renderSvg(formatter, geometry)}${table}</figure>`;

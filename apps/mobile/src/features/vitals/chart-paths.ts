@@ -36,10 +36,16 @@ function getPosition(
     seriesIndex: number,
     statistic: keyof SeriesStatistics = 'mean',
 ): [number, number] {
-    return [point.x, getY((point.statistics[seriesIndex] as SeriesStatistics)[statistic])];
+    return [
+        point.x,
+        getY((point.statistics[seriesIndex] as SeriesStatistics)[statistic]),
+    ];
 }
 
-function listSeriesColors({ points }: ChartGeometry, colors: ChartColors): string[] {
+function listSeriesColors(
+    { points }: ChartGeometry,
+    colors: ChartColors,
+): string[] {
     return colors.series.slice(0, points[0]?.statistics.length);
 }
 
@@ -55,7 +61,10 @@ export function buildMarkerPaths(
         name: `markers-${seriesIndex}`,
         d: points
             .map((point) => getPosition(geometry, point, seriesIndex))
-            .map(([x, y]) => `M${(x - radius).toFixed(1)},${y.toFixed(1)}${arc} ${2 * radius},0${arc} ${-2 * radius},0Z`)
+            .map(
+                ([x, y]) =>
+                    `M${(x - radius).toFixed(1)},${y.toFixed(1)}${arc} ${2 * radius},0${arc} ${-2 * radius},0Z`,
+            )
             .join(''),
         stroke: color,
         strokeWidth: 1.5,
@@ -65,8 +74,12 @@ export function buildMarkerPaths(
 }
 
 /** Returns everything that the chart draws apart from text, back to front, for the screen and for print. */
-export function buildChartPaths(geometry: ChartGeometry, colors: ChartColors): ChartPath[] {
-    const { plot, points, segments, valueTicks, timeTicks, dayWidth } = geometry;
+export function buildChartPaths(
+    geometry: ChartGeometry,
+    colors: ChartColors,
+): ChartPath[] {
+    const { plot, points, segments, valueTicks, timeTicks, dayWidth } =
+        geometry;
     const spacing = (plot.right - plot.left) / points.length;
     const hasAllMarkers = spacing >= MIN_MARKER_SPACING;
     const gridPath = {
@@ -74,42 +87,59 @@ export function buildChartPaths(geometry: ChartGeometry, colors: ChartColors): C
         name: 'grid',
         stroke: colors.grid,
         d:
-            tracePolylines(valueTicks.map(({ y }) => [[plot.left, y], [plot.right, y]])) +
-            timeTicks.map(({ x }) => `M${x.toFixed(1)},${plot.bottom}v5`).join(''),
+            tracePolylines(
+                valueTicks.map(({ y }) => [
+                    [plot.left, y],
+                    [plot.right, y],
+                ]),
+            ) +
+            timeTicks
+                .map(({ x }) => `M${x.toFixed(1)},${plot.bottom}v5`)
+                .join(''),
     };
-    const seriesPaths = listSeriesColors(geometry, colors).flatMap((stroke, seriesIndex) => [
-        {
-            ...STROKE_DEFAULTS,
-            name: `ranges-${seriesIndex}`,
-            stroke,
-            strokeWidth: clampValue(dayWidth * 0.7, 1.5, 12),
-            opacity: 0.25,
-            d: tracePolylines(
-                points
-                    .filter((point) => point.readings.length > 1)
-                    .map((point) => [
-                        getPosition(geometry, point, seriesIndex, 'min'),
-                        getPosition(geometry, point, seriesIndex, 'max'),
-                    ]),
-            ),
-        },
-        {
-            ...STROKE_DEFAULTS,
-            name: `line-${seriesIndex}`,
-            stroke,
-            strokeWidth: clampValue(spacing / 2, 1, 2),
-            d: tracePolylines(
-                segments
-                    .filter((segment) => segment.length > 1)
-                    .map((segment) => segment.map((point) => getPosition(geometry, point, seriesIndex))),
-            ),
-        },
-    ]);
+    const seriesPaths = listSeriesColors(geometry, colors).flatMap(
+        (stroke, seriesIndex) => [
+            {
+                ...STROKE_DEFAULTS,
+                name: `ranges-${seriesIndex}`,
+                stroke,
+                strokeWidth: clampValue(dayWidth * 0.7, 1.5, 12),
+                opacity: 0.25,
+                d: tracePolylines(
+                    points
+                        .filter((point) => point.readings.length > 1)
+                        .map((point) => [
+                            getPosition(geometry, point, seriesIndex, 'min'),
+                            getPosition(geometry, point, seriesIndex, 'max'),
+                        ]),
+                ),
+            },
+            {
+                ...STROKE_DEFAULTS,
+                name: `line-${seriesIndex}`,
+                stroke,
+                strokeWidth: clampValue(spacing / 2, 1, 2),
+                d: tracePolylines(
+                    segments
+                        .filter((segment) => segment.length > 1)
+                        .map((segment) =>
+                            segment.map((point) =>
+                                getPosition(geometry, point, seriesIndex),
+                            ),
+                        ),
+                ),
+            },
+        ],
+    );
     const markerPaths = buildMarkerPaths(
         geometry,
         colors,
-        segments.filter((segment) => hasAllMarkers || segment.length === 1).flat(),
+        segments
+            .filter((segment) => hasAllMarkers || segment.length === 1)
+            .flat(),
         clampValue(Math.round(spacing / 2.4) / 2, 1.5, 3.5),
     );
-    return [gridPath, ...seriesPaths, ...markerPaths].filter((path) => path.d !== '');
+    return [gridPath, ...seriesPaths, ...markerPaths].filter(
+        (path) => path.d !== '',
+    );
 }

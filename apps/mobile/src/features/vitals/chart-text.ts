@@ -2,25 +2,35 @@ import type { VitalType } from '@marva/domain/vitals/records';
 import { calculateStatistics } from '@marva/domain/vitals/statistics';
 import type { Formatter } from '../../i18n/formatter';
 import type { ChartData, ChartPoint } from './chart-geometry';
-import { formatFullPeriod, formatReading, formatReadingValue, formatSeriesName } from './format';
+import {
+    formatFullPeriod,
+    formatReading,
+    formatReadingValue,
+    formatSeriesName,
+} from './format';
 
 /** The chart in words, for screen readers. */
-export function summarizeChart(formatter: Formatter, { type, period, readings }: ChartData): string {
+export function summarizeChart(
+    formatter: Formatter,
+    { type, period, readings }: ChartData,
+): string {
     const { t } = formatter;
-    const formatValue = (value1: number): string => formatReading(formatter, { type, value1 });
+    const formatValue = (value1: number): string =>
+        formatReading(formatter, { type, value1 });
     return [
         t('vitals.chart.summary', {
             name: t(`vitals.types.${type}`),
             period: formatFullPeriod(formatter, period),
             readings: t('vitals.readingCount', { count: readings.length }),
         }),
-        ...calculateStatistics(readings).map(({ min, mean, max }, seriesIndex) =>
-            t('vitals.chart.seriesSummary', {
-                name: formatSeriesName(formatter, type, seriesIndex),
-                min: formatValue(min),
-                mean: formatValue(mean),
-                max: formatValue(max),
-            }),
+        ...calculateStatistics(readings).map(
+            ({ min, mean, max }, seriesIndex) =>
+                t('vitals.chart.seriesSummary', {
+                    name: formatSeriesName(formatter, type, seriesIndex),
+                    min: formatValue(min),
+                    mean: formatValue(mean),
+                    max: formatValue(max),
+                }),
         ),
     ].join('. ');
 }
@@ -37,15 +47,27 @@ export function describePoint(
     if (reading && readings.length === 1) {
         return {
             title: formatReading(formatter, reading),
-            caption: joinParts(formatter.formatDateTime(reading.takenAt), getMemberName(reading.byUser)),
+            caption: joinParts(
+                formatter.formatDateTime(reading.takenAt),
+                getMemberName(reading.byUser),
+            ),
         };
     }
     const [value1 = 0, value2] = statistics.map(({ mean }) => mean);
     const ranges = statistics.map(({ min, max }) =>
-        [min, max].map((value) => formatReadingValue(formatter, { type, value1: value })).join('–'),
+        [min, max]
+            .map((value) =>
+                formatReadingValue(formatter, { type, value1: value }),
+            )
+            .join('–'),
     );
     return {
-        title: t('vitals.chart.dailyMean', { value: formatReading(formatter, { type, value1, value2 }) }),
-        caption: joinParts(formatter.formatDay(date), isolateLtr(ranges.join(' / '))),
+        title: t('vitals.chart.dailyMean', {
+            value: formatReading(formatter, { type, value1, value2 }),
+        }),
+        caption: joinParts(
+            formatter.formatDay(date),
+            isolateLtr(ranges.join(' / ')),
+        ),
     };
 }

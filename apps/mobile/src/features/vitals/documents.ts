@@ -6,7 +6,13 @@ import type { VitalReading } from '@marva/domain/vitals/records';
 import type { ParseKeys } from 'i18next';
 import type { Formatter } from '../../i18n/formatter';
 import { buildCsvFile } from '../../lib/documents/csv';
-import { renderDocument, renderHtml, renderTable, type HtmlValue, type SafeHtml } from '../../lib/documents/html';
+import {
+    renderDocument,
+    renderHtml,
+    renderTable,
+    type HtmlValue,
+    type SafeHtml,
+} from '../../lib/documents/html';
 import type { TextFile } from '../../lib/documents/text-file';
 import type { ChartData } from './chart-geometry';
 import { renderChartFigure } from './chart-html';
@@ -27,38 +33,74 @@ export function countReadings({ charts }: VitalsSource): number {
 }
 
 /** `Vitals Rivka Levi 2027-01-07`. */
-export function buildFileName({ formatter, circle, period }: VitalsSource, titleKey: ParseKeys): string {
+export function buildFileName(
+    { formatter, circle, period }: VitalsSource,
+    titleKey: ParseKeys,
+): string {
     return `${formatter.t(titleKey)} ${circle.patientName} ${period.to}`;
 }
 
 function describeReading(
     { formatter: { t, timezone }, members }: VitalsSource,
     reading: VitalReading,
-): Record<'date' | 'time' | 'author', string> & Record<'mealContext' | 'correction', string | null> {
+): Record<'date' | 'time' | 'author', string> &
+    Record<'mealContext' | 'correction', string | null> {
     return {
         ...toLocalDateTime(reading.takenAt, timezone),
-        author: members.find(({ id }) => id === reading.byUser)?.displayName ?? t('common.formerMember'),
-        mealContext: reading.mealContext && t(`vitals.mealContexts.${reading.mealContext}`),
+        author:
+            members.find(({ id }) => id === reading.byUser)?.displayName ??
+            t('common.formerMember'),
+        mealContext:
+            reading.mealContext &&
+            t(`vitals.mealContexts.${reading.mealContext}`),
         correction: reading.correctedAt && t('vitals.corrected'),
     };
 }
 
-export function renderReadingTable(source: VitalsSource, { type, readings }: ChartData): SafeHtml {
+export function renderReadingTable(
+    source: VitalsSource,
+    { type, readings }: ChartData,
+): SafeHtml {
     const { formatter } = source;
     const { t, joinParts, formatDate } = formatter;
     const table = renderTable(
-        [t('vitals.columns.date'), t('vitals.columns.time'), t('vitals.columns.value'), t('vitals.columns.author'), t('common.note')],
+        [
+            t('vitals.columns.date'),
+            t('vitals.columns.time'),
+            t('vitals.columns.value'),
+            t('vitals.columns.author'),
+            t('common.note'),
+        ],
         readings.map((reading) => {
-            const { date, time, author, mealContext, correction } = describeReading(source, reading);
-            return [formatDate(date, 'full'), time, renderHtml`<b>${formatReading(formatter, reading)}</b>`, author, joinParts(mealContext, reading.note, correction)];
+            const { date, time, author, mealContext, correction } =
+                describeReading(source, reading);
+            return [
+                formatDate(date, 'full'),
+                time,
+                renderHtml`<b>${formatReading(formatter, reading)}</b>`,
+                author,
+                joinParts(mealContext, reading.note, correction),
+            ];
         }),
     );
     return renderHtml`<h2>${joinParts(t(`vitals.types.${type}`), t('vitals.readingCount', { count: readings.length }))}</h2>${table}`;
 }
 
 /** Puts `sections` under a header that names the patient and the period. */
-export function renderPatientDocument({ formatter, circle, period }: VitalsSource, titleKey: ParseKeys, sections: HtmlValue): string {
-    const { t, locale, today, timezone, joinParts, formatDate, formatTimezone } = formatter;
+export function renderPatientDocument(
+    { formatter, circle, period }: VitalsSource,
+    titleKey: ParseKeys,
+    sections: HtmlValue,
+): string {
+    const {
+        t,
+        locale,
+        today,
+        timezone,
+        joinParts,
+        formatDate,
+        formatTimezone,
+    } = formatter;
     const origin = t('vitals.share.origin', {
         date: formatDate(today, 'full'),
         zone: formatTimezone(timezone, toInstant(period.to, '12:00', timezone)),
@@ -73,7 +115,9 @@ export function renderPatientDocument({ formatter, circle, period }: VitalsSourc
 
 export function renderVitalsDocument(source: VitalsSource): string {
     return renderPatientDocument(source, 'vitals.title', [
-        source.charts.map((chart) => renderChartFigure(source.formatter, chart)),
+        source.charts.map((chart) =>
+            renderChartFigure(source.formatter, chart),
+        ),
         source.charts.map((chart) => renderReadingTable(source, chart)),
     ]);
 }
@@ -81,16 +125,39 @@ export function renderVitalsDocument(source: VitalsSource): string {
 /** One row per reading, oldest first. Dates are ISO and values are numbers, so a spreadsheet can sort and plot them. */
 export function buildVitalsCsv(source: VitalsSource): TextFile {
     const { t } = source.formatter;
-    const readings = sortBy(source.charts.flatMap((chart) => chart.readings), (reading) => reading.takenAt);
+    const readings = sortBy(
+        source.charts.flatMap((chart) => chart.readings),
+        (reading) => reading.takenAt,
+    );
     return buildCsvFile(buildFileName(source, 'vitals.title'), [
         [
-            t('vitals.columns.date'), t('vitals.columns.time'), t('vitals.type'), t('vitals.columns.value'), t('vitals.diastolic'),
-            t('vitals.columns.unit'), t('vitals.mealContext'), t('vitals.columns.author'), t('common.note'), t('vitals.corrected'),
+            t('vitals.columns.date'),
+            t('vitals.columns.time'),
+            t('vitals.type'),
+            t('vitals.columns.value'),
+            t('vitals.diastolic'),
+            t('vitals.columns.unit'),
+            t('vitals.mealContext'),
+            t('vitals.columns.author'),
+            t('common.note'),
+            t('vitals.corrected'),
         ],
         ...readings.map((reading) => {
             const { type, value1, value2, note } = reading;
-            const { date, time, author, mealContext, correction } = describeReading(source, reading);
-            return [date, time, t(`vitals.types.${type}`), value1, value2, t(`vitals.units.${type}`), mealContext, author, note, correction];
+            const { date, time, author, mealContext, correction } =
+                describeReading(source, reading);
+            return [
+                date,
+                time,
+                t(`vitals.types.${type}`),
+                value1,
+                value2,
+                t(`vitals.units.${type}`),
+                mealContext,
+                author,
+                note,
+                correction,
+            ];
         }),
     ]);
 }

@@ -1,5 +1,9 @@
 import type { LocalDate } from '@marva/domain/time/local-date';
-import { countPeriodDays, YEAR_DAY_COUNT, type Period } from '@marva/domain/vitals/periods';
+import {
+    countPeriodDays,
+    YEAR_DAY_COUNT,
+    type Period,
+} from '@marva/domain/vitals/periods';
 import type { VitalType } from '@marva/domain/vitals/records';
 import { VITAL_DECIMAL_COUNTS } from '@marva/domain/vitals/statistics';
 import { Formatter } from '../../i18n/formatter';
@@ -21,27 +25,43 @@ export function formatReadingValue(
 }
 
 /** `128/79 mmHg`. */
-export function formatReading(formatter: Formatter, reading: ReadingValues & { type: VitalType }): string {
+export function formatReading(
+    formatter: Formatter,
+    reading: ReadingValues & { type: VitalType },
+): string {
     return formatter.t(`vitals.valueWithUnit.${reading.type}`, {
         value: formatReadingValue(formatter, reading),
     });
 }
 
 /** `Systolic`, `Diastolic`, or the name of a type with one series. */
-export function formatSeriesName({ t }: Formatter, type: VitalType, seriesIndex: number): string {
+export function formatSeriesName(
+    { t }: Formatter,
+    type: VitalType,
+    seriesIndex: number,
+): string {
     if (type !== 'bp') return t(`vitals.types.${type}`);
     return t(seriesIndex === 0 ? 'vitals.systolic' : 'vitals.diastolic');
 }
 
 /** `10 Dec`, with the year only if it is not that of `referenceDate`. */
-export function formatDayAndMonth({ locale, timezone }: Formatter, date: LocalDate, referenceDate: LocalDate = date): string {
-    return new Formatter(locale, timezone, referenceDate).formatDate(date, 'short');
+export function formatDayAndMonth(
+    { locale, timezone }: Formatter,
+    date: LocalDate,
+    referenceDate: LocalDate = date,
+): string {
+    return new Formatter(locale, timezone, referenceDate).formatDate(
+        date,
+        'short',
+    );
 }
 
 /** `9 Dec – 7 Jan`, `9 Nov – 8 Dec 2026` or `8 Jan 2026 – 7 Jan 2027`. */
 export function formatPeriod(formatter: Formatter, period: Period): string {
     const { from, to } = period;
-    const hasBothYears = countPeriodDays(period) >= YEAR_DAY_COUNT && from.slice(0, 4) !== to.slice(0, 4);
+    const hasBothYears =
+        countPeriodDays(period) >= YEAR_DAY_COUNT &&
+        from.slice(0, 4) !== to.slice(0, 4);
     return [
         formatDayAndMonth(formatter, from, hasBothYears ? to : from),
         formatDayAndMonth(formatter, to, hasBothYears ? from : formatter.today),
@@ -49,6 +69,9 @@ export function formatPeriod(formatter: Formatter, period: Period): string {
 }
 
 /** `9 December 2026 – 7 January 2027`. */
-export function formatFullPeriod({ formatDate }: Formatter, { from, to }: Period): string {
+export function formatFullPeriod(
+    { formatDate }: Formatter,
+    { from, to }: Period,
+): string {
     return `${formatDate(from, 'full')} – ${formatDate(to, 'full')}`;
 }

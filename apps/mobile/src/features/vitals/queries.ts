@@ -1,12 +1,21 @@
 import type { Locale } from '@marva/domain/locales';
-import { selectReadings, toInstantRange, type Period } from '@marva/domain/vitals/periods';
+import {
+    selectReadings,
+    toInstantRange,
+    type Period,
+} from '@marva/domain/vitals/periods';
 import { VITAL_TYPES, type VitalType } from '@marva/domain/vitals/records';
 import { findLatestReadings } from '@marva/domain/vitals/rules';
 import { useMemo } from 'react';
 import { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useCircle, useMembers } from '../circles/queries';
-import { useRecordHistory, useRecords, type HistoryStatus, type ViewRecord } from '../sync/queries';
+import {
+    useRecordHistory,
+    useRecords,
+    type HistoryStatus,
+    type ViewRecord,
+} from '../sync/queries';
 import type { ChartData } from './chart-geometry';
 import type { VitalsSource } from './documents';
 
@@ -17,12 +26,28 @@ export function useLatestReadings(): Partial<Record<VitalType, Reading>> {
     return useMemo(() => findLatestReadings(readings), [readings]);
 }
 
-function selectChartData(readings: readonly Reading[], type: VitalType, period: Period, timezone: string): ChartData {
-    return { type, period, readings: selectReadings(readings, type, toInstantRange(period, timezone)) };
+function selectChartData(
+    readings: readonly Reading[],
+    type: VitalType,
+    period: Period,
+    timezone: string,
+): ChartData {
+    return {
+        type,
+        period,
+        readings: selectReadings(
+            readings,
+            type,
+            toInstantRange(period, timezone),
+        ),
+    };
 }
 
 /** The readings of `type` in `period`. They are incomplete while `history` is loading or has failed. */
-export function useChartData(type: VitalType, period: Period): { data: ChartData; history: HistoryStatus } {
+export function useChartData(
+    type: VitalType,
+    period: Period,
+): { data: ChartData; history: HistoryStatus } {
     const { timezone } = useCircle();
     const readings = useRecords('vital');
     const data = useMemo(
@@ -33,15 +58,27 @@ export function useChartData(type: VitalType, period: Period): { data: ChartData
 }
 
 /** What a document in `locale` needs to cover every type in `period`. */
-export function useVitalsSource(period: Period, locale: Locale): { source: VitalsSource; history: HistoryStatus } {
+export function useVitalsSource(
+    period: Period,
+    locale: Locale,
+): { source: VitalsSource; history: HistoryStatus } {
     const { timezone, today } = useFormatter();
     const readings = useRecords('vital');
     const charts = useMemo(
-        () => VITAL_TYPES.map((type) => selectChartData(readings, type, period, timezone)).filter((chart) => chart.readings.length > 0),
+        () =>
+            VITAL_TYPES.map((type) =>
+                selectChartData(readings, type, period, timezone),
+            ).filter((chart) => chart.readings.length > 0),
         [readings, period, timezone],
     );
     return {
-        source: { formatter: new Formatter(locale, timezone, today), circle: useCircle(), members: useMembers(), period, charts },
+        source: {
+            formatter: new Formatter(locale, timezone, today),
+            circle: useCircle(),
+            members: useMembers(),
+            period,
+            charts,
+        },
         history: useRecordHistory('vital', { ...period }),
     };
 }

@@ -48,7 +48,13 @@ export function renderTable(
 }
 
 /** Documents are printed on white in either colour scheme. */
-export const PRINT_COLORS = { brand: '#0f6e56', blue: '#2563eb', outline: '#e5e7eb', caption: '#4b5563', page: '#ffffff' };
+export const PRINT_COLORS = {
+    brand: '#0f6e56',
+    blue: '#2563eb',
+    outline: '#e5e7eb',
+    caption: '#4b5563',
+    page: '#ffffff',
+};
 
 const PRINT_STYLES = new SafeHtml(`
     @page { size: A4; margin: 14mm; }

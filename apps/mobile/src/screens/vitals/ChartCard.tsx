@@ -11,6 +11,7 @@ import type { HistoryStatus } from '../../features/sync/queries';
 import type { ChartData } from '../../features/vitals/chart-geometry';
 import { formatPeriod } from '../../features/vitals/format';
 import { useFormatter } from '../../i18n/use-formatter';
+import { useIsRtl } from '../../stores/locale-store';
 import { useAppTheme } from '../../styles/theme';
 import { useIsWideLayout } from '../../styles/use-wide-layout';
 import { HistoryBanner } from './HistoryBanner';
@@ -20,8 +21,12 @@ import type { PeriodSelection } from './use-period-selection';
 import { TOOLTIP_AREA_HEIGHT, VitalChart } from './VitalChart';
 
 const styles = StyleSheet.create({
-    stepper: { marginHorizontal: -8, marginTop: -8, marginBottom: -16 },
-    placeholder: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+    stepper: { marginHorizontal: -8, marginTop: -10, marginBottom: -12 },
+    placeholder: {
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
 });
 
 interface ChartCardProps {
@@ -32,14 +37,32 @@ interface ChartCardProps {
     latestDate: LocalDate;
 }
 
-export function ChartCard({ data, history, selection, latestDate }: ChartCardProps): ReactNode {
+export function ChartCard({
+    data,
+    history,
+    selection,
+    latestDate,
+}: ChartCardProps): ReactNode {
     const formatter = useFormatter();
     const { t, today } = formatter;
     const { tones } = useAppTheme();
     const [width, setWidth] = useState(0);
     const plotHeight = useIsWideLayout() ? 260 : 180;
-    const { period, dayCount, setDayCount, setLastDate, stepPeriod } = selection;
+    const { period, dayCount, setDayCount, setLastDate, stepPeriod } =
+        selection;
     const hasChart = data.readings.length > 0 && !history.isLoading;
+    const earlierArrow = {
+        label: t('vitals.earlierPeriod'),
+        onPress: () => stepPeriod(-1),
+    };
+    const laterArrow = {
+        label: t('vitals.laterPeriod'),
+        onPress: period.to < today ? () => stepPeriod(1) : undefined,
+    };
+    // The arrows follow the time axis, which is not mirrored.
+    const [startArrow, endArrow] = useIsRtl()
+        ? [laterArrow, earlierArrow]
+        : [earlierArrow, laterArrow];
 
     return (
         <Card>
@@ -47,28 +70,53 @@ export function ChartCard({ data, history, selection, latestDate }: ChartCardPro
             <View style={styles.stepper}>
                 <PeriodStepper
                     title={formatPeriod(formatter, period)}
-                    previousLabel={t('vitals.earlierPeriod')}
-                    nextLabel={t('vitals.laterPeriod')}
-                    onPrevious={() => stepPeriod(-1)}
-                    onNext={period.to < today ? () => stepPeriod(1) : undefined}
+                    previousLabel={startArrow.label}
+                    nextLabel={endArrow.label}
+                    onPrevious={startArrow.onPress}
+                    onNext={endArrow.onPress}
                 />
             </View>
             <View
                 style={{ minHeight: TOOLTIP_AREA_HEIGHT + plotHeight }}
                 // A hidden tab reports a width of 0.
-                onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+                onLayout={({ nativeEvent }) =>
+                    setWidth(nativeEvent.layout.width || width)
+                }
             >
-                {hasChart && width > 0 && <VitalChart key={data.type} data={data} width={width} plotHeight={plotHeight} />}
+                {hasChart && width > 0 && (
+                    <VitalChart
+                        key={data.type}
+                        data={data}
+                        width={width}
+                        plotHeight={plotHeight}
+                    />
+                )}
                 {history.isLoading && (
-                    <ActivityIndicator aria-label={t('common.loading')} color={tones.brand.color} style={styles.placeholder} />
+                    <ActivityIndicator
+                        aria-label={t('common.loading')}
+                        color={tones.brand.color}
+                        style={styles.placeholder}
+                    />
                 )}
                 {!hasChart && !history.isLoading && (
                     <Column gap={8} style={styles.placeholder}>
-                        <IconTile icon='analytics-outline' tone='neutral' size={48} />
+                        <IconTile
+                            icon='analytics-outline'
+                            tone='neutral'
+                            size={48}
+                        />
                         <AppText color='secondary' isCentered>
-                            {t(history.error ? 'common.loadFailed' : 'vitals.emptyPeriod')}
+                            {t(
+                                history.error
+                                    ? 'common.loadFailed'
+                                    : 'vitals.emptyPeriod',
+                            )}
                         </AppText>
-                        <Button variant='text' label={t('vitals.showLatest')} onPress={() => setLastDate(latestDate)} />
+                        <Button
+                            variant='text'
+                            label={t('vitals.showLatest')}
+                            onPress={() => setLastDate(latestDate)}
+                        />
                     </Column>
                 )}
             </View>

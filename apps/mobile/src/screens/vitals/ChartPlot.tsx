@@ -2,35 +2,69 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { AppText } from '../../components/ui/AppText';
-import type { ChartGeometry, ChartPoint } from '../../features/vitals/chart-geometry';
-import { buildChartPaths, buildMarkerPaths, type ChartColors, type ChartPath } from '../../features/vitals/chart-paths';
+import type {
+    ChartGeometry,
+    ChartPoint,
+} from '../../features/vitals/chart-geometry';
+import {
+    buildChartPaths,
+    buildMarkerPaths,
+    type ChartColors,
+    type ChartPath,
+} from '../../features/vitals/chart-paths';
 import { useAppTheme } from '../../styles/theme';
 
 const LABEL_HEIGHT = 20;
 const VALUE_LABEL_GAP = 6;
 
 const styles = StyleSheet.create({
-    labelBox: { position: 'absolute', height: LABEL_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+    labelBox: {
+        position: 'absolute',
+        height: LABEL_HEIGHT,
+        flexDirection: 'row',
+        alignItems: 'center',
+    },
     label: { fontSize: 12, flexShrink: 0 },
     overlay: { position: 'absolute', pointerEvents: 'none' },
 });
 
 function useChartColors(): ChartColors {
     const { tones, palette } = useAppTheme();
-    return { series: [tones.brand.color, tones.blue.color], grid: palette.outline, background: palette.card };
+    return {
+        series: [tones.brand.color, tones.blue.color],
+        grid: palette.outline,
+        background: palette.card,
+    };
 }
 
 function renderPaths(layerName: string, paths: ChartPath[]): ReactNode {
     return paths.map(({ name, ...attributes }) => (
-        <Path key={name} testID={`${layerName}-${name}`} strokeLinecap='round' strokeLinejoin='round' {...attributes} />
+        <Path
+            key={name}
+            testID={`${layerName}-${name}`}
+            strokeLinecap='round'
+            strokeLinejoin='round'
+            {...attributes}
+        />
     ));
 }
 
 /** Text stays outside the SVG, where Arabic is shaped and anchors do not flip. Its size is part of the geometry. */
-function AxisLabel({ text, style }: { text: string; style: ViewStyle }): ReactNode {
+function AxisLabel({
+    text,
+    style,
+}: {
+    text: string;
+    style: ViewStyle;
+}): ReactNode {
     return (
         <View style={[styles.labelBox, style]}>
-            <AppText variant='caption' allowFontScaling={false} numberOfLines={1} style={styles.label}>
+            <AppText
+                variant='caption'
+                allowFontScaling={false}
+                numberOfLines={1}
+                style={styles.label}
+            >
                 {text}
             </AppText>
         </View>
@@ -38,25 +72,41 @@ function AxisLabel({ text, style }: { text: string; style: ViewStyle }): ReactNo
 }
 
 /** The axes and the series. The parent lays it out left to right. */
-export const ChartPlot = memo(function ChartPlot({ geometry }: { geometry: ChartGeometry }): ReactNode {
+export const ChartPlot = memo(function ChartPlot({
+    geometry,
+}: {
+    geometry: ChartGeometry;
+}): ReactNode {
     const { width, height, plot, valueTicks, timeTicks } = geometry;
     return (
         <>
             <Svg width={width} height={height}>
-                {renderPaths('chart', buildChartPaths(geometry, useChartColors()))}
+                {renderPaths(
+                    'chart',
+                    buildChartPaths(geometry, useChartColors()),
+                )}
             </Svg>
             {valueTicks.map(({ y, label }, index) => (
                 <AxisLabel
                     key={index}
                     text={label}
-                    style={{ top: y - LABEL_HEIGHT / 2, width: plot.left - VALUE_LABEL_GAP, justifyContent: 'flex-end' }}
+                    style={{
+                        top: y - LABEL_HEIGHT / 2,
+                        width: plot.left - VALUE_LABEL_GAP,
+                        justifyContent: 'flex-end',
+                    }}
                 />
             ))}
             {timeTicks.map(({ label, labelStart, labelWidth }, index) => (
                 <AxisLabel
                     key={index}
                     text={label}
-                    style={{ bottom: 0, start: labelStart, width: labelWidth, justifyContent: 'center' }}
+                    style={{
+                        bottom: 0,
+                        start: labelStart,
+                        width: labelWidth,
+                        justifyContent: 'center',
+                    }}
                 />
             ))}
         </>
@@ -64,7 +114,13 @@ export const ChartPlot = memo(function ChartPlot({ geometry }: { geometry: Chart
 });
 
 /** A dashed rule and enlarged markers over `ChartPlot`. */
-export function ChartCursor({ geometry, point }: { geometry: ChartGeometry; point: ChartPoint }): ReactNode {
+export function ChartCursor({
+    geometry,
+    point,
+}: {
+    geometry: ChartGeometry;
+    point: ChartPoint;
+}): ReactNode {
     return (
         <View style={styles.overlay}>
             <Svg width={geometry.width} height={geometry.height}>
@@ -76,7 +132,10 @@ export function ChartCursor({ geometry, point }: { geometry: ChartGeometry; poin
                     stroke={useAppTheme().palette.text}
                     strokeDasharray='3 3'
                 />
-                {renderPaths('cursor', buildMarkerPaths(geometry, useChartColors(), [point]))}
+                {renderPaths(
+                    'cursor',
+                    buildMarkerPaths(geometry, useChartColors(), [point]),
+                )}
             </Svg>
         </View>
     );

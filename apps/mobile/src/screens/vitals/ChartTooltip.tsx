@@ -24,14 +24,23 @@ interface ChartTooltipProps {
 }
 
 /** Centred on `x`, as far as it stays inside the chart. */
-export function ChartTooltip({ title, caption, x, chartWidth }: ChartTooltipProps): ReactNode {
+export function ChartTooltip({
+    title,
+    caption,
+    x,
+    chartWidth,
+}: ChartTooltipProps): ReactNode {
     const [width, setWidth] = useState(0);
-    const translateX = width && clampValue(x - width / 2, 0, chartWidth - width);
+    const translateX =
+        width && clampValue(x - width / 2, 0, chartWidth - width);
     return (
         <View
             testID='chart-tooltip'
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-            style={[useStyles().tooltip, { opacity: width ? 1 : 0, transform: [{ translateX }] }]}
+            style={[
+                useStyles().tooltip,
+                { opacity: width ? 1 : 0, transform: [{ translateX }] },
+            ]}
         >
             <AppText variant='label' color='page' isCentered>
                 {title}

@@ -14,13 +14,23 @@ interface DocumentFieldsProps {
 }
 
 /** The period and the language of a shared document. */
-export function DocumentFields({ selection, locale, onLocaleChange }: DocumentFieldsProps): ReactNode {
+export function DocumentFields({
+    selection,
+    locale,
+    onLocaleChange,
+}: DocumentFieldsProps): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
     return (
         <>
-            <Field label={t('vitals.share.period')} hint={formatFullPeriod(formatter, selection.period)}>
-                <PeriodTabs value={selection.dayCount} onChange={selection.setDayCount} />
+            <Field
+                label={t('vitals.share.period')}
+                hint={formatFullPeriod(formatter, selection.period)}
+            >
+                <PeriodTabs
+                    value={selection.dayCount}
+                    onChange={selection.setDayCount}
+                />
             </Field>
             <Field label={t('vitals.share.language')}>
                 <LanguagePicker value={locale} onChange={onLocaleChange} />

@@ -5,7 +5,11 @@ import { describeError } from '../../i18n/error-messages';
 import { useFormatter } from '../../i18n/use-formatter';
 
 /** Says that the part of a period that precedes the cache failed to load. */
-export function HistoryBanner({ history: { error, retry } }: { history: HistoryStatus }): ReactNode {
+export function HistoryBanner({
+    history: { error, retry },
+}: {
+    history: HistoryStatus;
+}): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
     return (

@@ -10,7 +10,11 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { ReadingValue } from './ReadingValue';
 import { VITAL_ICONS } from './vital-types';
 
-export function LatestReadingCard({ reading }: { reading: Reading }): ReactNode {
+export function LatestReadingCard({
+    reading,
+}: {
+    reading: Reading;
+}): ReactNode {
     const { t, joinParts, formatDateTime } = useFormatter();
     const getMemberName = useMemberNames();
     return (
@@ -23,7 +27,11 @@ export function LatestReadingCard({ reading }: { reading: Reading }): ReactNode 
                         {reading.isPending && <PendingPill />}
                     </Row>
                     <AppText variant='caption'>
-                        {joinParts(t('vitals.latest'), formatDateTime(reading.takenAt), getMemberName(reading.byUser))}
+                        {joinParts(
+                            t('vitals.latest'),
+                            formatDateTime(reading.takenAt),
+                            getMemberName(reading.byUser),
+                        )}
                     </AppText>
                 </Column>
             </Row>

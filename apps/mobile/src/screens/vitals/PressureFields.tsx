@@ -1,4 +1,8 @@
-import { isSystolicComplete, splitPressureInput, stripPressureSeparator } from '@marva/domain/vitals/pressure-input';
+import {
+    isSystolicComplete,
+    splitPressureInput,
+    stripPressureSeparator,
+} from '@marva/domain/vitals/pressure-input';
 import type { MealContext, VitalType } from '@marva/domain/vitals/records';
 import { use, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +24,11 @@ export interface ReadingFormValues {
 }
 
 /** Systolic and diastolic, typed in one run: `12080`, `120/80` and `120`, Tab, `80` give the same result. */
-export function PressureFields({ form }: { form: EntryForm<ReadingFormValues> }): ReactNode {
+export function PressureFields({
+    form,
+}: {
+    form: EntryForm<ReadingFormValues>;
+}): ReactNode {
     const { t } = useTranslation();
     const submitForm = use(SubmitContext);
     const systolicRef = useRef<TextInput>(null);
@@ -32,7 +40,10 @@ export function PressureFields({ form }: { form: EntryForm<ReadingFormValues> })
     const handleSystolicChange = (text: string): void => {
         const pair = splitPressureInput(text);
         if (pair) {
-            const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+            const options = {
+                shouldDirty: true,
+                shouldValidate: form.formState.isSubmitted,
+            };
             form.setValue('value2', pair.diastolic, options);
             form.setValue('value1', pair.systolic, options);
         }
@@ -45,7 +56,8 @@ export function PressureFields({ form }: { form: EntryForm<ReadingFormValues> })
         const { key } = event.nativeEvent;
         if (!form.getValues('value2')) {
             if (key === 'Backspace') systolicRef.current?.focus();
-            if (key === 'Tab' && hasJustAdvancedRef.current) event.preventDefault();
+            if (key === 'Tab' && hasJustAdvancedRef.current)
+                event.preventDefault();
         }
         hasJustAdvancedRef.current = false;
     };
@@ -74,9 +86,13 @@ export function PressureFields({ form }: { form: EntryForm<ReadingFormValues> })
                 name='value2'
                 inputRef={diastolicRef}
                 label={t('vitals.diastolic')}
-                onChangeText={(text) => form.setValue('value2', stripPressureSeparator(text))}
+                onChangeText={(text) =>
+                    form.setValue('value2', stripPressureSeparator(text))
+                }
                 onKeyPress={handleDiastolicKey}
-                onSubmitEditing={() => form.getValues('value2') && submitForm?.()}
+                onSubmitEditing={() =>
+                    form.getValues('value2') && submitForm?.()
+                }
             />
         </FieldPair>
     );

@@ -1,5 +1,9 @@
 import { isOwnerOrPermitted } from '@marva/domain/permissions';
-import { getMonth, getWeekday, type LocalDate } from '@marva/domain/time/local-date';
+import {
+    getMonth,
+    getWeekday,
+    type LocalDate,
+} from '@marva/domain/time/local-date';
 import { toLocalDate, type Instant } from '@marva/domain/time/zoned-time';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,7 +13,10 @@ import { Icon } from '../../components/ui/Icon';
 import { PendingPill } from '../../components/ui/Pill';
 import { Column, Row } from '../../components/ui/Stack';
 import { Touchable } from '../../components/ui/Touchable';
-import { useCurrentMember, useMemberNames } from '../../features/circles/queries';
+import {
+    useCurrentMember,
+    useMemberNames,
+} from '../../features/circles/queries';
 import type { Reading } from '../../features/vitals/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
@@ -19,7 +26,13 @@ import { ReadingValue } from './ReadingValue';
 
 const useStyles = createThemedStyles(({ tones }) => ({
     month: { paddingHorizontal: CARD_PADDING, paddingTop: 12 },
-    row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingHorizontal: CARD_PADDING, paddingVertical: 10 },
+    row: {
+        flexDirection: 'row',
+        alignItems: 'flex-start',
+        gap: 12,
+        paddingHorizontal: CARD_PADDING,
+        paddingVertical: 10,
+    },
     day: {
         minWidth: 52,
         padding: 3,
@@ -34,17 +47,32 @@ const useStyles = createThemedStyles(({ tones }) => ({
 }));
 
 /** Drawn on the first row of a day; screen readers get the date on every row. */
-function DayTile({ date, isRepeated }: { date: LocalDate; isRepeated: boolean }): ReactNode {
+function DayTile({
+    date,
+    isRepeated,
+}: {
+    date: LocalDate;
+    isRepeated: boolean;
+}): ReactNode {
     const { today, formatWeekday, formatDateWithWeekday } = useFormatter();
     const styles = useStyles();
     const isToday = date === today;
     return (
         <View accessible role='img' aria-label={formatDateWithWeekday(date)}>
-            <View style={[styles.day, isToday && styles.today, isRepeated && styles.repeatedDay]}>
+            <View
+                style={[
+                    styles.day,
+                    isToday && styles.today,
+                    isRepeated && styles.repeatedDay,
+                ]}
+            >
                 <AppText variant='section' color={isToday ? 'brand' : 'text'}>
                     {Number(date.slice(8))}
                 </AppText>
-                <AppText variant='small' color={isToday ? 'brand' : 'secondary'}>
+                <AppText
+                    variant='small'
+                    color={isToday ? 'brand' : 'secondary'}
+                >
                     {formatWeekday(getWeekday(date), 'short')}
                 </AppText>
             </View>
@@ -59,13 +87,23 @@ interface ReadingRowProps {
     isLast: boolean;
 }
 
-export const ReadingRow = memo(function ReadingRow({ reading, previousTakenAt, isLast }: ReadingRowProps): ReactNode {
-    const { t, timezone, joinParts, formatMonth, formatTime, formatDateTime } = useFormatter();
+export const ReadingRow = memo(function ReadingRow({
+    reading,
+    previousTakenAt,
+    isLast,
+}: ReadingRowProps): ReactNode {
+    const { t, timezone, joinParts, formatMonth, formatTime, formatDateTime } =
+        useFormatter();
     const styles = useStyles();
     const getMemberName = useMemberNames();
-    const canCorrect = isOwnerOrPermitted(useCurrentMember(), reading.byUser, 'observations.correctAny');
+    const canCorrect = isOwnerOrPermitted(
+        useCurrentMember(),
+        reading.byUser,
+        'observations.correctAny',
+    );
     const date = toLocalDate(reading.takenAt, timezone);
-    const previousDate = previousTakenAt && toLocalDate(previousTakenAt, timezone);
+    const previousDate =
+        previousTakenAt && toLocalDate(previousTakenAt, timezone);
     const Container = canCorrect ? Touchable : View;
     return (
         <CardSegment isFirst={!previousDate} isLast={isLast}>
@@ -75,7 +113,10 @@ export const ReadingRow = memo(function ReadingRow({ reading, previousTakenAt, i
                 </AppText>
             )}
             <Container
-                {...(canCorrect && { onPress: () => openScreen('CorrectReading', { id: reading.id }) })}
+                {...(canCorrect && {
+                    onPress: () =>
+                        openScreen('CorrectReading', { id: reading.id }),
+                })}
                 testID='reading-row'
                 style={styles.row}
             >
@@ -89,7 +130,8 @@ export const ReadingRow = memo(function ReadingRow({ reading, previousTakenAt, i
                         {joinParts(
                             formatTime(reading.takenAt),
                             getMemberName(reading.byUser),
-                            reading.mealContext && t(`vitals.mealContexts.${reading.mealContext}`),
+                            reading.mealContext &&
+                                t(`vitals.mealContexts.${reading.mealContext}`),
                         )}
                     </AppText>
                     {reading.note ? (
@@ -99,9 +141,17 @@ export const ReadingRow = memo(function ReadingRow({ reading, previousTakenAt, i
                     ) : null}
                     {reading.correctedAt ? (
                         <Row gap={4}>
-                            <Icon name='pencil-outline' size={13} color='caption' />
+                            <Icon
+                                name='pencil-outline'
+                                size={13}
+                                color='caption'
+                            />
                             <AppText variant='caption'>
-                                {joinParts(t('vitals.corrected'), getMemberName(reading.correctedBy), formatDateTime(reading.correctedAt))}
+                                {joinParts(
+                                    t('vitals.corrected'),
+                                    getMemberName(reading.correctedBy),
+                                    formatDateTime(reading.correctedAt),
+                                )}
                             </AppText>
                         </Row>
                     ) : null}

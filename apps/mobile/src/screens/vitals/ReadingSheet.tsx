@@ -110,7 +110,11 @@ function ReadingForm({
                     key={type}
                     control={control}
                     name='value1'
-                    label={t(type === 'spo2' ? 'vitals.oxygenLabel' : `vitals.types.${type}`)}
+                    label={t(
+                        type === 'spo2'
+                            ? 'vitals.oxygenLabel'
+                            : `vitals.types.${type}`,
+                    )}
                     suffix={t(`vitals.units.${type}`)}
                     isLarge
                     autoFocus

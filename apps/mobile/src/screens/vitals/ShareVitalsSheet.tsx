@@ -5,7 +5,12 @@ import { Field } from '../../components/form/Field';
 import { Sheet } from '../../components/layout/Sheet';
 import { Button } from '../../components/ui/Button';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
-import { buildFileName, buildVitalsCsv, countReadings, renderVitalsDocument } from '../../features/vitals/documents';
+import {
+    buildFileName,
+    buildVitalsCsv,
+    countReadings,
+    renderVitalsDocument,
+} from '../../features/vitals/documents';
 import { useVitalsSource } from '../../features/vitals/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { sharePdf, shareTextFile } from '../../lib/share';
@@ -15,7 +20,9 @@ import { HistoryBanner } from './HistoryBanner';
 import { usePeriodSelection } from './use-period-selection';
 import { parseVitalType } from './vital-types';
 
-export function ShareVitalsSheet({ params }: ScreenProps<'ShareVitals'>): ReactNode {
+export function ShareVitalsSheet({
+    params,
+}: ScreenProps<'ShareVitals'>): ReactNode {
     const { t, locale: appLocale } = useFormatter();
     const type = parseVitalType(params?.type);
     const selection = usePeriodSelection(
@@ -24,11 +31,23 @@ export function ShareVitalsSheet({ params }: ScreenProps<'ShareVitals'>): ReactN
     );
     const [locale, setLocale] = useState(appLocale);
     const [hasAllTypes, setHasAllTypes] = useState(false);
-    const { source: fullSource, history } = useVitalsSource(selection.period, locale);
-    const source = { ...fullSource, charts: fullSource.charts.filter((chart) => hasAllTypes || chart.type === type) };
+    const { source: fullSource, history } = useVitalsSource(
+        selection.period,
+        locale,
+    );
+    const source = {
+        ...fullSource,
+        charts: fullSource.charts.filter(
+            (chart) => hasAllTypes || chart.type === type,
+        ),
+    };
     const readingCount = countReadings(source);
-    const isDisabled = readingCount === 0 || history.isLoading || history.error !== null;
-    const countText = readingCount > 0 ? t('vitals.readingCount', { count: readingCount }) : t('vitals.emptyPeriod');
+    const isDisabled =
+        readingCount === 0 || history.isLoading || history.error !== null;
+    const countText =
+        readingCount > 0
+            ? t('vitals.readingCount', { count: readingCount })
+            : t('vitals.emptyPeriod');
 
     return (
         <Sheet
@@ -41,7 +60,12 @@ export function ShareVitalsSheet({ params }: ScreenProps<'ShareVitals'>): ReactN
                         icon='document-text-outline'
                         label={t('vitals.share.pdf')}
                         disabled={isDisabled}
-                        onPress={() => sharePdf(buildFileName(source, 'vitals.title'), renderVitalsDocument(source))}
+                        onPress={() =>
+                            sharePdf(
+                                buildFileName(source, 'vitals.title'),
+                                renderVitalsDocument(source),
+                            )
+                        }
                     />
                     <Button
                         variant='outline'
@@ -53,7 +77,10 @@ export function ShareVitalsSheet({ params }: ScreenProps<'ShareVitals'>): ReactN
                 </>
             }
         >
-            <Field label={t('vitals.share.scope')} hint={history.isLoading ? t('common.loading') : countText}>
+            <Field
+                label={t('vitals.share.scope')}
+                hint={history.isLoading ? t('common.loading') : countText}
+            >
                 <ChoiceGroup
                     label={t('vitals.share.scope')}
                     columnCount={2}
@@ -65,7 +92,11 @@ export function ShareVitalsSheet({ params }: ScreenProps<'ShareVitals'>): ReactN
                     onSelect={setHasAllTypes}
                 />
             </Field>
-            <DocumentFields selection={selection} locale={locale} onLocaleChange={setLocale} />
+            <DocumentFields
+                selection={selection}
+                locale={locale}
+                onLocaleChange={setLocale}
+            />
         </Sheet>
     );
 }

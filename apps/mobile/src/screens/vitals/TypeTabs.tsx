@@ -9,8 +9,17 @@ import { useIsRtl } from '../../stores/locale-store';
 import { GUTTER, MIN_TOUCH_SIZE, useAppTheme } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
 
+/** The tabs cover the bottom padding of the screen's header, so the list scrolls up to their rule. */
+export const HEADER_PADDING = 12;
+
 const useStyles = createThemedStyles(({ palette, tones }) => ({
-    scroll: { flexGrow: 0, marginHorizontal: -GUTTER, borderBottomWidth: 1, borderColor: palette.outline },
+    scroll: {
+        flexGrow: 0,
+        marginHorizontal: -GUTTER,
+        marginBottom: -HEADER_PADDING,
+        borderBottomWidth: 1,
+        borderColor: palette.outline,
+    },
     list: { flexDirection: 'row' },
     tab: { paddingHorizontal: GUTTER, outlineOffset: -2 },
     face: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
@@ -25,7 +34,13 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
 }));
 
 /** A scrolling row of tabs that keeps the selected one in view. */
-export function TypeTabs({ value, onChange }: { value: VitalType; onChange(type: VitalType): void }): ReactNode {
+export function TypeTabs({
+    value,
+    onChange,
+}: {
+    value: VitalType;
+    onChange(type: VitalType): void;
+}): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
     const isRtl = useIsRtl();
@@ -33,16 +48,25 @@ export function TypeTabs({ value, onChange }: { value: VitalType; onChange(type:
     const scrollRef = useRef<ScrollView>(null);
     const [viewportWidth, setViewportWidth] = useState(0);
     const [contentWidth, setContentWidth] = useState(0);
-    const [centers, setCenters] = useState<Partial<Record<VitalType, number>>>({});
+    const [centers, setCenters] = useState<Partial<Record<VitalType, number>>>(
+        {},
+    );
     const selectedCenter = centers[value];
 
     useEffect(() => {
         if (selectedCenter === undefined) return;
         const maxOffset = contentWidth - viewportWidth;
-        const offset = clampValue(selectedCenter - viewportWidth / 2, 0, maxOffset);
+        const offset = clampValue(
+            selectedCenter - viewportWidth / 2,
+            0,
+            maxOffset,
+        );
         // A right-to-left browser counts the scroll offset from the right edge, in negative numbers.
         const origin = isRtl && Platform.OS === 'web' ? maxOffset : 0;
-        scrollRef.current?.scrollTo({ x: offset - origin, animated: isAnimated });
+        scrollRef.current?.scrollTo({
+            x: offset - origin,
+            animated: isAnimated,
+        });
     }, [selectedCenter, viewportWidth, contentWidth, isRtl, isAnimated]);
 
     return (
@@ -51,10 +75,16 @@ export function TypeTabs({ value, onChange }: { value: VitalType; onChange(type:
             horizontal
             showsHorizontalScrollIndicator={false}
             style={styles.scroll}
-            onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+            onLayout={({ nativeEvent }) =>
+                setViewportWidth(nativeEvent.layout.width)
+            }
             onContentSizeChange={(width) => setContentWidth(width)}
         >
-            <View role='tablist' aria-label={t('vitals.type')} style={styles.list}>
+            <View
+                role='tablist'
+                aria-label={t('vitals.type')}
+                style={styles.list}
+            >
                 {VITAL_TYPES.map((type) => (
                     <Touchable
                         key={type}
@@ -62,15 +92,23 @@ export function TypeTabs({ value, onChange }: { value: VitalType; onChange(type:
                         aria-selected={type === value}
                         onPress={() => onChange(type)}
                         onLayout={({ nativeEvent: { layout } }) =>
-                            setCenters((previous) => ({ ...previous, [type]: layout.x + layout.width / 2 }))
+                            setCenters((previous) => ({
+                                ...previous,
+                                [type]: layout.x + layout.width / 2,
+                            }))
                         }
                         style={styles.tab}
                     >
                         <View style={styles.face}>
-                            <AppText variant='row' color={type === value ? 'brand' : 'caption'}>
+                            <AppText
+                                variant='row'
+                                color={type === value ? 'brand' : 'caption'}
+                            >
                                 {t(`vitals.types.${type}`)}
                             </AppText>
-                            {type === value && <View style={styles.underline} />}
+                            {type === value && (
+                                <View style={styles.underline} />
+                            )}
                         </View>
                     </Touchable>
                 ))}

@@ -6,8 +6,16 @@ import { LtrView } from '../../components/ui/LtrView';
 import { Row } from '../../components/ui/Stack';
 import { useMemberNames } from '../../features/circles/queries';
 import { clampValue } from '../../features/vitals/chart-axes';
-import { buildChartGeometry, findNearestPoint, type ChartData, type ChartPoint } from '../../features/vitals/chart-geometry';
-import { describePoint, summarizeChart } from '../../features/vitals/chart-text';
+import {
+    buildChartGeometry,
+    findNearestPoint,
+    type ChartData,
+    type ChartPoint,
+} from '../../features/vitals/chart-geometry';
+import {
+    describePoint,
+    summarizeChart,
+} from '../../features/vitals/chart-text';
 import { useFormatter } from '../../i18n/use-formatter';
 import { ChartCursor, ChartPlot } from './ChartPlot';
 import { ChartTooltip } from './ChartTooltip';
@@ -18,7 +26,11 @@ const MAX_TAP_DURATION_MS = 10_000;
 
 const styles = StyleSheet.create({
     tooltipArea: { minHeight: TOOLTIP_AREA_HEIGHT, justifyContent: 'flex-end' },
-    legend: { justifyContent: 'space-between', alignItems: 'flex-end', paddingBottom: 6 },
+    legend: {
+        justifyContent: 'space-between',
+        alignItems: 'flex-end',
+        paddingBottom: 6,
+    },
     unit: { flexShrink: 0 },
 });
 
@@ -30,12 +42,22 @@ interface VitalChartProps {
 }
 
 /** A point is selected by a tap, a horizontal drag, the arrow keys or a screen reader's adjust gesture. */
-export function VitalChart({ data, width, plotHeight }: VitalChartProps): ReactNode {
+export function VitalChart({
+    data,
+    width,
+    plotHeight,
+}: VitalChartProps): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
     const getMemberName = useMemberNames();
-    const geometry = useMemo(() => buildChartGeometry(formatter, data, width, plotHeight), [formatter, data, width, plotHeight]);
-    const summary = useMemo(() => summarizeChart(formatter, data), [formatter, data]);
+    const geometry = useMemo(
+        () => buildChartGeometry(formatter, data, width, plotHeight),
+        [formatter, data, width, plotHeight],
+    );
+    const summary = useMemo(
+        () => summarizeChart(formatter, data),
+        [formatter, data],
+    );
     const [selectedId, setSelectedId] = useState<string>();
 
     const { points } = geometry;
@@ -44,19 +66,34 @@ export function VitalChart({ data, width, plotHeight }: VitalChartProps): ReactN
     const hasSelection = selectedIndex >= 0;
     const currentIndex = hasSelection ? selectedIndex : lastIndex;
     const point = points[currentIndex] as ChartPoint;
-    const description = describePoint(formatter, data.type, point, getMemberName);
+    const description = describePoint(
+        formatter,
+        data.type,
+        point,
+        getMemberName,
+    );
 
     const gesture = useMemo(() => {
         const selectNearestPoint = ({ x, y }: { x: number; y: number }): void =>
             setSelectedId(findNearestPoint(geometry, x, y)?.id);
         return Gesture.Race(
             // A vertical drag is left to the list.
-            Gesture.Pan().runOnJS(true).activeOffsetX([-6, 6]).failOffsetY([-12, 12]).onStart(selectNearestPoint).onUpdate(selectNearestPoint),
-            Gesture.Tap().runOnJS(true).maxDistance(12).maxDuration(MAX_TAP_DURATION_MS).onStart(selectNearestPoint),
+            Gesture.Pan()
+                .runOnJS(true)
+                .activeOffsetX([-6, 6])
+                .failOffsetY([-12, 12])
+                .onStart(selectNearestPoint)
+                .onUpdate(selectNearestPoint),
+            Gesture.Tap()
+                .runOnJS(true)
+                .maxDistance(12)
+                .maxDuration(MAX_TAP_DURATION_MS)
+                .onStart(selectNearestPoint),
         );
     }, [geometry]);
 
-    const selectIndex = (index: number): void => setSelectedId(points[clampValue(index, 0, lastIndex)]?.id);
+    const selectIndex = (index: number): void =>
+        setSelectedId(points[clampValue(index, 0, lastIndex)]?.id);
     const keyboardProps = {
         onKeyDown(event: { key: string; preventDefault(): void }) {
             const step = hasSelection ? 1 : 0;
@@ -77,14 +114,27 @@ export function VitalChart({ data, width, plotHeight }: VitalChartProps): ReactN
         <LtrView>
             <View aria-hidden style={styles.tooltipArea}>
                 {hasSelection ? (
-                    <ChartTooltip {...description} x={point.x} chartWidth={width} />
+                    <ChartTooltip
+                        {...description}
+                        x={point.x}
+                        chartWidth={width}
+                    />
                 ) : (
                     <Row style={styles.legend}>
-                        <AppText variant='small' color='secondary' style={styles.unit} isUserText>
+                        <AppText
+                            variant='small'
+                            color='secondary'
+                            style={styles.unit}
+                            isUserText
+                        >
                             {t(`vitals.units.${data.type}`)}
                         </AppText>
                         <AppText variant='caption'>
-                            {t(geometry.hasDailyRanges ? 'vitals.chart.dailyRanges' : 'vitals.chart.hint')}
+                            {t(
+                                geometry.hasDailyRanges
+                                    ? 'vitals.chart.dailyRanges'
+                                    : 'vitals.chart.hint',
+                            )}
                         </AppText>
                     </Row>
                 )}
@@ -99,14 +149,27 @@ export function VitalChart({ data, width, plotHeight }: VitalChartProps): ReactN
                     aria-valuemin={0}
                     aria-valuemax={lastIndex}
                     aria-valuenow={currentIndex}
-                    aria-valuetext={formatter.joinParts(description.title, description.caption)}
-                    accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+                    aria-valuetext={formatter.joinParts(
+                        description.title,
+                        description.caption,
+                    )}
+                    accessibilityActions={[
+                        { name: 'increment' },
+                        { name: 'decrement' },
+                    ]}
                     onAccessibilityAction={({ nativeEvent }) =>
-                        selectIndex(currentIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+                        selectIndex(
+                            currentIndex +
+                                (nativeEvent.actionName === 'increment'
+                                    ? 1
+                                    : -1),
+                        )
                     }
                 >
                     <ChartPlot geometry={geometry} />
-                    {hasSelection && <ChartCursor geometry={geometry} point={point} />}
+                    {hasSelection && (
+                        <ChartCursor geometry={geometry} point={point} />
+                    )}
                 </View>
             </GestureDetector>
         </LtrView>

@@ -17,11 +17,14 @@ import type { ScreenProps } from '../../navigation/area';
 import { ChartCard } from './ChartCard';
 import { LatestReadingCard } from './LatestReadingCard';
 import { ReadingRow } from './ReadingRow';
-import { TypeTabs } from './TypeTabs';
+import { HEADER_PADDING, TypeTabs } from './TypeTabs';
 import { usePeriodSelection } from './use-period-selection';
 import { parseVitalType, VITAL_ICONS } from './vital-types';
 
-const styles = StyleSheet.create({ footer: { paddingTop: 12 } });
+const styles = StyleSheet.create({
+    content: { paddingTop: HEADER_PADDING },
+    footer: { paddingTop: 12 },
+});
 
 export function VitalsScreen({ params }: ScreenProps<'Vitals'>): ReactNode {
     const { t, today, timezone } = useFormatter();
@@ -34,22 +37,38 @@ export function VitalsScreen({ params }: ScreenProps<'Vitals'>): ReactNode {
     const isPeriodComplete = !history.isLoading && !history.error;
 
     const listRef = useRef<FlatList>(null);
-    useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [params]);
+    useEffect(
+        () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+        [params],
+    );
 
     const openEntrySheet = (): void => {
         selection.setLastDate(today);
         openScreen('NewReading', { type });
     };
     const openShareSheet = (): void =>
-        openScreen('ShareVitals', { type, days: String(selection.dayCount), to: selection.period.to });
+        openScreen('ShareVitals', {
+            type,
+            days: String(selection.dayCount),
+            to: selection.period.to,
+        });
 
     const header = latestReading ? (
         <View>
             <Column>
                 <LatestReadingCard reading={latestReading} />
-                <ChartCard data={data} history={history} selection={selection} latestDate={toLocalDate(latestReading.takenAt, timezone)} />
+                <ChartCard
+                    data={data}
+                    history={history}
+                    selection={selection}
+                    latestDate={toLocalDate(latestReading.takenAt, timezone)}
+                />
             </Column>
-            {readings.length > 0 && <Heading title={t('vitals.readingCount', { count: readings.length })} />}
+            {readings.length > 0 && (
+                <Heading
+                    title={t('vitals.readingCount', { count: readings.length })}
+                />
+            )}
         </View>
     ) : (
         <MessageCard
@@ -64,7 +83,12 @@ export function VitalsScreen({ params }: ScreenProps<'Vitals'>): ReactNode {
             {t('vitals.noEarlierReadings')}
         </AppText>
     ) : (
-        <Button variant='outline' isCompact label={t('vitals.showEarlier')} onPress={loadEarlierPage} />
+        <Button
+            variant='outline'
+            isCompact
+            label={t('vitals.showEarlier')}
+            onPress={loadEarlierPage}
+        />
     );
 
     return (
@@ -73,10 +97,19 @@ export function VitalsScreen({ params }: ScreenProps<'Vitals'>): ReactNode {
             subtitle={useCircle().patientName}
             actions={
                 Object.keys(latestReadings).length > 0 && (
-                    <IconButton icon='share-outline' label={t('vitals.share.title')} onPress={openShareSheet} />
+                    <IconButton
+                        icon='share-outline'
+                        label={t('vitals.share.title')}
+                        onPress={openShareSheet}
+                    />
                 )
             }
-            toolbar={<TypeTabs value={type} onChange={(value) => openScreen('Vitals', { type: value })} />}
+            toolbar={
+                <TypeTabs
+                    value={type}
+                    onChange={(value) => openScreen('Vitals', { type: value })}
+                />
+            }
             addAction={{ label: t('vitals.add'), onPress: openEntrySheet }}
             hasOwnScroll
         >
@@ -84,14 +117,20 @@ export function VitalsScreen({ params }: ScreenProps<'Vitals'>): ReactNode {
                 ref={listRef}
                 testID='reading-list'
                 data={readings}
-                contentContainerStyle={getContentStyle()}
+                contentContainerStyle={[getContentStyle(), styles.content]}
                 initialNumToRender={6}
                 windowSize={5}
                 ListHeaderComponent={header}
-                ListFooterComponent={latestReading && isPeriodComplete ? footer : null}
+                ListFooterComponent={
+                    latestReading && isPeriodComplete ? footer : null
+                }
                 ListFooterComponentStyle={styles.footer}
                 renderItem={({ item, index }) => (
-                    <ReadingRow reading={item} previousTakenAt={readings[index - 1]?.takenAt} isLast={index === readings.length - 1} />
+                    <ReadingRow
+                        reading={item}
+                        previousTakenAt={readings[index - 1]?.takenAt}
+                        isLast={index === readings.length - 1}
+                    />
                 )}
             />
         </Screen>

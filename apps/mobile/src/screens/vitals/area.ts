@@ -34,7 +34,11 @@ export const vitalsArea: Area = {
             isSheet: true,
         },
         ShareVitals: {
- path: 'vitals/share', component: ShareVitalsSheet, access: 'care.read', isSheet: true },
+            path: 'vitals/share',
+            component: ShareVitalsSheet,
+            access: 'care.read',
+            isSheet: true,
+        },
         CorrectReading: {
             path: 'vitals/:id/edit',
             component: CorrectReadingSheet,

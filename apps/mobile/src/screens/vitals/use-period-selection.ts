@@ -1,5 +1,10 @@
 import { addDays, type LocalDate } from '@marva/domain/time/local-date';
-import { buildPeriod, DEFAULT_PERIOD_DAY_COUNT, type Period, type PeriodDayCount } from '@marva/domain/vitals/periods';
+import {
+    buildPeriod,
+    DEFAULT_PERIOD_DAY_COUNT,
+    type Period,
+    type PeriodDayCount,
+} from '@marva/domain/vitals/periods';
 import { useMemo, useState } from 'react';
 import { useFormatter } from '../../i18n/use-formatter';
 
@@ -13,17 +18,25 @@ export interface PeriodSelection {
 }
 
 /** Holds a period that never ends after today. One that ends today advances at midnight. */
-export function usePeriodSelection(initialDayCount: PeriodDayCount = DEFAULT_PERIOD_DAY_COUNT, initialLastDate?: LocalDate): PeriodSelection {
+export function usePeriodSelection(
+    initialDayCount: PeriodDayCount = DEFAULT_PERIOD_DAY_COUNT,
+    initialLastDate?: LocalDate,
+): PeriodSelection {
     const { today } = useFormatter();
     const [dayCount, setDayCount] = useState(initialDayCount);
     const [pastDate, setPastDate] = useState(initialLastDate);
     const lastDate = pastDate && pastDate < today ? pastDate : today;
-    const setLastDate = (date: LocalDate): void => setPastDate(date < today ? date : undefined);
+    const setLastDate = (date: LocalDate): void =>
+        setPastDate(date < today ? date : undefined);
     return {
-        period: useMemo(() => buildPeriod(lastDate, dayCount), [lastDate, dayCount]),
+        period: useMemo(
+            () => buildPeriod(lastDate, dayCount),
+            [lastDate, dayCount],
+        ),
         dayCount,
         setDayCount,
         setLastDate,
-        stepPeriod: (offset) => setLastDate(addDays(lastDate, offset * dayCount)),
+        stepPeriod: (offset) =>
+            setLastDate(addDays(lastDate, offset * dayCount)),
     };
 }

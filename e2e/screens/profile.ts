@@ -1,0 +1,6 @@
+export const screens = [
+    { name: 'full', path: '/profile' },
+    { name: 'empty', path: '/profile', isEmpty: true, role: 'caregiver' },
+    { name: 'edit', path: '/profile/edit' },
+    { name: 'contact', path: '/profile/contacts/1/edit' },
+];
