@@ -7,7 +7,7 @@ import {
     toLocalDate,
     type Instant,
 } from '../time/zoned-time';
-import { listActiveMarks, listGivenMarks } from './marks';
+import { getEffectiveState, listActiveMarks, listGivenMarks } from './marks';
 import type { DoseEvent, DoseMark } from './records';
 
 /** A mark made longer than this before the dose's time needs a confirmation. */
@@ -85,4 +85,14 @@ export function countRecentGivenMarks(
     return doseEvents
         .flatMap(listGivenMarks)
         .filter((mark) => mark.actedAt > start).length;
+}
+
+/** Returns the latest Given of `medicationId` within two hours before `now`, as when an earlier dose was given late. */
+export function findRecentGivenMark(doseEvents: readonly DoseEvent[], medicationId: string, now: Instant): DoseMark | undefined {
+    const mark = findLastGivenDose(doseEvents.filter((dose) => dose.medicationId === medicationId))?.mark;
+    return mark && countMinutesBetween(mark.actedAt, now) < EARLY_MARK_MINUTES ? mark : undefined;
+}
+
+export function countGivenDoses(doses: readonly DoseEvent[]): number {
+    return doses.filter((dose) => getEffectiveState(dose) === 'given').length;
 }

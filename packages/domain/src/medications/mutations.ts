@@ -41,12 +41,12 @@ import {
 import {
     findOpenInterruption,
     isCurrentMedication,
+    MAX_INTERVAL_DAYS,
     normalizeSchedule,
 } from './schedule';
 import { planRevisions } from './schedule-change';
 
 export const MAX_TIME_COUNT = 12;
-export const MAX_INTERVAL_DAYS = 365;
 export const MAX_CURRENT_MEDICATION_COUNT = 100;
 
 type ChangeStamp = Pick<Medication, 'changedAt' | 'changedBy'>;

@@ -1,11 +1,13 @@
 import { sortBy } from '../collections';
 import {
+    addDays,
     countDaysBetween,
+    listDates,
     getWeekday,
     type LocalDate,
     type LocalTime,
 } from '../time/local-date';
-import type { Instant } from '../time/zoned-time';
+import { toInstant, type Instant } from '../time/zoned-time';
 import type {
     Interruption,
     Medication,
@@ -14,6 +16,8 @@ import type {
     Schedule,
     ScheduleRevision,
 } from './records';
+
+export const MAX_INTERVAL_DAYS = 365;
 
 /** Returns only the schedule fields of `source`, sorted, deduplicated and cleared where its frequency does not use them. */
 export function normalizeSchedule(source: Schedule): Schedule {
@@ -33,7 +37,7 @@ export function normalizeSchedule(source: Schedule): Schedule {
 }
 
 export function getRevision(
-    medication: Medication,
+    medication: Pick<Medication, 'revisions'>,
     date: LocalDate,
 ): ScheduleRevision {
     return medication.revisions.reduce((current, revision) =>
@@ -61,6 +65,20 @@ export function listScheduleTimes(
                 schedule.intervalDays ===
                 0);
     return isDoseDate ? schedule.times : [];
+}
+
+/** Returns the first slot of `revisions` after `now`, regardless of marks, moves and interruptions. */
+export function findNextSlotTime(revisions: ScheduleRevision[], today: LocalDate, now: Instant): Instant | undefined {
+    const startDate = revisions.at(-1)?.startDate ?? today;
+    const from = startDate > today ? startDate : today;
+    for (const date of [today, ...listDates(from, addDays(from, MAX_INTERVAL_DAYS))]) {
+        const revision = getRevision({ revisions }, date);
+        const instant = listScheduleTimes(revision, date)
+            .map((time) => toInstant(date, time, revision.timezone))
+            .find((candidate) => candidate > now);
+        if (instant) return instant;
+    }
+    return undefined;
 }
 
 export function getLabel(

@@ -8,6 +8,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Column, Row } from '../../components/ui/Stack';
 import { Touchable } from '../../components/ui/Touchable';
 import { useCircle, useMemberNames } from '../../features/circles/queries';
+import { useGivenSummary } from '../../features/medications/queries';
 import { useRecord } from '../../features/sync/queries';
 import { formatReadingValue } from '../../features/vitals/format';
 import { useLatestReadings } from '../../features/vitals/queries';
@@ -58,7 +59,22 @@ function VitalTile({ reading }: { reading: VitalReading }): ReactNode {
     );
 }
 
-/** The patient's name, the status note and the most recently measured vitals. */
+function LastDoseLine(): ReactNode {
+    const { t, formatTimestamp } = useFormatter();
+    const getMemberName = useMemberNames();
+    const { last } = useGivenSummary();
+    if (!last) return null;
+    return (
+        <Row>
+            <Icon name='pill' size={16} color='onGradient' />
+            <AppText variant='caption' color='onGradient'>
+                {t('today.lastDose', { medication: last.dose.name, time: formatTimestamp(last.mark.actedAt), name: getMemberName(last.mark.actedBy) })}
+            </AppText>
+        </Row>
+    );
+}
+
+/** The patient's name, the status note, the most recently measured vitals and the last dose. */
 export function StatusCard(): ReactNode {
     const { t, joinParts, formatTimestamp } = useFormatter();
     const styles = useStyles();
@@ -125,6 +141,7 @@ export function StatusCard(): ReactNode {
                     </AppText>
                 </Touchable>
             )}
+            <LastDoseLine />
         </BrandCard>
     );
 }

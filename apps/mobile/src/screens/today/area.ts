@@ -7,7 +7,7 @@ import { TodayScreen } from './TodayScreen';
 
 declare module '../../navigation/area' {
     interface RouteParams {
-        Today: undefined;
+        Today: { date?: string } | undefined;
         StatusNote: undefined;
     }
 }

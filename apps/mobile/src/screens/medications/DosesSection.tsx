@@ -1,0 +1,106 @@
+import { countGivenDoses, isEarly, selectLastNightDoses } from '@marva/domain/medications/daily-doses';
+import { getMedicationStatus, isAvailableAsNeeded } from '@marva/domain/medications/schedule';
+import { addDays, type LocalDate } from '@marva/domain/time/local-date';
+import type { ReactNode } from 'react';
+import { AppText } from '../../components/ui/AppText';
+import { Banner } from '../../components/ui/Banner';
+import { Card, ListCard } from '../../components/ui/Card';
+import { ErrorCard, LoadingCard } from '../../components/ui/MessageCard';
+import { Section } from '../../components/ui/Section';
+import { usePermission } from '../../features/circles/queries';
+import { useDoseHistory, useDoses, useMedications, type Dose } from '../../features/medications/queries';
+import { useRecords } from '../../features/sync/queries';
+import { useFormatter } from '../../i18n/use-formatter';
+import { openScreen } from '../../navigation/actions';
+import { useNow } from '../../stores/clock-store';
+import { AsNeededRow } from './AsNeededRow';
+import { DoseRow } from './DoseRow';
+
+function DoseList({ doses, isReadOnly }: { doses: Dose[]; isReadOnly?: boolean }): ReactNode {
+    const now = useNow();
+    const medications = useMedications();
+    const canMark = usePermission('care.mark') && !isReadOnly;
+    const isDue = (dose: Dose): boolean =>
+        !dose.actedAt && !isEarly(dose, now) && medications.some(({ id, active }) => active && id === dose.medicationId);
+    return (
+        <ListCard>
+            {doses.map((dose) => (
+                <DoseRow key={dose.id} dose={dose} hasButtons={canMark && isDue(dose)} />
+            ))}
+        </ListCard>
+    );
+}
+
+function DaySection({ date }: { date: LocalDate }): ReactNode {
+    const { t, today } = useFormatter();
+    const { isLoading, error, retry } = useDoseHistory(date);
+    const doses = useDoses(date, date);
+    if (isLoading) return <LoadingCard />;
+    if (error) return <ErrorCard error={error} onRetry={retry} />;
+    return (
+        <Section
+            testID='doses'
+            title={
+                doses.length > 0 && date <= today
+                    ? t('medications.dosesProgress', { givenCount: countGivenDoses(doses), totalCount: doses.length })
+                    : t('medications.doses')
+            }
+            action={{ label: t('medications.title'), onPress: () => openScreen('Medications') }}
+        >
+            {doses.length > 0 ? (
+                <DoseList doses={doses} isReadOnly={date !== today} />
+            ) : (
+                <Card>
+                    <AppText color='secondary'>{t('medications.noDoses')}</AppText>
+                </Card>
+            )}
+        </Section>
+    );
+}
+
+/** Today's doses, with those on either side of midnight that still need attention. */
+function TodaySections(): ReactNode {
+    const { t, today, timezone, joinParts } = useFormatter();
+    const now = useNow();
+    const medications = useMedications();
+    const [yesterday, tomorrow] = [addDays(today, -1), addDays(today, 1)];
+    const lastNightDoses = selectLastNightDoses(useDoses(yesterday, yesterday), now, timezone);
+    const afterMidnightDoses = useDoses(tomorrow, tomorrow).filter((dose) => !isEarly(dose, now));
+    const asNeededMedications = medications.filter((medication) => isAvailableAsNeeded(medication, today));
+    const pausedNames = medications.filter((medication) => getMedicationStatus(medication, today) === 'paused').map(({ name }) => name);
+    return (
+        <>
+            {pausedNames.length > 0 && (
+                <Banner tone='warning' icon='pause-circle-outline' text={t('medications.pausedNames', { names: joinParts(...pausedNames) })} />
+            )}
+            {lastNightDoses.length > 0 && (
+                <Section title={t('medications.lastNight')} testID='last-night-doses'>
+                    <DoseList doses={lastNightDoses} />
+                </Section>
+            )}
+            <DaySection date={today} />
+            {afterMidnightDoses.length > 0 && (
+                <Section title={t('medications.afterMidnight')}>
+                    <DoseList doses={afterMidnightDoses} />
+                </Section>
+            )}
+            {asNeededMedications.length > 0 && (
+                <Section title={t('medications.frequencies.asNeeded')}>
+                    <ListCard>
+                        {asNeededMedications.map((medication) => (
+                            <AsNeededRow key={medication.id} medication={medication} />
+                        ))}
+                    </ListCard>
+                </Section>
+            )}
+        </>
+    );
+}
+
+export function DosesSection({ date }: { date: LocalDate }): ReactNode {
+    const { today } = useFormatter();
+    const hasMedications = useMedications().length > 0;
+    const hasDoses = useRecords('doseEvent').some(({ actedAt }) => actedAt !== null);
+    if (!hasMedications && !hasDoses) return null;
+    return date === today ? <TodaySections /> : <DaySection date={date} />;
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Stack';
+import type { Dose } from '../../features/medications/queries';
+import { useFormatter } from '../../i18n/use-formatter';
+import { openScreen } from '../../navigation/actions';
+import { useMarkDose } from './use-mark-dose';
+
+interface MarkButtonsProps {
+    dose: Dose;
+    /** Given opens the form with the time of giving instead of recording the current time. */
+    shouldAskTime?: boolean;
+    isCompact?: boolean;
+}
+
+export function MarkButtons({ dose, shouldAskTime, isCompact }: MarkButtonsProps): ReactNode {
+    const { t, joinParts, formatTimestamp } = useFormatter();
+    const { confirmEarlyMark, submitMark } = useMarkDose(dose);
+    return (
+        <Row role='group' aria-label={joinParts(dose.name, formatTimestamp(dose.scheduledAt))} style={{ alignItems: 'stretch' }}>
+            {(['given', 'skipped'] as const).map((state) => (
+                <Button
+                    key={state}
+                    label={t(`medications.states.${state}`)}
+                    accessibilityHint={joinParts(dose.name, dose.doseText)}
+                    {...(state === 'given' ? { icon: 'checkmark' } : { variant: 'outline' })}
+                    isCompact={isCompact}
+                    isFlexible
+                    onPress={async () => {
+                        if (!(await confirmEarlyMark())) return;
+                        if (state === 'given' && !shouldAskTime) await submitMark({ state });
+                        else openScreen(state === 'given' ? 'GiveDose' : 'SkipDose', { date: dose.date, id: dose.id });
+                    }}
+                />
+            ))}
+        </Row>
+    );
+}

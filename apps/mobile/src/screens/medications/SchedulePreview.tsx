@@ -1,0 +1,30 @@
+import type { Schedule } from '@marva/domain/medications/records';
+import { findNextSlotTime } from '@marva/domain/medications/schedule';
+import { planRevisions } from '@marva/domain/medications/schedule-change';
+import type { ReactNode } from 'react';
+import { Banner } from '../../components/ui/Banner';
+import type { Medication } from '../../features/medications/queries';
+import { useRecords } from '../../features/sync/queries';
+import { useFormatter } from '../../i18n/use-formatter';
+import { useNow } from '../../stores/clock-store';
+
+/** Says when `schedule` would take effect if it were saved now. */
+export function SchedulePreview({ medication, schedule }: { medication?: Medication; schedule: Schedule }): ReactNode {
+    const { t, today, timezone, formatDateTime } = useFormatter();
+    const now = useNow();
+    const doseEvents = useRecords('doseEvent').filter(({ medicationId }) => medicationId === medication?.id);
+    const newRevisions = medication
+        ? planRevisions({ medication, schedule, doseEvents, changedAt: now, now, timezone })
+        : [{ ...schedule, timezone, effectiveFrom: today }];
+    if (!newRevisions[0]) return null;
+
+    const nextSlotTime = medication?.active !== false && findNextSlotTime([...(medication?.revisions ?? []), ...newRevisions], today, now);
+    const isDeferred = newRevisions[0].effectiveFrom > today;
+    const text = [
+        medication && t(isDeferred ? 'medications.startsTomorrow' : 'medications.form.startsNow'),
+        nextSlotTime && t('medications.form.nextDose', { time: formatDateTime(nextSlotTime) }),
+    ]
+        .filter(Boolean)
+        .join(' ');
+    return text ? <Banner tone={isDeferred ? 'warning' : 'info'} text={text} /> : null;
+}
