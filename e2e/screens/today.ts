@@ -10,16 +10,26 @@ export const screens = [
         role: 'caregiver',
         isEmpty: true,
         async setUp({ circle }) {
-            await createMedication(circle.admin, { times: ['08:00', '22:00'], changedAt: '2027-01-06T21:00+02:00' });
+            await createMedication(circle.admin, {
+                times: ['08:00', '22:00'],
+                changedAt: '2027-01-06T21:00+02:00',
+            });
             await createMedication(circle.admin, {
                 name: 'Levodopa/Carbidopa/Entacapone',
-                doseText: '100/25/200 mg, half an hour before food, with a full glass of water',
+                doseText:
+                    '100/25/200 mg, half an hour before food, with a full glass of water',
                 times: ['12:00'],
             });
         },
         async interact({ page, t }) {
             await page.context().setOffline(true);
-            await page.getByRole('button', { name: t('medications.states.given'), exact: true }).nth(1).click();
+            await page
+                .getByRole('button', {
+                    name: t('medications.states.given'),
+                    exact: true,
+                })
+                .nth(1)
+                .click();
             await page.getByText(t('sync.pending')).waitFor();
         },
     },

@@ -88,9 +88,17 @@ export function countRecentGivenMarks(
 }
 
 /** Returns the latest Given of `medicationId` within two hours before `now`, as when an earlier dose was given late. */
-export function findRecentGivenMark(doseEvents: readonly DoseEvent[], medicationId: string, now: Instant): DoseMark | undefined {
-    const mark = findLastGivenDose(doseEvents.filter((dose) => dose.medicationId === medicationId))?.mark;
-    return mark && countMinutesBetween(mark.actedAt, now) < EARLY_MARK_MINUTES ? mark : undefined;
+export function findRecentGivenMark(
+    doseEvents: readonly DoseEvent[],
+    medicationId: string,
+    now: Instant,
+): DoseMark | undefined {
+    const mark = findLastGivenDose(
+        doseEvents.filter((dose) => dose.medicationId === medicationId),
+    )?.mark;
+    return mark && countMinutesBetween(mark.actedAt, now) < EARLY_MARK_MINUTES
+        ? mark
+        : undefined;
 }
 
 export function countGivenDoses(doses: readonly DoseEvent[]): number {

@@ -11,6 +11,7 @@ import {
     type MutationContext,
 } from '../sync/mutation';
 import { findRecord, findStoredRecord, type RecordReader } from '../sync/reads';
+import { resolveActionTime } from '../time/action-time';
 import type { LocalDate, LocalTime } from '../time/local-date';
 import {
     addMinutes,
@@ -28,10 +29,9 @@ import {
     createTimeField,
 } from '../validation/fields';
 import { CLOCK_TOLERANCE_MINUTES } from '../validation/time-rules';
-import { assertActedAt, resolveActionTime } from './action-time';
 import { isMarkable } from './daily-doses';
 import { buildDose, getDeadline, getDoseId, isCancelled } from './doses';
-import { applyMarks, listActiveMarks } from './marks';
+import { applyMarks, assertActedAt, listActiveMarks } from './marks';
 import { buildMarkNotification } from './notifications';
 import {
     MARK_STATES,

@@ -8,6 +8,7 @@ import {
     type MutationOutcome,
 } from '../sync/mutation';
 import { listRecords, type RecordReader } from '../sync/reads';
+import { resolveActionTime } from '../time/action-time';
 import { addDays, type LocalDate } from '../time/local-date';
 import type { Instant } from '../time/zoned-time';
 import {
@@ -16,8 +17,12 @@ import {
     createInstantField,
     createObjectSchema,
 } from '../validation/fields';
-import { assertActedAt, resolveActionTime } from './action-time';
-import { applyMarks, isWithinUndoWindow, UNDO_WINDOW_HOURS } from './marks';
+import {
+    applyMarks,
+    assertActedAt,
+    isWithinUndoWindow,
+    UNDO_WINDOW_HOURS,
+} from './marks';
 import type { DoseEvent, DoseMark } from './records';
 
 /** Has no dose id: the server may have stored a queued mark under another slot (see `resolveSlotTime`). */

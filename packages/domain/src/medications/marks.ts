@@ -1,9 +1,13 @@
 import type { Member } from '../circles/records';
+import { createValidationError } from '../errors';
 import { isOwnerOrPermitted } from '../permissions';
 import { addMinutes, type Instant } from '../time/zoned-time';
+import { assertNotFuture } from '../validation/time-rules';
 import type { DoseEvent, DoseMark, DoseState } from './records';
 
 export const UNDO_WINDOW_HOURS = 12;
+/** Exceeds the longest local day, so any of today's doses can be marked. */
+const MAX_EARLY_MINUTES = 26 * 60;
 
 /** Lists the marks of `dose` that are not retracted; the first one won. */
 export function listActiveMarks(dose: Pick<DoseEvent, 'marks'>): DoseMark[] {
@@ -49,4 +53,21 @@ export function canUndoMark(
         isWithinUndoWindow(mark, now) &&
         isOwnerOrPermitted(member, mark.actedBy, 'care.undoAny')
     );
+}
+
+/** Refuses a time of giving that is after `deviceNow`, or more than 26 hours before `scheduledAt`. */
+export function assertActedAt(
+    actedAt: Instant,
+    deviceNow: Instant,
+    scheduledAt: Instant,
+): void {
+    assertNotFuture('actedAt', actedAt, deviceNow);
+    const earliest = addMinutes(scheduledAt, -MAX_EARLY_MINUTES);
+    if (actedAt < earliest) {
+        throw createValidationError({
+            path: 'actedAt',
+            code: 'dose_time_too_early',
+            message: `actedAt must not be before ${earliest}, received ${actedAt}`,
+        });
+    }
 }

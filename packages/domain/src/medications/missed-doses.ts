@@ -1,5 +1,6 @@
 import { putRecord, type MutationOutcome } from '../sync/mutation';
 import { listRecords, type RecordReader } from '../sync/reads';
+import { resolveActionTime } from '../time/action-time';
 import { addDays } from '../time/local-date';
 import {
     addMinutes,
@@ -7,7 +8,6 @@ import {
     toLocalDate,
     type Instant,
 } from '../time/zoned-time';
-import { resolveActionTime } from './action-time';
 import { getDeadline, listDoses, MISSED_AFTER_MINUTES } from './doses';
 import { buildMissedNotifications } from './notifications';
 import { getMedicationStatus } from './schedule';

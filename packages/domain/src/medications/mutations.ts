@@ -13,6 +13,7 @@ import {
     type MutationOutcome,
 } from '../sync/mutation';
 import { findStoredRecord, listRecords, requireRecord } from '../sync/reads';
+import { resolveActionTime } from '../time/action-time';
 import { toLocalDate } from '../time/zoned-time';
 import {
     createBooleanField,
@@ -28,7 +29,6 @@ import {
     createWeekdayField,
     makeOptional,
 } from '../validation/fields';
-import { resolveActionTime } from './action-time';
 import { doseMutations } from './dose-mutations';
 import { markMutations } from './mark-mutations';
 import {

@@ -126,6 +126,12 @@ export function planRevisions(change: ScheduleChange): ScheduleRevision[] {
 }
 
 /** True while the schedule of the latest edit differs from the one in force on `today`. */
-export function hasDeferredSchedule(medication: Medication, today: LocalDate): boolean {
-    return !isDeepEqual(normalizeSchedule(medication), normalizeSchedule(getRevision(medication, today)));
+export function hasDeferredSchedule(
+    medication: Medication,
+    today: LocalDate,
+): boolean {
+    return !isDeepEqual(
+        normalizeSchedule(medication),
+        normalizeSchedule(getRevision(medication, today)),
+    );
 }

@@ -2,8 +2,8 @@ import { sortBy } from '../collections';
 import {
     addDays,
     countDaysBetween,
-    listDates,
     getWeekday,
+    listDates,
     type LocalDate,
     type LocalTime,
 } from '../time/local-date';
@@ -68,10 +68,17 @@ export function listScheduleTimes(
 }
 
 /** Returns the first slot of `revisions` after `now`, regardless of marks, moves and interruptions. */
-export function findNextSlotTime(revisions: ScheduleRevision[], today: LocalDate, now: Instant): Instant | undefined {
+export function findNextSlotTime(
+    revisions: ScheduleRevision[],
+    today: LocalDate,
+    now: Instant,
+): Instant | undefined {
     const startDate = revisions.at(-1)?.startDate ?? today;
     const from = startDate > today ? startDate : today;
-    for (const date of [today, ...listDates(from, addDays(from, MAX_INTERVAL_DAYS))]) {
+    for (const date of [
+        today,
+        ...listDates(from, addDays(from, MAX_INTERVAL_DAYS)),
+    ]) {
         const revision = getRevision({ revisions }, date);
         const instant = listScheduleTimes(revision, date)
             .map((time) => toInstant(date, time, revision.timezone))

@@ -1,20 +1,43 @@
 import type { Medication, Schedule } from '@marva/domain/medications/records';
-import { findOpenInterruption, getMedicationStatus } from '@marva/domain/medications/schedule';
+import {
+    findOpenInterruption,
+    getMedicationStatus,
+} from '@marva/domain/medications/schedule';
 import type { Formatter } from '../../i18n/formatter';
 
-type Recurrence = Pick<Schedule, 'frequency' | 'repeatDays' | 'intervalDays' | 'times'>;
+type Recurrence = Pick<
+    Schedule,
+    'frequency' | 'repeatDays' | 'intervalDays' | 'times'
+>;
 
 /** `Every day`, `Sun, Wed`, `Every 3 days` or `As needed`. */
-export function formatFrequency({ t, formatWeekday }: Formatter, { frequency, repeatDays, intervalDays }: Recurrence): string {
+export function formatFrequency(
+    { t, formatWeekday }: Formatter,
+    { frequency, repeatDays, intervalDays }: Recurrence,
+): string {
     if (frequency === 'weekdays')
-        return repeatDays.map((weekday) => formatWeekday(weekday, repeatDays.length > 2 ? 'short' : 'long')).join(t('common.listSeparator'));
-    if (frequency === 'interval' && intervalDays !== null) return t('medications.everyDays', { count: intervalDays });
+        return repeatDays
+            .map((weekday) =>
+                formatWeekday(
+                    weekday,
+                    repeatDays.length > 2 ? 'short' : 'long',
+                ),
+            )
+            .join(t('common.listSeparator'));
+    if (frequency === 'interval' && intervalDays !== null)
+        return t('medications.everyDays', { count: intervalDays });
     return t(`medications.frequencies.${frequency}`);
 }
 
 /** `Every day · 08:00 · 20:00`. */
-export function formatSchedule(formatter: Formatter, schedule: Recurrence): string {
-    return formatter.joinParts(formatFrequency(formatter, schedule), ...schedule.times);
+export function formatSchedule(
+    formatter: Formatter,
+    schedule: Recurrence,
+): string {
+    return formatter.joinParts(
+        formatFrequency(formatter, schedule),
+        ...schedule.times,
+    );
 }
 
 /** `Paused · Dana · 5 Jan, 10:30` or `Ended · 5 January`; undefined for an active medication. */
@@ -28,7 +51,10 @@ export function formatInactiveStatus(
     const interruption = findOpenInterruption(medication);
     const details =
         interruption?.status === status
-            ? [getMemberName(interruption.byUser), formatDateTime(interruption.from)]
+            ? [
+                  getMemberName(interruption.byUser),
+                  formatDateTime(interruption.from),
+              ]
             : [medication.endDate && formatDate(medication.endDate)];
     return joinParts(t(`medications.statuses.${status}`), ...details);
 }

@@ -1,9 +1,24 @@
 import { pickChangedFields } from '@marva/domain/collections';
-import { giveAsNeededDose, markDose, moveDose } from '@marva/domain/medications/dose-mutations';
-import { correctDoseTime, undoDoseMark } from '@marva/domain/medications/mark-mutations';
+import {
+    giveAsNeededDose,
+    markDose,
+    moveDose,
+} from '@marva/domain/medications/dose-mutations';
+import {
+    correctDoseTime,
+    undoDoseMark,
+} from '@marva/domain/medications/mark-mutations';
 import { listActiveMarks } from '@marva/domain/medications/marks';
-import { addMedication, editMedication, medicationDeletion, setMedicationStatus } from '@marva/domain/medications/mutations';
-import type { DoseMark, MedicationStatus } from '@marva/domain/medications/records';
+import {
+    addMedication,
+    editMedication,
+    medicationDeletion,
+    setMedicationStatus,
+} from '@marva/domain/medications/mutations';
+import type {
+    DoseMark,
+    MedicationStatus,
+} from '@marva/domain/medications/records';
 import { findOpenInterruption } from '@marva/domain/medications/schedule';
 import type { InputOf } from '@marva/domain/sync/mutation';
 import { getLiveRecord } from '@marva/domain/sync/record-tables';
@@ -15,20 +30,32 @@ import { deleteWithUndo, submitMutation } from '../sync/mutations';
 import type { Dose, Medication } from './queries';
 
 export type MedicationInput = InputOf<typeof addMedication>;
-export type MarkDetails = Pick<InputOf<typeof markDose>, 'state' | 'actedAt' | 'note'>;
+export type MarkDetails = Pick<
+    InputOf<typeof markDose>,
+    'state' | 'actedAt' | 'note'
+>;
 
 /** Adds a medication, or edits the fields of `original` that `input` changes. */
-export function saveMedication(input: MedicationInput, original?: Medication): Promise<void> {
+export function saveMedication(
+    input: MedicationInput,
+    original?: Medication,
+): Promise<void> {
     const changedAt = getNow();
-    if (!original) return submitMutation(addMedication, { ...input, changedAt });
+    if (!original)
+        return submitMutation(addMedication, { ...input, changedAt });
     return submitMutation(editMedication, {
-        ...pickChangedFields(original, input, [['frequency', 'times', 'repeatDays', 'intervalDays']]),
+        ...pickChangedFields(original, input, [
+            ['frequency', 'times', 'repeatDays', 'intervalDays'],
+        ]),
         id: original.id,
         changedAt,
     });
 }
 
-export function saveMedicationStatus(medication: Medication, status: MedicationStatus): Promise<void> {
+export function saveMedicationStatus(
+    medication: Medication,
+    status: MedicationStatus,
+): Promise<void> {
     return submitMutation(setMedicationStatus, {
         id: medication.id,
         status,
@@ -41,25 +68,49 @@ export function deleteMedication(id: string, message: string): Promise<void> {
     return deleteWithUndo(medicationDeletion, id, message);
 }
 
-export function getDoseSlot({ medicationId, date, time }: Dose): Pick<InputOf<typeof markDose>, 'medicationId' | 'date' | 'time'> {
+export function getDoseSlot({
+    medicationId,
+    date,
+    time,
+}: Dose): Pick<InputOf<typeof markDose>, 'medicationId' | 'date' | 'time'> {
     return { medicationId, date, time: time ?? '' };
 }
 
-export function getMarkReference({ medicationId, date }: Dose, mark: DoseMark): InputOf<typeof undoDoseMark> {
+export function getMarkReference(
+    { medicationId, date }: Dose,
+    mark: DoseMark,
+): InputOf<typeof undoDoseMark> {
     return { medicationId, date, markId: mark.id, retractedAt: getNow() };
 }
 
 /** Resolves to the user's own mark of `dose`. */
-export async function saveDoseMark(dose: Dose, details: MarkDetails): Promise<DoseMark | undefined> {
-    await submitMutation(markDose, { ...details, ...getDoseSlot(dose), doseText: dose.doseText, recordedAt: getNow() });
+export async function saveDoseMark(
+    dose: Dose,
+    details: MarkDetails,
+): Promise<DoseMark | undefined> {
+    await submitMutation(markDose, {
+        ...details,
+        ...getDoseSlot(dose),
+        doseText: dose.doseText,
+        recordedAt: getNow(),
+    });
     playLightHaptic();
     const { engine, activeCircleId } = requireSession();
     const state = engine.store.getState();
-    const marked = getLiveRecord(selectView(state, activeCircleId ?? ''), 'doseEvent', dose.id);
-    return marked && listActiveMarks(marked).find(({ actedBy }) => actedBy === state.userId);
+    const marked = getLiveRecord(
+        selectView(state, activeCircleId ?? ''),
+        'doseEvent',
+        dose.id,
+    );
+    return (
+        marked &&
+        listActiveMarks(marked).find(({ actedBy }) => actedBy === state.userId)
+    );
 }
 
-export async function saveAsNeededDose(input: InputOf<typeof giveAsNeededDose>): Promise<void> {
+export async function saveAsNeededDose(
+    input: InputOf<typeof giveAsNeededDose>,
+): Promise<void> {
     await submitMutation(giveAsNeededDose, { ...input, recordedAt: getNow() });
     playLightHaptic();
 }
@@ -68,7 +119,9 @@ export function saveDoseMove(input: InputOf<typeof moveDose>): Promise<void> {
     return submitMutation(moveDose, { ...input, movedAt: getNow() });
 }
 
-export function saveDoseTime(input: InputOf<typeof correctDoseTime>): Promise<void> {
+export function saveDoseTime(
+    input: InputOf<typeof correctDoseTime>,
+): Promise<void> {
     return submitMutation(correctDoseTime, input);
 }
 

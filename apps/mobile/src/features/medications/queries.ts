@@ -1,12 +1,21 @@
 import { sortBy } from '@marva/domain/collections';
-import { countRecentGivenMarks, findLastGivenDose, type GivenDose } from '@marva/domain/medications/daily-doses';
+import {
+    countRecentGivenMarks,
+    findLastGivenDose,
+    type GivenDose,
+} from '@marva/domain/medications/daily-doses';
 import { listDoses } from '@marva/domain/medications/doses';
 import { addDays, type LocalDate } from '@marva/domain/time/local-date';
 import { isSupportedDate } from '@marva/domain/validation/fields';
 import { useMemo } from 'react';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useNow } from '../../stores/clock-store';
-import { useRecordHistory, useRecords, type HistoryStatus, type ViewRecord } from '../sync/queries';
+import {
+    useRecordHistory,
+    useRecords,
+    type HistoryStatus,
+    type ViewRecord,
+} from '../sync/queries';
 
 export type Medication = ViewRecord<'medication'>;
 export type Dose = ViewRecord<'doseEvent'>;
@@ -20,18 +29,34 @@ export interface DoseParams {
 /** All medications, past ones included, by name. */
 export function useMedications(): Medication[] {
     const medications = useRecords('medication');
-    return useMemo(() => sortBy(medications, ({ name, id }) => `${name.toLowerCase()} ${id}`), [medications]);
+    return useMemo(
+        () =>
+            sortBy(
+                medications,
+                ({ name, id }) => `${name.toLowerCase()} ${id}`,
+            ),
+        [medications],
+    );
 }
 
 /** The doses of the inclusive date range, in time order. */
-export function useDoses(from: LocalDate, to: LocalDate, medicationId?: string): Dose[] {
+export function useDoses(
+    from: LocalDate,
+    to: LocalDate,
+    medicationId?: string,
+): Dose[] {
     const { timezone } = useFormatter();
     const now = useNow();
     const medications = useRecords('medication');
     const doseEvents = useRecords('doseEvent');
     return useMemo(
         () =>
-            listDoses(medications, doseEvents, { from, to, timezone, now }).filter(
+            listDoses(medications, doseEvents, {
+                from,
+                to,
+                timezone,
+                now,
+            }).filter(
                 (dose) => !medicationId || dose.medicationId === medicationId,
             ),
         [medications, doseEvents, from, to, timezone, now, medicationId],
@@ -48,15 +73,25 @@ export function useDose(params: DoseParams): Dose | undefined {
     const date = isSupportedDate(params.date) ? params.date : today;
     const { isLoading, error } = useDoseHistory(date);
     const doses = useDoses(addDays(date, -2), addDays(date, 2));
-    return isLoading || error ? undefined : doses.find(({ id }) => id === params.id);
+    return isLoading || error
+        ? undefined
+        : doses.find(({ id }) => id === params.id);
 }
 
 /** The latest Given and the count of the last 24 hours, of one medication or of all. */
-export function useGivenSummary(medicationId?: string): { last?: GivenDose; recentCount: number } {
+export function useGivenSummary(medicationId?: string): {
+    last?: GivenDose;
+    recentCount: number;
+} {
     const now = useNow();
     const doseEvents = useRecords('doseEvent');
     return useMemo(() => {
-        const doses = doseEvents.filter((dose) => !medicationId || dose.medicationId === medicationId);
-        return { last: findLastGivenDose(doses), recentCount: countRecentGivenMarks(doses, now) };
+        const doses = doseEvents.filter(
+            (dose) => !medicationId || dose.medicationId === medicationId,
+        );
+        return {
+            last: findLastGivenDose(doses),
+            recentCount: countRecentGivenMarks(doses, now),
+        };
     }, [doseEvents, medicationId, now]);
 }

@@ -3,12 +3,21 @@ import { AppText } from '../../components/ui/AppText';
 import { ListRow } from '../../components/ui/ListRow';
 import { Pill } from '../../components/ui/Pill';
 import { useMemberNames, usePermission } from '../../features/circles/queries';
-import { useGivenSummary, type Medication } from '../../features/medications/queries';
+import {
+    useGivenSummary,
+    type Medication,
+} from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 
 /** An as-needed medication with its last dose and the count of the last 24 hours. */
-export function AsNeededRow({ medication, isInSheet }: { medication: Medication; isInSheet?: boolean }): ReactNode {
+export function AsNeededRow({
+    medication,
+    isInSheet,
+}: {
+    medication: Medication;
+    isInSheet?: boolean;
+}): ReactNode {
     const { t, joinParts, formatTimestamp } = useFormatter();
     const getMemberName = useMemberNames();
     const canMark = usePermission('care.mark');
@@ -21,14 +30,19 @@ export function AsNeededRow({ medication, isInSheet }: { medication: Medication;
             tone='info'
             title={name}
             subtitle={joinParts(doseText)}
-            onPress={isInSheet ? undefined : () => openScreen('Medication', { id })}
+            onPress={
+                isInSheet ? undefined : () => openScreen('Medication', { id })
+            }
             trailing={
                 canMark && !isInSheet ? (
                     <Pill
                         tone='brand'
                         icon='add'
                         label={t('medications.giveNow')}
-                        accessibilityLabel={joinParts(t('medications.giveNow'), name)}
+                        accessibilityLabel={joinParts(
+                            t('medications.giveNow'),
+                            name,
+                        )}
                         onPress={() => openScreen('GiveAsNeeded', { id })}
                     />
                 ) : undefined
@@ -36,10 +50,16 @@ export function AsNeededRow({ medication, isInSheet }: { medication: Medication;
         >
             {last && (
                 <AppText variant='caption'>
-                    {t('medications.lastGiven', { time: formatTimestamp(last.mark.actedAt), name: getMemberName(last.mark.actedBy) })}
+                    {t('medications.lastGiven', {
+                        time: formatTimestamp(last.mark.actedAt),
+                        name: getMemberName(last.mark.actedBy),
+                    })}
                 </AppText>
             )}
-            <AppText variant='caption' color={recentCount > 0 ? 'warning' : 'caption'}>
+            <AppText
+                variant='caption'
+                color={recentCount > 0 ? 'warning' : 'caption'}
+            >
                 {t('medications.recentCount', { recentCount })}
             </AppText>
         </ListRow>

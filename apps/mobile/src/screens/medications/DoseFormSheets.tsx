@@ -1,19 +1,35 @@
 import { markDose, moveDose } from '@marva/domain/medications/dose-mutations';
 import { correctDoseTime } from '@marva/domain/medications/mark-mutations';
 import type { DoseMark, MarkState } from '@marva/domain/medications/records';
-import { toInstantNear, toLocalDate, toLocalDateTime } from '@marva/domain/time/zoned-time';
+import {
+    toInstantNear,
+    toLocalDate,
+    toLocalDateTime,
+} from '@marva/domain/time/zoned-time';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { FormSheet } from '../../components/form/FormSheet';
 import { DateTimeField, PickerField } from '../../components/form/PickerFields';
 import { TextField } from '../../components/form/TextField';
 import { useEditedRecord } from '../../components/form/use-edited-record';
-import { useEntryForm, type EntryForm } from '../../components/form/use-entry-form';
+import {
+    useEntryForm,
+    type EntryForm,
+} from '../../components/form/use-entry-form';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { ListCard } from '../../components/ui/Card';
 import { useCircle } from '../../features/circles/queries';
-import { getDoseSlot, getMarkReference, saveDoseMove, saveDoseTime } from '../../features/medications/mutations';
-import { useDose, type Dose, type DoseParams } from '../../features/medications/queries';
+import {
+    getDoseSlot,
+    getMarkReference,
+    saveDoseMove,
+    saveDoseTime,
+} from '../../features/medications/mutations';
+import {
+    useDose,
+    type Dose,
+    type DoseParams,
+} from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { getNow } from '../../lib/clock';
 import type { ScreenProps } from '../../navigation/area';
@@ -28,7 +44,12 @@ function useFormDose(params: DoseParams): Dose | undefined {
 }
 
 function MissingDose(): ReactNode {
-    return <MissingRecord title={useFormatter().t('medications.dose.title')} isSheet />;
+    return (
+        <MissingRecord
+            title={useFormatter().t('medications.dose.title')}
+            isSheet
+        />
+    );
 }
 
 function DoseFormSheet<Values extends FieldValues>({
@@ -52,29 +73,63 @@ function DoseFormSheet<Values extends FieldValues>({
     );
 }
 
-function MarkForm({ dose, state }: { dose: Dose; state: MarkState }): ReactNode {
+function MarkForm({
+    dose,
+    state,
+}: {
+    dose: Dose;
+    state: MarkState;
+}): ReactNode {
     const { t, today, timezone } = useFormatter();
     const isGiven = state === 'given';
-    const [initialInstant] = useState(() => (toLocalDate(dose.scheduledAt, timezone) < today ? dose.scheduledAt : getNow()));
+    const [initialInstant] = useState(() =>
+        toLocalDate(dose.scheduledAt, timezone) < today
+            ? dose.scheduledAt
+            : getNow(),
+    );
     const form = useEntryForm({
-        defaultValues: { note: '', ...toLocalDateTime(initialInstant, timezone) },
+        defaultValues: {
+            note: '',
+            ...toLocalDateTime(initialInstant, timezone),
+        },
         schema: markDose.schema,
         buildInput: ({ date, time, note }) => ({
             ...getDoseSlot(dose),
             state,
             note,
-            actedAt: isGiven ? toInstantNear(date, time, timezone, initialInstant) : null,
+            actedAt: isGiven
+                ? toInstantNear(date, time, timezone, initialInstant)
+                : null,
         }),
-        fieldsByPath: { actedAt: 'time', ...(!isGiven && { date: 'note', time: 'note' }) },
+        fieldsByPath: {
+            actedAt: 'time',
+            ...(!isGiven && { date: 'note', time: 'note' }),
+        },
         onSubmit: useMarkDose(dose).submitMark,
     });
     return (
-        <DoseFormSheet dose={dose} form={form} title={t(`medications.mark.${state}.title`)} submitLabel={t(`medications.mark.${state}.submit`)}>
-            {isGiven && <DateTimeField control={form.control} dateName='date' timeName='time' label={t('medications.dose.timeGiven')} />}
+        <DoseFormSheet
+            dose={dose}
+            form={form}
+            title={t(`medications.mark.${state}.title`)}
+            submitLabel={t(`medications.mark.${state}.submit`)}
+        >
+            {isGiven && (
+                <DateTimeField
+                    control={form.control}
+                    dateName='date'
+                    timeName='time'
+                    label={t('medications.dose.timeGiven')}
+                />
+            )}
             <TextField
                 control={form.control}
                 name='note'
-                label={t('common.optionalField', { label: t(isGiven ? 'common.note' : 'medications.dose.reason') })}
+                label={t('common.optionalField', {
+                    label: t(
+                        isGiven ? 'common.note' : 'medications.dose.reason',
+                    ),
+                })}
                 placeholder={t(`medications.mark.${state}.example`)}
             />
         </DoseFormSheet>
@@ -90,8 +145,18 @@ function MoveForm({ dose }: { dose: Dose }): ReactNode {
         onSubmit: saveDoseMove,
     });
     return (
-        <DoseFormSheet dose={dose} form={form} title={t('medications.dose.move')}>
-            <PickerField control={form.control} name='toTime' mode='time' label={t('medications.dose.newTime')} hint={t('medications.dose.moveHint')} />
+        <DoseFormSheet
+            dose={dose}
+            form={form}
+            title={t('medications.dose.move')}
+        >
+            <PickerField
+                control={form.control}
+                name='toTime'
+                mode='time'
+                label={t('medications.dose.newTime')}
+                hint={t('medications.dose.moveHint')}
+            />
         </DoseFormSheet>
     );
 }
@@ -101,13 +166,25 @@ function TimeForm({ dose, mark }: { dose: Dose; mark: DoseMark }): ReactNode {
     const form = useEntryForm({
         defaultValues: toLocalDateTime(mark.actedAt, timezone),
         schema: correctDoseTime.schema,
-        buildInput: ({ date, time }) => ({ ...getMarkReference(dose, mark), actedAt: toInstantNear(date, time, timezone, mark.actedAt) }),
+        buildInput: ({ date, time }) => ({
+            ...getMarkReference(dose, mark),
+            actedAt: toInstantNear(date, time, timezone, mark.actedAt),
+        }),
         fieldsByPath: { actedAt: 'time' },
         onSubmit: saveDoseTime,
     });
     return (
-        <DoseFormSheet dose={dose} form={form} title={t('medications.dose.changeTime')}>
-            <DateTimeField control={form.control} dateName='date' timeName='time' label={t('medications.dose.timeGiven')} />
+        <DoseFormSheet
+            dose={dose}
+            form={form}
+            title={t('medications.dose.changeTime')}
+        >
+            <DateTimeField
+                control={form.control}
+                dateName='date'
+                timeName='time'
+                label={t('medications.dose.timeGiven')}
+            />
         </DoseFormSheet>
     );
 }
@@ -130,5 +207,9 @@ export function MoveDoseSheet({ params }: ScreenProps<'MoveDose'>): ReactNode {
 export function DoseTimeSheet({ params }: ScreenProps<'DoseTime'>): ReactNode {
     const dose = useFormDose(params);
     const mark = dose?.marks.find(({ id }) => id === params.markId);
-    return dose && mark ? <TimeForm dose={dose} mark={mark} /> : <MissingDose />;
+    return dose && mark ? (
+        <TimeForm dose={dose} mark={mark} />
+    ) : (
+        <MissingDose />
+    );
 }

@@ -1,6 +1,16 @@
-import { findRecentGivenMark, isEarly } from '@marva/domain/medications/daily-doses';
-import { getEffectiveState, listActiveMarks, listGivenMarks } from '@marva/domain/medications/marks';
-import type { DoseMark, MedicationLabel } from '@marva/domain/medications/records';
+import {
+    findRecentGivenMark,
+    isEarly,
+} from '@marva/domain/medications/daily-doses';
+import {
+    getEffectiveState,
+    listActiveMarks,
+    listGivenMarks,
+} from '@marva/domain/medications/marks';
+import type {
+    DoseMark,
+    MedicationLabel,
+} from '@marva/domain/medications/records';
 import { findOpenInterruption } from '@marva/domain/medications/schedule';
 import { toLocalDate } from '@marva/domain/time/zoned-time';
 import type { ReactNode } from 'react';
@@ -19,7 +29,9 @@ import type { Tone } from '../../styles/theme';
 import { DOSE_STATE_STYLES } from './dose-styles';
 import { MarkButtons } from './MarkButtons';
 
-const styles = StyleSheet.create({ buttons: { paddingHorizontal: CARD_PADDING, paddingBottom: 12 } });
+const styles = StyleSheet.create({
+    buttons: { paddingHorizontal: CARD_PADDING, paddingBottom: 12 },
+});
 
 function openDose({ date, id }: Dose): void {
     openScreen('Dose', { date, id });
@@ -29,7 +41,9 @@ function useDoseTone(dose: Dose): Tone {
     const now = useNow();
     const state = getEffectiveState(dose);
     if (listGivenMarks(dose).length > 1) return 'danger';
-    return state === 'pending' && isEarly(dose, now) ? 'neutral' : DOSE_STATE_STYLES[state].tone;
+    return state === 'pending' && isEarly(dose, now)
+        ? 'neutral'
+        : DOSE_STATE_STYLES[state].tone;
 }
 
 function DosePill({ dose }: { dose: Dose }): ReactNode {
@@ -37,19 +51,38 @@ function DosePill({ dose }: { dose: Dose }): ReactNode {
     const tone = useDoseTone(dose);
     const state = getEffectiveState(dose);
     const givenCount = listGivenMarks(dose).length;
-    if (givenCount > 1) return <Pill tone={tone} icon='warning-outline' label={t('medications.dose.givenRepeatedly', { givenCount })} />;
+    if (givenCount > 1)
+        return (
+            <Pill
+                tone={tone}
+                icon='warning-outline'
+                label={t('medications.dose.givenRepeatedly', { givenCount })}
+            />
+        );
     return (
-        <Pill tone={tone} icon={DOSE_STATE_STYLES[state].icon} label={state === 'pending' ? formatTime(dose.scheduledAt) : t(`medications.states.${state}`)} />
+        <Pill
+            tone={tone}
+            icon={DOSE_STATE_STYLES[state].icon}
+            label={
+                state === 'pending'
+                    ? formatTime(dose.scheduledAt)
+                    : t(`medications.states.${state}`)
+            }
+        />
     );
 }
 
 /** Who marked the dose and when, one line per mark. */
 function MarkLines({ dose }: { dose: Dose }): ReactNode {
-    const { t, timezone, joinParts, formatTime, formatDateTime } = useFormatter();
+    const { t, timezone, joinParts, formatTime, formatDateTime } =
+        useFormatter();
     const getMemberName = useMemberNames();
     const marks = listActiveMarks(dose);
     const formatActedAt = ({ actedAt }: DoseMark): string =>
-        toLocalDate(actedAt, timezone) === toLocalDate(dose.scheduledAt, timezone) ? formatTime(actedAt) : formatDateTime(actedAt);
+        toLocalDate(actedAt, timezone) ===
+        toLocalDate(dose.scheduledAt, timezone)
+            ? formatTime(actedAt)
+            : formatDateTime(actedAt);
     return marks.map((mark) => (
         <AppText key={mark.id} variant='caption' numberOfLines={3}>
             {joinParts(
@@ -76,9 +109,17 @@ function DoseWarnings({ dose }: { dose: Dose }): ReactNode {
     const recentMark = findRecentGivenMark(doseEvents, medication.id, now);
     return [
         dose.state === 'missed' && t('medications.dose.missedHint'),
-        interruption && t(`medications.dose.interrupted.${interruption.status}`),
-        medication.doseText !== dose.doseText && t('medications.dose.changedSince', { doseText: medication.doseText }),
-        recentMark && t('medications.lastGiven', { time: formatTime(recentMark.actedAt), name: getMemberName(recentMark.actedBy) }),
+        interruption &&
+            t(`medications.dose.interrupted.${interruption.status}`),
+        medication.doseText !== dose.doseText &&
+            t('medications.dose.changedSince', {
+                doseText: medication.doseText,
+            }),
+        recentMark &&
+            t('medications.lastGiven', {
+                time: formatTime(recentMark.actedAt),
+                name: getMemberName(recentMark.actedBy),
+            }),
     ].map((text) =>
         text ? (
             <AppText key={text} variant='caption' color='danger'>
@@ -95,7 +136,11 @@ interface DoseRowProps {
     isInSheet?: boolean;
 }
 
-export function DoseRow({ dose, hasButtons, isInSheet }: DoseRowProps): ReactNode {
+export function DoseRow({
+    dose,
+    hasButtons,
+    isInSheet,
+}: DoseRowProps): ReactNode {
     const { t, joinParts, formatTime, formatDateTime } = useFormatter();
     const getMemberName = useMemberNames();
     const hasSlotTime = dose.state !== 'pending' && dose.time !== null;
@@ -105,14 +150,26 @@ export function DoseRow({ dose, hasButtons, isInSheet }: DoseRowProps): ReactNod
                 icon='pill'
                 tone={useDoseTone(dose)}
                 title={dose.name}
-                subtitle={joinParts(dose.doseText, isInSheet ? formatDateTime(dose.scheduledAt) : hasSlotTime && formatTime(dose.scheduledAt))}
+                subtitle={joinParts(
+                    dose.doseText,
+                    isInSheet
+                        ? formatDateTime(dose.scheduledAt)
+                        : hasSlotTime && formatTime(dose.scheduledAt),
+                )}
                 trailing={<DosePill dose={dose} />}
                 onPress={isInSheet ? undefined : () => openDose(dose)}
             >
                 {!dose.actedAt && <DoseWarnings dose={dose} />}
                 {!isInSheet && <MarkLines dose={dose} />}
                 {dose.movedBy ? (
-                    <AppText variant='caption'>{joinParts(t('medications.dose.movedFrom', { time: dose.time }), getMemberName(dose.movedBy))}</AppText>
+                    <AppText variant='caption'>
+                        {joinParts(
+                            t('medications.dose.movedFrom', {
+                                time: dose.time,
+                            }),
+                            getMemberName(dose.movedBy),
+                        )}
+                    </AppText>
                 ) : null}
                 {dose.isPending && <PendingPill />}
             </ListRow>
@@ -126,13 +183,22 @@ export function DoseRow({ dose, hasButtons, isInSheet }: DoseRowProps): ReactNod
 }
 
 /** A dose in the history of one medication. It repeats the name and the dose text only where they differ from `currentLabel`. */
-export function DoseHistoryRow({ dose, currentLabel }: { dose: Dose; currentLabel: MedicationLabel }): ReactNode {
+export function DoseHistoryRow({
+    dose,
+    currentLabel,
+}: {
+    dose: Dose;
+    currentLabel: MedicationLabel;
+}): ReactNode {
     const { joinParts, formatDateTime } = useFormatter();
     return (
         <ListRow
             testID='dose-history-row'
             title={formatDateTime(dose.scheduledAt)}
-            subtitle={joinParts(dose.name !== currentLabel.name && dose.name, dose.doseText !== currentLabel.doseText && dose.doseText)}
+            subtitle={joinParts(
+                dose.name !== currentLabel.name && dose.name,
+                dose.doseText !== currentLabel.doseText && dose.doseText,
+            )}
             trailing={<DosePill dose={dose} />}
             onPress={() => openDose(dose)}
         >

@@ -11,7 +11,12 @@ import { Button } from '../../components/ui/Button';
 import { Card, ListCard } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { Column, Row } from '../../components/ui/Stack';
-import { useCircle, useCurrentMember, useMemberNames, usePermission } from '../../features/circles/queries';
+import {
+    useCircle,
+    useCurrentMember,
+    useMemberNames,
+    usePermission,
+} from '../../features/circles/queries';
 import { undoMark } from '../../features/medications/mutations';
 import { useDose, type Dose } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
@@ -29,8 +34,14 @@ function MarkCard({ dose, mark }: { dose: Dose; mark: DoseMark }): ReactNode {
     const getMemberName = useMemberNames();
     const canUndo = canUndoMark(mark, useCurrentMember(), useNow());
     const canMark = usePermission('care.mark');
-    const [actedTime, recordedTime] = [mark.actedAt, mark.recordedAt].map(formatTimestamp);
-    const summary = joinParts(t(`medications.states.${mark.state}`), getMemberName(mark.actedBy), actedTime);
+    const [actedTime, recordedTime] = [mark.actedAt, mark.recordedAt].map(
+        formatTimestamp,
+    );
+    const summary = joinParts(
+        t(`medications.states.${mark.state}`),
+        getMemberName(mark.actedBy),
+        actedTime,
+    );
     const confirmUndo = async (): Promise<void> => {
         const isConfirmed =
             mark.state === 'skipped' ||
@@ -50,11 +61,18 @@ function MarkCard({ dose, mark }: { dose: Dose; mark: DoseMark }): ReactNode {
     if (mark.retractedAt) {
         return (
             <Column gap={0}>
-                <AppText variant='caption' style={{ textDecorationLine: 'line-through' }}>
+                <AppText
+                    variant='caption'
+                    style={{ textDecorationLine: 'line-through' }}
+                >
                     {summary}
                 </AppText>
                 <AppText variant='caption'>
-                    {joinParts(t('medications.dose.undone'), getMemberName(mark.retractedBy), formatTimestamp(mark.retractedAt))}
+                    {joinParts(
+                        t('medications.dose.undone'),
+                        getMemberName(mark.retractedBy),
+                        formatTimestamp(mark.retractedAt),
+                    )}
                 </AppText>
             </Column>
         );
@@ -63,9 +81,21 @@ function MarkCard({ dose, mark }: { dose: Dose; mark: DoseMark }): ReactNode {
         <Card>
             <Column gap={2}>
                 <AppText variant='row'>{summary}</AppText>
-                {mark.doseText !== dose.doseText && <AppText isUserText>{mark.doseText}</AppText>}
-                {mark.note ? <AppText color='secondary' isUserText>{mark.note}</AppText> : null}
-                {recordedTime !== actedTime && <AppText variant='caption'>{t('medications.dose.recordedAt', { time: recordedTime })}</AppText>}
+                {mark.doseText !== dose.doseText && (
+                    <AppText isUserText>{mark.doseText}</AppText>
+                )}
+                {mark.note ? (
+                    <AppText color='secondary' isUserText>
+                        {mark.note}
+                    </AppText>
+                ) : null}
+                {recordedTime !== actedTime && (
+                    <AppText variant='caption'>
+                        {t('medications.dose.recordedAt', {
+                            time: recordedTime,
+                        })}
+                    </AppText>
+                )}
             </Column>
             {canUndo && canMark && (
                 <Row style={{ alignItems: 'stretch' }}>
@@ -75,10 +105,22 @@ function MarkCard({ dose, mark }: { dose: Dose; mark: DoseMark }): ReactNode {
                             variant='outline'
                             isCompact
                             isFlexible
-                            onPress={() => openScreen('DoseTime', { date: dose.date, id: dose.id, markId: mark.id })}
+                            onPress={() =>
+                                openScreen('DoseTime', {
+                                    date: dose.date,
+                                    id: dose.id,
+                                    markId: mark.id,
+                                })
+                            }
                         />
                     )}
-                    <Button label={t('common.undo')} variant='outline' isCompact isFlexible onPress={confirmUndo} />
+                    <Button
+                        label={t('common.undo')}
+                        variant='outline'
+                        isCompact
+                        isFlexible
+                        onPress={confirmUndo}
+                    />
                 </Row>
             )}
         </Card>
@@ -93,7 +135,10 @@ function GivenEarlierRow({ dose }: { dose: Dose }): ReactNode {
             icon='checkmark-done'
             tone='success'
             title={t('medications.dose.givenEarlier')}
-            onPress={async () => (await confirmEarlyMark()) && openScreen('GiveDose', { date: dose.date, id: dose.id })}
+            onPress={async () =>
+                (await confirmEarlyMark()) &&
+                openScreen('GiveDose', { date: dose.date, id: dose.id })
+            }
         />
     );
 }
@@ -104,15 +149,30 @@ export function DoseSheet({ params }: ScreenProps<'Dose'>): ReactNode {
     const now = useNow();
     const hasPermission = usePermission('care.mark');
     const dose = useDose(params);
-    if (!dose) return <MissingRecord title={t('medications.dose.title')} isSheet />;
+    if (!dose)
+        return <MissingRecord title={t('medications.dose.title')} isSheet />;
 
     const date = toLocalDate(dose.scheduledAt, timezone);
-    const canMark = hasPermission && !dose.actedAt && isMarkable(dose, now, timezone);
+    const canMark =
+        hasPermission && !dose.actedAt && isMarkable(dose, now, timezone);
     const isToday = date === today;
     return (
-        <Sheet title={t('medications.dose.title')} subtitle={patientName} footer={canMark && <MarkButtons dose={dose} shouldAskTime={date < today} />}>
+        <Sheet
+            title={t('medications.dose.title')}
+            subtitle={patientName}
+            footer={
+                canMark && (
+                    <MarkButtons dose={dose} shouldAskTime={date < today} />
+                )
+            }
+        >
             {!dose.actedAt && <OutdatedDosesBanner />}
-            {listGivenMarks(dose).length > 1 && <Banner tone='danger' text={t('medications.dose.duplicateWarning')} />}
+            {listGivenMarks(dose).length > 1 && (
+                <Banner
+                    tone='danger'
+                    text={t('medications.dose.duplicateWarning')}
+                />
+            )}
             <ListCard>
                 <DoseRow dose={dose} isInSheet />
             </ListCard>
@@ -120,13 +180,23 @@ export function DoseSheet({ params }: ScreenProps<'Dose'>): ReactNode {
                 <MarkCard key={mark.id} dose={dose} mark={mark} />
             ))}
             <ListCard>
+                {canMark && isToday && <GivenEarlierRow dose={dose} />}
                 {canMark && isToday && (
-                    <GivenEarlierRow dose={dose} />
+                    <ListRow
+                        icon='time-outline'
+                        tone='warning'
+                        title={t('medications.dose.move')}
+                        onPress={() => openScreen('MoveDose', params)}
+                    />
                 )}
-                {canMark && isToday && (
-                    <ListRow icon='time-outline' tone='warning' title={t('medications.dose.move')} onPress={() => openScreen('MoveDose', params)} />
-                )}
-                <ListRow icon='list-outline' title={t('medications.dose.openMedication')} onPress={() => { goBack(); openScreen('Medication', { id: dose.medicationId }); }} />
+                <ListRow
+                    icon='list-outline'
+                    title={t('medications.dose.openMedication')}
+                    onPress={() => {
+                        goBack();
+                        openScreen('Medication', { id: dose.medicationId });
+                    }}
+                />
             </ListCard>
         </Sheet>
     );

@@ -1,5 +1,12 @@
-import { countGivenDoses, isEarly, selectLastNightDoses } from '@marva/domain/medications/daily-doses';
-import { getMedicationStatus, isAvailableAsNeeded } from '@marva/domain/medications/schedule';
+import {
+    countGivenDoses,
+    isEarly,
+    selectLastNightDoses,
+} from '@marva/domain/medications/daily-doses';
+import {
+    getMedicationStatus,
+    isAvailableAsNeeded,
+} from '@marva/domain/medications/schedule';
 import { addDays, type LocalDate } from '@marva/domain/time/local-date';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/ui/AppText';
@@ -8,7 +15,12 @@ import { Card, ListCard } from '../../components/ui/Card';
 import { ErrorCard, LoadingCard } from '../../components/ui/MessageCard';
 import { Section } from '../../components/ui/Section';
 import { usePermission } from '../../features/circles/queries';
-import { useDoseHistory, useDoses, useMedications, type Dose } from '../../features/medications/queries';
+import {
+    useDoseHistory,
+    useDoses,
+    useMedications,
+    type Dose,
+} from '../../features/medications/queries';
 import { useRecords } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
@@ -16,16 +28,30 @@ import { useNow } from '../../stores/clock-store';
 import { AsNeededRow } from './AsNeededRow';
 import { DoseRow } from './DoseRow';
 
-function DoseList({ doses, isReadOnly }: { doses: Dose[]; isReadOnly?: boolean }): ReactNode {
+function DoseList({
+    doses,
+    isReadOnly,
+}: {
+    doses: Dose[];
+    isReadOnly?: boolean;
+}): ReactNode {
     const now = useNow();
     const medications = useMedications();
     const canMark = usePermission('care.mark') && !isReadOnly;
     const isDue = (dose: Dose): boolean =>
-        !dose.actedAt && !isEarly(dose, now) && medications.some(({ id, active }) => active && id === dose.medicationId);
+        !dose.actedAt &&
+        !isEarly(dose, now) &&
+        medications.some(
+            ({ id, active }) => active && id === dose.medicationId,
+        );
     return (
         <ListCard>
             {doses.map((dose) => (
-                <DoseRow key={dose.id} dose={dose} hasButtons={canMark && isDue(dose)} />
+                <DoseRow
+                    key={dose.id}
+                    dose={dose}
+                    hasButtons={canMark && isDue(dose)}
+                />
             ))}
         </ListCard>
     );
@@ -42,16 +68,24 @@ function DaySection({ date }: { date: LocalDate }): ReactNode {
             testID='doses'
             title={
                 doses.length > 0 && date <= today
-                    ? t('medications.dosesProgress', { givenCount: countGivenDoses(doses), totalCount: doses.length })
+                    ? t('medications.dosesProgress', {
+                          givenCount: countGivenDoses(doses),
+                          totalCount: doses.length,
+                      })
                     : t('medications.doses')
             }
-            action={{ label: t('medications.title'), onPress: () => openScreen('Medications') }}
+            action={{
+                label: t('medications.title'),
+                onPress: () => openScreen('Medications'),
+            }}
         >
             {doses.length > 0 ? (
                 <DoseList doses={doses} isReadOnly={date !== today} />
             ) : (
                 <Card>
-                    <AppText color='secondary'>{t('medications.noDoses')}</AppText>
+                    <AppText color='secondary'>
+                        {t('medications.noDoses')}
+                    </AppText>
                 </Card>
             )}
         </Section>
@@ -64,17 +98,38 @@ function TodaySections(): ReactNode {
     const now = useNow();
     const medications = useMedications();
     const [yesterday, tomorrow] = [addDays(today, -1), addDays(today, 1)];
-    const lastNightDoses = selectLastNightDoses(useDoses(yesterday, yesterday), now, timezone);
-    const afterMidnightDoses = useDoses(tomorrow, tomorrow).filter((dose) => !isEarly(dose, now));
-    const asNeededMedications = medications.filter((medication) => isAvailableAsNeeded(medication, today));
-    const pausedNames = medications.filter((medication) => getMedicationStatus(medication, today) === 'paused').map(({ name }) => name);
+    const lastNightDoses = selectLastNightDoses(
+        useDoses(yesterday, yesterday),
+        now,
+        timezone,
+    );
+    const afterMidnightDoses = useDoses(tomorrow, tomorrow).filter(
+        (dose) => !isEarly(dose, now),
+    );
+    const asNeededMedications = medications.filter((medication) =>
+        isAvailableAsNeeded(medication, today),
+    );
+    const pausedNames = medications
+        .filter(
+            (medication) => getMedicationStatus(medication, today) === 'paused',
+        )
+        .map(({ name }) => name);
     return (
         <>
             {pausedNames.length > 0 && (
-                <Banner tone='warning' icon='pause-circle-outline' text={t('medications.pausedNames', { names: joinParts(...pausedNames) })} />
+                <Banner
+                    tone='warning'
+                    icon='pause-circle-outline'
+                    text={t('medications.pausedNames', {
+                        names: joinParts(...pausedNames),
+                    })}
+                />
             )}
             {lastNightDoses.length > 0 && (
-                <Section title={t('medications.lastNight')} testID='last-night-doses'>
+                <Section
+                    title={t('medications.lastNight')}
+                    testID='last-night-doses'
+                >
                     <DoseList doses={lastNightDoses} />
                 </Section>
             )}
@@ -88,7 +143,10 @@ function TodaySections(): ReactNode {
                 <Section title={t('medications.frequencies.asNeeded')}>
                     <ListCard>
                         {asNeededMedications.map((medication) => (
-                            <AsNeededRow key={medication.id} medication={medication} />
+                            <AsNeededRow
+                                key={medication.id}
+                                medication={medication}
+                            />
                         ))}
                     </ListCard>
                 </Section>
@@ -100,7 +158,9 @@ function TodaySections(): ReactNode {
 export function DosesSection({ date }: { date: LocalDate }): ReactNode {
     const { today } = useFormatter();
     const hasMedications = useMedications().length > 0;
-    const hasDoses = useRecords('doseEvent').some(({ actedAt }) => actedAt !== null);
+    const hasDoses = useRecords('doseEvent').some(
+        ({ actedAt }) => actedAt !== null,
+    );
     if (!hasMedications && !hasDoses) return null;
     return date === today ? <TodaySections /> : <DaySection date={date} />;
 }

@@ -17,7 +17,9 @@ import type { ScreenProps } from '../../navigation/area';
 import { AsNeededRow } from './AsNeededRow';
 import { OutdatedDosesBanner } from './OutdatedDosesBanner';
 
-export function GiveAsNeededSheet({ params }: ScreenProps<'GiveAsNeeded'>): ReactNode {
+export function GiveAsNeededSheet({
+    params,
+}: ScreenProps<'GiveAsNeeded'>): ReactNode {
     const { t, timezone } = useFormatter();
     const { patientName } = useCircle();
     const medication = useRecord('medication', params.id);
@@ -36,18 +38,31 @@ export function GiveAsNeededSheet({ params }: ScreenProps<'GiveAsNeeded'>): Reac
         fieldsByPath: { actedAt: 'time' },
         onSubmit: saveAsNeededDose,
     });
-    if (!medication) return <MissingRecord title={t('medications.giveNow')} isSheet />;
+    if (!medication)
+        return <MissingRecord title={t('medications.giveNow')} isSheet />;
     return (
-        <FormSheet form={form} title={t('medications.giveNow')} subtitle={patientName} submitLabel={t('medications.mark.given.submit')}>
+        <FormSheet
+            form={form}
+            title={t('medications.giveNow')}
+            subtitle={patientName}
+            submitLabel={t('medications.mark.given.submit')}
+        >
             <OutdatedDosesBanner />
             <ListCard>
                 <AsNeededRow medication={medication} isInSheet />
             </ListCard>
-            <DateTimeField control={form.control} dateName='date' timeName='time' label={t('medications.dose.timeGiven')} />
+            <DateTimeField
+                control={form.control}
+                dateName='date'
+                timeName='time'
+                label={t('medications.dose.timeGiven')}
+            />
             <TextField
                 control={form.control}
                 name='note'
-                label={t('common.optionalField', { label: t('medications.dose.reason') })}
+                label={t('common.optionalField', {
+                    label: t('medications.dose.reason'),
+                })}
                 placeholder={t('medications.asNeededExample')}
             />
         </FormSheet>

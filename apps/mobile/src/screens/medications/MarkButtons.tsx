@@ -13,23 +13,38 @@ interface MarkButtonsProps {
     isCompact?: boolean;
 }
 
-export function MarkButtons({ dose, shouldAskTime, isCompact }: MarkButtonsProps): ReactNode {
+export function MarkButtons({
+    dose,
+    shouldAskTime,
+    isCompact,
+}: MarkButtonsProps): ReactNode {
     const { t, joinParts, formatTimestamp } = useFormatter();
     const { confirmEarlyMark, submitMark } = useMarkDose(dose);
     return (
-        <Row role='group' aria-label={joinParts(dose.name, formatTimestamp(dose.scheduledAt))} style={{ alignItems: 'stretch' }}>
+        <Row
+            role='group'
+            aria-label={joinParts(dose.name, formatTimestamp(dose.scheduledAt))}
+            style={{ alignItems: 'stretch' }}
+        >
             {(['given', 'skipped'] as const).map((state) => (
                 <Button
                     key={state}
                     label={t(`medications.states.${state}`)}
                     accessibilityHint={joinParts(dose.name, dose.doseText)}
-                    {...(state === 'given' ? { icon: 'checkmark' } : { variant: 'outline' })}
+                    {...(state === 'given'
+                        ? { icon: 'checkmark' }
+                        : { variant: 'outline' })}
                     isCompact={isCompact}
                     isFlexible
                     onPress={async () => {
                         if (!(await confirmEarlyMark())) return;
-                        if (state === 'given' && !shouldAskTime) await submitMark({ state });
-                        else openScreen(state === 'given' ? 'GiveDose' : 'SkipDose', { date: dose.date, id: dose.id });
+                        if (state === 'given' && !shouldAskTime)
+                            await submitMark({ state });
+                        else
+                            openScreen(
+                                state === 'given' ? 'GiveDose' : 'SkipDose',
+                                { date: dose.date, id: dose.id },
+                            );
                     }}
                 />
             ))}

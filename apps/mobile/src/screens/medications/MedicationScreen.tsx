@@ -1,4 +1,7 @@
-import { getMedicationStatus, isAvailableAsNeeded } from '@marva/domain/medications/schedule';
+import {
+    getMedicationStatus,
+    isAvailableAsNeeded,
+} from '@marva/domain/medications/schedule';
 import { hasDeferredSchedule } from '@marva/domain/medications/schedule-change';
 import { addDays } from '@marva/domain/time/local-date';
 import { useIsFocused } from '@react-navigation/native';
@@ -16,8 +19,15 @@ import { ListRow } from '../../components/ui/ListRow';
 import { PendingPill, Pill } from '../../components/ui/Pill';
 import { Section } from '../../components/ui/Section';
 import { Row } from '../../components/ui/Stack';
-import { useCircle, useMemberNames, usePermission } from '../../features/circles/queries';
-import { formatFrequency, formatInactiveStatus } from '../../features/medications/format';
+import {
+    useCircle,
+    useMemberNames,
+    usePermission,
+} from '../../features/circles/queries';
+import {
+    formatFrequency,
+    formatInactiveStatus,
+} from '../../features/medications/format';
 import { useDoses, type Medication } from '../../features/medications/queries';
 import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
@@ -30,10 +40,19 @@ import { StatusButton } from './StatusButton';
 const HISTORY_DAYS = 14;
 
 /** An ended course continues by an edit of its end date. */
-const NEXT_STATUSES = { active: ['paused', 'stopped'], paused: ['active', 'stopped'], stopped: ['active'], ended: [] } as const;
+const NEXT_STATUSES = {
+    active: ['paused', 'stopped'],
+    paused: ['active', 'stopped'],
+    stopped: ['active'],
+    ended: [],
+} as const;
 
 const styles = StyleSheet.create({
-    pills: { paddingHorizontal: CARD_PADDING, paddingVertical: 12, justifyContent: 'space-between' },
+    pills: {
+        paddingHorizontal: CARD_PADDING,
+        paddingVertical: 12,
+        justifyContent: 'space-between',
+    },
     times: { flexShrink: 1 },
 });
 
@@ -50,7 +69,8 @@ function SummaryCard({ medication }: { medication: Medication }): ReactNode {
                 subtitle={joinParts(
                     formatFrequency(formatter, medication),
                     t('medications.from', { date: formatDate(startDate) }),
-                    endDate && t('medications.until', { date: formatDate(endDate) }),
+                    endDate &&
+                        t('medications.until', { date: formatDate(endDate) }),
                 )}
             >
                 {medication.isPending && <PendingPill />}
@@ -59,13 +79,25 @@ function SummaryCard({ medication }: { medication: Medication }): ReactNode {
                 <Row isWrapping style={styles.pills}>
                     <Row isWrapping style={styles.times}>
                         {times.map((time) => (
-                            <Pill key={time} tone='warning' icon='time-outline' label={time} />
+                            <Pill
+                                key={time}
+                                tone='warning'
+                                icon='time-outline'
+                                label={time}
+                            />
                         ))}
                     </Row>
                     {notifyOnMiss ? (
-                        <Pill tone='brand' icon='notifications-outline' label={t('medications.alertOn')} />
+                        <Pill
+                            tone='brand'
+                            icon='notifications-outline'
+                            label={t('medications.alertOn')}
+                        />
                     ) : (
-                        <Pill icon='notifications-off-outline' label={t('medications.alertOff')} />
+                        <Pill
+                            icon='notifications-off-outline'
+                            label={t('medications.alertOff')}
+                        />
                     )}
                 </Row>
             )}
@@ -73,65 +105,123 @@ function SummaryCard({ medication }: { medication: Medication }): ReactNode {
     );
 }
 
-function MedicationDetails({ medication }: { medication: Medication }): ReactNode {
+function MedicationDetails({
+    medication,
+}: {
+    medication: Medication;
+}): ReactNode {
     const formatter = useFormatter();
     const { t, today, joinParts, formatDateTime } = formatter;
     const getMemberName = useMemberNames();
     const canEdit = usePermission('routines.edit');
-    const canGiveNow = usePermission('care.mark') && isAvailableAsNeeded(medication, today);
+    const canGiveNow =
+        usePermission('care.mark') && isAvailableAsNeeded(medication, today);
     const { id } = medication;
     const from = addDays(today, 1 - HISTORY_DAYS);
     const doses = useDoses(from, today, id);
-    const pastDoses = doses.filter(({ state }) => state !== 'pending').reverse();
-    const inactiveStatus = formatInactiveStatus(formatter, medication, getMemberName);
+    const pastDoses = doses
+        .filter(({ state }) => state !== 'pending')
+        .reverse();
+    const inactiveStatus = formatInactiveStatus(
+        formatter,
+        medication,
+        getMemberName,
+    );
     return (
         <Screen
             title={medication.name}
             subtitle={useCircle().patientName}
-            actions={canEdit && <IconButton icon='create-outline' label={t('medications.form.editTitle')} onPress={() => openScreen('EditMedication', { id })} />}
-            footer={canGiveNow && <Button label={t('medications.giveNow')} onPress={() => openScreen('GiveAsNeeded', { id })} />}
+            actions={
+                canEdit && (
+                    <IconButton
+                        icon='create-outline'
+                        label={t('medications.form.editTitle')}
+                        onPress={() => openScreen('EditMedication', { id })}
+                    />
+                )
+            }
+            footer={
+                canGiveNow && (
+                    <Button
+                        label={t('medications.giveNow')}
+                        onPress={() => openScreen('GiveAsNeeded', { id })}
+                    />
+                )
+            }
         >
-            {inactiveStatus ? <Banner tone='warning' text={inactiveStatus} /> : hasDeferredSchedule(medication, today) && <Banner text={t('medications.startsTomorrow')} />}
+            {inactiveStatus ? (
+                <Banner tone='warning' text={inactiveStatus} />
+            ) : (
+                hasDeferredSchedule(medication, today) && (
+                    <Banner text={t('medications.startsTomorrow')} />
+                )
+            )}
             <SummaryCard medication={medication} />
             {pastDoses.some(({ time }) => time !== null) && (
                 <Section title={t('medications.lastDays')}>
-                    <AdherenceCard doses={doses.filter(({ time }) => time !== null)} from={from} />
+                    <AdherenceCard
+                        doses={doses.filter(({ time }) => time !== null)}
+                        from={from}
+                    />
                 </Section>
             )}
             {canEdit && (
                 <Row isWrapping>
-                    {NEXT_STATUSES[getMedicationStatus(medication, today)].map((status) => (
-                        <StatusButton key={status} medications={[medication]} status={status} />
-                    ))}
+                    {NEXT_STATUSES[getMedicationStatus(medication, today)].map(
+                        (status) => (
+                            <StatusButton
+                                key={status}
+                                medications={[medication]}
+                                status={status}
+                            />
+                        ),
+                    )}
                 </Row>
             )}
             <Section title={t('medications.history')}>
                 {pastDoses.length > 0 ? (
                     <ListCard>
                         {pastDoses.map((dose) => (
-                            <DoseHistoryRow key={dose.id} dose={dose} currentLabel={medication} />
+                            <DoseHistoryRow
+                                key={dose.id}
+                                dose={dose}
+                                currentLabel={medication}
+                            />
                         ))}
                     </ListCard>
                 ) : (
                     <Card>
-                        <AppText color='secondary'>{t('medications.noHistory')}</AppText>
+                        <AppText color='secondary'>
+                            {t('medications.noHistory')}
+                        </AppText>
                     </Card>
                 )}
             </Section>
             <AppText variant='caption' isCentered>
-                {joinParts(t('medications.lastChange'), getMemberName(medication.changedBy), formatDateTime(medication.changedAt))}
+                {joinParts(
+                    t('medications.lastChange'),
+                    getMemberName(medication.changedBy),
+                    formatDateTime(medication.changedAt),
+                )}
             </AppText>
         </Screen>
     );
 }
 
-export function MedicationScreen({ params }: ScreenProps<'Medication'>): ReactNode {
+export function MedicationScreen({
+    params,
+}: ScreenProps<'Medication'>): ReactNode {
     const { t } = useFormatter();
     const medication = useRecord('medication', params.id);
-    const isDeleted = useEditedRecord(medication)?.id === params.id && !medication;
+    const isDeleted =
+        useEditedRecord(medication)?.id === params.id && !medication;
     const isFocused = useIsFocused();
     useEffect(() => {
         if (isDeleted && isFocused) goBack();
     }, [isDeleted, isFocused]);
-    return medication ? <MedicationDetails medication={medication} /> : <MissingRecord title={t('medications.title')} />;
+    return medication ? (
+        <MedicationDetails medication={medication} />
+    ) : (
+        <MissingRecord title={t('medications.title')} />
+    );
 }

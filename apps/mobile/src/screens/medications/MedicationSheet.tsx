@@ -1,22 +1,40 @@
 import { addMedication } from '@marva/domain/medications/mutations';
 import { FREQUENCIES } from '@marva/domain/medications/records';
-import { isCurrentMedication, normalizeSchedule } from '@marva/domain/medications/schedule';
+import {
+    isCurrentMedication,
+    normalizeSchedule,
+} from '@marva/domain/medications/schedule';
 import { parseDecimalInput } from '@marva/domain/validation/decimal-input';
 import { normalizeTypedText } from '@marva/domain/validation/typed-text';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ChoiceField, SwitchField, WeekdayField } from '../../components/form/ChoiceFields';
+import {
+    ChoiceField,
+    SwitchField,
+    WeekdayField,
+} from '../../components/form/ChoiceFields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { PickerField } from '../../components/form/PickerFields';
-import { NumberField, TextField, toNumberText } from '../../components/form/TextField';
+import {
+    NumberField,
+    TextField,
+    toNumberText,
+} from '../../components/form/TextField';
 import { useEditedRecord } from '../../components/form/use-edited-record';
 import { useEntryForm } from '../../components/form/use-entry-form';
 import { useNewId } from '../../components/form/use-new-id';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { Banner } from '../../components/ui/Banner';
 import { useCircle } from '../../features/circles/queries';
-import { deleteMedication, saveMedication } from '../../features/medications/mutations';
-import { useGivenSummary, useMedications, type Medication } from '../../features/medications/queries';
+import {
+    deleteMedication,
+    saveMedication,
+} from '../../features/medications/mutations';
+import {
+    useGivenSummary,
+    useMedications,
+    type Medication,
+} from '../../features/medications/queries';
 import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ScreenProps } from '../../navigation/area';
@@ -24,16 +42,38 @@ import { SchedulePreview } from './SchedulePreview';
 import { TimesField } from './TimesField';
 
 /** Two entries of one medication would schedule each dose twice. */
-function DuplicateNameBanner({ id, name }: { id: string; name: string }): ReactNode {
+function DuplicateNameBanner({
+    id,
+    name,
+}: {
+    id: string;
+    name: string;
+}): ReactNode {
     const { t, today } = useFormatter();
-    const toComparable = (text: string): string => normalizeTypedText(text).toLowerCase();
+    const toComparable = (text: string): string =>
+        normalizeTypedText(text).toLowerCase();
     const duplicate = useMedications().find(
-        (other) => other.id !== id && isCurrentMedication(other, today) && toComparable(other.name) === toComparable(name),
+        (other) =>
+            other.id !== id &&
+            isCurrentMedication(other, today) &&
+            toComparable(other.name) === toComparable(name),
     );
-    return duplicate ? <Banner tone='warning' text={t('medications.form.duplicateName', { name: duplicate.name, doseText: duplicate.doseText })} /> : null;
+    return duplicate ? (
+        <Banner
+            tone='warning'
+            text={t('medications.form.duplicateName', {
+                name: duplicate.name,
+                doseText: duplicate.doseText,
+            })}
+        />
+    ) : null;
 }
 
-function MedicationForm({ medication }: { medication?: Medication }): ReactNode {
+function MedicationForm({
+    medication,
+}: {
+    medication?: Medication;
+}): ReactNode {
     const { t, today, locale } = useFormatter();
     const newId = useNewId();
     const id = medication?.id ?? newId;
@@ -53,7 +93,13 @@ function MedicationForm({ medication }: { medication?: Medication }): ReactNode 
         schema: addMedication.schema,
         buildInput: (values, { readNumber }) => ({
             ...values,
-            ...normalizeSchedule({ ...values, intervalDays: values.frequency === 'interval' ? readNumber('intervalDays') : null }),
+            ...normalizeSchedule({
+                ...values,
+                intervalDays:
+                    values.frequency === 'interval'
+                        ? readNumber('intervalDays')
+                        : null,
+            }),
             id,
         }),
         onSubmit: (input) => saveMedication(input, medication),
@@ -61,18 +107,38 @@ function MedicationForm({ medication }: { medication?: Medication }): ReactNode 
     const { control } = form;
     const values = useWatch({ control, compute: (current) => current });
     const interval = parseDecimalInput(values.intervalDays, locale);
-    const schedule = normalizeSchedule({ ...values, intervalDays: 'value' in interval ? interval.value : 0 });
+    const schedule = normalizeSchedule({
+        ...values,
+        intervalDays: 'value' in interval ? interval.value : 0,
+    });
     const isScheduled = schedule.frequency !== 'asNeeded';
 
     return (
         <FormSheet
             form={form}
-            title={t(medication ? 'medications.form.editTitle' : 'medications.form.addTitle')}
+            title={t(
+                medication
+                    ? 'medications.form.editTitle'
+                    : 'medications.form.addTitle',
+            )}
             subtitle={useCircle().patientName}
             submitLabel={t('medications.form.save')}
-            deleteAction={medication && !hasGivenDose && { label: t('medications.delete'), onPress: () => deleteMedication(id, t('medications.deleted')) }}
+            deleteAction={
+                medication &&
+                !hasGivenDose && {
+                    label: t('medications.delete'),
+                    onPress: () =>
+                        deleteMedication(id, t('medications.deleted')),
+                }
+            }
         >
-            <TextField control={control} name='name' label={t('medications.form.name')} autoCorrect={false} autoFocus={!medication} />
+            <TextField
+                control={control}
+                name='name'
+                label={t('medications.form.name')}
+                autoCorrect={false}
+                autoFocus={!medication}
+            />
             <DuplicateNameBanner id={id} name={values.name} />
             <TextField
                 control={control}
@@ -87,15 +153,41 @@ function MedicationForm({ medication }: { medication?: Medication }): ReactNode 
                 name='frequency'
                 label={t('medications.form.frequency')}
                 columnCount={2}
-                choices={FREQUENCIES.map((value) => ({ value, label: t(`medications.frequencies.${value}`) }))}
+                choices={FREQUENCIES.map((value) => ({
+                    value,
+                    label: t(`medications.frequencies.${value}`),
+                }))}
             />
-            {schedule.frequency === 'weekdays' && <WeekdayField control={control} name='repeatDays' label={t('medications.form.repeatDays')} />}
-            {schedule.frequency === 'interval' && (
-                <NumberField control={control} name='intervalDays' inputMode='numeric' label={t('medications.form.intervalDays')} hint={t('medications.form.intervalHint')} />
+            {schedule.frequency === 'weekdays' && (
+                <WeekdayField
+                    control={control}
+                    name='repeatDays'
+                    label={t('medications.form.repeatDays')}
+                />
             )}
-            {isScheduled && <TimesField control={control} name='times' label={t('medications.form.times')} />}
+            {schedule.frequency === 'interval' && (
+                <NumberField
+                    control={control}
+                    name='intervalDays'
+                    inputMode='numeric'
+                    label={t('medications.form.intervalDays')}
+                    hint={t('medications.form.intervalHint')}
+                />
+            )}
+            {isScheduled && (
+                <TimesField
+                    control={control}
+                    name='times'
+                    label={t('medications.form.times')}
+                />
+            )}
             <SchedulePreview medication={medication} schedule={schedule} />
-            <PickerField control={control} name='startDate' mode='date' label={t('medications.form.startDate')} />
+            <PickerField
+                control={control}
+                name='startDate'
+                mode='date'
+                label={t('medications.form.startDate')}
+            />
             <PickerField
                 control={control}
                 name='endDate'
@@ -104,7 +196,14 @@ function MedicationForm({ medication }: { medication?: Medication }): ReactNode 
                 placeholder={t('medications.form.noEndDate')}
                 isClearable
             />
-            {isScheduled && <SwitchField control={control} name='notifyOnMiss' label={t('medications.form.notifyOnMiss')} hint={t('medications.form.notifyHint')} />}
+            {isScheduled && (
+                <SwitchField
+                    control={control}
+                    name='notifyOnMiss'
+                    label={t('medications.form.notifyOnMiss')}
+                    hint={t('medications.form.notifyHint')}
+                />
+            )}
         </FormSheet>
     );
 }
@@ -113,8 +212,14 @@ export function NewMedicationSheet(): ReactNode {
     return <MedicationForm />;
 }
 
-export function EditMedicationSheet({ params }: ScreenProps<'EditMedication'>): ReactNode {
+export function EditMedicationSheet({
+    params,
+}: ScreenProps<'EditMedication'>): ReactNode {
     const { t } = useFormatter();
     const medication = useEditedRecord(useRecord('medication', params.id));
-    return medication ? <MedicationForm medication={medication} /> : <MissingRecord title={t('medications.form.editTitle')} isSheet />;
+    return medication ? (
+        <MedicationForm medication={medication} />
+    ) : (
+        <MissingRecord title={t('medications.form.editTitle')} isSheet />
+    );
 }

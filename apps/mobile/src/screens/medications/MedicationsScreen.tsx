@@ -8,16 +8,30 @@ import { ListRow } from '../../components/ui/ListRow';
 import { MessageCard } from '../../components/ui/MessageCard';
 import { PendingPill } from '../../components/ui/Pill';
 import { Section } from '../../components/ui/Section';
-import { useCircle, useMemberNames, usePermission } from '../../features/circles/queries';
-import { formatInactiveStatus, formatSchedule } from '../../features/medications/format';
-import { useMedications, type Medication } from '../../features/medications/queries';
+import {
+    useCircle,
+    useMemberNames,
+    usePermission,
+} from '../../features/circles/queries';
+import {
+    formatInactiveStatus,
+    formatSchedule,
+} from '../../features/medications/format';
+import {
+    useMedications,
+    type Medication,
+} from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { StatusButton } from './StatusButton';
 
 function MedicationRow({ medication }: { medication: Medication }): ReactNode {
     const formatter = useFormatter();
-    const inactiveStatus = formatInactiveStatus(formatter, medication, useMemberNames());
+    const inactiveStatus = formatInactiveStatus(
+        formatter,
+        medication,
+        useMemberNames(),
+    );
     const activeTone = medication.frequency === 'asNeeded' ? 'info' : 'warning';
     return (
         <ListRow
@@ -28,7 +42,9 @@ function MedicationRow({ medication }: { medication: Medication }): ReactNode {
             subtitle={formatter.joinParts(medication.doseText)}
             onPress={() => openScreen('Medication', { id: medication.id })}
         >
-            <AppText variant='caption'>{inactiveStatus ?? formatSchedule(formatter, medication)}</AppText>
+            <AppText variant='caption'>
+                {inactiveStatus ?? formatSchedule(formatter, medication)}
+            </AppText>
             {medication.isPending && <PendingPill />}
         </ListRow>
     );
@@ -42,15 +58,26 @@ export function MedicationsScreen(): ReactNode {
         const status = getMedicationStatus(medication, today);
         return status === 'active' || status === 'paused' ? status : 'past';
     });
-    const addAction = canEdit && { label: t('medications.add'), onPress: () => openScreen('NewMedication') };
+    const addAction = canEdit && {
+        label: t('medications.add'),
+        onPress: () => openScreen('NewMedication'),
+    };
     return (
-        <Screen title={t('medications.title')} subtitle={useCircle().patientName} addAction={medications.length > 0 && addAction}>
+        <Screen
+            title={t('medications.title')}
+            subtitle={useCircle().patientName}
+            addAction={medications.length > 0 && addAction}
+        >
             {medications.length === 0 && (
                 <MessageCard
                     icon='pill'
                     tone='warning'
                     title={t('medications.emptyTitle')}
-                    message={t(canEdit ? 'medications.emptyMessage' : 'medications.emptyReadOnly')}
+                    message={t(
+                        canEdit
+                            ? 'medications.emptyMessage'
+                            : 'medications.emptyReadOnly',
+                    )}
                     actions={[addAction]}
                 />
             )}
@@ -58,17 +85,30 @@ export function MedicationsScreen(): ReactNode {
                 const group = groups.get(name);
                 return (
                     group && (
-                        <Section key={name} title={t(`medications.groups.${name}`)} testID={`${name}-medications`}>
+                        <Section
+                            key={name}
+                            title={t(`medications.groups.${name}`)}
+                            testID={`${name}-medications`}
+                        >
                             <ListCard>
                                 {group.map((medication) => (
-                                    <MedicationRow key={medication.id} medication={medication} />
+                                    <MedicationRow
+                                        key={medication.id}
+                                        medication={medication}
+                                    />
                                 ))}
                             </ListCard>
                             {canEdit && name !== 'past' && group.length > 1 && (
                                 <StatusButton
                                     medications={group}
-                                    status={name === 'active' ? 'paused' : 'active'}
-                                    label={t(name === 'active' ? 'medications.pauseAll' : 'medications.resumeAll')}
+                                    status={
+                                        name === 'active' ? 'paused' : 'active'
+                                    }
+                                    label={t(
+                                        name === 'active'
+                                            ? 'medications.pauseAll'
+                                            : 'medications.resumeAll',
+                                    )}
                                 />
                             )}
                         </Section>
@@ -81,13 +121,19 @@ export function MedicationsScreen(): ReactNode {
 
 export function MedicationsMoreRow(): ReactNode {
     const { t, today } = useFormatter();
-    const count = useMedications().filter((medication) => getMedicationStatus(medication, today) === 'active').length;
+    const count = useMedications().filter(
+        (medication) => getMedicationStatus(medication, today) === 'active',
+    ).length;
     return (
         <ListRow
             icon='pill'
             tone='warning'
             title={t('medications.title')}
-            subtitle={count > 0 ? t('medications.activeCount', { count }) : t('medications.noneActive')}
+            subtitle={
+                count > 0
+                    ? t('medications.activeCount', { count })
+                    : t('medications.noneActive')
+            }
             onPress={() => openScreen('Medications')}
         />
     );

@@ -10,8 +10,15 @@ export function OutdatedDosesBanner(): ReactNode {
     if (isCurrent && !isOffline) return null;
     const sentences = [
         t(isOffline ? 'today.offline' : 'today.updating'),
-        outdatedSince && t('today.lastUpdated', { time: formatTimestamp(outdatedSince) }),
+        outdatedSince &&
+            t('today.lastUpdated', { time: formatTimestamp(outdatedSince) }),
         t('today.outdatedWarning'),
     ];
-    return <Banner tone='neutral' icon={isOffline ? 'cloud-offline-outline' : 'sync-outline'} text={sentences.filter(Boolean).join(' ')} />;
+    return (
+        <Banner
+            tone='neutral'
+            icon={isOffline ? 'cloud-offline-outline' : 'sync-outline'}
+            text={sentences.filter(Boolean).join(' ')}
+        />
+    );
 }

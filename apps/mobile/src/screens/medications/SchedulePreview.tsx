@@ -9,22 +9,53 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { useNow } from '../../stores/clock-store';
 
 /** Says when `schedule` would take effect if it were saved now. */
-export function SchedulePreview({ medication, schedule }: { medication?: Medication; schedule: Schedule }): ReactNode {
+export function SchedulePreview({
+    medication,
+    schedule,
+}: {
+    medication?: Medication;
+    schedule: Schedule;
+}): ReactNode {
     const { t, today, timezone, formatDateTime } = useFormatter();
     const now = useNow();
-    const doseEvents = useRecords('doseEvent').filter(({ medicationId }) => medicationId === medication?.id);
+    const doseEvents = useRecords('doseEvent').filter(
+        ({ medicationId }) => medicationId === medication?.id,
+    );
     const newRevisions = medication
-        ? planRevisions({ medication, schedule, doseEvents, changedAt: now, now, timezone })
+        ? planRevisions({
+              medication,
+              schedule,
+              doseEvents,
+              changedAt: now,
+              now,
+              timezone,
+          })
         : [{ ...schedule, timezone, effectiveFrom: today }];
     if (!newRevisions[0]) return null;
 
-    const nextSlotTime = medication?.active !== false && findNextSlotTime([...(medication?.revisions ?? []), ...newRevisions], today, now);
+    const nextSlotTime =
+        medication?.active !== false &&
+        findNextSlotTime(
+            [...(medication?.revisions ?? []), ...newRevisions],
+            today,
+            now,
+        );
     const isDeferred = newRevisions[0].effectiveFrom > today;
     const text = [
-        medication && t(isDeferred ? 'medications.startsTomorrow' : 'medications.form.startsNow'),
-        nextSlotTime && t('medications.form.nextDose', { time: formatDateTime(nextSlotTime) }),
+        medication &&
+            t(
+                isDeferred
+                    ? 'medications.startsTomorrow'
+                    : 'medications.form.startsNow',
+            ),
+        nextSlotTime &&
+            t('medications.form.nextDose', {
+                time: formatDateTime(nextSlotTime),
+            }),
     ]
         .filter(Boolean)
         .join(' ');
-    return text ? <Banner tone={isDeferred ? 'warning' : 'info'} text={text} /> : null;
+    return text ? (
+        <Banner tone={isDeferred ? 'warning' : 'info'} text={text} />
+    ) : null;
 }

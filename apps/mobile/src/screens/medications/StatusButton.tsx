@@ -14,7 +14,15 @@ const STATUS_ICONS: Record<MedicationStatus, IconName> = {
 };
 
 /** Pauses, stops or resumes `medications` after a confirmation that names them. */
-export function StatusButton({ medications, status, label }: { medications: Medication[]; status: MedicationStatus; label?: string }): ReactNode {
+export function StatusButton({
+    medications,
+    status,
+    label,
+}: {
+    medications: Medication[];
+    status: MedicationStatus;
+    label?: string;
+}): ReactNode {
     const { t, joinParts } = useFormatter();
     const actionLabel = t(`medications.setStatus.${status}.action`);
     const changeStatus = async (): Promise<void> => {
@@ -25,7 +33,8 @@ export function StatusButton({ medications, status, label }: { medications: Medi
             isDestructive: status === 'stopped',
         });
         if (!isConfirmed) return;
-        for (const medication of medications) await saveMedicationStatus(medication, status);
+        for (const medication of medications)
+            await saveMedicationStatus(medication, status);
     };
     return (
         <Button

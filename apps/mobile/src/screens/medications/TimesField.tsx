@@ -12,12 +12,18 @@ import { Row } from '../../components/ui/Stack';
 import { useFormatter } from '../../i18n/use-formatter';
 
 /** An added time is the first of these that is not in use. */
-const SUGGESTED_TIMES = [8, 20, 14, 22, 12, 18, 6, 10, 16, 0, 2, 4].map((hour) => `${String(hour).padStart(2, '0')}:00`);
+const SUGGESTED_TIMES = [8, 20, 14, 22, 12, 18, 6, 10, 16, 0, 2, 4].map(
+    (hour) => `${String(hour).padStart(2, '0')}:00`,
+);
 
 const styles = StyleSheet.create({ cell: { flexBasis: '48%', minWidth: 150 } });
 
 /** Holds a list of `HH:mm` times. */
-export function TimesField<Values extends FieldValues>({ control, name, label }: BoundFieldProps<Values>): ReactNode {
+export function TimesField<Values extends FieldValues>({
+    control,
+    name,
+    label,
+}: BoundFieldProps<Values>): ReactNode {
     const { t } = useFormatter();
     const { field, fieldState } = useController({ control, name });
     const times: LocalTime[] = field.value;
@@ -28,16 +34,33 @@ export function TimesField<Values extends FieldValues>({ control, name, label }:
                     <Row key={index} gap={0} style={styles.cell}>
                         <PickerInput
                             mode='time'
-                            label={t('medications.form.timeLabel', { position: index + 1 })}
+                            label={t('medications.form.timeLabel', {
+                                position: index + 1,
+                            })}
                             value={time}
-                            onChange={(value) => field.onChange(times.map((item, itemIndex) => (itemIndex === index ? value : item)))}
+                            onChange={(value) =>
+                                field.onChange(
+                                    times.map((item, itemIndex) =>
+                                        itemIndex === index ? value : item,
+                                    ),
+                                )
+                            }
                         />
                         {times.length > 1 && (
                             <IconButton
                                 isPlain
                                 icon='close-circle-outline'
-                                label={t('medications.form.removeTime', { time })}
-                                onPress={() => field.onChange(times.filter((_, itemIndex) => itemIndex !== index))}
+                                label={t('medications.form.removeTime', {
+                                    time,
+                                })}
+                                onPress={() =>
+                                    field.onChange(
+                                        times.filter(
+                                            (_, itemIndex) =>
+                                                itemIndex !== index,
+                                        ),
+                                    )
+                                }
                             />
                         )}
                     </Row>
@@ -47,7 +70,14 @@ export function TimesField<Values extends FieldValues>({ control, name, label }:
                         variant='text'
                         icon='add'
                         label={t('medications.form.addTime')}
-                        onPress={() => void field.onChange([...times, SUGGESTED_TIMES.find((time) => !times.includes(time))])}
+                        onPress={() =>
+                            void field.onChange([
+                                ...times,
+                                SUGGESTED_TIMES.find(
+                                    (time) => !times.includes(time),
+                                ),
+                            ])
+                        }
                     />
                 )}
             </Row>

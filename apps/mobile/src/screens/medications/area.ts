@@ -1,7 +1,12 @@
 import { medicationDescriptions } from '../../features/medications/descriptions';
 import type { DoseParams } from '../../features/medications/queries';
 import type { Area } from '../../navigation/area';
-import { DoseTimeSheet, GiveDoseSheet, MoveDoseSheet, SkipDoseSheet } from './DoseFormSheets';
+import {
+    DoseTimeSheet,
+    GiveDoseSheet,
+    MoveDoseSheet,
+    SkipDoseSheet,
+} from './DoseFormSheets';
 import { DoseSheet } from './DoseSheet';
 import { DosesSection } from './DosesSection';
 import { GiveAsNeededSheet } from './GiveAsNeededSheet';
@@ -33,19 +38,67 @@ export const medicationsArea: Area = {
             path: 'medications',
             component: MedicationsScreen,
             access: 'care.read',
-            tab: { roles: ['professional'], position: 3, icon: 'pill', labelKey: 'medications.title' },
+            tab: {
+                roles: ['professional'],
+                position: 3,
+                icon: 'pill',
+                labelKey: 'medications.title',
+            },
         },
-        NewMedication: { path: 'medications/new', component: NewMedicationSheet, ...EDIT_SHEET },
-        Medication: { path: 'medications/:id', component: MedicationScreen, access: 'care.read' },
-        EditMedication: { path: 'medications/:id/edit', component: EditMedicationSheet, ...EDIT_SHEET },
-        GiveAsNeeded: { path: 'medications/:id/give', component: GiveAsNeededSheet, ...MARK_SHEET },
-        Dose: { path: 'doses/:date/:id', component: DoseSheet, access: 'care.read', isSheet: true },
-        GiveDose: { path: 'doses/:date/:id/give', component: GiveDoseSheet, ...MARK_SHEET },
-        SkipDose: { path: 'doses/:date/:id/skip', component: SkipDoseSheet, ...MARK_SHEET },
-        MoveDose: { path: 'doses/:date/:id/move', component: MoveDoseSheet, ...MARK_SHEET },
-        DoseTime: { path: 'doses/:date/:id/marks/:markId', component: DoseTimeSheet, ...MARK_SHEET },
+        NewMedication: {
+            path: 'medications/new',
+            component: NewMedicationSheet,
+            ...EDIT_SHEET,
+        },
+        Medication: {
+            path: 'medications/:id',
+            component: MedicationScreen,
+            access: 'care.read',
+        },
+        EditMedication: {
+            path: 'medications/:id/edit',
+            component: EditMedicationSheet,
+            ...EDIT_SHEET,
+        },
+        GiveAsNeeded: {
+            path: 'medications/:id/give',
+            component: GiveAsNeededSheet,
+            ...MARK_SHEET,
+        },
+        Dose: {
+            path: 'doses/:date/:id',
+            component: DoseSheet,
+            access: 'care.read',
+            isSheet: true,
+        },
+        GiveDose: {
+            path: 'doses/:date/:id/give',
+            component: GiveDoseSheet,
+            ...MARK_SHEET,
+        },
+        SkipDose: {
+            path: 'doses/:date/:id/skip',
+            component: SkipDoseSheet,
+            ...MARK_SHEET,
+        },
+        MoveDose: {
+            path: 'doses/:date/:id/move',
+            component: MoveDoseSheet,
+            ...MARK_SHEET,
+        },
+        DoseTime: {
+            path: 'doses/:date/:id/marks/:markId',
+            component: DoseTimeSheet,
+            ...MARK_SHEET,
+        },
     },
     mutationDescriptions: medicationDescriptions,
-    moreEntries: [{ group: 'care', permission: 'care.read', component: MedicationsMoreRow }],
+    moreEntries: [
+        {
+            group: 'care',
+            permission: 'care.read',
+            component: MedicationsMoreRow,
+        },
+    ],
     todayParts: [{ slot: 'section', component: DosesSection }],
 };

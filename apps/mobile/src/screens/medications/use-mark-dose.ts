@@ -1,5 +1,9 @@
 import { isEarly } from '@marva/domain/medications/daily-doses';
-import { saveDoseMark, undoMark, type MarkDetails } from '../../features/medications/mutations';
+import {
+    saveDoseMark,
+    undoMark,
+    type MarkDetails,
+} from '../../features/medications/mutations';
 import type { Dose } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { getNow } from '../../lib/clock';
@@ -19,14 +23,20 @@ export function useMarkDose(dose: Dose): MarkActions {
             !isEarly(dose, getNow()) ||
             confirmAction({
                 title: t('medications.dose.earlyTitle'),
-                message: t('medications.dose.earlyMessage', { name: dose.name, time: formatTime(dose.scheduledAt) }),
+                message: t('medications.dose.earlyMessage', {
+                    name: dose.name,
+                    time: formatTime(dose.scheduledAt),
+                }),
                 confirmLabel: t('medications.dose.earlyConfirm'),
             }),
         async submitMark(details) {
             const mark = await saveDoseMark(dose, details);
             showToast(
                 joinParts(dose.name, t(`medications.states.${details.state}`)),
-                mark && { label: t('common.undo'), onPress: () => undoMark(dose, mark) },
+                mark && {
+                    label: t('common.undo'),
+                    onPress: () => undoMark(dose, mark),
+                },
             );
         },
     };

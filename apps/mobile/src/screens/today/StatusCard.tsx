@@ -68,7 +68,11 @@ function LastDoseLine(): ReactNode {
         <Row>
             <Icon name='pill' size={16} color='onGradient' />
             <AppText variant='caption' color='onGradient'>
-                {t('today.lastDose', { medication: last.dose.name, time: formatTimestamp(last.mark.actedAt), name: getMemberName(last.mark.actedBy) })}
+                {t('today.lastDose', {
+                    medication: last.dose.name,
+                    time: formatTimestamp(last.mark.actedAt),
+                    name: getMemberName(last.mark.actedBy),
+                })}
             </AppText>
         </Row>
     );

@@ -19,7 +19,11 @@ export function TodayScreen({ params }: ScreenProps<'Today'>): ReactNode {
     const hasMedications = useRecords('medication').length > 0;
     const parts = useAreas().flatMap((area) => area.todayParts ?? []);
     const renderSlot = (slot: (typeof parts)[number]['slot']): ReactNode =>
-        parts.filter((part) => part.slot === slot).map(({ component: Part }, index) => <Part key={index} date={date} />);
+        parts
+            .filter((part) => part.slot === slot)
+            .map(({ component: Part }, index) => (
+                <Part key={index} date={date} />
+            ));
     const showDate = (nextDate: string, hasSwitcher: boolean): void => {
         setIsSwitcherRequested(hasSwitcher);
         setDate(nextDate);
@@ -45,7 +49,12 @@ export function TodayScreen({ params }: ScreenProps<'Today'>): ReactNode {
             toolbar={
                 <>
                     {hasMedications && <OutdatedDosesBanner />}
-                    {isSwitcherOpen && <DaySwitcher date={date} onChange={(nextDate) => showDate(nextDate, true)} />}
+                    {isSwitcherOpen && (
+                        <DaySwitcher
+                            date={date}
+                            onChange={(nextDate) => showDate(nextDate, true)}
+                        />
+                    )}
                 </>
             }
         >
@@ -54,8 +63,15 @@ export function TodayScreen({ params }: ScreenProps<'Today'>): ReactNode {
                 <StatusCard />
             ) : (
                 <Banner
-                    text={t(date > today ? 'today.tomorrowNote' : 'today.earlierDayNote')}
-                    action={{ label: t('today.backToToday'), onPress: () => showDate(today, false) }}
+                    text={t(
+                        date > today
+                            ? 'today.tomorrowNote'
+                            : 'today.earlierDayNote',
+                    )}
+                    action={{
+                        label: t('today.backToToday'),
+                        onPress: () => showDate(today, false),
+                    }}
                 />
             )}
             <FirstStepsCard />

@@ -1,7 +1,11 @@
 import { addDays, type LocalDate } from '@marva/domain/time/local-date';
 import { addMinutes } from '@marva/domain/time/zoned-time';
 import { isSupportedDate } from '@marva/domain/validation/fields';
-import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
+import {
+    useNavigation,
+    type NavigationProp,
+    type ParamListBase,
+} from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useFormatter } from '../../i18n/use-formatter';
 import { getNow } from '../../lib/clock';
@@ -11,12 +15,15 @@ import { useClockStore } from '../../stores/clock-store';
 const SELECTION_TIMEOUT_MINUTES = 10;
 
 /** Returns the date that the route's `dateParameter` selects, and its setter. Without one, the date follows the circle's midnight. */
-export function useShownDate(dateParameter: string | undefined): [LocalDate, (date: LocalDate) => void] {
+export function useShownDate(
+    dateParameter: string | undefined,
+): [LocalDate, (date: LocalDate) => void] {
     const { today } = useFormatter();
     const navigation = useNavigation<NavigationProp<ParamListBase>>();
     useEffect(() => {
         if (!dateParameter) return undefined;
-        const clearParameter = (): void => navigation.setParams({ date: undefined });
+        const clearParameter = (): void =>
+            navigation.setParams({ date: undefined });
         if (dateParameter === today) return clearParameter();
         const expiresAt = addMinutes(getNow(), SELECTION_TIMEOUT_MINUTES);
         return useClockStore.subscribe(({ now }) => {
@@ -24,6 +31,13 @@ export function useShownDate(dateParameter: string | undefined): [LocalDate, (da
         });
     }, [dateParameter, today, navigation]);
 
-    const isSelectable = dateParameter !== undefined && isSupportedDate(dateParameter) && dateParameter <= addDays(today, 1);
-    return [isSelectable ? dateParameter : today, (date) => navigation.setParams({ date: date === today ? undefined : date })];
+    const isSelectable =
+        dateParameter !== undefined &&
+        isSupportedDate(dateParameter) &&
+        dateParameter <= addDays(today, 1);
+    return [
+        isSelectable ? dateParameter : today,
+        (date) =>
+            navigation.setParams({ date: date === today ? undefined : date }),
+    ];
 }
