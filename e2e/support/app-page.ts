@@ -81,7 +81,7 @@ export async function createDemoCircle(server) {
     return circle;
 }
 
-/** Lists the uncaught exceptions and console errors of `page`, apart from failed requests. */
+/** Lists the uncaught exceptions and console errors of `page`, apart from failed requests and the print frame's refusal of Playwright's scripts. */
 export async function listPageErrors(page) {
     const consoleErrors = (await page.consoleMessages())
         .filter((message) => message.type() === 'error')
@@ -92,6 +92,9 @@ export async function listPageErrors(page) {
         ),
         ...consoleErrors,
     ].filter(
-        (text) => !/^(Failed to load resource|WebSocket connection)/.test(text),
+        (text) =>
+            !/^(Failed to load resource|WebSocket connection|Blocked script execution in 'about:srcdoc')/.test(
+                text,
+            ),
     );
 }
