@@ -22,6 +22,7 @@ import {
     useCircle,
     useCurrentMember,
     useMemberNames,
+    usePermission,
 } from '../../features/circles/queries';
 import {
     deleteExpense,
@@ -30,7 +31,7 @@ import {
 } from '../../features/expenses/mutations';
 import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
-import { goBack, openScreen } from '../../navigation/actions';
+import { goBack, openPath, openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
 import { CATEGORY_STYLES } from './category-styles';
 import { CurrencyButton } from './CurrencyButton';
@@ -42,6 +43,7 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
     const { t, today, joinParts, formatDateTime } = useFormatter();
     const getMemberName = useMemberNames();
     const currentMember = useCurrentMember();
+    const canOpenPayslip = usePermission('payroll.manage');
     const newId = useNewId();
     const id = expense?.id ?? newId;
     const form = useEntryForm({
@@ -93,7 +95,20 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
             }}
         >
             {expense?.payslipId ? (
-                <Banner text={t('expenses.fromPayslip')} />
+                <Banner
+                    text={t('expenses.fromPayslip')}
+                    action={
+                        canOpenPayslip
+                            ? {
+                                  label: t('expenses.openPayslip'),
+                                  onPress: () =>
+                                      openPath(
+                                          `/payslips/${expense.payslipId}`,
+                                      ),
+                              }
+                            : undefined
+                    }
+                />
             ) : null}
             <FieldPair>
                 <NumberField

@@ -22,12 +22,7 @@ import { canShareMessage, shareMessage } from '../../lib/share';
 import { getServices } from '../../services';
 import { useNow } from '../../stores/clock-store';
 import { confirmAction, showToast } from '../../stores/feedback-store';
-
-const ROLE_ICONS = {
-    family: 'heart-outline',
-    caregiver: 'hand-left-outline',
-    professional: 'medkit-outline',
-} as const;
+import { buildRoleChoices } from './role-choices';
 
 function InviteCard({
     invite: { code, expiresAt },
@@ -137,11 +132,7 @@ export function InviteSheet(): ReactNode {
                 <ChoiceGroup
                     label={t('members.joinsAs')}
                     columnCount={3}
-                    choices={INVITE_ROLES.map((value) => ({
-                        value,
-                        label: t(`circles.roles.${value}`),
-                        icon: ROLE_ICONS[value],
-                    }))}
+                    choices={buildRoleChoices(t, INVITE_ROLES)}
                     selectedValues={[role]}
                     onSelect={setRole}
                 />

@@ -1,11 +1,16 @@
+import { CircleExitNotice } from '../../features/members/CircleExitNotice';
 import type { Area } from '../../navigation/area';
+import { DeleteCircleSheet } from './DeleteCircleSheet';
 import { InviteSheet } from './InviteSheet';
+import { MemberSheet } from './MemberSheet';
 import { MembersEntry, MembersScreen } from './MembersScreen';
 
 declare module '../../navigation/area' {
     interface RouteParams {
         Members: undefined;
         Invite: undefined;
+        Member: { userId: string };
+        DeleteCircle: { circleId: string };
     }
 }
 
@@ -22,7 +27,20 @@ export const membersArea: Area = {
             access: 'circle.manage',
             isSheet: true,
         },
+        Member: {
+            path: 'members/:userId/edit',
+            component: MemberSheet,
+            access: 'circle.manage',
+            isSheet: true,
+        },
+        DeleteCircle: {
+            path: 'circles/:circleId/delete',
+            component: DeleteCircleSheet,
+            access: 'account',
+            isSheet: true,
+        },
     },
+    sessionEffect: CircleExitNotice,
     moreEntries: [
         { group: 'circle', permission: 'care.read', component: MembersEntry },
     ],

@@ -1,3 +1,71 @@
+import {
+    assertNameConfirmed,
+    circleDeletionSchema,
+} from '@marva/domain/members/circle-deletion';
+import { listExposedInviteRoles } from '@marva/domain/members/rules';
+import { assertPermission } from '@marva/domain/permissions';
+import { requireRecord } from '@marva/domain/sync/reads';
 import type { ServerModule } from '../../context';
+import { defineCircleRoute } from '../../http/route';
+import { loadCircleAccess } from '../../sync/circle-access';
+import { runReader } from '../../sync/record-store';
+import { getCircleRoom } from '../../sync/rooms';
+import { withCircleLock } from '../../sync/write-circle';
+import { deleteUnreferencedReceipts } from '../expenses/receipt-files';
+import { deleteAccountRoute } from './account-deletion';
+import { revokeDueGrants } from './grant-revocations';
 
-export const membersModule: ServerModule = {};
+const deleteCircleRoute = defineCircleRoute({
+    method: 'DELETE',
+    path: '',
+    permission: 'circle.manage',
+    schema: circleDeletionSchema,
+    async handle({ context, input, access: { circleId, member } }) {
+        const version = await withCircleLock(
+            context,
+            circleId,
+            async (transaction) => {
+                const { db } = transaction;
+                // Read again under the lock: another admin may just have demoted the caller.
+                const access = await loadCircleAccess(db, circleId, member.id);
+                assertPermission(access.member.role, 'circle.manage');
+                const circle = await runReader(
+                    db,
+                    access,
+                    requireRecord('circle', circleId),
+                );
+                assertNameConfirmed(input.patientName, circle.patientName);
+                await db
+                    .deleteFrom('circles')
+                    .where('id', '=', circleId)
+                    .execute();
+                return transaction.version;
+            },
+        );
+
+        // The pull that this triggers is refused, which clears each device's cache.
+        const room = getCircleRoom(circleId);
+        context.io.to(room).emit('circle.changed', { circleId, version });
+        context.io.in(room).socketsLeave(room);
+        await deleteUnreferencedReceipts(context).catch((error: unknown) =>
+            context.logger.error(
+                { error },
+                'receipt deletion is left to the next sweep',
+            ),
+        );
+    },
+});
+
+export const membersModule: ServerModule = {
+    routes: [deleteCircleRoute, deleteAccountRoute],
+    sweeps: { revokeDueGrants },
+    async onCircleWrite(_context, { db, circleId }, writes) {
+        const roles = listExposedInviteRoles(writes);
+        if (roles.length > 0)
+            await db
+                .deleteFrom('invites')
+                .where('circle_id', '=', circleId)
+                .where('role', 'in', roles)
+                .execute();
+    },
+};
