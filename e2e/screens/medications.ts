@@ -1,5 +1,5 @@
 import { markDose } from '@marva/domain/medications/dose-mutations';
-import { createMedication } from '../support/medications';
+import { createMedication } from '@marva/server/testing/medications';
 
 const buildMedicationPath =
     (name, suffix = '') =>

@@ -1,4 +1,4 @@
-import { createMedication } from '../support/medications';
+import { createMedication } from '@marva/server/testing/medications';
 
 export const screens = [
     { name: 'admin', path: '/today' },

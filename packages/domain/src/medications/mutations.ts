@@ -10,11 +10,12 @@ import {
     defineMutation,
     NO_WRITES,
     putRecord,
+    type MutationContext,
     type MutationOutcome,
 } from '../sync/mutation';
 import { findStoredRecord, listRecords, requireRecord } from '../sync/reads';
 import { resolveActionTime } from '../time/action-time';
-import { toLocalDate } from '../time/zoned-time';
+import { toLocalDate, type Instant } from '../time/zoned-time';
 import {
     createBooleanField,
     createDateField,
@@ -49,7 +50,9 @@ import { planRevisions } from './schedule-change';
 export const MAX_TIME_COUNT = 12;
 export const MAX_CURRENT_MEDICATION_COUNT = 100;
 
-type ChangeStamp = Pick<Medication, 'changedAt' | 'changedBy'>;
+type ChangeStamp = Pick<Medication, 'changedAt' | 'changedBy'> & {
+    mutationId: string;
+};
 
 /** The time of saving, which precedes the time of arrival for a queued write. */
 const changedAtField = createInstantField().optional();
@@ -102,10 +105,21 @@ function assertSchedule({
     if (issues.length > 0) throw createValidationError(...issues);
 }
 
+function buildStamp(
+    deviceTime: Instant | undefined,
+    { actor, now, mutationId }: MutationContext,
+): ChangeStamp {
+    return {
+        changedAt: resolveActionTime(deviceTime, now),
+        changedBy: actor.id,
+        mutationId,
+    };
+}
+
 function applyStatus(
     medication: Medication,
     status: MedicationStatus,
-    { changedAt, changedBy }: ChangeStamp,
+    { changedAt, changedBy, mutationId }: ChangeStamp,
 ): Medication {
     const open = findOpenInterruption(medication);
     if (status === (open?.status ?? 'active')) return medication;
@@ -114,7 +128,13 @@ function applyStatus(
         item === open ? { ...item, until: from } : item,
     );
     if (status !== 'active')
-        interruptions.push({ status, from, until: null, byUser: changedBy });
+        interruptions.push({
+            id: mutationId,
+            status,
+            from,
+            until: null,
+            byUser: changedBy,
+        });
     return { ...medication, interruptions, active: status === 'active' };
 }
 
@@ -131,11 +151,15 @@ function applyActiveFlag(
 function writeIfChanged(
     previous: Medication,
     next: Medication,
-    stamp: ChangeStamp,
+    { changedAt, changedBy }: ChangeStamp,
 ): MutationOutcome {
     return isDeepEqual(previous, next)
         ? NO_WRITES
-        : { writes: [putRecord('medication', { ...next, ...stamp })] };
+        : {
+              writes: [
+                  putRecord('medication', { ...next, changedAt, changedBy }),
+              ],
+          };
 }
 
 export const addMedication = defineMutation({
@@ -144,11 +168,9 @@ export const addMedication = defineMutation({
     path: '/medications',
     permission: 'routines.edit',
     schema: createObjectSchema({ id: createIdField(), ...medicationFields }),
-    *apply(input, { circleId, actor, now, timezone }) {
-        const stamp = {
-            changedAt: resolveActionTime(input.changedAt, now),
-            changedBy: actor.id,
-        };
+    *apply(input, context) {
+        const { circleId, timezone } = context;
+        const stamp = buildStamp(input.changedAt, context);
         const date = toLocalDate(stamp.changedAt, timezone);
         const schedule = normalizeSchedule(
             applyPatch<Schedule>(
@@ -190,7 +212,8 @@ export const addMedication = defineMutation({
             previousLabels: [],
             interruptions: [],
             createdAt: stamp.changedAt,
-            ...stamp,
+            changedAt: stamp.changedAt,
+            changedBy: stamp.changedBy,
         };
         return {
             writes: [
@@ -212,12 +235,11 @@ export const editMedication = defineMutation({
         id: createIdField(),
         ...makeOptional(medicationFields),
     }),
-    *apply(
-        { active, changedAt: deviceTime, ...patch },
-        { actor, now, timezone },
-    ) {
+    *apply({ active, changedAt: deviceTime, ...patch }, context) {
+        const { now, timezone } = context;
         const medication = yield* requireRecord('medication', patch.id);
-        const changedAt = resolveActionTime(deviceTime, now);
+        const stamp = buildStamp(deviceTime, context);
+        const { changedAt } = stamp;
         const patched = applyPatch(medication, patch);
         const schedule = normalizeSchedule(patched);
         assertSchedule(schedule);
@@ -246,7 +268,7 @@ export const editMedication = defineMutation({
                     ? previousLabels
                     : [...previousLabels, { name, doseText, until: changedAt }],
         };
-        const stamp = { changedAt, changedBy: actor.id };
+
         return writeIfChanged(
             medication,
             applyActiveFlag(edited, active, stamp),
@@ -263,31 +285,27 @@ export const setMedicationStatus = defineMutation({
     schema: createObjectSchema({
         id: createIdField(),
         status: createEnumField(MEDICATION_STATUSES),
-        /** The status that the actor saw. A queued pause or resume does not override a stop that they did not see. */
-        previousStatus: createEnumField(MEDICATION_STATUSES).optional(),
+        /** The open interruption that the actor saw, or null. A queued pause or resume does not override another one. */
+        interruptionId: createIdField().nullable().optional(),
         changedAt: changedAtField,
     }),
-    *apply(
-        { id, status, previousStatus = 'stopped', changedAt },
-        { actor, now },
-    ) {
+    *apply({ id, status, interruptionId, changedAt }, context) {
         const medication = yield* requireRecord('medication', id);
         const open = findOpenInterruption(medication);
         if (
-            open?.status === 'stopped' &&
+            open &&
+            status !== open.status &&
             status !== 'stopped' &&
-            previousStatus !== 'stopped'
+            interruptionId !== undefined &&
+            interruptionId !== open.id
         ) {
             throw createConflictError(
-                'medication_stopped',
-                `medication "${id}" was stopped at ${open.from}`,
+                'medication_interrupted',
+                `medication "${id}" was ${open.status} at ${open.from}`,
                 { actorId: open.byUser },
             );
         }
-        const stamp = {
-            changedAt: resolveActionTime(changedAt, now),
-            changedBy: actor.id,
-        };
+        const stamp = buildStamp(changedAt, context);
         return writeIfChanged(
             medication,
             applyStatus(medication, status, stamp),

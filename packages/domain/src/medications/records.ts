@@ -40,6 +40,7 @@ export interface ScheduleRevision extends Schedule {
 }
 
 export interface Interruption {
+    id: string;
     status: Exclude<MedicationStatus, 'active'>;
     from: Instant;
     /** Null until the medication is resumed. */

@@ -59,7 +59,7 @@ export function saveMedicationStatus(
     return submitMutation(setMedicationStatus, {
         id: medication.id,
         status,
-        previousStatus: findOpenInterruption(medication)?.status ?? 'active',
+        interruptionId: findOpenInterruption(medication)?.id ?? null,
         changedAt: getNow(),
     });
 }

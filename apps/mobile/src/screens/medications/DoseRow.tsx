@@ -19,6 +19,7 @@ import { AppText } from '../../components/ui/AppText';
 import { CARD_PADDING } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { PendingPill, Pill } from '../../components/ui/Pill';
+import { Column } from '../../components/ui/Stack';
 import { useMemberNames } from '../../features/circles/queries';
 import type { Dose } from '../../features/medications/queries';
 import { useRecord, useRecords } from '../../features/sync/queries';
@@ -30,7 +31,7 @@ import { DOSE_STATE_STYLES } from './dose-styles';
 import { MarkButtons } from './MarkButtons';
 
 const styles = StyleSheet.create({
-    buttons: { paddingHorizontal: CARD_PADDING, paddingBottom: 12 },
+    footer: { paddingHorizontal: CARD_PADDING, paddingBottom: 12 },
 });
 
 function openDose({ date, id }: Dose): void {
@@ -78,17 +79,19 @@ function MarkLines({ dose }: { dose: Dose }): ReactNode {
         useFormatter();
     const getMemberName = useMemberNames();
     const marks = listActiveMarks(dose);
-    const formatActedAt = ({ actedAt }: DoseMark): string =>
+    const formatActor = ({ actedBy, actedAt }: DoseMark): string =>
         toLocalDate(actedAt, timezone) ===
         toLocalDate(dose.scheduledAt, timezone)
-            ? formatTime(actedAt)
-            : formatDateTime(actedAt);
+            ? t('medications.dose.markedBy', {
+                  name: getMemberName(actedBy),
+                  time: formatTime(actedAt),
+              })
+            : joinParts(getMemberName(actedBy), formatDateTime(actedAt));
     return marks.map((mark) => (
         <AppText key={mark.id} variant='caption' numberOfLines={3}>
             {joinParts(
                 marks.length > 1 && t(`medications.states.${mark.state}`),
-                getMemberName(mark.actedBy),
-                formatActedAt(mark),
+                formatActor(mark),
                 mark.doseText !== dose.doseText && mark.doseText,
                 mark.note,
             )}
@@ -107,7 +110,7 @@ function DoseWarnings({ dose }: { dose: Dose }): ReactNode {
 
     const interruption = findOpenInterruption(medication);
     const recentMark = findRecentGivenMark(doseEvents, medication.id, now);
-    return [
+    const warnings = [
         dose.state === 'missed' && t('medications.dose.missedHint'),
         interruption &&
             t(`medications.dose.interrupted.${interruption.status}`),
@@ -120,12 +123,16 @@ function DoseWarnings({ dose }: { dose: Dose }): ReactNode {
                 time: formatTime(recentMark.actedAt),
                 name: getMemberName(recentMark.actedBy),
             }),
-    ].map((text) =>
-        text ? (
-            <AppText key={text} variant='caption' color='danger'>
-                {text}
-            </AppText>
-        ) : null,
+    ].flatMap((text) => text || []);
+    if (warnings.length === 0) return null;
+    return (
+        <Column gap={2} style={styles.footer}>
+            {warnings.map((text) => (
+                <AppText key={text} variant='caption' color='danger'>
+                    {text}
+                </AppText>
+            ))}
+        </Column>
     );
 }
 
@@ -143,7 +150,8 @@ export function DoseRow({
 }: DoseRowProps): ReactNode {
     const { t, joinParts, formatTime, formatDateTime } = useFormatter();
     const getMemberName = useMemberNames();
-    const hasSlotTime = dose.state !== 'pending' && dose.time !== null;
+    const hasSlotTime =
+        !isInSheet && dose.state !== 'pending' && dose.time !== null;
     return (
         <View testID={isInSheet ? undefined : 'dose-row'}>
             <ListRow
@@ -152,15 +160,18 @@ export function DoseRow({
                 title={dose.name}
                 subtitle={joinParts(
                     dose.doseText,
-                    isInSheet
-                        ? formatDateTime(dose.scheduledAt)
-                        : hasSlotTime && formatTime(dose.scheduledAt),
+                    hasSlotTime && formatTime(dose.scheduledAt),
                 )}
                 trailing={<DosePill dose={dose} />}
                 onPress={isInSheet ? undefined : () => openDose(dose)}
             >
-                {!dose.actedAt && <DoseWarnings dose={dose} />}
-                {!isInSheet && <MarkLines dose={dose} />}
+                {isInSheet ? (
+                    <AppText variant='caption'>
+                        {formatDateTime(dose.scheduledAt)}
+                    </AppText>
+                ) : (
+                    <MarkLines dose={dose} />
+                )}
                 {dose.movedBy ? (
                     <AppText variant='caption'>
                         {joinParts(
@@ -173,8 +184,9 @@ export function DoseRow({
                 ) : null}
                 {dose.isPending && <PendingPill />}
             </ListRow>
+            {!dose.actedAt && <DoseWarnings dose={dose} />}
             {hasButtons && (
-                <View style={styles.buttons}>
+                <View style={styles.footer}>
                     <MarkButtons dose={dose} isCompact />
                 </View>
             )}

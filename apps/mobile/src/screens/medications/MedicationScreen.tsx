@@ -1,6 +1,8 @@
 import {
     getMedicationStatus,
+    getRevision,
     isAvailableAsNeeded,
+    listScheduleTimes,
 } from '@marva/domain/medications/schedule';
 import { hasDeferredSchedule } from '@marva/domain/medications/schedule-change';
 import { addDays } from '@marva/domain/time/local-date';
@@ -105,6 +107,28 @@ function SummaryCard({ medication }: { medication: Medication }): ReactNode {
     );
 }
 
+function DeferredScheduleBanner({
+    medication,
+}: {
+    medication: Medication;
+}): ReactNode {
+    const { t, today, joinParts } = useFormatter();
+    const revision = getRevision(medication, today);
+    const times = joinParts(
+        ...listScheduleTimes(revision, today),
+        revision.frequency === 'asNeeded' &&
+            t('medications.frequencies.asNeeded'),
+    );
+    return (
+        <Banner
+            text={t(
+                times ? 'medications.deferred' : 'medications.deferredNoDoses',
+                { times },
+            )}
+        />
+    );
+}
+
 function MedicationDetails({
     medication,
 }: {
@@ -153,7 +177,7 @@ function MedicationDetails({
                 <Banner tone='warning' text={inactiveStatus} />
             ) : (
                 hasDeferredSchedule(medication, today) && (
-                    <Banner text={t('medications.startsTomorrow')} />
+                    <DeferredScheduleBanner medication={medication} />
                 )
             )}
             <SummaryCard medication={medication} />

@@ -181,7 +181,11 @@ function MedicationForm({
                     label={t('medications.form.times')}
                 />
             )}
-            <SchedulePreview medication={medication} schedule={schedule} />
+            <SchedulePreview
+                medication={medication}
+                schedule={schedule}
+                doseText={values.doseText}
+            />
             <PickerField
                 control={control}
                 name='startDate'

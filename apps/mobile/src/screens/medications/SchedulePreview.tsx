@@ -3,7 +3,7 @@ import { findNextSlotTime } from '@marva/domain/medications/schedule';
 import { planRevisions } from '@marva/domain/medications/schedule-change';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/ui/Banner';
-import type { Medication } from '../../features/medications/queries';
+import { useDoses, type Medication } from '../../features/medications/queries';
 import { useRecords } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useNow } from '../../stores/clock-store';
@@ -12,12 +12,18 @@ import { useNow } from '../../stores/clock-store';
 export function SchedulePreview({
     medication,
     schedule,
+    doseText,
 }: {
     medication?: Medication;
+    doseText: string;
     schedule: Schedule;
 }): ReactNode {
-    const { t, today, timezone, formatDateTime } = useFormatter();
+    const { t, today, timezone, formatTime, formatDateTime, joinParts } =
+        useFormatter();
     const now = useNow();
+    const remainingTimes = useDoses(today, today, medication?.id)
+        .filter(({ state }) => state === 'pending')
+        .map(({ scheduledAt }) => formatTime(scheduledAt));
     const doseEvents = useRecords('doseEvent').filter(
         ({ medicationId }) => medicationId === medication?.id,
     );
@@ -48,10 +54,19 @@ export function SchedulePreview({
                     ? 'medications.startsTomorrow'
                     : 'medications.form.startsNow',
             ),
-        nextSlotTime &&
-            t('medications.form.nextDose', {
-                time: formatDateTime(nextSlotTime),
-            }),
+        // A new dose text applies to today's times, which matters when several doses are merged into one.
+        isDeferred && remainingTimes.length > 0
+            ? t('medications.form.remainingToday', {
+                  doses: joinParts(
+                      ...remainingTimes.map((time) =>
+                          t('medications.form.doseAtTime', { time, doseText }),
+                      ),
+                  ),
+              })
+            : nextSlotTime &&
+              t('medications.form.nextDose', {
+                  time: formatDateTime(nextSlotTime),
+              }),
     ]
         .filter(Boolean)
         .join(' ');

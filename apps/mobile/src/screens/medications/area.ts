@@ -41,7 +41,7 @@ export const medicationsArea: Area = {
             tab: {
                 roles: ['professional'],
                 position: 3,
-                icon: 'pill',
+                icon: 'medkit',
                 labelKey: 'medications.title',
             },
         },

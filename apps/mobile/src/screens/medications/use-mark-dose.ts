@@ -35,7 +35,12 @@ export function useMarkDose(dose: Dose): MarkActions {
                 joinParts(dose.name, t(`medications.states.${details.state}`)),
                 mark && {
                     label: t('common.undo'),
-                    onPress: () => undoMark(dose, mark),
+                    async onPress() {
+                        await undoMark(dose, mark);
+                        showToast(
+                            joinParts(dose.name, t('medications.dose.undone')),
+                        );
+                    },
                 },
             );
         },

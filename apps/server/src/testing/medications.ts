@@ -1,6 +1,6 @@
 import { addMedication } from '@marva/domain/medications/mutations';
-import { requireSuccess } from '@marva/server/testing/test-server';
 import { randomUUID } from 'node:crypto';
+import { requireSuccess } from './test-server';
 
 /** Adds a medication as of 06:00 on 7 January 2027 and returns the slot of its first dose on that date. */
 export async function createMedication(member, overrides = {}) {
