@@ -9,7 +9,7 @@ function buildItem(id, ageMinutes, fields = {}) {
         id,
         circleId: 'circle',
         path: '/today',
-        text: { en: { title: id, body: '' } },
+        title: id,
         createdAt: addMinutes(NOW, -ageMinutes),
         readAt: null,
         ...fields,
@@ -31,11 +31,11 @@ test('shown, read and day-old notifications raise no alert; the rest come oldest
 });
 
 test('identical alerts of one circle collapse into the newest', () => {
-    const text = { en: { title: 'Dose given', body: '' } };
+    const title = 'Dose given';
     const items = [
-        buildItem('third', 1, { text }),
-        buildItem('second', 2, { text }),
-        buildItem('first', 3, { text, circleId: 'other' }),
+        buildItem('third', 1, { title }),
+        buildItem('second', 2, { title }),
+        buildItem('first', 3, { title, circleId: 'other' }),
     ];
     expect(selectAlerts(items, [], NOW).map(({ id }) => id)).toEqual([
         'first',

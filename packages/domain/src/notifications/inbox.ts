@@ -1,6 +1,7 @@
+import { sortBy } from '../collections';
 import type { ListPage } from '../sync/records';
 import { addMinutes, type Instant } from '../time/zoned-time';
-import type { NotificationCategory, NotificationText } from './notification';
+import type { NotificationCategory } from './notification';
 
 /** Older notifications wait in the inbox without an alert. */
 const MAX_ALERT_AGE_MINUTES = 24 * 60;
@@ -13,7 +14,8 @@ export interface InboxItem {
     /** Null if no member caused it, or that member has left. */
     actorName: string | null;
     path: string;
-    text: NotificationText;
+    title: string;
+    body: string;
     createdAt: Instant;
     readAt: Instant | null;
 }
@@ -35,12 +37,18 @@ export function selectAlerts(
                 !readAt && createdAt >= minCreatedAt && !shownIds.includes(id),
         )
         .reverse();
-    return [
-        ...new Map(
+    return sortBy(
+        new Map(
             alerts.map((item) => [
-                JSON.stringify([item.circleId, item.path, item.text.en]),
+                JSON.stringify([
+                    item.circleId,
+                    item.path,
+                    item.title,
+                    item.body,
+                ]),
                 item,
             ]),
         ).values(),
-    ];
+        (item) => item.createdAt,
+    );
 }

@@ -1,3 +1,4 @@
+import type { Locale } from '@marva/domain/locales';
 import type { InboxItem, InboxPage } from '@marva/domain/notifications/inbox';
 import type {
     NotificationCategory,
@@ -33,7 +34,7 @@ declare module '../../db/tables' {
     }
 }
 
-export const INBOX_PAGE_SIZE = 100;
+export const INBOX_PAGE_SIZE = 40;
 
 const inboxCursorSchema = createObjectSchema({
     createdAt: createInstantField(),
@@ -44,9 +45,10 @@ const inboxCursorSchema = createObjectSchema({
 export async function readInbox(
     db: Database,
     userId: string,
-    cursor?: string | null,
+    { cursor, locale }: { cursor?: string | null; locale?: Locale },
 ): Promise<InboxPage> {
     const position = cursor && decodeCursor(inboxCursorSchema, cursor);
+    const text = sql`text->coalesce(${locale ?? null}, (SELECT locale FROM users WHERE users.id = ${userId}))`;
     const readableRows = sql`
         FROM notifications
         WHERE user_id = ${userId} AND (circle_id IS NULL OR EXISTS (
@@ -56,7 +58,8 @@ export async function readInbox(
         ))`;
     const [{ rows }, { rows: counts }] = await Promise.all([
         sql<InboxItem>`
-            SELECT id, circle_id AS "circleId", category, path, text, created_at AS "createdAt", read_at AS "readAt", (
+            SELECT id, circle_id AS "circleId", category, path, ${text}->>'title' AS title, ${text}->>'body' AS body,
+                created_at AS "createdAt", read_at AS "readAt", (
                 SELECT data->>'displayName' FROM members
                 WHERE members.circle_id = notifications.circle_id AND members.id = actor_id AND NOT is_deleted
             ) AS "actorName"

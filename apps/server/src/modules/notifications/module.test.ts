@@ -70,6 +70,7 @@ test('an assignment reaches only its assignee, once, in their language', async (
             {
                 circleId,
                 category: 'assignment',
+                title: 'Вам поручена задача',
                 actorName: admin.name,
                 path: `/tasks/day/2027-01-07/${input.id}`,
             },

@@ -1,5 +1,7 @@
+import { LOCALES } from '@marva/domain/locales';
 import { addMinutes } from '@marva/domain/time/zoned-time';
 import {
+    createEnumField,
     createIdField,
     createInstantField,
     createObjectSchema,
@@ -15,9 +17,12 @@ const RETENTION_DAYS = 90;
 const inboxRoute = defineUserRoute({
     method: 'GET',
     path: '/v1/notifications',
-    schema: createObjectSchema({ cursor: cursorField }),
+    schema: createObjectSchema({
+        cursor: cursorField,
+        locale: createEnumField(LOCALES).optional(),
+    }),
     handle: ({ context, input, session }) =>
-        readInbox(context.db, session.userId, input.cursor),
+        readInbox(context.db, session.userId, input),
 });
 
 const markReadRoute = defineUserRoute({

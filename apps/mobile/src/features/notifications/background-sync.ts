@@ -1,0 +1,36 @@
+import { restoreLocale, useLocaleStore } from '../../stores/locale-store';
+import { useSessionStore } from '../../stores/session-store';
+import { restoreSession } from '../auth/session';
+import { fetchInboxPage, showNewAlerts } from './inbox';
+import { replanReminders } from './reminders';
+
+function waitForToken(): Promise<void> {
+    return new Promise((resolve) => {
+        const checkToken = (): void => {
+            if (useSessionStore.getState().token === undefined) return;
+            unsubscribe();
+            resolve();
+        };
+        const unsubscribe = useSessionStore.subscribe(checkToken);
+        checkToken();
+    });
+}
+
+/** Runs when the system wakes the app: shows new alerts, sends the queue, pulls, and replans the reminders. */
+export async function syncInBackground(): Promise<void> {
+    if (!useSessionStore.getState().isRestored)
+        await Promise.all([restoreLocale(), restoreSession()]);
+    await waitForToken();
+    const { session } = useSessionStore.getState();
+    if (!session) return;
+    const userId = session.user.id;
+    // Each half runs to its end although the other fails, since the system suspends the app on return.
+    const results = await Promise.allSettled([
+        fetchInboxPage(useLocaleStore.getState().locale).then(({ items }) =>
+            showNewAlerts(userId, items),
+        ),
+        session.engine.resumeSync().then(() => replanReminders(userId)),
+    ]);
+    for (const result of results)
+        if (result.status === 'rejected') throw result.reason;
+}

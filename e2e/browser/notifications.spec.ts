@@ -1,0 +1,226 @@
+import { markDose } from '@marva/domain/medications/dose-mutations';
+import { addMedication } from '@marva/domain/medications/mutations';
+import { addNote } from '@marva/domain/notes/mutations';
+import { addTask } from '@marva/domain/tasks/mutations';
+import { requireSuccess } from '@marva/server/testing/test-server';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from '../support/fixtures';
+
+/** Opens `urlPath` with the browser's notifications recorded in `window.shownNotifications`. */
+async function openRecordingApp(openApp, member, urlPath) {
+    const page = await openApp(member, '/health');
+    await page.addInitScript(() => {
+        window.shownNotifications = [];
+        window.Notification = class extends Notification {
+            constructor(title, options) {
+                super(title, options);
+                window.shownNotifications.push(this);
+            }
+        };
+    });
+    await page.goto(urlPath);
+    return {
+        page,
+        listTitles: () =>
+            page.evaluate(() =>
+                window.shownNotifications.map(({ title }) => title),
+            ),
+    };
+}
+
+async function addRamipril(member, times) {
+    const id = randomUUID();
+    requireSuccess(
+        await member.submitMutation(addMedication, {
+            id,
+            name: 'Ramipril',
+            doseText: '5 mg',
+            times,
+        }),
+    );
+    return id;
+}
+
+/** Lets a pending replan run, then advances the page's clock by `duration`. */
+async function advanceClock(page, duration) {
+    await page.clock.runFor(1000);
+    await page.clock.fastForward(duration);
+}
+
+test('a notification is shown once, on start or over the socket, and opening the inbox clears the badge', async ({
+    openApp,
+    circle,
+}) => {
+    const { admin, caregiver } = circle;
+    await admin.submitMutation(addNote, {
+        id: randomUUID(),
+        text: 'Soup is in the fridge',
+    });
+    const { page, listTitles } = await openRecordingApp(
+        openApp,
+        caregiver,
+        '/today',
+    );
+    await expect.poll(listTitles).toEqual(['A new note was added']);
+
+    await page.reload();
+    await expect(
+        page.getByRole('button', { name: 'Notifications, 1 unread' }),
+    ).toBeVisible();
+    await admin.submitMutation(addTask, {
+        id: randomUUID(),
+        title: 'Buy gloves',
+        assigneeId: caregiver.id,
+    });
+    await expect.poll(listTitles).toEqual(['A task was assigned to you']);
+
+    await page.getByRole('button', { name: 'Notifications, 2 unread' }).click();
+    await page
+        .getByRole('button', { name: /A new note was added.*Dana Levi/ })
+        .click();
+    await expect(page.getByRole('dialog')).toContainText(
+        'Soup is in the fridge',
+    );
+    await page.getByRole('button', { name: 'Close' }).click();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(
+        page.getByRole('button', { name: 'Notifications', exact: true }),
+    ).toBeVisible();
+});
+
+test('a tap on a notification switches to its circle and opens its task', async ({
+    openApp,
+    circle,
+    server,
+}) => {
+    const other = await server.createCircle({ patientName: 'Moshe Katz' });
+    const invite = requireSuccess(
+        await other.admin.sendCircleRequest('POST', '/invites', {
+            role: 'caregiver',
+        }),
+    );
+    await circle.caregiver.sendRequest('POST', '/v1/circles/join', invite);
+    const { page, listTitles } = await openRecordingApp(
+        openApp,
+        circle.caregiver,
+        '/today',
+    );
+    await other.admin.submitMutation(addTask, {
+        id: randomUUID(),
+        title: 'Buy gloves',
+        assigneeId: circle.caregiver.id,
+    });
+    await expect.poll(listTitles).toHaveLength(1);
+
+    await page.evaluate(() =>
+        window.shownNotifications[0].dispatchEvent(new Event('click')),
+    );
+    await expect(
+        page.getByRole('dialog', { name: 'Buy gloves' }),
+    ).toContainText('Moshe Katz');
+    await expect
+        .poll(
+            async () =>
+                (await circle.caregiver.sendRequest('GET', '/v1/notifications'))
+                    .body.unreadCount,
+        )
+        .toBe(0);
+});
+
+test('a dose is announced at its time and 30 minutes later, unless it is marked or the user has signed out', async ({
+    openApp,
+    circle,
+}) => {
+    const medicationId = await addRamipril(circle.admin, [
+        '12:10',
+        '13:00',
+        '14:00',
+    ]);
+    const { page, listTitles } = await openRecordingApp(
+        openApp,
+        circle.caregiver,
+        '/notes',
+    );
+    await expect(page.getByText('Nothing recorded yet')).toBeVisible();
+    await advanceClock(page, '11:00');
+    await expect.poll(listTitles).toEqual(['Time for medication']);
+    await advanceClock(page, '30:00');
+    await expect
+        .poll(listTitles)
+        .toEqual(['Time for medication', 'Medication not recorded yet']);
+
+    requireSuccess(
+        await circle.family.submitMutation(markDose, {
+            medicationId,
+            date: '2027-01-07',
+            time: '13:00',
+            state: 'given',
+        }),
+    );
+    await expect(page.getByTestId('activity-row')).toContainText('Ramipril');
+    await advanceClock(page, '25:00');
+    expect(await listTitles()).toHaveLength(2);
+
+    await circle.caregiver.sendRequest('DELETE', '/v1/auth/sessions/current');
+    await expect(page.getByText('Care at home,')).toBeVisible();
+    await advanceClock(page, '01:00:00');
+    expect(await listTitles()).toHaveLength(2);
+});
+
+test('a family member turns dose reminders on, sends a test and mutes a category', async ({
+    openApp,
+    circle,
+}) => {
+    await addRamipril(circle.admin, ['12:10']);
+    const { page, listTitles } = await openRecordingApp(
+        openApp,
+        circle.family,
+        '/settings/notifications',
+    );
+    await expect(
+        page.getByRole('switch', { name: 'A dose is missed' }),
+    ).toContainText('may come late');
+    await expect(
+        page.getByRole('switch', { name: 'Someone joins' }),
+    ).toHaveCount(0);
+    await page
+        .getByRole('switch', { name: 'Rivka Levi', checked: false })
+        .click();
+    await page.getByRole('switch', { name: 'A note is added' }).click();
+    await expect
+        .poll(
+            async () =>
+                (await circle.family.sendRequest('GET', '/v1/me')).body
+                    .mutedNotifications,
+        )
+        .toEqual(['note']);
+    await page.getByRole('button', { name: 'Send a test reminder' }).click();
+    await advanceClock(page, '11:00');
+    await expect
+        .poll(async () => (await listTitles()).sort())
+        .toEqual(['Test reminder', 'Time for medication']);
+
+    await page.context().setOffline(true);
+    await page.getByRole('switch', { name: 'A dose is missed' }).click();
+    await expect(page.getByTestId('toast')).toContainText(
+        'This needs a connection',
+    );
+    await expect(
+        page.getByRole('switch', { name: 'A dose is missed' }),
+    ).toBeChecked();
+});
+
+test('without permission, Today says that reminders are off and still lists the doses', async ({
+    openApp,
+    circle,
+}) => {
+    await addRamipril(circle.admin, ['12:10']);
+    const page = await openApp(circle.caregiver, '/today', {
+        permissions: undefined,
+    });
+    await expect(page.getByText('Reminders are off')).toBeVisible();
+    await expect(page.getByText('Ramipril').first()).toBeVisible();
+    await page.context().grantPermissions(['notifications']);
+    await page.getByRole('button', { name: 'Turn on' }).click();
+    await expect(page.getByText('Reminders are off')).toHaveCount(0);
+});
