@@ -99,7 +99,7 @@ export function hasWorkTimeChanged(
     );
 }
 
-/** Lists last month's adjustments that `calculation` lacks, except advances and unpaid days. */
+/** Lists last month's adjustments that `calculation` lacks, except advances, unpaid days and leave pay. */
 export function listRepeatableAdjustments(
     payslips: readonly Payslip[],
     calculation: PayslipCalculation,
@@ -109,7 +109,7 @@ export function listRepeatableAdjustments(
         addMonths(calculation.month, -1),
     );
     return ((final ?? draft)?.adjustments ?? []).filter(
-        ({ kind, amount, label }) =>
+        ({ kind, amount, label, isLeavePay }) => !isLeavePay &&
             kind !== 'advance' &&
             amount > 0 &&
             !calculation.adjustments.some(
@@ -117,6 +117,14 @@ export function listRepeatableAdjustments(
                     existing.kind === kind && existing.label === label,
             ),
     );
+}
+
+/** Puts `next` in the place of `previous`, or at the end if that is absent. Without `next`, removes `previous`. */
+export function replaceAdjustment(adjustments: readonly Adjustment[], previous?: Adjustment, next?: Adjustment): Adjustment[] {
+    const result = [...adjustments];
+    const index = result.findIndex((adjustment) => isDeepEqual(adjustment, previous));
+    result.splice(index < 0 ? result.length : index, 1, ...(next ? [next] : []));
+    return result;
 }
 
 /** Totals the effective payslips by calendar quarter, newest first. */

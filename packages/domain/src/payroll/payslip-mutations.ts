@@ -10,6 +10,7 @@ import {
 } from '../sync/mutation';
 import { findStoredRecord, listRecords, requireRecord } from '../sync/reads';
 import {
+    createBooleanField,
     createEnumField,
     createIdField,
     createListField,
@@ -29,12 +30,13 @@ import {
 import { listCaregiverShifts } from './shift-rules';
 import { getShiftWindow } from './work-time';
 
-export const MAX_ADJUSTMENT_COUNT = 30;
+const MAX_ADJUSTMENT_COUNT = 30;
 
 export const adjustmentSchema = createObjectSchema({
     label: createTextField(100),
     amount: createAmountField({ min: -MAX_AMOUNT }),
     kind: createEnumField(ADJUSTMENT_KINDS),
+    isLeavePay: createBooleanField().optional(),
 });
 
 function assertDraft({ id, state }: Payslip): void {

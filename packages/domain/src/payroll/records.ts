@@ -90,6 +90,8 @@ export interface Adjustment {
     label: string;
     amount: Amount;
     kind: AdjustmentKind;
+    /** Marks the addition that pays the month's leave days. */
+    isLeavePay?: boolean;
 }
 
 /** The approved time of one month. */

@@ -1,7 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import { applyPatch } from '../collections';
-import { createValidationError } from '../errors';
-import { assertPermission } from '../permissions';
+import { createAccessError, createValidationError } from '../errors';
 import {
     defineDeletionMutations,
     type DeletionMutations,
@@ -31,8 +30,7 @@ import { SHIFT_KINDS, WORK_KINDS, type Shift } from './records';
 import {
     assertHoursAccess,
     assertNoOverlap,
-    assertValidDuration,
-} from './shift-rules';
+    assertValidDuration, canDeleteShift } from './shift-rules';
 import { listLeaveDates, suggestShiftKind, toDateSpan } from './shift-time';
 
 const referenceFields = { id: createIdField(), caregiverId: createIdField() };
@@ -159,9 +157,7 @@ const { remove, restore } = defineDeletionMutations({
     path: '/shifts',
     permission: 'shifts.log',
     assertAllowed(shift, { actor }) {
-        assertHoursAccess(actor, shift.caregiverId);
-        if (shift.state === 'approved')
-            assertPermission(actor.role, 'payroll.manage');
+        if (!canDeleteShift(actor, shift)) throw createAccessError(`member "${actor.id}" may not delete or restore shift "${shift.id}"`);
     },
 });
 

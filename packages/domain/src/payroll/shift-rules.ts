@@ -1,5 +1,6 @@
 import type { Member } from '../circles/records';
 import { createAccessError, createValidationError } from '../errors';
+import { hasPermission } from '../permissions';
 import { listRecords, type RecordReader } from '../sync/reads';
 import { addDays, countDaysBetween } from '../time/local-date';
 import { canAccessHours, type Shift } from './records';
@@ -17,6 +18,11 @@ export function assertHoursAccess(actor: Member, caregiverId: string): void {
             `member "${actor.id}" is not linked to the caregiver of this shift`,
         );
     }
+}
+
+/** An approved shift counts towards pay or leave, so only an admin deletes or restores it. */
+export function canDeleteShift(actor: Member, shift: Shift): boolean {
+    return shift.state === 'approved' ? hasPermission(actor.role, 'payroll.manage') : canAccessHours(actor, shift.caregiverId);
 }
 
 /** Lists the caregiver's finished work shifts that start within `span`, all leave, and the running shift. */

@@ -1,5 +1,5 @@
-import {
-    addDays,
+import { sortBy } from '../collections';
+import { addDays, countDaysBetween,
     getMonthEnd,
     getMonthStart,
     getWeekday,
@@ -11,8 +11,7 @@ import {
 import {
     fromEpochMs,
     getDayStart,
-    toLocalDate,
-    type Instant,
+    toInstant, toLocalDate, toLocalDateTime, type Instant,
 } from '../time/zoned-time';
 import type { Shift, WorkKind } from './records';
 
@@ -120,4 +119,17 @@ export function suggestShiftKind(
     return restMinutes > 0 && 2 * restMinutes >= endMinute - startMinute
         ? 'restDay'
         : 'regular';
+}
+
+/** Returns the times of the latest finished work shift, moved to `date`; without one, 08:00 to 16:00. */
+export function suggestShiftInterval(shifts: readonly Shift[], date: LocalDate, timezone: string): ClosedInterval {
+    const latest = sortBy(shifts, (shift) => shift.start, 'desc').find((shift) => shift.end && shift.kind !== 'leave');
+    if (!latest?.end) return { start: toInstant(date, '08:00', timezone), end: toInstant(date, '16:00', timezone) };
+
+    const dayOffset = countDaysBetween(toLocalDate(latest.start, timezone), date);
+    const moveInstant = (instant: Instant): Instant => {
+        const wallTime = toLocalDateTime(instant, timezone);
+        return toInstant(addDays(wallTime.date, dayOffset), wallTime.time, timezone);
+    };
+    return { start: moveInstant(latest.start), end: moveInstant(latest.end) };
 }

@@ -1,0 +1,48 @@
+import { pickChangedFields } from '@marva/domain/collections';
+import { addCaregiver, editCaregiver } from '@marva/domain/payroll/caregiver-mutations';
+import { savePayslip } from '@marva/domain/payroll/payslip-mutations';
+import type { Caregiver, PayslipCalculation, Shift } from '@marva/domain/payroll/records';
+import { editShift, logShift, startShift } from '@marva/domain/payroll/shift-mutations';
+import { suggestShiftKind } from '@marva/domain/payroll/shift-time';
+import type { InputOf } from '@marva/domain/sync/mutation';
+import { v4 as createUuid } from 'uuid';
+import { getNow } from '../../lib/clock';
+import { submitMutation } from '../sync/mutations';
+
+export type CaregiverInput = InputOf<typeof addCaregiver>;
+
+/** Adds a caregiver, or sends the fields of `original` that `input` changes. */
+export function saveCaregiver(input: CaregiverInput, original?: Caregiver): Promise<void> {
+    if (!original) return submitMutation(addCaregiver, input);
+    const patch = pickChangedFields(original, input, [
+        ['payType', 'baseRate'],
+        ['premiumUnit', 'restDayRate', 'holidayRate'],
+    ]);
+    return submitMutation(editCaregiver, { ...patch, id: original.id });
+}
+
+/** Logs a shift, or sends the fields of `original` that `input` changes. */
+export function saveShift(input: InputOf<typeof logShift>, original?: Shift): Promise<void> {
+    if (!original) return submitMutation(logShift, input);
+    return submitMutation(editShift, { ...pickChangedFields(original, input, [['start', 'end']]), id: original.id });
+}
+
+export function startShiftNow(caregiverId: string): Promise<void> {
+    return submitMutation(startShift, { id: createUuid(), caregiverId, start: getNow() });
+}
+
+/** A kind that was only suggested from the start is suggested again from the whole shift. */
+export function endShiftNow(shift: Shift, restWeekday: number, timezone: string): Promise<void> {
+    const end = getNow();
+    const isKindSuggested = shift.kind === suggestShiftKind(shift, restWeekday, timezone);
+    return submitMutation(editShift, {
+        id: shift.id,
+        end,
+        kind: isKindSuggested ? suggestShiftKind({ ...shift, end }, restWeekday, timezone) : undefined,
+    });
+}
+
+/** Has the server calculate and store a month with the adjustments of `calculation`. Without `draftId`, the draft is new. */
+export function saveDraft({ caregiverId, month, adjustments, basePay }: PayslipCalculation, draftId: string = createUuid()): Promise<void> {
+    return submitMutation(savePayslip, { id: draftId, caregiverId, month, adjustments, basePay });
+}

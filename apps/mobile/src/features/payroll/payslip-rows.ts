@@ -1,0 +1,99 @@
+import type { Amount } from '@marva/domain/money';
+import { countMonthDays, isAddition } from '@marva/domain/payroll/calculate-payslip';
+import type { Adjustment, PayLine, PayslipCalculation } from '@marva/domain/payroll/records';
+import type { Formatter } from '../../i18n/formatter';
+import { formatDuration, formatPercent } from './format';
+
+/** One row of a payslip, on the screen and in the PDF. */
+export interface PayslipRow {
+    /** Unique within a payslip. */
+    name: string;
+    label: string;
+    /** The arithmetic behind `value`. */
+    detail?: string;
+    value: string;
+    isTotal?: boolean;
+    isOverdrawn?: boolean;
+    adjustmentIndex?: number;
+}
+
+/** Users choose `unpaid` in place of typing a negative addition, since a phone's decimal keypad has no minus sign. */
+export const ADJUSTMENT_TYPES = ['addition', 'advance', 'deduction', 'unpaid'] as const;
+export type AdjustmentType = (typeof ADJUSTMENT_TYPES)[number];
+
+export function getAdjustmentType({ kind, amount }: Adjustment): AdjustmentType {
+    return amount < 0 ? 'unpaid' : kind;
+}
+
+function buildLineRow(formatter: Formatter, { kind, unit, quantity, rate, amount }: PayLine, monthDayCount: number): PayslipRow {
+    const { t, formatMoney } = formatter;
+    const formatProduct = (factor: string): string => t('payroll.rows.product', { quantity: factor, rate: formatMoney(rate) });
+    const detailFormats: Record<PayLine['unit'], () => string> = {
+        minute: () => formatProduct(formatDuration(formatter, quantity)),
+        day: () => formatProduct(t('payroll.dayCount', { count: quantity })),
+        calendarDay: () =>
+            quantity === monthDayCount
+                ? t('payroll.rows.fullMonth')
+                : formatProduct(t('payroll.rows.dayShare', { days: quantity, total: monthDayCount })),
+        fixed: () => t('payroll.rows.fixedBase', { rate: formatMoney(rate) }),
+    };
+    return {
+        name: kind,
+        label: unit === 'day' ? t(kind === 'holiday' ? 'payroll.rows.holidayDays' : 'payroll.rows.restDays') : t(`payroll.rows.${kind}`),
+        detail: detailFormats[unit](),
+        value: formatMoney(amount),
+    };
+}
+
+/** Returns the caregiver's pay, the employer's contributions and the leave figures of `payslip`. */
+export function buildPayslipRows(formatter: Formatter, payslip: PayslipCalculation): Record<'pay' | 'employer' | 'leave', PayslipRow[]> {
+    const { t, formatMoney, formatNumber } = formatter;
+    const { terms, adjustments } = payslip;
+    const buildTotalRow = (name: 'gross' | 'net' | 'amountDue' | 'totalCost'): PayslipRow => ({
+        name,
+        label: t(`payroll.rows.${name}`),
+        value: formatMoney(payslip[name]),
+        isTotal: true,
+    });
+    const buildPercentRow = (name: 'employeeDeduct' | 'employerSs' | 'setAside', percent: number, amount: Amount): PayslipRow => ({
+        name,
+        label: t(`payroll.rows.${name}`),
+        detail: t(name === 'setAside' ? 'payroll.rows.percentOfBase' : 'payroll.rows.percentOfGross', { percent: formatPercent(formatter, percent) }),
+        value: formatMoney(amount),
+    });
+    const listAdjustmentRows = (isInGross: boolean): PayslipRow[] =>
+        adjustments.flatMap((adjustment, adjustmentIndex) => {
+            if (isAddition(adjustment) !== isInGross) return [];
+            const { label, amount } = adjustment;
+            const typeName = t(`payroll.adjustments.types.${getAdjustmentType(adjustment)}`);
+            return {
+                name: `adjustment-${adjustmentIndex}`,
+                label,
+                detail: typeName === label ? undefined : typeName,
+                value: formatMoney(isInGross ? amount : -amount),
+                adjustmentIndex,
+            };
+        });
+
+    const withheldRows = listAdjustmentRows(false);
+    return {
+        pay: [
+            ...payslip.lines.map((line) => buildLineRow(formatter, line, countMonthDays(payslip.month))),
+            ...listAdjustmentRows(true),
+            buildTotalRow('gross'),
+            buildPercentRow('employeeDeduct', terms.employeeDeductPct, -payslip.employeeDeduct),
+            buildTotalRow('net'),
+            ...withheldRows,
+            ...(withheldRows.length > 0 ? [buildTotalRow('amountDue')] : []),
+        ],
+        employer: [
+            buildPercentRow('employerSs', terms.employerSsPct, payslip.employerSs),
+            ...(terms.setAsidePct ? [buildPercentRow('setAside', terms.setAsidePct, payslip.setAside)] : []),
+            buildTotalRow('totalCost'),
+        ],
+        leave: [
+            { name: 'leaveDays', label: t('payroll.rows.leaveDays'), value: formatNumber(payslip.workTime.leaveDays) },
+            { name: 'leaveBalance', label: t('payroll.rows.leaveBalance'), value: formatNumber(payslip.leaveBalance), isOverdrawn: payslip.leaveBalance < 0 },
+        ],
+    };
+}

@@ -1,0 +1,29 @@
+import { listExpiringDocuments } from '@marva/domain/payroll/document-expiry';
+import type { Caregiver } from '@marva/domain/payroll/records';
+import type { ReactNode } from 'react';
+import { Banner } from '../../components/ui/Banner';
+import { formatDocumentExpiry } from '../../features/payroll/format';
+import { useFormatter } from '../../i18n/use-formatter';
+import { openScreen } from '../../navigation/actions';
+import { openLaborExpert } from './navigation';
+
+export function DocumentBanners({ caregiver }: { caregiver: Caregiver }): ReactNode {
+    const formatter = useFormatter();
+    return listExpiringDocuments(caregiver, formatter.today).map((item) => (
+        <Banner
+            key={item.kind}
+            icon='document-text-outline'
+            tone={item.expiryDate < formatter.today ? 'danger' : 'warning'}
+            text={formatDocumentExpiry(formatter, item)}
+            action={{
+                label: formatter.t('payroll.documents.update'),
+                onPress: () => openScreen('EditCaregiver', { id: caregiver.id, section: 'documents' }),
+            }}
+        />
+    ));
+}
+
+export function RatesBanner(): ReactNode {
+    const { t } = useFormatter();
+    return <Banner text={t('payroll.checkRates')} action={{ label: t('payroll.askExpert'), onPress: openLaborExpert }} />;
+}

@@ -1,0 +1,69 @@
+import { isAwaitingApproval } from '@marva/domain/payroll/work-time';
+import { getMonth } from '@marva/domain/time/local-date';
+import type { ReactNode } from 'react';
+import { Screen } from '../../components/layout/Screen';
+import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { MessageCard } from '../../components/ui/MessageCard';
+import { usePermission } from '../../features/circles/queries';
+import { useCaregiverProfile, useCaregiverProfiles } from '../../features/payroll/queries';
+import { useRecords } from '../../features/sync/queries';
+import { useFormatter } from '../../i18n/use-formatter';
+import { openScreen } from '../../navigation/actions';
+import type { ScreenProps } from '../../navigation/area';
+import { HoursList } from './HoursList';
+import { parseMonth } from './navigation';
+
+export function HoursEntry(): ReactNode {
+    const { t } = useFormatter();
+    const count = useRecords('shift').filter(isAwaitingApproval).length;
+    return (
+        <ListRow
+            icon='time-outline'
+            tone='blue'
+            title={t('payroll.tabs.hours')}
+            subtitle={count > 0 ? t('payroll.hours.awaiting', { count }) : t('payroll.hours.entryHint')}
+            onPress={() => openScreen('Hours')}
+        />
+    );
+}
+
+export function HoursScreen({ params }: ScreenProps<'Hours'>): ReactNode {
+    const { t, today } = useFormatter();
+    const isAdmin = usePermission('payroll.manage');
+    const profiles = useCaregiverProfiles();
+    const profile = useCaregiverProfile(params?.caregiverId) ?? profiles[0];
+    if (!profile) {
+        return (
+            <Screen title={t('payroll.tabs.hours')}>
+                <MessageCard
+                    icon='time-outline'
+                    title={t(isAdmin ? 'payroll.caregivers.emptyTitle' : 'payroll.hours.unlinkedTitle')}
+                    message={t(isAdmin ? 'payroll.caregivers.emptyMessage' : 'payroll.hours.unlinkedMessage')}
+                    actions={[isAdmin && { label: t('payroll.caregivers.add'), onPress: () => openScreen('NewCaregiver') }]}
+                />
+            </Screen>
+        );
+    }
+
+    const choices = profiles.filter((item) => item.active || item === profile).map(({ id, name }) => ({ value: id, label: name }));
+    return (
+        <Screen title={t('payroll.tabs.hours')} subtitle={profile.name} hasOwnScroll>
+            <HoursList
+                profile={profile}
+                header={
+                    choices.length > 1 && (
+                        <ChoiceGroup
+                            label={t('payroll.caregivers.title')}
+                            choices={choices}
+                            selectedValues={[profile.id]}
+                            onSelect={(caregiverId) => openScreen('Hours', { ...params, caregiverId })}
+                        />
+                    )
+                }
+                month={parseMonth(params?.month) ?? getMonth(today)}
+                onMonthChange={(month) => openScreen('Hours', { ...params, month })}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,27 @@
+import { addMonths, type LocalMonth } from '@marva/domain/time/local-date';
+import type { ReactNode } from 'react';
+import { PeriodStepper } from '../../components/ui/PeriodStepper';
+import { useFormatter } from '../../i18n/use-formatter';
+import type { ColorName } from '../../styles/theme';
+
+interface MonthStepperProps {
+    month: LocalMonth;
+    /** Follows the month's name. */
+    suffix?: string;
+    color?: ColorName;
+    onChange(month: LocalMonth): void;
+}
+
+export function MonthStepper({ month, suffix, color, onChange }: MonthStepperProps): ReactNode {
+    const { t, joinParts, formatMonth } = useFormatter();
+    return (
+        <PeriodStepper
+            title={joinParts(formatMonth(month), suffix)}
+            color={color}
+            previousLabel={t('payroll.previousMonth')}
+            nextLabel={t('payroll.nextMonth')}
+            onPrevious={() => onChange(addMonths(month, -1))}
+            onNext={() => onChange(addMonths(month, 1))}
+        />
+    );
+}
