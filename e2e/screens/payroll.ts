@@ -1,11 +1,22 @@
-import { buildDecemberShiftInputs, buildShiftInput } from '@marva/domain/testing/payroll-fixtures';
-import { createApprovedShifts, createCaregiver, postRecord } from '@marva/server/testing/payroll-api';
-import { HOURLY_CAREGIVER_ID, LIVE_IN_CAREGIVER_ID } from '../../dev/demo/payroll';
+import {
+    buildDecemberShiftInputs,
+    buildShiftInput,
+} from '@marva/domain/testing/payroll-fixtures';
+import {
+    createApprovedShifts,
+    createCaregiver,
+    postRecord,
+} from '@marva/server/testing/payroll-api';
+import {
+    HOURLY_CAREGIVER_ID,
+    LIVE_IN_CAREGIVER_ID,
+} from '../../dev/demo/payroll';
 
 const LIVE_IN_PATH = `/caregivers/${LIVE_IN_CAREGIVER_ID}`;
 const HOURLY_PATH = `/caregivers/${HOURLY_CAREGIVER_ID}`;
 
-const createHourlyCaregiver = ({ circle }) => createCaregiver(circle, { id: HOURLY_CAREGIVER_ID });
+const createHourlyCaregiver = ({ circle }) =>
+    createCaregiver(circle, { id: HOURLY_CAREGIVER_ID });
 
 export const screens = [
     { name: 'caregivers', path: '/caregivers' },
@@ -15,8 +26,12 @@ export const screens = [
         name: 'caregiver-options',
         path: `${LIVE_IN_PATH}/edit`,
         async interact({ page, t }) {
-            await page.getByRole('button', { name: t('payroll.form.more') }).click();
-            await page.getByText(t('payroll.documents.noticeHint')).scrollIntoViewIfNeeded();
+            await page
+                .getByRole('button', { name: t('payroll.form.more') })
+                .click();
+            await page
+                .getByText(t('payroll.documents.noticeHint'))
+                .scrollIntoViewIfNeeded();
         },
     },
     { name: 'checklist', path: `${LIVE_IN_PATH}/checklist` },
@@ -28,28 +43,52 @@ export const screens = [
         isEmpty: true,
         setUp: createHourlyCaregiver,
         async interact({ page, t }) {
-            await page.getByRole('button', { name: t('payroll.hours.startShift') }).click();
+            await page
+                .getByRole('button', { name: t('payroll.hours.startShift') })
+                .click();
             await page.getByTestId('shift-row').waitFor();
         },
     },
-    { name: 'hours-unlinked', path: '/hours', role: 'caregiver', isEmpty: true },
+    {
+        name: 'hours-unlinked',
+        path: '/hours',
+        role: 'caregiver',
+        isEmpty: true,
+    },
     {
         name: 'shift',
         path: `${HOURLY_PATH}?month=2026-12`,
-        interact: ({ page }) => page.getByTestId('shift-row').getByRole('button').first().click(),
+        interact: ({ page }) =>
+            page.getByTestId('shift-row').getByRole('button').first().click(),
     },
     { name: 'leave', path: `${LIVE_IN_PATH}?tab=leave` },
     { name: 'leave-new', path: '/hours/new?kind=leave', role: 'caregiver' },
     { name: 'payslips', path: `${LIVE_IN_PATH}?tab=payslips` },
-    { name: 'payslips-empty', path: `${HOURLY_PATH}?tab=payslips`, isEmpty: true, setUp: createHourlyCaregiver },
+    {
+        name: 'payslips-empty',
+        path: `${HOURLY_PATH}?tab=payslips`,
+        isEmpty: true,
+        setUp: createHourlyCaregiver,
+    },
     {
         name: 'payslip-hourly',
         path: `${HOURLY_PATH}/payroll`,
         isEmpty: true,
         async setUp({ circle }) {
             const caregiverId = await createHourlyCaregiver({ circle });
-            await createApprovedShifts(circle, buildDecemberShiftInputs(caregiverId));
-            await postRecord(circle.caregiver, '/shifts', buildShiftInput(caregiverId, '2026-12-30 08:00', '2026-12-30 16:00'));
+            await createApprovedShifts(
+                circle,
+                buildDecemberShiftInputs(caregiverId),
+            );
+            await postRecord(
+                circle.caregiver,
+                '/shifts',
+                buildShiftInput(
+                    caregiverId,
+                    '2026-12-30 08:00',
+                    '2026-12-30 16:00',
+                ),
+            );
         },
     },
     { name: 'payslip-monthly', path: `${LIVE_IN_PATH}/payroll` },
@@ -57,8 +96,14 @@ export const screens = [
     {
         name: 'payslip-share',
         path: `${HOURLY_PATH}/payroll?month=2026-11`,
-        interact: ({ page, t }) => page.getByRole('button', { name: t('payroll.payslip.share') }).click(),
+        interact: ({ page, t }) =>
+            page
+                .getByRole('button', { name: t('payroll.payslip.share') })
+                .click(),
     },
-    { name: 'adjustment', path: `${LIVE_IN_PATH}/payroll/adjustment?month=2026-12` },
+    {
+        name: 'adjustment',
+        path: `${LIVE_IN_PATH}/payroll/adjustment?month=2026-12`,
+    },
     { name: 'base-pay', path: `${LIVE_IN_PATH}/payroll/base?month=2026-12` },
 ];

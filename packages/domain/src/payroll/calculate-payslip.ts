@@ -95,8 +95,16 @@ export function isAddition(adjustment: Adjustment): boolean {
 }
 
 /** Hourly pay has no line for leave, so the admin is prompted to add one. */
-export function isLeavePayMissing({ terms, workTime, adjustments }: PayslipCalculation): boolean {
-    return terms.payType === 'hourly' && workTime.leaveDays > 0 && !adjustments.some(({ isLeavePay }) => isLeavePay);
+export function isLeavePayMissing({
+    terms,
+    workTime,
+    adjustments,
+}: PayslipCalculation): boolean {
+    return (
+        terms.payType === 'hourly' &&
+        workTime.leaveDays > 0 &&
+        !adjustments.some(({ isLeavePay }) => isLeavePay)
+    );
 }
 
 /** The one pay calculation: the app previews it, and the server stores its own result. */

@@ -109,7 +109,8 @@ export function listRepeatableAdjustments(
         addMonths(calculation.month, -1),
     );
     return ((final ?? draft)?.adjustments ?? []).filter(
-        ({ kind, amount, label, isLeavePay }) => !isLeavePay &&
+        ({ kind, amount, label, isLeavePay }) =>
+            !isLeavePay &&
             kind !== 'advance' &&
             amount > 0 &&
             !calculation.adjustments.some(
@@ -120,10 +121,20 @@ export function listRepeatableAdjustments(
 }
 
 /** Puts `next` in the place of `previous`, or at the end if that is absent. Without `next`, removes `previous`. */
-export function replaceAdjustment(adjustments: readonly Adjustment[], previous?: Adjustment, next?: Adjustment): Adjustment[] {
+export function replaceAdjustment(
+    adjustments: readonly Adjustment[],
+    previous?: Adjustment,
+    next?: Adjustment,
+): Adjustment[] {
     const result = [...adjustments];
-    const index = result.findIndex((adjustment) => isDeepEqual(adjustment, previous));
-    result.splice(index < 0 ? result.length : index, 1, ...(next ? [next] : []));
+    const index = result.findIndex((adjustment) =>
+        isDeepEqual(adjustment, previous),
+    );
+    result.splice(
+        index < 0 ? result.length : index,
+        1,
+        ...(next ? [next] : []),
+    );
     return result;
 }
 

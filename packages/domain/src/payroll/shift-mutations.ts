@@ -30,7 +30,9 @@ import { SHIFT_KINDS, WORK_KINDS, type Shift } from './records';
 import {
     assertHoursAccess,
     assertNoOverlap,
-    assertValidDuration, canDeleteShift } from './shift-rules';
+    assertValidDuration,
+    canDeleteShift,
+} from './shift-rules';
 import { listLeaveDates, suggestShiftKind, toDateSpan } from './shift-time';
 
 const referenceFields = { id: createIdField(), caregiverId: createIdField() };
@@ -157,7 +159,10 @@ const { remove, restore } = defineDeletionMutations({
     path: '/shifts',
     permission: 'shifts.log',
     assertAllowed(shift, { actor }) {
-        if (!canDeleteShift(actor, shift)) throw createAccessError(`member "${actor.id}" may not delete or restore shift "${shift.id}"`);
+        if (!canDeleteShift(actor, shift))
+            throw createAccessError(
+                `member "${actor.id}" may not delete or restore shift "${shift.id}"`,
+            );
     },
 });
 

@@ -22,7 +22,9 @@ export function assertHoursAccess(actor: Member, caregiverId: string): void {
 
 /** An approved shift counts towards pay or leave, so only an admin deletes or restores it. */
 export function canDeleteShift(actor: Member, shift: Shift): boolean {
-    return shift.state === 'approved' ? hasPermission(actor.role, 'payroll.manage') : canAccessHours(actor, shift.caregiverId);
+    return shift.state === 'approved'
+        ? hasPermission(actor.role, 'payroll.manage')
+        : canAccessHours(actor, shift.caregiverId);
 }
 
 /** Lists the caregiver's finished work shifts that start within `span`, all leave, and the running shift. */

@@ -1,5 +1,7 @@
 import { sortBy } from '../collections';
-import { addDays, countDaysBetween,
+import {
+    addDays,
+    countDaysBetween,
     getMonthEnd,
     getMonthStart,
     getWeekday,
@@ -11,7 +13,10 @@ import { addDays, countDaysBetween,
 import {
     fromEpochMs,
     getDayStart,
-    toInstant, toLocalDate, toLocalDateTime, type Instant,
+    toInstant,
+    toLocalDate,
+    toLocalDateTime,
+    type Instant,
 } from '../time/zoned-time';
 import type { Shift, WorkKind } from './records';
 
@@ -122,14 +127,31 @@ export function suggestShiftKind(
 }
 
 /** Returns the times of the latest finished work shift, moved to `date`; without one, 08:00 to 16:00. */
-export function suggestShiftInterval(shifts: readonly Shift[], date: LocalDate, timezone: string): ClosedInterval {
-    const latest = sortBy(shifts, (shift) => shift.start, 'desc').find((shift) => shift.end && shift.kind !== 'leave');
-    if (!latest?.end) return { start: toInstant(date, '08:00', timezone), end: toInstant(date, '16:00', timezone) };
+export function suggestShiftInterval(
+    shifts: readonly Shift[],
+    date: LocalDate,
+    timezone: string,
+): ClosedInterval {
+    const latest = sortBy(shifts, (shift) => shift.start, 'desc').find(
+        (shift) => shift.end && shift.kind !== 'leave',
+    );
+    if (!latest?.end)
+        return {
+            start: toInstant(date, '08:00', timezone),
+            end: toInstant(date, '16:00', timezone),
+        };
 
-    const dayOffset = countDaysBetween(toLocalDate(latest.start, timezone), date);
+    const dayOffset = countDaysBetween(
+        toLocalDate(latest.start, timezone),
+        date,
+    );
     const moveInstant = (instant: Instant): Instant => {
         const wallTime = toLocalDateTime(instant, timezone);
-        return toInstant(addDays(wallTime.date, dayOffset), wallTime.time, timezone);
+        return toInstant(
+            addDays(wallTime.date, dayOffset),
+            wallTime.time,
+            timezone,
+        );
     };
     return { start: moveInstant(latest.start), end: moveInstant(latest.end) };
 }

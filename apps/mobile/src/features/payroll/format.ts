@@ -1,4 +1,8 @@
-import type { CaregiverDocument, PayTerms, ShiftKind } from '@marva/domain/payroll/records';
+import type {
+    CaregiverDocument,
+    PayTerms,
+    ShiftKind,
+} from '@marva/domain/payroll/records';
 import { toDateSpan, type Interval } from '@marva/domain/payroll/shift-time';
 import type { Formatter } from '../../i18n/formatter';
 
@@ -7,33 +11,60 @@ export function formatDuration({ t }: Formatter, minuteCount: number): string {
     const hours = Math.floor(minuteCount / 60);
     const minutes = minuteCount % 60;
     if (minutes === 0) return t('payroll.duration.hours', { hours });
-    return t(hours === 0 ? 'payroll.duration.minutes' : 'payroll.duration.both', { hours, minutes });
+    return t(
+        hours === 0 ? 'payroll.duration.minutes' : 'payroll.duration.both',
+        { hours, minutes },
+    );
 }
 
-export function formatPercent({ formatNumber, isolateLtr }: Formatter, percent: number): string {
+export function formatPercent(
+    { formatNumber, isolateLtr }: Formatter,
+    percent: number,
+): string {
     return isolateLtr(`${formatNumber(percent)}%`);
 }
 
 /** `₪40.00 per hour`. */
-export function formatBaseRate({ t, formatMoney }: Formatter, { payType, baseRate }: Pick<PayTerms, 'payType' | 'baseRate'>): string {
-    return t(`payroll.ratePer.${payType === 'hourly' ? 'hour' : 'month'}`, { rate: formatMoney(baseRate) });
+export function formatBaseRate(
+    { t, formatMoney }: Formatter,
+    { payType, baseRate }: Pick<PayTerms, 'payType' | 'baseRate'>,
+): string {
+    return t(`payroll.ratePer.${payType === 'hourly' ? 'hour' : 'month'}`, {
+        rate: formatMoney(baseRate),
+    });
 }
 
-/** `Mon, 4 Jan` or `Mon, 4 Jan – Tue, 5 Jan`. */
-export function formatShiftDates({ timezone, formatDateWithWeekday }: Formatter, interval: Interval): string {
+/** `Mon, 4 Jan` or `4 Jan – 5 Jan`. */
+export function formatShiftDates(
+    { timezone, formatDate, formatDateWithWeekday }: Formatter,
+    interval: Interval,
+): string {
     const { from, to } = toDateSpan(interval, timezone);
-    return [...new Set([from, to])].map((date) => formatDateWithWeekday(date, 'short')).join(' – ');
+    return from === to ? formatDateWithWeekday(from, 'short') : `${formatDate(from, 'short')} – ${formatDate(to, 'short')}`;
 }
 
 /** `08:00–16:00` or `Since 08:00`; undefined for leave. */
-export function formatShiftTimes({ t, formatTime, formatTimeRange }: Formatter, { start, end, kind }: Interval & { kind?: ShiftKind }): string | undefined {
+export function formatShiftTimes(
+    { t, formatTime, formatTimeRange }: Formatter,
+    { start, end, kind }: Interval & { kind?: ShiftKind },
+): string | undefined {
     if (kind === 'leave') return undefined;
-    return end ? formatTimeRange(start, end) : t('payroll.hours.since', { time: formatTime(start) });
+    return end
+        ? formatTimeRange(start, end)
+        : t('payroll.hours.since', { time: formatTime(start) });
 }
 
-export function formatDocumentExpiry({ t, today, formatDate }: Formatter, { kind, expiryDate }: CaregiverDocument): string {
-    return t(expiryDate < today ? 'payroll.documents.expired' : 'payroll.documents.expires', {
-        document: t(`payroll.documents.${kind}`),
-        date: formatDate(expiryDate),
-    });
+export function formatDocumentExpiry(
+    { t, today, formatDate }: Formatter,
+    { kind, expiryDate }: CaregiverDocument,
+): string {
+    return t(
+        expiryDate < today
+            ? 'payroll.documents.expired'
+            : 'payroll.documents.expires',
+        {
+            document: t(`payroll.documents.${kind}`),
+            date: formatDate(expiryDate),
+        },
+    );
 }

@@ -1,8 +1,19 @@
 import { pickChangedFields } from '@marva/domain/collections';
-import { addCaregiver, editCaregiver } from '@marva/domain/payroll/caregiver-mutations';
+import {
+    addCaregiver,
+    editCaregiver,
+} from '@marva/domain/payroll/caregiver-mutations';
 import { savePayslip } from '@marva/domain/payroll/payslip-mutations';
-import type { Caregiver, PayslipCalculation, Shift } from '@marva/domain/payroll/records';
-import { editShift, logShift, startShift } from '@marva/domain/payroll/shift-mutations';
+import type {
+    Caregiver,
+    PayslipCalculation,
+    Shift,
+} from '@marva/domain/payroll/records';
+import {
+    editShift,
+    logShift,
+    startShift,
+} from '@marva/domain/payroll/shift-mutations';
 import { suggestShiftKind } from '@marva/domain/payroll/shift-time';
 import type { InputOf } from '@marva/domain/sync/mutation';
 import { v4 as createUuid } from 'uuid';
@@ -12,7 +23,10 @@ import { submitMutation } from '../sync/mutations';
 export type CaregiverInput = InputOf<typeof addCaregiver>;
 
 /** Adds a caregiver, or sends the fields of `original` that `input` changes. */
-export function saveCaregiver(input: CaregiverInput, original?: Caregiver): Promise<void> {
+export function saveCaregiver(
+    input: CaregiverInput,
+    original?: Caregiver,
+): Promise<void> {
     if (!original) return submitMutation(addCaregiver, input);
     const patch = pickChangedFields(original, input, [
         ['payType', 'baseRate'],
@@ -21,28 +35,51 @@ export function saveCaregiver(input: CaregiverInput, original?: Caregiver): Prom
     return submitMutation(editCaregiver, { ...patch, id: original.id });
 }
 
-/** Logs a shift, or sends the fields of `original` that `input` changes. */
-export function saveShift(input: InputOf<typeof logShift>, original?: Shift): Promise<void> {
-    if (!original) return submitMutation(logShift, input);
+/** Sends the fields of `original` that `input` changes. */
+export function saveShiftChanges(input: InputOf<typeof editShift>, original: Shift): Promise<void> {
     return submitMutation(editShift, { ...pickChangedFields(original, input, [['start', 'end']]), id: original.id });
 }
 
+export function saveShift(input: InputOf<typeof logShift>, original?: Shift): Promise<void> {
+    return original ? saveShiftChanges(input, original) : submitMutation(logShift, input);
+}
+
 export function startShiftNow(caregiverId: string): Promise<void> {
-    return submitMutation(startShift, { id: createUuid(), caregiverId, start: getNow() });
+    return submitMutation(startShift, {
+        id: createUuid(),
+        caregiverId,
+        start: getNow(),
+    });
 }
 
 /** A kind that was only suggested from the start is suggested again from the whole shift. */
-export function endShiftNow(shift: Shift, restWeekday: number, timezone: string): Promise<void> {
+export function endShiftNow(
+    shift: Shift,
+    restWeekday: number,
+    timezone: string,
+): Promise<void> {
     const end = getNow();
-    const isKindSuggested = shift.kind === suggestShiftKind(shift, restWeekday, timezone);
+    const isKindSuggested =
+        shift.kind === suggestShiftKind(shift, restWeekday, timezone);
     return submitMutation(editShift, {
         id: shift.id,
         end,
-        kind: isKindSuggested ? suggestShiftKind({ ...shift, end }, restWeekday, timezone) : undefined,
+        kind: isKindSuggested
+            ? suggestShiftKind({ ...shift, end }, restWeekday, timezone)
+            : undefined,
     });
 }
 
 /** Has the server calculate and store a month with the adjustments of `calculation`. Without `draftId`, the draft is new. */
-export function saveDraft({ caregiverId, month, adjustments, basePay }: PayslipCalculation, draftId: string = createUuid()): Promise<void> {
-    return submitMutation(savePayslip, { id: draftId, caregiverId, month, adjustments, basePay });
+export function saveDraft(
+    { caregiverId, month, adjustments, basePay }: PayslipCalculation,
+    draftId: string = createUuid(),
+): Promise<void> {
+    return submitMutation(savePayslip, {
+        id: draftId,
+        caregiverId,
+        month,
+        adjustments,
+        basePay,
+    });
 }

@@ -21,27 +21,42 @@ const PAYSLIP_STYLES = new SafeHtml(`<style>
 
 function renderSection(title: string, rows: PayslipRow[]): SafeHtml {
     return renderHtml`<h2>${title}</h2><table>${rows.map(
-        (row) => renderHtml`<tr class="${row.isTotal && 'total'} ${row.isOverdrawn && 'overdrawn'}">
+        (
+            row,
+        ) => renderHtml`<tr class="${row.isTotal && 'total'} ${row.isOverdrawn && 'overdrawn'}">
             <td><bdi>${row.label}</bdi></td><td class="caption">${row.detail}</td><td class="amount">${row.value}</td>
         </tr>`,
     )}</table>`;
 }
 
 /** Returns the caregiver's copy of `payslip` as HTML, in the language of `formatter`. */
-export function renderPayslipDocument(formatter: Formatter, payslip: PayslipCalculation, status: PayslipStatus): string {
+export function renderPayslipDocument(
+    formatter: Formatter,
+    payslip: PayslipCalculation,
+    status: PayslipStatus,
+): string {
     const { t, locale, joinParts, formatMoney, formatMonth } = formatter;
     const rows = buildPayslipRows(formatter, payslip);
     return renderDocument({
         locale,
-        title: joinParts(t('payroll.payslip.title'), formatMonth(payslip.month)),
-        subtitle: joinParts(t('payroll.document.careOf', { name: payslip.patientName }), t(`payroll.payslip.statuses.${status}`)),
+        title: joinParts(
+            t('payroll.payslip.title'),
+            formatMonth(payslip.month),
+        ),
+        subtitle: joinParts(
+            t('payroll.document.careOf', { name: payslip.patientName }),
+            t(`payroll.payslip.statuses.${status}`),
+        ),
         body: renderHtml`${PAYSLIP_STYLES}
             <div class="summary">
                 <div><strong><bdi>${payslip.caregiverName}</bdi></strong>${formatBaseRate(formatter, payslip.terms)}</div>
                 <div class="amount"><strong>${formatMoney(payslip.amountDue)}</strong>${t('payroll.rows.amountDue')}</div>
             </div>
             ${renderSection(t('payroll.document.pay'), rows.pay)}
-            ${renderSection(t('payroll.document.employer'), rows.employer.filter((row) => !row.isTotal))}
+            ${renderSection(
+                t('payroll.document.employer'),
+                rows.employer.filter((row) => !row.isTotal),
+            )}
             ${renderSection(t('payroll.tabs.leave'), rows.leave)}
             <div class="signatures caption">
                 <p>${t('payroll.document.paidOn')}</p><p>${t('payroll.document.employerSignature')}</p><p>${t('payroll.document.caregiverSignature')}</p>

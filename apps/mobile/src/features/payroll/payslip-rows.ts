@@ -1,6 +1,13 @@
 import type { Amount } from '@marva/domain/money';
-import { countMonthDays, isAddition } from '@marva/domain/payroll/calculate-payslip';
-import type { Adjustment, PayLine, PayslipCalculation } from '@marva/domain/payroll/records';
+import {
+    countMonthDays,
+    isAddition,
+} from '@marva/domain/payroll/calculate-payslip';
+import type {
+    Adjustment,
+    PayLine,
+    PayslipCalculation,
+} from '@marva/domain/payroll/records';
 import type { Formatter } from '../../i18n/formatter';
 import { formatDuration, formatPercent } from './format';
 
@@ -18,54 +25,98 @@ export interface PayslipRow {
 }
 
 /** Users choose `unpaid` in place of typing a negative addition, since a phone's decimal keypad has no minus sign. */
-export const ADJUSTMENT_TYPES = ['addition', 'advance', 'deduction', 'unpaid'] as const;
+export const ADJUSTMENT_TYPES = [
+    'addition',
+    'advance',
+    'deduction',
+    'unpaid',
+] as const;
 export type AdjustmentType = (typeof ADJUSTMENT_TYPES)[number];
 
-export function getAdjustmentType({ kind, amount }: Adjustment): AdjustmentType {
+export function getAdjustmentType({
+    kind,
+    amount,
+}: Adjustment): AdjustmentType {
     return amount < 0 ? 'unpaid' : kind;
 }
 
-function buildLineRow(formatter: Formatter, { kind, unit, quantity, rate, amount }: PayLine, monthDayCount: number): PayslipRow {
+function buildLineRow(
+    formatter: Formatter,
+    { kind, unit, quantity, rate, amount }: PayLine,
+    monthDayCount: number,
+): PayslipRow {
     const { t, formatMoney } = formatter;
-    const formatProduct = (factor: string): string => t('payroll.rows.product', { quantity: factor, rate: formatMoney(rate) });
+    const formatProduct = (factor: string): string =>
+        t('payroll.rows.product', {
+            quantity: factor,
+            rate: formatMoney(rate),
+        });
     const detailFormats: Record<PayLine['unit'], () => string> = {
         minute: () => formatProduct(formatDuration(formatter, quantity)),
         day: () => formatProduct(t('payroll.dayCount', { count: quantity })),
         calendarDay: () =>
             quantity === monthDayCount
                 ? t('payroll.rows.fullMonth')
-                : formatProduct(t('payroll.rows.dayShare', { days: quantity, total: monthDayCount })),
+                : formatProduct(
+                      t('payroll.rows.dayShare', {
+                          days: quantity,
+                          total: monthDayCount,
+                      }),
+                  ),
         fixed: () => t('payroll.rows.fixedBase', { rate: formatMoney(rate) }),
     };
     return {
         name: kind,
-        label: unit === 'day' ? t(kind === 'holiday' ? 'payroll.rows.holidayDays' : 'payroll.rows.restDays') : t(`payroll.rows.${kind}`),
+        label:
+            unit === 'day'
+                ? t(
+                      kind === 'holiday'
+                          ? 'payroll.rows.holidayDays'
+                          : 'payroll.rows.restDays',
+                  )
+                : t(`payroll.rows.${kind}`),
         detail: detailFormats[unit](),
         value: formatMoney(amount),
     };
 }
 
 /** Returns the caregiver's pay, the employer's contributions and the leave figures of `payslip`. */
-export function buildPayslipRows(formatter: Formatter, payslip: PayslipCalculation): Record<'pay' | 'employer' | 'leave', PayslipRow[]> {
+export function buildPayslipRows(
+    formatter: Formatter,
+    payslip: PayslipCalculation,
+): Record<'pay' | 'employer' | 'leave', PayslipRow[]> {
     const { t, formatMoney, formatNumber } = formatter;
     const { terms, adjustments } = payslip;
-    const buildTotalRow = (name: 'gross' | 'net' | 'amountDue' | 'totalCost'): PayslipRow => ({
+    const buildTotalRow = (
+        name: 'gross' | 'net' | 'amountDue' | 'totalCost',
+    ): PayslipRow => ({
         name,
         label: t(`payroll.rows.${name}`),
         value: formatMoney(payslip[name]),
         isTotal: true,
     });
-    const buildPercentRow = (name: 'employeeDeduct' | 'employerSs' | 'setAside', percent: number, amount: Amount): PayslipRow => ({
+    const buildPercentRow = (
+        name: 'employeeDeduct' | 'employerSs' | 'setAside',
+        percent: number,
+        amount: Amount,
+    ): PayslipRow => ({
         name,
         label: t(`payroll.rows.${name}`),
-        detail: t(name === 'setAside' ? 'payroll.rows.percentOfBase' : 'payroll.rows.percentOfGross', { percent: formatPercent(formatter, percent) }),
+        detail: t(
+            name === 'setAside'
+                ? 'payroll.rows.percentOfBase'
+                : 'payroll.rows.percentOfGross',
+            { percent: formatPercent(formatter, percent) },
+        ),
         value: formatMoney(amount),
     });
     const listAdjustmentRows = (isInGross: boolean): PayslipRow[] =>
         adjustments.flatMap((adjustment, adjustmentIndex) => {
             if (isAddition(adjustment) !== isInGross) return [];
             const { label, amount } = adjustment;
-            const typeName = t(`payroll.adjustments.types.${getAdjustmentType(adjustment)}`);
+            const typeName = t(
+                `payroll.adjustments.types.${getAdjustmentType(adjustment)}`,
+            );
             return {
                 name: `adjustment-${adjustmentIndex}`,
                 label,
@@ -78,22 +129,49 @@ export function buildPayslipRows(formatter: Formatter, payslip: PayslipCalculati
     const withheldRows = listAdjustmentRows(false);
     return {
         pay: [
-            ...payslip.lines.map((line) => buildLineRow(formatter, line, countMonthDays(payslip.month))),
+            ...payslip.lines.map((line) =>
+                buildLineRow(formatter, line, countMonthDays(payslip.month)),
+            ),
             ...listAdjustmentRows(true),
             buildTotalRow('gross'),
-            buildPercentRow('employeeDeduct', terms.employeeDeductPct, -payslip.employeeDeduct),
+            buildPercentRow(
+                'employeeDeduct',
+                terms.employeeDeductPct,
+                -payslip.employeeDeduct,
+            ),
             buildTotalRow('net'),
             ...withheldRows,
             ...(withheldRows.length > 0 ? [buildTotalRow('amountDue')] : []),
         ],
         employer: [
-            buildPercentRow('employerSs', terms.employerSsPct, payslip.employerSs),
-            ...(terms.setAsidePct ? [buildPercentRow('setAside', terms.setAsidePct, payslip.setAside)] : []),
+            buildPercentRow(
+                'employerSs',
+                terms.employerSsPct,
+                payslip.employerSs,
+            ),
+            ...(terms.setAsidePct
+                ? [
+                      buildPercentRow(
+                          'setAside',
+                          terms.setAsidePct,
+                          payslip.setAside,
+                      ),
+                  ]
+                : []),
             buildTotalRow('totalCost'),
         ],
         leave: [
-            { name: 'leaveDays', label: t('payroll.rows.leaveDays'), value: formatNumber(payslip.workTime.leaveDays) },
-            { name: 'leaveBalance', label: t('payroll.rows.leaveBalance'), value: formatNumber(payslip.leaveBalance), isOverdrawn: payslip.leaveBalance < 0 },
+            {
+                name: 'leaveDays',
+                label: t('payroll.rows.leaveDays'),
+                value: formatNumber(payslip.workTime.leaveDays),
+            },
+            {
+                name: 'leaveBalance',
+                label: t('payroll.rows.leaveBalance'),
+                value: formatNumber(payslip.leaveBalance),
+                isOverdrawn: payslip.leaveBalance < 0,
+            },
         ],
     };
 }

@@ -1,18 +1,41 @@
 import { sortBy } from '@marva/domain/collections';
 import { calculatePayslip } from '@marva/domain/payroll/calculate-payslip';
-import { findMonthPayslips, getPayslipExpenseId, type MonthPayslips } from '@marva/domain/payroll/payslip-history';
-import type { Caregiver, CaregiverProfile, Payslip, PayslipCalculation } from '@marva/domain/payroll/records';
-import { countPremiumDays, getShiftWindow } from '@marva/domain/payroll/work-time';
+import {
+    findMonthPayslips,
+    getPayslipExpenseId,
+    type MonthPayslips,
+} from '@marva/domain/payroll/payslip-history';
+import type {
+    Caregiver,
+    CaregiverProfile,
+    Payslip,
+    PayslipCalculation,
+} from '@marva/domain/payroll/records';
+import {
+    countPremiumDays,
+    getShiftWindow,
+} from '@marva/domain/payroll/work-time';
 import { getMonthStart, type LocalMonth } from '@marva/domain/time/local-date';
 import { useMemo } from 'react';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useCircle } from '../circles/queries';
-import { useRecord, useRecordHistory, useRecords, type HistoryStatus, type ViewRecord } from '../sync/queries';
+import {
+    useRecord,
+    useRecordHistory,
+    useRecords,
+    type HistoryStatus,
+    type ViewRecord,
+} from '../sync/queries';
 
 export type ShiftView = ViewRecord<'shift'>;
 
-function sortCaregivers<Item extends CaregiverProfile>(items: readonly Item[]): Item[] {
-    return sortBy(items, ({ active, name, id }) => `${Number(!active)}${name}${id}`);
+function sortCaregivers<Item extends CaregiverProfile>(
+    items: readonly Item[],
+): Item[] {
+    return sortBy(
+        items,
+        ({ active, name, id }) => `${Number(!active)}${name}${id}`,
+    );
 }
 
 /** Active caregivers first, then by name. */
@@ -28,18 +51,26 @@ export function useCaregiverProfiles(): CaregiverProfile[] {
 }
 
 /** The profile with `caregiverId`, or the first one when it is absent. */
-export function useCaregiverProfile(caregiverId: string | undefined): CaregiverProfile | undefined {
+export function useCaregiverProfile(
+    caregiverId: string | undefined,
+): CaregiverProfile | undefined {
     return useCaregiverProfiles().find(({ id }) => id === (caregiverId ?? id));
 }
 
 /** The caregiver's shifts on this device, unordered. */
 export function useShifts(caregiverId: string): ShiftView[] {
     const shifts = useRecords('shift');
-    return useMemo(() => shifts.filter((shift) => shift.caregiverId === caregiverId), [shifts, caregiverId]);
+    return useMemo(
+        () => shifts.filter((shift) => shift.caregiverId === caregiverId),
+        [shifts, caregiverId],
+    );
 }
 
 /** Loads the shifts that `month` needs beyond the device cache. */
-export function useShiftHistory(caregiverId: string, month: LocalMonth): HistoryStatus {
+export function useShiftHistory(
+    caregiverId: string,
+    month: LocalMonth,
+): HistoryStatus {
     return useRecordHistory('shift', { ...getShiftWindow(month), caregiverId });
 }
 
@@ -47,34 +78,75 @@ export function useShiftHistory(caregiverId: string, month: LocalMonth): History
 export function usePayslips(caregiverId: string): Payslip[] {
     const payslips = useRecords('payslip');
     return useMemo(
-        () => sortBy(payslips.filter((payslip) => payslip.caregiverId === caregiverId), ({ month, createdAt }) => month + createdAt, 'desc'),
+        () =>
+            sortBy(
+                payslips.filter(
+                    (payslip) => payslip.caregiverId === caregiverId,
+                ),
+                ({ month, createdAt }) => month + createdAt,
+                'desc',
+            ),
         [payslips, caregiverId],
     );
 }
 
 /** The month's stored payslips, and its calculation from the current shifts and terms with the draft's adjustments. */
-export function usePayrollMonth(caregiver: Caregiver, month: LocalMonth): MonthPayslips & { calculation: PayslipCalculation } {
+export function usePayrollMonth(
+    caregiver: Caregiver,
+    month: LocalMonth,
+): MonthPayslips & { calculation: PayslipCalculation } {
     const { patientName, timezone } = useCircle();
     const shifts = useShifts(caregiver.id);
     const payslips = usePayslips(caregiver.id);
     return useMemo(() => {
         const { draft, final } = findMonthPayslips(payslips, month);
         const { adjustments, basePay } = draft ?? {};
-        return { draft, final, calculation: calculatePayslip({ caregiver, patientName, month, timezone, shifts, adjustments, basePay }) };
+        return {
+            draft,
+            final,
+            calculation: calculatePayslip({
+                caregiver,
+                patientName,
+                month,
+                timezone,
+                shifts,
+                adjustments,
+                basePay,
+            }),
+        };
     }, [caregiver, month, patientName, payslips, shifts, timezone]);
 }
 
 /** The approved holidays of the current calendar year; null until older shifts have loaded. */
-export function useHolidayCount({ id, restWeekday }: CaregiverProfile): number | null {
+export function useHolidayCount({
+    id,
+    restWeekday,
+}: CaregiverProfile): number | null {
     const { today, timezone } = useFormatter();
     const period = today.slice(0, 4);
     const shifts = useShifts(id);
-    const { isLoading, error } = useRecordHistory('shift', { from: `${period}-01-01`, to: today, caregiverId: id, kind: 'holiday' });
-    return isLoading || error ? null : countPremiumDays(shifts, { kind: 'holiday', period, restWeekday, timezone });
+    const { isLoading, error } = useRecordHistory('shift', {
+        from: `${period}-01-01`,
+        to: today,
+        caregiverId: id,
+        kind: 'holiday',
+    });
+    return isLoading || error
+        ? null
+        : countPremiumDays(shifts, {
+              kind: 'holiday',
+              period,
+              restWeekday,
+              timezone,
+          });
 }
 
 export function useHasExpense(payslip: Payslip): boolean {
     const { today } = useFormatter();
-    useRecordHistory('expense', { from: getMonthStart(payslip.month), to: today, category: 'caregiver' });
+    useRecordHistory('expense', {
+        from: getMonthStart(payslip.month),
+        to: today,
+        category: 'caregiver',
+    });
     return useRecord('expense', getPayslipExpenseId(payslip)) !== undefined;
 }

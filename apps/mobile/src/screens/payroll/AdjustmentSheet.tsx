@@ -5,17 +5,29 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '../../components/form/ChoiceFields';
 import { FormSheet } from '../../components/form/FormSheet';
-import { NumberField, TextField, toNumberText } from '../../components/form/TextField';
+import {
+    NumberField,
+    TextField,
+    toNumberText,
+} from '../../components/form/TextField';
 import { useEntryForm } from '../../components/form/use-entry-form';
 import { saveDraft } from '../../features/payroll/mutations';
-import { ADJUSTMENT_TYPES, getAdjustmentType } from '../../features/payroll/payslip-rows';
+import {
+    ADJUSTMENT_TYPES,
+    getAdjustmentType,
+} from '../../features/payroll/payslip-rows';
 import { usePayrollMonth } from '../../features/payroll/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ScreenProps } from '../../navigation/area';
 import { confirmAction } from '../../stores/feedback-store';
 import { DraftSheet, type DraftFormProps } from './DraftSheet';
 
-function AdjustmentForm({ caregiver, month, subtitle, params }: DraftFormProps & ScreenProps<'PayslipAdjustment'>): ReactNode {
+function AdjustmentForm({
+    caregiver,
+    month,
+    subtitle,
+    params,
+}: DraftFormProps & ScreenProps<'PayslipAdjustment'>): ReactNode {
     const { t } = useFormatter();
     const { draft, calculation } = usePayrollMonth(caregiver, month);
     const [original] = useState(calculation.adjustments[Number(params.index)]);
@@ -25,10 +37,24 @@ function AdjustmentForm({ caregiver, month, subtitle, params }: DraftFormProps &
     const baseListRef = useRef<Adjustment[]>(undefined);
     function saveAdjustment(adjustment?: Adjustment): Promise<void> {
         baseListRef.current ??= calculation.adjustments;
-        return saveDraft({ ...calculation, adjustments: replaceAdjustment(baseListRef.current, original, adjustment) }, draft?.id);
+        return saveDraft(
+            {
+                ...calculation,
+                adjustments: replaceAdjustment(
+                    baseListRef.current,
+                    original,
+                    adjustment,
+                ),
+            },
+            draft?.id,
+        );
     }
     async function deleteAdjustment(): Promise<boolean> {
-        const isConfirmed = await confirmAction({ title: t('payroll.adjustments.deleteTitle'), confirmLabel: t('common.delete'), isDestructive: true });
+        const isConfirmed = await confirmAction({
+            title: t('payroll.adjustments.deleteTitle'),
+            confirmLabel: t('common.delete'),
+            isDestructive: true,
+        });
         if (isConfirmed) await saveAdjustment();
         return isConfirmed;
     }
@@ -37,12 +63,17 @@ function AdjustmentForm({ caregiver, month, subtitle, params }: DraftFormProps &
         defaultValues: {
             type: original ? getAdjustmentType(original) : 'addition',
             amount: toNumberText(original && Math.abs(original.amount)),
-            label: original?.label ?? (isLeavePay ? t('payroll.adjustments.leavePay') : ''),
+            label:
+                original?.label ??
+                (isLeavePay ? t('payroll.adjustments.leavePay') : ''),
         },
         schema: adjustmentSchema,
         buildInput: ({ type, label }, { readNumber }) => ({
             kind: type === 'unpaid' ? 'addition' : type,
-            amount: type === 'unpaid' ? -Math.abs(readNumber('amount')) : readNumber('amount'),
+            amount:
+                type === 'unpaid'
+                    ? -Math.abs(readNumber('amount'))
+                    : readNumber('amount'),
             label: label.trim() || t(`payroll.adjustments.types.${type}`),
             ...(isLeavePay && type === 'addition' && { isLeavePay }),
         }),
@@ -56,7 +87,12 @@ function AdjustmentForm({ caregiver, month, subtitle, params }: DraftFormProps &
             form={form}
             title={t('payroll.adjustments.title')}
             subtitle={subtitle}
-            deleteAction={original && { label: t('payroll.adjustments.delete'), onPress: deleteAdjustment }}
+            deleteAction={
+                original && {
+                    label: t('payroll.adjustments.delete'),
+                    onPress: deleteAdjustment,
+                }
+            }
         >
             <ChoiceField
                 control={control}
@@ -64,14 +100,39 @@ function AdjustmentForm({ caregiver, month, subtitle, params }: DraftFormProps &
                 label={t('payroll.shift.kind')}
                 hint={t(`payroll.adjustments.hints.${type}`)}
                 columnCount={2}
-                choices={ADJUSTMENT_TYPES.map((value) => ({ value, label: t(`payroll.adjustments.types.${value}`) }))}
+                choices={ADJUSTMENT_TYPES.map((value) => ({
+                    value,
+                    label: t(`payroll.adjustments.types.${value}`),
+                }))}
             />
-            <NumberField control={control} name='amount' label={t('payroll.adjustments.amount')} suffix='₪' isLarge />
-            <TextField control={control} name='label' label={t('common.optionalField', { label: t('payroll.adjustments.label') })} hint={t('payroll.adjustments.labelHint')} />
+            <NumberField
+                control={control}
+                name='amount'
+                label={t('payroll.adjustments.amount')}
+                suffix='₪'
+                isLarge
+            />
+            <TextField
+                control={control}
+                name='label'
+                label={t('common.optionalField', {
+                    label: t('payroll.adjustments.label'),
+                })}
+                hint={t('payroll.adjustments.labelHint')}
+            />
         </FormSheet>
     );
 }
 
-export function AdjustmentSheet({ params }: ScreenProps<'PayslipAdjustment'>): ReactNode {
-    return <DraftSheet params={params} renderForm={(props) => <AdjustmentForm {...props} params={params} />} />;
+export function AdjustmentSheet({
+    params,
+}: ScreenProps<'PayslipAdjustment'>): ReactNode {
+    return (
+        <DraftSheet
+            params={params}
+            renderForm={(props) => (
+                <AdjustmentForm {...props} params={params} />
+            )}
+        />
+    );
 }

@@ -1,4 +1,7 @@
-import { buildBaseLine, countMonthDays } from '@marva/domain/payroll/calculate-payslip';
+import {
+    buildBaseLine,
+    countMonthDays,
+} from '@marva/domain/payroll/calculate-payslip';
 import { savePayslip } from '@marva/domain/payroll/payslip-mutations';
 import type { ReactNode } from 'react';
 import { FormSheet } from '../../components/form/FormSheet';
@@ -11,28 +14,45 @@ import { useFormatter } from '../../i18n/use-formatter';
 import type { ScreenProps } from '../../navigation/area';
 import { DraftSheet, type DraftFormProps } from './DraftSheet';
 
-function BasePayForm({ caregiver, month, subtitle }: DraftFormProps): ReactNode {
+function BasePayForm({
+    caregiver,
+    month,
+    subtitle,
+}: DraftFormProps): ReactNode {
     const { t, formatMoney } = useFormatter();
     const newId = useNewId();
     const { draft, calculation } = usePayrollMonth(caregiver, month);
     const suggestion = buildBaseLine(caregiver, month);
     const form = useEntryForm({
-        defaultValues: { basePay: toNumberText(calculation.basePay ?? suggestion.amount) },
+        defaultValues: {
+            basePay: toNumberText(calculation.basePay ?? suggestion.amount),
+        },
         schema: savePayslip.schema,
         buildInput(_values, { readOptionalNumber }) {
             const basePay = readOptionalNumber('basePay');
-            return { ...calculation, id: draft?.id ?? newId, basePay: basePay === suggestion.amount ? null : basePay };
+            return {
+                ...calculation,
+                id: draft?.id ?? newId,
+                basePay: basePay === suggestion.amount ? null : basePay,
+            };
         },
         onSubmit: (input) => submitMutation(savePayslip, input),
     });
     return (
-        <FormSheet form={form} title={t('payroll.rows.base')} subtitle={subtitle}>
+        <FormSheet
+            form={form}
+            title={t('payroll.rows.base')}
+            subtitle={subtitle}
+        >
             <NumberField
                 control={form.control}
                 name='basePay'
                 label={t('payroll.payslip.basePay')}
                 hint={t('payroll.payslip.basePayHint', {
-                    share: t('payroll.rows.dayShare', { days: suggestion.quantity, total: countMonthDays(month) }),
+                    share: t('payroll.rows.dayShare', {
+                        days: suggestion.quantity,
+                        total: countMonthDays(month),
+                    }),
                     amount: formatMoney(suggestion.amount),
                 })}
                 suffix='₪'
@@ -43,6 +63,13 @@ function BasePayForm({ caregiver, month, subtitle }: DraftFormProps): ReactNode 
     );
 }
 
-export function BasePaySheet({ params }: ScreenProps<'PayslipBasePay'>): ReactNode {
-    return <DraftSheet params={params} renderForm={(props) => <BasePayForm {...props} />} />;
+export function BasePaySheet({
+    params,
+}: ScreenProps<'PayslipBasePay'>): ReactNode {
+    return (
+        <DraftSheet
+            params={params}
+            renderForm={(props) => <BasePayForm {...props} />}
+        />
+    );
 }

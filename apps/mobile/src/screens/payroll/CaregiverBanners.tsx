@@ -7,7 +7,11 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { openLaborExpert } from './navigation';
 
-export function DocumentBanners({ caregiver }: { caregiver: Caregiver }): ReactNode {
+export function DocumentBanners({
+    caregiver,
+}: {
+    caregiver: Caregiver;
+}): ReactNode {
     const formatter = useFormatter();
     return listExpiringDocuments(caregiver, formatter.today).map((item) => (
         <Banner
@@ -17,7 +21,11 @@ export function DocumentBanners({ caregiver }: { caregiver: Caregiver }): ReactN
             text={formatDocumentExpiry(formatter, item)}
             action={{
                 label: formatter.t('payroll.documents.update'),
-                onPress: () => openScreen('EditCaregiver', { id: caregiver.id, section: 'documents' }),
+                onPress: () =>
+                    openScreen('EditCaregiver', {
+                        id: caregiver.id,
+                        section: 'documents',
+                    }),
             }}
         />
     ));
@@ -25,5 +33,10 @@ export function DocumentBanners({ caregiver }: { caregiver: Caregiver }): ReactN
 
 export function RatesBanner(): ReactNode {
     const { t } = useFormatter();
-    return <Banner text={t('payroll.checkRates')} action={{ label: t('payroll.askExpert'), onPress: openLaborExpert }} />;
+    return (
+        <Banner
+            text={t('payroll.checkRates')}
+            action={{ label: t('payroll.askExpert'), onPress: openLaborExpert }}
+        />
+    );
 }

@@ -1,4 +1,8 @@
-import { DOCUMENT_KINDS, PAY_TYPES, PREMIUM_UNITS } from '@marva/domain/payroll/records';
+import {
+    DOCUMENT_KINDS,
+    PAY_TYPES,
+    PREMIUM_UNITS,
+} from '@marva/domain/payroll/records';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { ChoiceField, WeekdayField } from '../../components/form/ChoiceFields';
@@ -12,7 +16,10 @@ import { Column, Row } from '../../components/ui/Stack';
 import { Touchable } from '../../components/ui/Touchable';
 import { useFormatter } from '../../i18n/use-formatter';
 import { MIN_TOUCH_SIZE } from '../../styles/theme';
-import { OPTIONAL_NUMBERS, type CaregiverValues } from './caregiver-form-values';
+import {
+    OPTIONAL_NUMBERS,
+    type CaregiverValues,
+} from './caregiver-form-values';
 
 interface FieldsProps {
     control: Control<CaregiverValues>;
@@ -20,7 +27,10 @@ interface FieldsProps {
 
 export function PayFields({ control }: FieldsProps): ReactNode {
     const { t } = useFormatter();
-    const [payType, premiumUnit] = useWatch({ control, name: ['payType', 'premiumUnit'] });
+    const [payType, premiumUnit] = useWatch({
+        control,
+        name: ['payType', 'premiumUnit'],
+    });
     return (
         <>
             <ChoiceField
@@ -28,24 +38,58 @@ export function PayFields({ control }: FieldsProps): ReactNode {
                 name='payType'
                 label={t('payroll.fields.payType')}
                 columnCount={2}
-                choices={PAY_TYPES.map((value) => ({ value, label: t(`payroll.payTypes.${value}`) }))}
+                choices={PAY_TYPES.map((value) => ({
+                    value,
+                    label: t(`payroll.payTypes.${value}`),
+                }))}
             />
             <NumberField
                 control={control}
                 name='baseRate'
-                label={t(payType === 'hourly' ? 'payroll.fields.baseRate' : 'payroll.rows.base')}
+                label={t(
+                    payType === 'hourly'
+                        ? 'payroll.fields.baseRate'
+                        : 'payroll.rows.base',
+                )}
                 hint={t('payroll.form.ratesHint')}
-                suffix={t(`payroll.ratePer.${payType === 'hourly' ? 'hour' : 'month'}`, { rate: '₪' })}
+                suffix={t(
+                    `payroll.ratePer.${payType === 'hourly' ? 'hour' : 'month'}`,
+                    { rate: '₪' },
+                )}
             />
             <FieldPair>
                 {(['restDayRate', 'holidayRate'] as const).map((name) => (
-                    <NumberField key={name} control={control} name={name} label={t(`payroll.fields.${name}`)} hint={t(`payroll.premiumUnits.${premiumUnit}`)} suffix='₪' isFlexible />
+                    <NumberField
+                        key={name}
+                        control={control}
+                        name={name}
+                        label={t(`payroll.fields.${name}`)}
+                        hint={t(`payroll.premiumUnits.${premiumUnit}`)}
+                        suffix='₪'
+                        isFlexible
+                    />
                 ))}
             </FieldPair>
-            <WeekdayField control={control} name='restWeekday' label={t('payroll.fields.restWeekday')} isMultiple={false} />
-            <NumberField control={control} name='leaveDaysPerYear' label={t('payroll.fields.leaveDaysPerYear')} />
+            <WeekdayField
+                control={control}
+                name='restWeekday'
+                label={t('payroll.fields.restWeekday')}
+                isMultiple={false}
+            />
+            <NumberField
+                control={control}
+                name='leaveDaysPerYear'
+                label={t('payroll.fields.leaveDaysPerYear')}
+            />
             {(['employeeDeductPct', 'employerSsPct'] as const).map((name) => (
-                <NumberField key={name} control={control} name={name} label={t(`payroll.fields.${name}`)} hint={t(`payroll.form.${name}Hint`)} suffix='%' />
+                <NumberField
+                    key={name}
+                    control={control}
+                    name={name}
+                    label={t(`payroll.fields.${name}`)}
+                    hint={t(`payroll.form.${name}Hint`)}
+                    suffix='%'
+                />
             ))}
         </>
     );
@@ -59,8 +103,14 @@ export function DocumentFields({ control }: FieldsProps): ReactNode {
             control={control}
             name={kind}
             mode='date'
-            label={t('payroll.documents.validUntil', { document: t(`payroll.documents.${kind}`) })}
-            hint={kind === DOCUMENT_KINDS.at(-1) ? t('payroll.documents.noticeHint') : undefined}
+            label={t('payroll.documents.validUntil', {
+                document: t(`payroll.documents.${kind}`),
+            })}
+            hint={
+                kind === DOCUMENT_KINDS.at(-1)
+                    ? t('payroll.documents.noticeHint')
+                    : undefined
+            }
             placeholder={t('common.notSet')}
             isClearable
         />
@@ -72,17 +122,31 @@ export function OptionalFields({ control }: FieldsProps): ReactNode {
     const { t } = useFormatter();
     const [isExpanded, setIsExpanded] = useState(false);
     const { errors } = useFormState({ control });
-    if (!isExpanded && (errors.endDate || OPTIONAL_NUMBERS.some((name) => errors[name]))) setIsExpanded(true);
+    if (
+        !isExpanded &&
+        (errors.endDate || OPTIONAL_NUMBERS.some((name) => errors[name]))
+    )
+        setIsExpanded(true);
     return (
         <>
             <Divider />
-            <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+            <Touchable
+                aria-expanded={isExpanded}
+                onPress={() => setIsExpanded(!isExpanded)}
+            >
                 <Row style={{ minHeight: MIN_TOUCH_SIZE }}>
                     <Column gap={0} isFlexible>
-                        <AppText variant='section' color='brand'>{t('payroll.form.more')}</AppText>
-                        <AppText variant='caption'>{t('payroll.form.moreHint')}</AppText>
+                        <AppText variant='section' color='brand'>
+                            {t('payroll.form.more')}
+                        </AppText>
+                        <AppText variant='caption'>
+                            {t('payroll.form.moreHint')}
+                        </AppText>
                     </Column>
-                    <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color='brand' />
+                    <Icon
+                        name={isExpanded ? 'chevron-up' : 'chevron-down'}
+                        color='brand'
+                    />
                 </Row>
             </Touchable>
             {isExpanded && (
@@ -93,13 +157,37 @@ export function OptionalFields({ control }: FieldsProps): ReactNode {
                         label={t('payroll.fields.premiumUnit')}
                         hint={t('payroll.form.premiumUnitHint')}
                         columnCount={2}
-                        choices={PREMIUM_UNITS.map((value) => ({ value, label: t(`payroll.premiumUnits.${value}`) }))}
+                        choices={PREMIUM_UNITS.map((value) => ({
+                            value,
+                            label: t(`payroll.premiumUnits.${value}`),
+                        }))}
                     />
-                    <NumberField control={control} name='setAsidePct' label={t('payroll.fields.setAsidePct')} hint={t('payroll.form.setAsidePctHint')} suffix='%' />
-                    <NumberField control={control} name='holidaysPerYear' label={t('payroll.fields.holidaysPerYear')} />
-                    <NumberField control={control} name='priorLeaveDays' label={t('payroll.fields.priorLeaveDays')} />
+                    <NumberField
+                        control={control}
+                        name='setAsidePct'
+                        label={t('payroll.fields.setAsidePct')}
+                        hint={t('payroll.form.setAsidePctHint')}
+                        suffix='%'
+                    />
+                    <NumberField
+                        control={control}
+                        name='holidaysPerYear'
+                        label={t('payroll.fields.holidaysPerYear')}
+                    />
+                    <NumberField
+                        control={control}
+                        name='priorLeaveDays'
+                        label={t('payroll.fields.priorLeaveDays')}
+                    />
                     <DocumentFields control={control} />
-                    <PickerField control={control} name='endDate' mode='date' label={t('payroll.fields.endDate')} placeholder={t('common.notSet')} isClearable />
+                    <PickerField
+                        control={control}
+                        name='endDate'
+                        mode='date'
+                        label={t('payroll.fields.endDate')}
+                        placeholder={t('common.notSet')}
+                        isClearable
+                    />
                 </>
             )}
         </>

@@ -19,7 +19,9 @@ import { PayslipsTab } from './PayslipsTab';
 
 const TABS = ['hours', 'leave', 'payslips'] as const;
 
-export function CaregiverScreen({ params }: ScreenProps<'Caregiver'>): ReactNode {
+export function CaregiverScreen({
+    params,
+}: ScreenProps<'Caregiver'>): ReactNode {
     const formatter = useFormatter();
     const { t, today } = formatter;
     const caregiver = useRecord('caregiver', params.id);
@@ -29,19 +31,33 @@ export function CaregiverScreen({ params }: ScreenProps<'Caregiver'>): ReactNode
             if (isDeleted) openScreen('Caregivers');
         }, [isDeleted]),
     );
-    if (!caregiver) return <MissingRecord title={t('payroll.caregivers.title')} />;
+    if (!caregiver)
+        return <MissingRecord title={t('payroll.caregivers.title')} />;
 
     const tab = TABS.find((value) => value === params.tab) ?? 'hours';
     return (
         <Screen
             title={caregiver.name}
             subtitle={formatBaseRate(formatter, caregiver)}
-            actions={<IconButton icon='create-outline' label={t('payroll.caregivers.edit')} onPress={() => openScreen('EditCaregiver', { id: caregiver.id })} />}
+            actions={
+                <IconButton
+                    icon='create-outline'
+                    label={t('payroll.caregivers.edit')}
+                    onPress={() =>
+                        openScreen('EditCaregiver', { id: caregiver.id })
+                    }
+                />
+            }
             toolbar={
                 <SegmentedControl
-                    choices={TABS.map((value) => ({ value, label: t(`payroll.tabs.${value}`) }))}
+                    choices={TABS.map((value) => ({
+                        value,
+                        label: t(`payroll.tabs.${value}`),
+                    }))}
                     value={tab}
-                    onChange={(value) => openScreen('Caregiver', { ...params, tab: value })}
+                    onChange={(value) =>
+                        openScreen('Caregiver', { ...params, tab: value })
+                    }
                 />
             }
             hasOwnScroll={tab === 'hours'}
@@ -51,7 +67,9 @@ export function CaregiverScreen({ params }: ScreenProps<'Caregiver'>): ReactNode
                     profile={caregiver}
                     header={<DocumentBanners caregiver={caregiver} />}
                     month={parseMonth(params.month) ?? getMonth(today)}
-                    onMonthChange={(month) => openScreen('Caregiver', { ...params, month })}
+                    onMonthChange={(month) =>
+                        openScreen('Caregiver', { ...params, month })
+                    }
                 />
             )}
             {tab === 'leave' && <LeaveTab caregiver={caregiver} />}

@@ -1,43 +1,82 @@
-import { addCaregiver, deleteCaregiver } from '@marva/domain/payroll/caregiver-mutations';
-import { CAREGIVER_ORIGINS, type Caregiver } from '@marva/domain/payroll/records';
+import {
+    addCaregiver,
+    deleteCaregiver,
+} from '@marva/domain/payroll/caregiver-mutations';
+import {
+    CAREGIVER_ORIGINS,
+    type Caregiver,
+} from '@marva/domain/payroll/records';
 import type { ReactNode } from 'react';
 import { ChoiceField, SwitchField } from '../../components/form/ChoiceFields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { PickerField } from '../../components/form/PickerFields';
 import { TextField } from '../../components/form/TextField';
 import { useEditedRecord } from '../../components/form/use-edited-record';
-import { useEntryForm, type EntryForm } from '../../components/form/use-entry-form';
+import {
+    useEntryForm,
+    type EntryForm,
+} from '../../components/form/use-entry-form';
 import { useNewId } from '../../components/form/use-new-id';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { useCircle, useMembers } from '../../features/circles/queries';
 import { saveCaregiver } from '../../features/payroll/mutations';
-import { submitMutation } from '../../features/sync/mutations';
 import { usePayslips } from '../../features/payroll/queries';
+import { submitMutation } from '../../features/sync/mutations';
 import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ScreenProps } from '../../navigation/area';
 import { confirmAction } from '../../stores/feedback-store';
-import { toCaregiverInput, toCaregiverValues, type CaregiverValues } from './caregiver-form-values';
+import {
+    toCaregiverInput,
+    toCaregiverValues,
+    type CaregiverValues,
+} from './caregiver-form-values';
 import { DocumentFields, OptionalFields, PayFields } from './CaregiverFields';
 
-function IdentityFields({ form, caregiver }: { form: EntryForm<CaregiverValues>; caregiver?: Caregiver }): ReactNode {
+function IdentityFields({
+    form,
+    caregiver,
+}: {
+    form: EntryForm<CaregiverValues>;
+    caregiver?: Caregiver;
+}): ReactNode {
     const { t } = useFormatter();
     const { control } = form;
-    const accounts = useMembers().filter(({ id, role }) => role === 'caregiver' || id === caregiver?.userId);
+    const accounts = useMembers().filter(
+        ({ id, role }) => role === 'caregiver' || id === caregiver?.userId,
+    );
 
     function fillName(userId: string | null): void {
         const account = accounts.find(({ id }) => id === userId);
-        if (account && !form.getValues('name')) form.setValue('name', account.displayName, { shouldValidate: true });
+        if (account && !form.getValues('name'))
+            form.setValue('name', account.displayName, {
+                shouldValidate: true,
+            });
     }
     return (
         <>
-            <TextField control={control} name='name' label={t('payroll.fields.name')} autoCapitalize='words' />
+            <TextField
+                control={control}
+                name='name'
+                label={t('payroll.fields.name')}
+                autoCapitalize='words'
+            />
             <ChoiceField<CaregiverValues, string | null>
                 control={control}
                 name='userId'
                 label={t('payroll.fields.userId')}
-                hint={t(accounts.length > 0 ? 'payroll.form.userIdHint' : 'payroll.form.noAccountHint')}
-                choices={[{ value: null, label: t('payroll.form.noAccount') }, ...accounts.map(({ id, displayName }) => ({ value: id, label: displayName }))]}
+                hint={t(
+                    accounts.length > 0
+                        ? 'payroll.form.userIdHint'
+                        : 'payroll.form.noAccountHint',
+                )}
+                choices={[
+                    { value: null, label: t('payroll.form.noAccount') },
+                    ...accounts.map(({ id, displayName }) => ({
+                        value: id,
+                        label: displayName,
+                    })),
+                ]}
                 onSelect={fillName}
             />
             <ChoiceField
@@ -45,30 +84,58 @@ function IdentityFields({ form, caregiver }: { form: EntryForm<CaregiverValues>;
                 name='origin'
                 label={t('payroll.fields.origin')}
                 columnCount={2}
-                choices={CAREGIVER_ORIGINS.map((value) => ({ value, label: t(`payroll.origins.${value}`) }))}
+                choices={CAREGIVER_ORIGINS.map((value) => ({
+                    value,
+                    label: t(`payroll.origins.${value}`),
+                }))}
             />
-            <PickerField control={control} name='startDate' mode='date' label={t('payroll.fields.startDate')} />
-            {caregiver && <SwitchField control={control} name='active' label={t('payroll.fields.active')} hint={t('payroll.form.activeHint')} />}
+            <PickerField
+                control={control}
+                name='startDate'
+                mode='date'
+                label={t('payroll.fields.startDate')}
+            />
+            {caregiver && (
+                <SwitchField
+                    control={control}
+                    name='active'
+                    label={t('payroll.fields.active')}
+                    hint={t('payroll.form.activeHint')}
+                />
+            )}
         </>
     );
 }
 
-function CaregiverForm({ caregiver, isDocumentsOnly }: { caregiver?: Caregiver; isDocumentsOnly?: boolean }): ReactNode {
+function CaregiverForm({
+    caregiver,
+    isDocumentsOnly,
+}: {
+    caregiver?: Caregiver;
+    isDocumentsOnly?: boolean;
+}): ReactNode {
     const { t, today, joinParts } = useFormatter();
     const newId = useNewId();
     const id = caregiver?.id ?? newId;
-    const hasFinalPayslip = usePayslips(id).some(({ state }) => state === 'final');
+    const hasFinalPayslip = usePayslips(id).some(
+        ({ state }) => state === 'final',
+    );
     const form = useEntryForm({
         defaultValues: toCaregiverValues(caregiver, today),
         schema: addCaregiver.schema,
         buildInput: (values, reader) => toCaregiverInput(id, values, reader),
         onSubmit: (input) => saveCaregiver(input, caregiver),
     });
-    const subtitle = joinParts(caregiver?.name, t('payroll.document.careOf', { name: useCircle().patientName }));
+    const subtitle = joinParts(
+        caregiver?.name,
+        t('payroll.document.careOf', { name: useCircle().patientName }),
+    );
 
     async function confirmDeletion(): Promise<boolean> {
         const isConfirmed = await confirmAction({
-            title: t('payroll.caregivers.deleteTitle', { name: caregiver?.name }),
+            title: t('payroll.caregivers.deleteTitle', {
+                name: caregiver?.name,
+            }),
             message: t('payroll.caregivers.deleteMessage'),
             confirmLabel: t('common.delete'),
             isDestructive: true,
@@ -79,7 +146,11 @@ function CaregiverForm({ caregiver, isDocumentsOnly }: { caregiver?: Caregiver; 
 
     if (isDocumentsOnly) {
         return (
-            <FormSheet form={form} title={t('payroll.documents.title')} subtitle={subtitle}>
+            <FormSheet
+                form={form}
+                title={t('payroll.documents.title')}
+                subtitle={subtitle}
+            >
                 <DocumentFields control={form.control} />
             </FormSheet>
         );
@@ -87,9 +158,19 @@ function CaregiverForm({ caregiver, isDocumentsOnly }: { caregiver?: Caregiver; 
     return (
         <FormSheet
             form={form}
-            title={t(caregiver ? 'payroll.caregivers.edit' : 'payroll.caregivers.new')}
+            title={t(
+                caregiver
+                    ? 'payroll.caregivers.edit'
+                    : 'payroll.caregivers.new',
+            )}
             subtitle={subtitle}
-            deleteAction={caregiver && !hasFinalPayslip && { label: t('payroll.caregivers.delete'), onPress: confirmDeletion }}
+            deleteAction={
+                caregiver &&
+                !hasFinalPayslip && {
+                    label: t('payroll.caregivers.delete'),
+                    onPress: confirmDeletion,
+                }
+            }
         >
             <IdentityFields form={form} caregiver={caregiver} />
             <PayFields control={form.control} />
@@ -102,11 +183,16 @@ export function NewCaregiverSheet(): ReactNode {
     return <CaregiverForm />;
 }
 
-export function EditCaregiverSheet({ params }: ScreenProps<'EditCaregiver'>): ReactNode {
+export function EditCaregiverSheet({
+    params,
+}: ScreenProps<'EditCaregiver'>): ReactNode {
     const { t } = useFormatter();
     const caregiver = useEditedRecord(useRecord('caregiver', params.id));
     return caregiver ? (
-        <CaregiverForm caregiver={caregiver} isDocumentsOnly={params.section === 'documents'} />
+        <CaregiverForm
+            caregiver={caregiver}
+            isDocumentsOnly={params.section === 'documents'}
+        />
     ) : (
         <MissingRecord title={t('payroll.caregivers.title')} isSheet />
     );

@@ -1,6 +1,6 @@
+import { sortBy } from '@marva/domain/collections';
 import { getMonthToPay } from '@marva/domain/payroll/payslip-history';
 import { isAwaitingApproval } from '@marva/domain/payroll/work-time';
-import { sortBy } from '@marva/domain/collections';
 import { getMonth } from '@marva/domain/time/local-date';
 import { toLocalDate } from '@marva/domain/time/zoned-time';
 import type { ReactNode } from 'react';
@@ -15,49 +15,102 @@ import { PendingPill, Pill } from '../../components/ui/Pill';
 import { Column } from '../../components/ui/Stack';
 import { useCircle } from '../../features/circles/queries';
 import { formatBaseRate } from '../../features/payroll/format';
-import { useCaregivers, usePayslips, useShifts } from '../../features/payroll/queries';
+import {
+    useCaregivers,
+    usePayslips,
+    useShifts,
+} from '../../features/payroll/queries';
 import type { ViewRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { DocumentBanners } from './CaregiverBanners';
 
-function CaregiverCard({ caregiver }: { caregiver: ViewRecord<'caregiver'> }): ReactNode {
+function CaregiverCard({
+    caregiver,
+}: {
+    caregiver: ViewRecord<'caregiver'>;
+}): ReactNode {
     const formatter = useFormatter();
     const { t, today, timezone, joinParts } = formatter;
     const { id, name, active } = caregiver;
     const shifts = useShifts(id);
-    const awaitingShifts = sortBy(shifts.filter(isAwaitingApproval), (shift) => shift.start);
-    const reviewMonth = awaitingShifts[0] && getMonth(toLocalDate(awaitingShifts[0].start, timezone));
+    const awaitingShifts = sortBy(
+        shifts.filter(isAwaitingApproval),
+        (shift) => shift.start,
+    );
+    const reviewMonth =
+        awaitingShifts[0] &&
+        getMonth(toLocalDate(awaitingShifts[0].start, timezone));
     const month = getMonthToPay(caregiver, usePayslips(id), today);
     return (
         <ListCard testID='caregiver-card'>
             <ListRow
-                leading={<Avatar name={name} size={44} tone={active ? undefined : 'neutral'} />}
+                leading={
+                    <Avatar
+                        name={name}
+                        size={44}
+                        tone={active ? undefined : 'neutral'}
+                    />
+                }
                 title={name}
-                subtitle={joinParts(t(`payroll.origins.${caregiver.origin}`), formatBaseRate(formatter, caregiver))}
+                subtitle={joinParts(
+                    t(`payroll.origins.${caregiver.origin}`),
+                    formatBaseRate(formatter, caregiver),
+                )}
                 onPress={() => openScreen('Caregiver', { id })}
             >
-                {!active && <Pill icon='archive-outline' label={t('payroll.caregivers.inactive')} />}
-                {shifts.some((shift) => !shift.end) && <Pill icon='play' tone='brand' label={t('payroll.states.running')} />}
+                {!active && (
+                    <Pill
+                        icon='archive-outline'
+                        label={t('payroll.caregivers.inactive')}
+                    />
+                )}
+                {shifts.some((shift) => !shift.end) && (
+                    <Pill
+                        icon='play'
+                        tone='brand'
+                        label={t('payroll.states.running')}
+                    />
+                )}
                 {caregiver.isPending && <PendingPill />}
             </ListRow>
             {active && (
-                <Column gap={8} style={{ padding: CARD_PADDING, paddingBottom: 6 }}>
+                <Column
+                    gap={8}
+                    style={{ padding: CARD_PADDING, paddingBottom: 6 }}
+                >
                     <DocumentBanners caregiver={caregiver} />
                     {reviewMonth && (
                         <Banner
                             icon='time-outline'
-                            text={t('payroll.hours.awaiting', { count: awaitingShifts.length })}
-                            action={{ label: t('payroll.hours.review'), onPress: () => openScreen('Caregiver', { id, month: reviewMonth }) }}
+                            text={t('payroll.hours.awaiting', {
+                                count: awaitingShifts.length,
+                            })}
+                            action={{
+                                label: t('payroll.hours.review'),
+                                onPress: () =>
+                                    openScreen('Caregiver', {
+                                        id,
+                                        month: reviewMonth,
+                                    }),
+                            }}
                         />
                     )}
                     <Button
                         isCompact
                         icon='calculator-outline'
-                        label={joinParts(t('payroll.payslip.title'), formatter.formatMonthName(month))}
+                        label={joinParts(
+                            t('payroll.payslip.title'),
+                            formatter.formatMonthName(month),
+                        )}
                         onPress={() => openScreen('Payroll', { id, month })}
                     />
-                    <Button variant='text' icon='list-outline' label={t('payroll.checklist.title')} onPress={() => openScreen('EmployerChecklist', { id })} />
+                    <Button
+                        variant='text'
+                        icon='list-outline'
+                        label={t('payroll.checklist.title')}
+                        onPress={() => openScreen('EmployerChecklist', { id })}
+                    />
                 </Column>
             )}
         </ListCard>
@@ -67,13 +120,27 @@ function CaregiverCard({ caregiver }: { caregiver: ViewRecord<'caregiver'> }): R
 export function CaregiversScreen(): ReactNode {
     const { t } = useFormatter();
     const caregivers = useCaregivers();
-    const addAction = { label: t('payroll.caregivers.add'), onPress: () => openScreen('NewCaregiver') };
+    const addAction = {
+        label: t('payroll.caregivers.add'),
+        onPress: () => openScreen('NewCaregiver'),
+    };
     return (
-        <Screen title={t('payroll.caregivers.title')} subtitle={useCircle().patientName} addAction={caregivers.length > 0 && addAction}>
+        <Screen
+            title={t('payroll.caregivers.title')}
+            subtitle={useCircle().patientName}
+            addAction={caregivers.length > 0 && addAction}
+        >
             {caregivers.length === 0 && (
-                <MessageCard icon='people-outline' title={t('payroll.caregivers.emptyTitle')} message={t('payroll.caregivers.emptyMessage')} actions={[addAction]} />
+                <MessageCard
+                    icon='people-outline'
+                    title={t('payroll.caregivers.emptyTitle')}
+                    message={t('payroll.caregivers.emptyMessage')}
+                    actions={[addAction]}
+                />
             )}
-            {caregivers.map((caregiver) => <CaregiverCard key={caregiver.id} caregiver={caregiver} />)}
+            {caregivers.map((caregiver) => (
+                <CaregiverCard key={caregiver.id} caregiver={caregiver} />
+            ))}
         </Screen>
     );
 }

@@ -34,22 +34,49 @@ type ChecklistItem = keyof typeof ITEM_TILES;
 const ITEMS_BY_GROUP: Record<CaregiverOrigin | 'everyone', ChecklistItem[]> = {
     foreign: ['permit', 'medicalInsurance', 'housing', 'deposit'],
     local: ['terms', 'travel', 'pension', 'liabilityInsurance'],
-    everyone: ['restDay', 'holidays', 'leave', 'sickDays', 'recuperation', 'nationalInsurance'],
+    everyone: [
+        'restDay',
+        'holidays',
+        'leave',
+        'sickDays',
+        'recuperation',
+        'nationalInsurance',
+    ],
 };
 
-export function ChecklistScreen({ params }: ScreenProps<'EmployerChecklist'>): ReactNode {
+export function ChecklistScreen({
+    params,
+}: ScreenProps<'EmployerChecklist'>): ReactNode {
     const { t } = useFormatter();
     const caregiver = useRecord('caregiver', params.id);
     const title = t('payroll.checklist.title');
     if (!caregiver) return <MissingRecord title={title} />;
     return (
-        <Screen title={title} subtitle={caregiver.name} footer={<Button icon='chatbubbles-outline' label={t('payroll.checklist.askExpert')} onPress={openLaborExpert} />}>
+        <Screen
+            title={title}
+            subtitle={caregiver.name}
+            footer={
+                <Button
+                    icon='chatbubbles-outline'
+                    label={t('payroll.checklist.askExpert')}
+                    onPress={openLaborExpert}
+                />
+            }
+        >
             <Banner text={t('payroll.checklist.introduction')} />
             {([caregiver.origin, 'everyone'] as const).map((group) => (
-                <Section key={group} title={t(`payroll.checklist.groups.${group}`)}>
+                <Section
+                    key={group}
+                    title={t(`payroll.checklist.groups.${group}`)}
+                >
                     <ListCard>
                         {ITEMS_BY_GROUP[group].map((item) => (
-                            <ListRow key={item} {...ITEM_TILES[item]} title={t(`payroll.checklist.titles.${item}`)} subtitle={t(`payroll.checklist.hints.${item}`)} />
+                            <ListRow
+                                key={item}
+                                {...ITEM_TILES[item]}
+                                title={t(`payroll.checklist.titles.${item}`)}
+                                subtitle={t(`payroll.checklist.hints.${item}`)}
+                            />
                         ))}
                     </ListCard>
                 </Section>

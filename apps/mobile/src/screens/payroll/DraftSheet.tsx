@@ -13,12 +13,22 @@ export interface DraftFormProps {
 }
 
 /** Resolves the caregiver and month in `params` for a form that edits that month's draft. */
-export function DraftSheet({ params, renderForm }: { params: { id: string; month: string }; renderForm(props: DraftFormProps): ReactNode }): ReactNode {
+export function DraftSheet({
+    params,
+    renderForm,
+}: {
+    params: { id: string; month: string };
+    renderForm(props: DraftFormProps): ReactNode;
+}): ReactNode {
     const { t, joinParts, formatMonth } = useFormatter();
     const caregiver = useRecord('caregiver', params.id);
     const month = parseMonth(params.month);
     return caregiver && month ? (
-        renderForm({ caregiver, month, subtitle: joinParts(caregiver.name, formatMonth(month)) })
+        renderForm({
+            caregiver,
+            month,
+            subtitle: joinParts(caregiver.name, formatMonth(month)),
+        })
     ) : (
         <MissingRecord title={t('payroll.payslip.title')} isSheet />
     );

@@ -15,24 +15,59 @@ interface FigureListProps {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: CARD_PADDING, paddingVertical: 8 },
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 8,
+        minHeight: MIN_TOUCH_SIZE,
+        paddingHorizontal: CARD_PADDING,
+        paddingVertical: 8,
+    },
 });
 
 /** A card of labelled figures, each with its arithmetic. */
-export function FigureList({ rows, getEditHandler }: FigureListProps): ReactNode {
+export function FigureList({
+    rows,
+    getEditHandler,
+}: FigureListProps): ReactNode {
     return (
         <ListCard>
             {rows.map((row) => {
                 const onPress = getEditHandler?.(row);
                 const Container = onPress ? Touchable : View;
                 return (
-                    <Container key={row.name} testID={`figure-${row.name}`} style={styles.row} {...(onPress && { onPress })}>
+                    <Container
+                        key={row.name}
+                        testID={`figure-${row.name}`}
+                        style={styles.row}
+                        {...(onPress && { onPress })}
+                    >
                         <Column gap={0} isFlexible>
-                            <AppText variant={row.isTotal ? 'section' : 'body'} isUserText>{row.label}</AppText>
-                            {row.detail ? <AppText variant='caption'>{row.detail}</AppText> : null}
+                            <AppText
+                                variant={row.isTotal ? 'section' : 'body'}
+                                isUserText
+                            >
+                                {row.label}
+                            </AppText>
+                            {row.detail ? (
+                                <AppText variant='caption'>
+                                    {row.detail}
+                                </AppText>
+                            ) : null}
                         </Column>
-                        {onPress && <Icon name='create-outline' size={16} color='brand' />}
-                        <AppText variant={row.isTotal ? 'section' : 'body'} color={row.isOverdrawn ? 'danger' : 'text'}>{row.value}</AppText>
+                        {onPress && (
+                            <Icon
+                                name='create-outline'
+                                size={16}
+                                color='brand'
+                            />
+                        )}
+                        <AppText
+                            variant={row.isTotal ? 'section' : 'body'}
+                            color={row.isOverdrawn ? 'danger' : 'text'}
+                        >
+                            {row.value}
+                        </AppText>
                     </Container>
                 );
             })}

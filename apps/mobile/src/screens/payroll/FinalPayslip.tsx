@@ -13,10 +13,17 @@ import { stripIsolates } from '../../i18n/bidi';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { confirmAction } from '../../stores/feedback-store';
+import { RatesBanner } from './CaregiverBanners';
 import { FigureList } from './FigureList';
 import { AwaitingShiftsBanner, ChangedHoursBanner } from './PayslipBanners';
 
-export function FinalContent({ payslip, isSuperseded }: { payslip: Payslip; isSuperseded: boolean }): ReactNode {
+export function FinalContent({
+    payslip,
+    isSuperseded,
+}: {
+    payslip: Payslip;
+    isSuperseded: boolean;
+}): ReactNode {
     const formatter = useFormatter();
     const { t, joinParts, formatDateTime } = formatter;
     const getMemberName = useMemberNames();
@@ -28,31 +35,58 @@ export function FinalContent({ payslip, isSuperseded }: { payslip: Payslip; isSu
             <Banner
                 tone='neutral'
                 icon='lock-closed-outline'
-                text={joinParts(t('payroll.payslip.finalizedBy', { name: getMemberName(payslip.finalizedBy) }), finalizedAt && formatDateTime(finalizedAt))}
+                text={joinParts(
+                    t('payroll.payslip.finalizedBy', {
+                        name: getMemberName(payslip.finalizedBy),
+                    }),
+                    finalizedAt && formatDateTime(finalizedAt),
+                )}
             />
             {isSuperseded ? (
                 <Banner
                     tone='warning'
                     icon='swap-horizontal'
                     text={t('payroll.payslip.supersededNote')}
-                    action={{ label: t('payroll.payslip.open'), onPress: () => openScreen('Payroll', { id: caregiverId, month }) }}
+                    action={{
+                        label: t('payroll.payslip.open'),
+                        onPress: () =>
+                            openScreen('Payroll', { id: caregiverId, month }),
+                    }}
                 />
             ) : (
                 <>
-                    {hasExpense && <Banner tone='success' icon='wallet-outline' text={t('payroll.payslip.inExpenses')} />}
-                    <ChangedHoursBanner caregiverId={caregiverId} month={month} />
-                    <AwaitingShiftsBanner caregiverId={caregiverId} month={month} />
+                    {hasExpense && (
+                        <Banner
+                            tone='success'
+                            icon='wallet-outline'
+                            text={t('payroll.payslip.inExpenses')}
+                        />
+                    )}
+                    <ChangedHoursBanner
+                        caregiverId={caregiverId}
+                        month={month}
+                    />
+                    <AwaitingShiftsBanner
+                        caregiverId={caregiverId}
+                        month={month}
+                    />
                 </>
             )}
             <FigureList rows={rows.pay} />
             <FigureList rows={rows.employer} />
-            <FigureList rows={rows.leave} />
+            <FigureList rows={rows.leave} /><RatesBanner />
         </>
     );
 }
 
 /** The actions on a month's effective payslip. */
-export function FinalFooter({ payslip, hasCorrection }: { payslip: Payslip; hasCorrection: boolean }): ReactNode {
+export function FinalFooter({
+    payslip,
+    hasCorrection,
+}: {
+    payslip: Payslip;
+    hasCorrection: boolean;
+}): ReactNode {
     const { t, formatMoney, formatMonth } = useFormatter();
     const canAddExpense = !useHasExpense(payslip) && payslip.totalCost > 0;
     const { id, caregiverId, caregiverName, month } = payslip;
@@ -64,17 +98,35 @@ export function FinalFooter({ payslip, hasCorrection }: { payslip: Payslip; hasC
     async function addExpense(): Promise<void> {
         const isConfirmed = await confirmAction({
             title: t('payroll.payslip.expenseTitle'),
-            message: t('payroll.payslip.expenseMessage', { amount: formatMoney(payslip.totalCost) }),
+            message: t('payroll.payslip.expenseMessage', {
+                amount: formatMoney(payslip.totalCost),
+            }),
             confirmLabel: t('payroll.payslip.expenseConfirm'),
         });
-        const note = stripIsolates(t('payroll.payslip.expenseNote', { name: caregiverName, month: formatMonth(month) }));
+        const note = stripIsolates(
+            t('payroll.payslip.expenseNote', {
+                name: caregiverName,
+                month: formatMonth(month),
+            }),
+        );
         if (isConfirmed) await submitMutation(addPayslipExpense, { id, note });
     }
 
     return (
         <Row style={{ alignItems: 'stretch' }}>
-            <Button variant='outline' isFlexible label={t('payroll.payslip.correct')} onPress={openCorrection} />
-            {canAddExpense && <Button isFlexible label={t('payroll.payslip.addExpense')} onPress={addExpense} />}
+            <Button
+                variant='outline'
+                isFlexible
+                label={t('payroll.payslip.correct')}
+                onPress={openCorrection}
+            />
+            {canAddExpense && (
+                <Button
+                    isFlexible
+                    label={t('payroll.payslip.addExpense')}
+                    onPress={addExpense}
+                />
+            )}
         </Row>
     );
 }

@@ -1,6 +1,14 @@
-import { WORK_KINDS, type CaregiverProfile, type Shift } from '@marva/domain/payroll/records';
+import {
+    WORK_KINDS,
+    type CaregiverProfile,
+    type Shift,
+} from '@marva/domain/payroll/records';
 import { approveShifts } from '@marva/domain/payroll/review-mutations';
-import { isAwaitingApproval, listMonthShifts, sumMonthMinutes } from '@marva/domain/payroll/work-time';
+import {
+    isAwaitingApproval,
+    listMonthShifts,
+    sumMonthMinutes,
+} from '@marva/domain/payroll/work-time';
 import type { LocalMonth } from '@marva/domain/time/local-date';
 import { useMemo, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
@@ -8,7 +16,11 @@ import { getContentStyle } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card, CardSegment } from '../../components/ui/Card';
-import { ErrorCard, LoadingCard, MessageCard } from '../../components/ui/MessageCard';
+import {
+    ErrorCard,
+    LoadingCard,
+    MessageCard,
+} from '../../components/ui/MessageCard';
 import { Column, Row } from '../../components/ui/Stack';
 import { usePermission } from '../../features/circles/queries';
 import { formatDuration } from '../../features/payroll/format';
@@ -29,10 +41,20 @@ interface HoursListProps {
 }
 
 /** The month's time that is approved or awaits approval. */
-function MonthTotals({ shifts, month }: { shifts: Shift[]; month: LocalMonth }): ReactNode {
+function MonthTotals({
+    shifts,
+    month,
+}: {
+    shifts: Shift[];
+    month: LocalMonth;
+}): ReactNode {
     const formatter = useFormatter();
     const { t, timezone } = formatter;
-    const minutes = sumMonthMinutes(shifts.filter((shift) => shift.state !== 'rejected'), month, timezone);
+    const minutes = sumMonthMinutes(
+        shifts.filter((shift) => shift.state !== 'rejected'),
+        month,
+        timezone,
+    );
     const awaitingShifts = shifts.filter(isAwaitingApproval);
     const count = awaitingShifts.length;
     const canReview = usePermission('payroll.manage');
@@ -41,8 +63,14 @@ function MonthTotals({ shifts, month }: { shifts: Shift[]; month: LocalMonth }):
             <Row testID='month-totals' style={{ alignItems: 'flex-start' }}>
                 {WORK_KINDS.map((kind) => (
                     <Column key={kind} gap={0} isFlexible>
-                        <AppText variant='caption' isCentered>{t(`payroll.kinds.${kind}`)}</AppText>
-                        <AppText variant='section' color={minutes[kind] > 0 ? 'text' : 'caption'} isCentered>
+                        <AppText variant='caption' isCentered>
+                            {t(`payroll.kinds.${kind}`)}
+                        </AppText>
+                        <AppText
+                            variant='section'
+                            color={minutes[kind] > 0 ? 'text' : 'caption'}
+                            isCentered
+                        >
                             {formatDuration(formatter, minutes[kind])}
                         </AppText>
                     </Column>
@@ -54,23 +82,37 @@ function MonthTotals({ shifts, month }: { shifts: Shift[]; month: LocalMonth }):
                         isCompact
                         icon='checkmark-done'
                         label={t('payroll.hours.approveAll', { total: count })}
-                        onPress={() => submitMutation(approveShifts, { shifts: awaitingShifts })}
+                        onPress={() =>
+                            submitMutation(approveShifts, {
+                                shifts: awaitingShifts,
+                            })
+                        }
                     />
                 ) : (
-                    <AppText variant='caption' color='warning' isCentered>{t('payroll.hours.awaiting', { count })}</AppText>
+                    <AppText variant='caption' color='warning' isCentered>
+                        {t('payroll.hours.awaiting', { count })}
+                    </AppText>
                 ))}
         </>
     );
 }
 
 /** One caregiver's shifts of a month, under the clock and the month's totals. */
-export function HoursList({ profile, header, month, onMonthChange }: HoursListProps): ReactNode {
+export function HoursList({
+    profile,
+    header,
+    month,
+    onMonthChange,
+}: HoursListProps): ReactNode {
     const { t, timezone } = useFormatter();
     const caregiverId = profile.id;
     const shifts = useShifts(caregiverId);
     const { isLoading, error, retry } = useShiftHistory(caregiverId, month);
     const isComplete = !isLoading && !error;
-    const monthShifts = useMemo(() => listMonthShifts(shifts, month, timezone), [shifts, month, timezone]);
+    const monthShifts = useMemo(
+        () => listMonthShifts(shifts, month, timezone),
+        [shifts, month, timezone],
+    );
     const runningShift = shifts.find((shift) => !shift.end);
     return (
         <FlatList
@@ -80,22 +122,70 @@ export function HoursList({ profile, header, month, onMonthChange }: HoursListPr
             ListHeaderComponent={
                 <Column style={{ paddingBottom: 12 }}>
                     {header}
-                    {(profile.active || runningShift) && <ShiftClock profile={profile} runningShift={runningShift} />}
+                    {(profile.active || runningShift) && (
+                        <ShiftClock
+                            profile={profile}
+                            runningShift={runningShift}
+                        />
+                    )}
                     <Row style={{ alignItems: 'stretch' }}>
-                        <Button variant='outline' isCompact isFlexible icon='add' label={t('payroll.hours.logShift')} onPress={() => openScreen('NewShift', { caregiverId, month })} />
-                        <Button variant='outline' isCompact isFlexible icon='sunny-outline' label={t('payroll.leave.add')} onPress={() => openScreen('NewShift', { caregiverId, month, kind: 'leave' })} />
+                        <Button
+                            variant='outline'
+                            isCompact
+                            isFlexible
+                            icon='add'
+                            label={t('payroll.hours.logShift')}
+                            onPress={() =>
+                                openScreen('NewShift', { caregiverId, month })
+                            }
+                        />
+                        <Button
+                            variant='outline'
+                            isCompact
+                            isFlexible
+                            icon='sunny-outline'
+                            label={t('payroll.leave.add')}
+                            onPress={() =>
+                                openScreen('NewShift', {
+                                    caregiverId,
+                                    month,
+                                    kind: 'leave',
+                                })
+                            }
+                        />
                     </Row>
                     <Card style={{ paddingTop: 4, gap: 8 }}>
                         <MonthStepper month={month} onChange={onMonthChange} />
-                        {isComplete && <MonthTotals shifts={monthShifts} month={month} />}
+                        {isComplete && (
+                            <MonthTotals shifts={monthShifts} month={month} />
+                        )}
                     </Card>
-                    <ChangedHoursBanner caregiverId={caregiverId} month={month} hasLink />
-                    {isLoading ? <LoadingCard /> : error && <ErrorCard error={error} onRetry={retry} />}
+                    <ChangedHoursBanner
+                        caregiverId={caregiverId}
+                        month={month}
+                        hasLink
+                    />
+                    {isLoading ? (
+                        <LoadingCard />
+                    ) : (
+                        error && <ErrorCard error={error} onRetry={retry} />
+                    )}
                 </Column>
             }
-            ListEmptyComponent={isComplete ? <MessageCard icon='time-outline' title={t('payroll.hours.emptyTitle')} message={t('payroll.hours.emptyMessage')} /> : null}
+            ListEmptyComponent={
+                isComplete ? (
+                    <MessageCard
+                        icon='time-outline'
+                        title={t('payroll.hours.emptyTitle')}
+                        message={t('payroll.hours.emptyMessage')}
+                    />
+                ) : null
+            }
             renderItem={({ item, index }) => (
-                <CardSegment isFirst={index === 0} isLast={index === monthShifts.length - 1}>
+                <CardSegment
+                    isFirst={index === 0}
+                    isLast={index === monthShifts.length - 1}
+                >
                     <ShiftRow shift={item} />
                 </CardSegment>
             )}

@@ -6,7 +6,10 @@ import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { MessageCard } from '../../components/ui/MessageCard';
 import { usePermission } from '../../features/circles/queries';
-import { useCaregiverProfile, useCaregiverProfiles } from '../../features/payroll/queries';
+import {
+    useCaregiverProfile,
+    useCaregiverProfiles,
+} from '../../features/payroll/queries';
 import { useRecords } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
@@ -22,7 +25,11 @@ export function HoursEntry(): ReactNode {
             icon='time-outline'
             tone='blue'
             title={t('payroll.tabs.hours')}
-            subtitle={count > 0 ? t('payroll.hours.awaiting', { count }) : t('payroll.hours.entryHint')}
+            subtitle={
+                count > 0
+                    ? t('payroll.hours.awaiting', { count })
+                    : t('payroll.hours.entryHint')
+            }
             onPress={() => openScreen('Hours')}
         />
     );
@@ -38,17 +45,36 @@ export function HoursScreen({ params }: ScreenProps<'Hours'>): ReactNode {
             <Screen title={t('payroll.tabs.hours')}>
                 <MessageCard
                     icon='time-outline'
-                    title={t(isAdmin ? 'payroll.caregivers.emptyTitle' : 'payroll.hours.unlinkedTitle')}
-                    message={t(isAdmin ? 'payroll.caregivers.emptyMessage' : 'payroll.hours.unlinkedMessage')}
-                    actions={[isAdmin && { label: t('payroll.caregivers.add'), onPress: () => openScreen('NewCaregiver') }]}
+                    title={t(
+                        isAdmin
+                            ? 'payroll.caregivers.emptyTitle'
+                            : 'payroll.hours.unlinkedTitle',
+                    )}
+                    message={t(
+                        isAdmin
+                            ? 'payroll.caregivers.emptyMessage'
+                            : 'payroll.hours.unlinkedMessage',
+                    )}
+                    actions={[
+                        isAdmin && {
+                            label: t('payroll.caregivers.add'),
+                            onPress: () => openScreen('NewCaregiver'),
+                        },
+                    ]}
                 />
             </Screen>
         );
     }
 
-    const choices = profiles.filter((item) => item.active || item === profile).map(({ id, name }) => ({ value: id, label: name }));
+    const choices = profiles
+        .filter((item) => item.active || item === profile)
+        .map(({ id, name }) => ({ value: id, label: name }));
     return (
-        <Screen title={t('payroll.tabs.hours')} subtitle={profile.name} hasOwnScroll>
+        <Screen
+            title={t('payroll.tabs.hours')}
+            subtitle={profile.name}
+            hasOwnScroll
+        >
             <HoursList
                 profile={profile}
                 header={
@@ -57,12 +83,16 @@ export function HoursScreen({ params }: ScreenProps<'Hours'>): ReactNode {
                             label={t('payroll.caregivers.title')}
                             choices={choices}
                             selectedValues={[profile.id]}
-                            onSelect={(caregiverId) => openScreen('Hours', { ...params, caregiverId })}
+                            onSelect={(caregiverId) =>
+                                openScreen('Hours', { ...params, caregiverId })
+                            }
                         />
                     )
                 }
                 month={parseMonth(params?.month) ?? getMonth(today)}
-                onMonthChange={(month) => openScreen('Hours', { ...params, month })}
+                onMonthChange={(month) =>
+                    openScreen('Hours', { ...params, month })
+                }
             />
         </Screen>
     );

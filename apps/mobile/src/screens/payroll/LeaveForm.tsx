@@ -1,5 +1,10 @@
 import { logShift } from '@marva/domain/payroll/shift-mutations';
-import { listLeaveDates, MAX_LEAVE_DAYS, toDateSpan, toInterval } from '@marva/domain/payroll/shift-time';
+import {
+    listLeaveDates,
+    MAX_LEAVE_DAYS,
+    toDateSpan,
+    toInterval,
+} from '@marva/domain/payroll/shift-time';
 import { countDaysBetween } from '@marva/domain/time/local-date';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -13,12 +18,18 @@ import { saveShift } from '../../features/payroll/mutations';
 import { useFormatter } from '../../i18n/use-formatter';
 import { ShiftFormSheet, type ShiftFormProps } from './ShiftFormSheet';
 
-export function LeaveForm({ profile, shift, initialDate }: ShiftFormProps): ReactNode {
+export function LeaveForm({
+    profile,
+    shift,
+    initialDate,
+}: ShiftFormProps): ReactNode {
     const { t, timezone, formatWeekday } = useFormatter();
     const newId = useNewId();
     const form = useEntryForm({
         defaultValues: {
-            ...(shift ? toDateSpan(shift, timezone) : { from: initialDate, to: initialDate }),
+            ...(shift
+                ? toDateSpan(shift, timezone)
+                : { from: initialDate, to: initialDate }),
             note: shift?.note ?? '',
         },
         schema: logShift.schema,
@@ -39,21 +50,47 @@ export function LeaveForm({ profile, shift, initialDate }: ShiftFormProps): Reac
     }, [from, getValues, setValue]);
 
     return (
-        <ShiftFormSheet form={form} subject='leave' profile={profile} shift={shift}>
+        <ShiftFormSheet
+            form={form}
+            subject='leave'
+            profile={profile}
+            shift={shift}
+        >
             <FieldPair>
-                <PickerField control={control} name='from' mode='date' label={t('payroll.leave.from')} isFlexible />
-                <PickerField control={control} name='to' mode='date' label={t('payroll.leave.to')} isFlexible />
+                <PickerField
+                    control={control}
+                    name='from'
+                    mode='date'
+                    label={t('payroll.leave.from')}
+                    isFlexible
+                />
+                <PickerField
+                    control={control}
+                    name='to'
+                    mode='date'
+                    label={t('payroll.leave.to')}
+                    isFlexible
+                />
             </FieldPair>
             {from <= to && countDaysBetween(from, to) < MAX_LEAVE_DAYS && (
                 <Banner
                     icon='sunny-outline'
                     text={t('payroll.leave.countHint', {
-                        days: t('payroll.dayCount', { count: listLeaveDates({ from, to }, profile.restWeekday).length }),
+                        days: t('payroll.dayCount', {
+                            count: listLeaveDates(
+                                { from, to },
+                                profile.restWeekday,
+                            ).length,
+                        }),
                         weekday: formatWeekday(profile.restWeekday),
                     })}
                 />
             )}
-            <TextField control={control} name='note' label={t('common.optionalField', { label: t('common.note') })} />
+            <TextField
+                control={control}
+                name='note'
+                label={t('common.optionalField', { label: t('common.note') })}
+            />
         </ShiftFormSheet>
     );
 }

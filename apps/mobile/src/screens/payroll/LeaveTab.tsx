@@ -10,6 +10,7 @@ import { useHolidayCount, useShifts } from '../../features/payroll/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { FigureList } from './FigureList';
+import { ShiftRow } from './ShiftRow';
 
 function HolidayCount({ caregiver }: { caregiver: Caregiver }): ReactNode {
     const { t, today, formatNumber } = useFormatter();
@@ -21,9 +22,21 @@ function HolidayCount({ caregiver }: { caregiver: Caregiver }): ReactNode {
             rows={[
                 {
                     name: 'holidays',
-                    label: t('payroll.leave.holidays', { year: today.slice(0, 4) }),
-                    detail: t(used === null ? 'payroll.leave.holidaysUnavailable' : 'payroll.leave.holidaysDetail'),
-                    value: total === null ? usedText : t('payroll.leave.usedOf', { used: usedText, total }),
+                    label: t('payroll.leave.holidays', {
+                        year: today.slice(0, 4),
+                    }),
+                    detail: t(
+                        used === null
+                            ? 'payroll.leave.holidaysUnavailable'
+                            : 'payroll.leave.holidaysDetail',
+                    ),
+                    value:
+                        total === null
+                            ? usedText
+                            : t('payroll.leave.usedOf', {
+                                  used: usedText,
+                                  total,
+                              }),
                     isOverdrawn: total !== null && (used ?? 0) > total,
                 },
             ]}
@@ -34,17 +47,36 @@ function HolidayCount({ caregiver }: { caregiver: Caregiver }): ReactNode {
 export function LeaveTab({ caregiver }: { caregiver: Caregiver }): ReactNode {
     const { t, today, formatNumber } = useFormatter();
     const { id, leaveDaysPerYear, priorLeaveDays } = caregiver;
-    const leaveShifts = sortBy(useShifts(id).filter((shift) => shift.kind === 'leave'), (shift) => shift.start, 'desc');
-    const balance = calculateLeaveBalance(caregiver, leaveShifts, today, { includesFutureLeave: true });
+    const leaveShifts = sortBy(
+        useShifts(id).filter((shift) => shift.kind === 'leave'),
+        (shift) => shift.start,
+        'desc',
+    );
+    const balance = calculateLeaveBalance(caregiver, leaveShifts, today, {
+        includesFutureLeave: true,
+    });
     const isOverdrawn = balance.balanceDays < 0;
     return (
         <>
             <Card style={{ gap: 0 }}>
-                <AppText testID='leave-balance' variant='display' color={isOverdrawn ? 'danger' : 'text'} isCentered>
+                <AppText
+                    testID='leave-balance'
+                    variant='display'
+                    color={isOverdrawn ? 'danger' : 'text'}
+                    isCentered
+                >
                     {formatNumber(balance.balanceDays)}
                 </AppText>
-                <AppText variant='label' color={isOverdrawn ? 'danger' : 'secondary'} isCentered>
-                    {t(isOverdrawn ? 'payroll.leave.overdrawn' : 'payroll.leave.balance')}
+                <AppText
+                    variant='label'
+                    color={isOverdrawn ? 'danger' : 'secondary'}
+                    isCentered
+                >
+                    {t(
+                        isOverdrawn
+                            ? 'payroll.leave.overdrawn'
+                            : 'payroll.leave.balance',
+                    )}
                 </AppText>
             </Card>
             <FigureList
@@ -52,22 +84,41 @@ export function LeaveTab({ caregiver }: { caregiver: Caregiver }): ReactNode {
                     {
                         name: 'earned',
                         label: t('payroll.leave.earned'),
-                        detail: t('payroll.leave.earnedDetail', { days: formatNumber(leaveDaysPerYear), months: t('payroll.monthCount', { count: balance.completedMonthCount }) }),
+                        detail: t('payroll.leave.earnedDetail', {
+                            days: formatNumber(leaveDaysPerYear),
+                            months: t('payroll.monthCount', {
+                                count: balance.completedMonthCount,
+                            }),
+                        }),
                         value: formatNumber(balance.earnedDays),
                     },
                     {
                         name: 'taken',
                         label: t('payroll.leave.taken'),
-                        detail: priorLeaveDays ? t('payroll.leave.takenDetail', { days: formatNumber(priorLeaveDays) }) : undefined,
+                        detail: priorLeaveDays
+                            ? t('payroll.leave.takenDetail', {
+                                  days: formatNumber(priorLeaveDays),
+                              })
+                            : undefined,
                         value: formatNumber(balance.takenDays),
                     },
                 ]}
             />
             <HolidayCount caregiver={caregiver} />
-            <Button icon='add' label={t('payroll.leave.add')} onPress={() => openScreen('NewShift', { caregiverId: id, kind: 'leave' })} />
+            <Button
+                icon='add'
+                label={t('payroll.leave.add')}
+                onPress={() =>
+                    openScreen('NewShift', { caregiverId: id, kind: 'leave' })
+                }
+            />
             {leaveShifts.length > 0 && (
                 <Section title={t('payroll.leave.history')}>
-                    <ListCard>{leaveShifts.map((shift) => <ShiftRow key={shift.id} shift={shift} />)}</ListCard>
+                    <ListCard>
+                        {leaveShifts.map((shift) => (
+                            <ShiftRow key={shift.id} shift={shift} />
+                        ))}
+                    </ListCard>
                 </Section>
             )}
         </>

@@ -12,7 +12,12 @@ interface MonthStepperProps {
     onChange(month: LocalMonth): void;
 }
 
-export function MonthStepper({ month, suffix, color, onChange }: MonthStepperProps): ReactNode {
+export function MonthStepper({
+    month,
+    suffix,
+    color,
+    onChange,
+}: MonthStepperProps): ReactNode {
     const { t, joinParts, formatMonth } = useFormatter();
     return (
         <PeriodStepper

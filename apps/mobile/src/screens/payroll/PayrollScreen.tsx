@@ -1,10 +1,17 @@
-import { getMonthToPay, getPayslipStatus } from '@marva/domain/payroll/payslip-history';
+import {
+    getMonthToPay,
+    getPayslipStatus,
+} from '@marva/domain/payroll/payslip-history';
 import type { Caregiver } from '@marva/domain/payroll/records';
 import type { LocalMonth } from '@marva/domain/time/local-date';
 import { useState, type ReactNode } from 'react';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { ErrorCard, LoadingCard } from '../../components/ui/MessageCard';
-import { usePayrollMonth, usePayslips, useShiftHistory } from '../../features/payroll/queries';
+import {
+    usePayrollMonth,
+    usePayslips,
+    useShiftHistory,
+} from '../../features/payroll/queries';
 import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ScreenProps } from '../../navigation/area';
@@ -21,14 +28,21 @@ interface MonthPayslipProps {
     payslipId?: string;
 }
 
-function MonthPayslip({ caregiver, month: chosenMonth, payslipId }: MonthPayslipProps): ReactNode {
+function MonthPayslip({
+    caregiver,
+    month: chosenMonth,
+    payslipId,
+}: MonthPayslipProps): ReactNode {
     const { today } = useFormatter();
     const payslips = usePayslips(caregiver.id);
-    const [defaultMonth] = useState(() => getMonthToPay(caregiver, payslips, today));
+    const [defaultMonth] = useState(() =>
+        getMonthToPay(caregiver, payslips, today),
+    );
     const month = chosenMonth ?? defaultMonth;
     const { draft, final, calculation } = usePayrollMonth(caregiver, month);
     const { isLoading, error, retry } = useShiftHistory(caregiver.id, month);
-    const stored = payslips.find(({ id }) => id === payslipId) ?? draft ?? final;
+    const stored =
+        payslips.find(({ id }) => id === payslipId) ?? draft ?? final;
     const status = stored ? getPayslipStatus(stored, payslips) : 'draft';
 
     if (stored?.state === 'final') {
@@ -38,9 +52,19 @@ function MonthPayslip({ caregiver, month: chosenMonth, payslipId }: MonthPayslip
                 payslip={stored}
                 status={status}
                 isIncomplete={false}
-                footer={status === 'final' && <FinalFooter payslip={stored} hasCorrection={draft !== undefined} />}
+                footer={
+                    status === 'final' && (
+                        <FinalFooter
+                            payslip={stored}
+                            hasCorrection={draft !== undefined}
+                        />
+                    )
+                }
             >
-                <FinalContent payslip={stored} isSuperseded={status === 'superseded'} />
+                <FinalContent
+                    payslip={stored}
+                    isSuperseded={status === 'superseded'}
+                />
             </PayslipFrame>
         );
     }
@@ -52,10 +76,20 @@ function MonthPayslip({ caregiver, month: chosenMonth, payslipId }: MonthPayslip
             payslip={calculation}
             status={status}
             isIncomplete={isIncomplete}
-            footer={!isIncomplete && <DraftFooter calculation={calculation} draft={draft} />}
+            footer={
+                !isIncomplete && (
+                    <DraftFooter calculation={calculation} draft={draft} />
+                )
+            }
         >
-            {isLoading ? <LoadingCard /> : error && <ErrorCard error={error} onRetry={retry} />}
-            {!isIncomplete && <DraftContent calculation={calculation} draft={draft} />}
+            {isLoading ? (
+                <LoadingCard />
+            ) : (
+                error && <ErrorCard error={error} onRetry={retry} />
+            )}
+            {!isIncomplete && (
+                <DraftContent calculation={calculation} draft={draft} />
+            )}
         </PayslipFrame>
     );
 }
@@ -64,7 +98,11 @@ export function PayrollScreen({ params }: ScreenProps<'Payroll'>): ReactNode {
     const { t } = useFormatter();
     const caregiver = useRecord('caregiver', params.id);
     return caregiver ? (
-        <MonthPayslip caregiver={caregiver} month={parseMonth(params.month)} payslipId={params.payslipId} />
+        <MonthPayslip
+            caregiver={caregiver}
+            month={parseMonth(params.month)}
+            payslipId={params.payslipId}
+        />
     ) : (
         <MissingRecord title={t('payroll.payslip.title')} />
     );
@@ -73,5 +111,13 @@ export function PayrollScreen({ params }: ScreenProps<'Payroll'>): ReactNode {
 /** Opens a payslip by its id alone, as an expense refers to it. */
 export function PayslipScreen({ params }: ScreenProps<'Payslip'>): ReactNode {
     const payslip = useRecord('payslip', params.id);
-    return <PayrollScreen params={{ id: payslip?.caregiverId ?? '', month: payslip?.month, payslipId: params.id }} />;
+    return (
+        <PayrollScreen
+            params={{
+                id: payslip?.caregiverId ?? '',
+                month: payslip?.month,
+                payslipId: params.id,
+            }}
+        />
+    );
 }

@@ -1,5 +1,8 @@
 import type { PayslipStatus } from '@marva/domain/payroll/payslip-history';
-import type { Caregiver, PayslipCalculation } from '@marva/domain/payroll/records';
+import type {
+    Caregiver,
+    PayslipCalculation,
+} from '@marva/domain/payroll/records';
 import { useState, type ReactNode } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
@@ -7,7 +10,6 @@ import { BrandCard } from '../../components/ui/BrandCard';
 import { IconButton } from '../../components/ui/IconButton';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
-import { RatesBanner } from './CaregiverBanners';
 import { MonthStepper } from './MonthStepper';
 import { SharePayslipDialog } from './SharePayslipDialog';
 
@@ -22,7 +24,12 @@ interface PayslipFrameProps {
 }
 
 /** The header, month and amount due of a payslip, around `children`. */
-export function PayslipFrame({ isIncomplete, footer, children, ...subject }: PayslipFrameProps): ReactNode {
+export function PayslipFrame({
+    isIncomplete,
+    footer,
+    children,
+    ...subject
+}: PayslipFrameProps): ReactNode {
     const { t, formatMoney } = useFormatter();
     const [isSharing, setIsSharing] = useState(false);
     const { caregiver, payslip, status } = subject;
@@ -30,7 +37,15 @@ export function PayslipFrame({ isIncomplete, footer, children, ...subject }: Pay
         <Screen
             title={t('payroll.payslip.title')}
             subtitle={payslip.caregiverName}
-            actions={!isIncomplete && <IconButton icon='share-outline' label={t('payroll.payslip.share')} onPress={() => setIsSharing(true)} />}
+            actions={
+                !isIncomplete && (
+                    <IconButton
+                        icon='share-outline'
+                        label={t('payroll.payslip.share')}
+                        onPress={() => setIsSharing(true)}
+                    />
+                )
+            }
             footer={footer}
         >
             <BrandCard style={{ gap: 0, paddingTop: 4, paddingHorizontal: 4 }}>
@@ -38,16 +53,29 @@ export function PayslipFrame({ isIncomplete, footer, children, ...subject }: Pay
                     month={payslip.month}
                     suffix={t(`payroll.payslip.statuses.${status}`)}
                     color='onGradient'
-                    onChange={(month) => openScreen('Payroll', { id: caregiver.id, month })}
+                    onChange={(month) =>
+                        openScreen('Payroll', { id: caregiver.id, month })
+                    }
                 />
-                <AppText testID='amount-due' variant='display' color='onGradient' isCentered>
+                <AppText
+                    testID='amount-due'
+                    variant='display'
+                    color='onGradient'
+                    isCentered
+                >
                     {isIncomplete ? '…' : formatMoney(payslip.amountDue)}
                 </AppText>
-                <AppText variant='caption' color='onGradient' isCentered>{t('payroll.rows.amountDue')}</AppText>
+                <AppText variant='caption' color='onGradient' isCentered>
+                    {t('payroll.rows.amountDue')}
+                </AppText>
             </BrandCard>
             {children}
-            <RatesBanner />
-            {isSharing && <SharePayslipDialog {...subject} onDismiss={() => setIsSharing(false)} />}
+{isSharing && (
+                <SharePayslipDialog
+                    {...subject}
+                    onDismiss={() => setIsSharing(false)}
+                />
+            )}
         </Screen>
     );
 }

@@ -1,4 +1,9 @@
-import { getMonthToPay, getPayslipStatus, listQuarterTotals, sumSetAside } from '@marva/domain/payroll/payslip-history';
+import {
+    getMonthToPay,
+    getPayslipStatus,
+    listQuarterTotals,
+    sumSetAside,
+} from '@marva/domain/payroll/payslip-history';
 import type { Caregiver } from '@marva/domain/payroll/records';
 import { addMonths } from '@marva/domain/time/local-date';
 import { useState, type ReactNode } from 'react';
@@ -21,18 +26,34 @@ const STATUS_PILLS = {
     superseded: { icon: 'swap-horizontal', tone: 'neutral' },
 } as const;
 
-export function PayslipsTab({ caregiver }: { caregiver: Caregiver }): ReactNode {
-    const { t, today, joinParts, formatMoney, formatMonth, formatMonthName } = useFormatter();
+export function PayslipsTab({
+    caregiver,
+}: {
+    caregiver: Caregiver;
+}): ReactNode {
+    const { t, today, joinParts, formatMoney, formatMonth, formatMonthName } =
+        useFormatter();
     const payslips = usePayslips(caregiver.id);
     const [chosenYear, setChosenYear] = useState<string>();
     const calculateAction = {
         label: t('payroll.payslip.calculate'),
-        onPress: () => openScreen('Payroll', { id: caregiver.id, month: getMonthToPay(caregiver, payslips, today) }),
+        onPress: () =>
+            openScreen('Payroll', {
+                id: caregiver.id,
+                month: getMonthToPay(caregiver, payslips, today),
+            }),
     };
     const years = [...new Set(payslips.map(({ month }) => month.slice(0, 4)))];
     const year = years.find((value) => value === chosenYear) ?? years[0];
     if (!year) {
-        return <MessageCard icon='receipt-outline' title={t('payroll.payslip.emptyTitle')} message={t('payroll.payslip.emptyMessage')} actions={[calculateAction]} />;
+        return (
+            <MessageCard
+                icon='receipt-outline'
+                title={t('payroll.payslip.emptyTitle')}
+                message={t('payroll.payslip.emptyMessage')}
+                actions={[calculateAction]}
+            />
+        );
     }
 
     const yearPayslips = payslips.filter(({ month }) => month.startsWith(year));
@@ -42,7 +63,12 @@ export function PayslipsTab({ caregiver }: { caregiver: Caregiver }): ReactNode 
         <>
             <Button icon='calculator-outline' {...calculateAction} />
             {years.length > 1 && (
-                <ChoiceGroup label={t('payroll.payslip.year')} choices={years.map((value) => ({ value, label: value }))} selectedValues={[year]} onSelect={setChosenYear} />
+                <ChoiceGroup
+                    label={t('payroll.payslip.year')}
+                    choices={years.map((value) => ({ value, label: value }))}
+                    selectedValues={[year]}
+                    onSelect={setChosenYear}
+                />
             )}
             <ListCard>
                 {yearPayslips.map((payslip) => {
@@ -53,8 +79,21 @@ export function PayslipsTab({ caregiver }: { caregiver: Caregiver }): ReactNode 
                             testID='payslip-row'
                             title={formatMonth(payslip.month)}
                             subtitle={formatMoney(payslip.amountDue)}
-                            trailing={<Pill {...STATUS_PILLS[status]} label={t(`payroll.payslip.statuses.${status}`)} />}
-                            onPress={() => openScreen('Payroll', { id: caregiver.id, month: payslip.month, payslipId: payslip.id })}
+                            trailing={
+                                <Pill
+                                    {...STATUS_PILLS[status]}
+                                    label={t(
+                                        `payroll.payslip.statuses.${status}`,
+                                    )}
+                                />
+                            }
+                            onPress={() =>
+                                openScreen('Payroll', {
+                                    id: caregiver.id,
+                                    month: payslip.month,
+                                    payslipId: payslip.id,
+                                })
+                            }
                         />
                     );
                 })}
@@ -62,23 +101,44 @@ export function PayslipsTab({ caregiver }: { caregiver: Caregiver }): ReactNode 
             {quarters.length > 0 && (
                 <Section title={t('payroll.payslip.quarters')}>
                     <FigureList
-                        rows={quarters.map(({ firstMonth, monthCount, gross, employerSs, employeeDeduct }) => ({
-                            name: `quarter-${firstMonth}`,
-                            label: `${formatMonthName(firstMonth)} – ${formatMonth(addMonths(firstMonth, 2))}`,
-                            detail: joinParts(
-                                t('payroll.monthCount', { count: monthCount }),
-                                t('payroll.payslip.quarterDetail', { gross: formatMoney(gross), deducted: formatMoney(employeeDeduct) }),
-                            ),
-                            value: formatMoney(employerSs),
-                            isTotal: true,
-                        }))}
+                        rows={quarters.map(
+                            ({
+                                firstMonth,
+                                monthCount,
+                                gross,
+                                employerSs,
+                                employeeDeduct,
+                            }) => ({
+                                name: `quarter-${firstMonth}`,
+                                label: `${formatMonthName(firstMonth)} – ${formatMonth(addMonths(firstMonth, 2))}`,
+                                detail: joinParts(
+                                    t('payroll.monthCount', {
+                                        count: monthCount,
+                                    }),
+                                    t('payroll.payslip.quarterDetail', {
+                                        gross: formatMoney(gross),
+                                        deducted: formatMoney(employeeDeduct),
+                                    }),
+                                ),
+                                value: formatMoney(employerSs),
+                                isTotal: true,
+                            }),
+                        )}
                     />
                 </Section>
             )}
             {setAside > 0 && (
                 <Section title={t('payroll.rows.setAside')}>
                     <FigureList
-                        rows={[{ name: 'setAsideTotal', label: t('payroll.payslip.setAsideTotal'), detail: t('payroll.payslip.setAsideDetail'), value: formatMoney(setAside), isTotal: true }]}
+                        rows={[
+                            {
+                                name: 'setAsideTotal',
+                                label: t('payroll.payslip.setAsideTotal'),
+                                detail: t('payroll.payslip.setAsideDetail'),
+                                value: formatMoney(setAside),
+                                isTotal: true,
+                            },
+                        ]}
                     />
                 </Section>
             )}

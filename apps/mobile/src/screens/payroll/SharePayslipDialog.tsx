@@ -1,6 +1,9 @@
 import { editCaregiver } from '@marva/domain/payroll/caregiver-mutations';
 import type { PayslipStatus } from '@marva/domain/payroll/payslip-history';
-import type { Caregiver, PayslipCalculation } from '@marva/domain/payroll/records';
+import type {
+    Caregiver,
+    PayslipCalculation,
+} from '@marva/domain/payroll/records';
 import { useState, type ReactNode } from 'react';
 import { Field } from '../../components/form/Field';
 import { AppDialog } from '../../components/ui/AppDialog';
@@ -21,12 +24,23 @@ interface SharePayslipDialogProps {
 }
 
 /** Shares the PDF in a chosen language, which is remembered for the caregiver. */
-export function SharePayslipDialog({ caregiver, payslip, status, onDismiss }: SharePayslipDialogProps): ReactNode {
+export function SharePayslipDialog({
+    caregiver,
+    payslip,
+    status,
+    onDismiss,
+}: SharePayslipDialogProps): ReactNode {
     const { t, locale, timezone, today } = useFormatter();
-    const [payslipLocale, setPayslipLocale] = useState(caregiver.payslipLocale ?? locale);
+    const [payslipLocale, setPayslipLocale] = useState(
+        caregiver.payslipLocale ?? locale,
+    );
 
     async function sharePayslip(): Promise<void> {
-        if (payslipLocale !== caregiver.payslipLocale) await submitMutation(editCaregiver, { id: caregiver.id, payslipLocale });
+        if (payslipLocale !== caregiver.payslipLocale)
+            await submitMutation(editCaregiver, {
+                id: caregiver.id,
+                payslipLocale,
+            });
         const formatter = new Formatter(payslipLocale, timezone, today);
         await sharePdf(
             `${formatter.t('payroll.payslip.title')} ${payslip.month} ${payslip.caregiverName}`,
@@ -38,11 +52,25 @@ export function SharePayslipDialog({ caregiver, payslip, status, onDismiss }: Sh
     return (
         <AppDialog title={t('payroll.payslip.share')} onDismiss={onDismiss}>
             <Field label={t('payroll.fields.payslipLocale')}>
-                <LanguagePicker value={payslipLocale} onChange={setPayslipLocale} />
+                <LanguagePicker
+                    value={payslipLocale}
+                    onChange={setPayslipLocale}
+                />
             </Field>
             <Row>
-                <Button variant='outline' isCompact isFlexible label={t('common.cancel')} onPress={onDismiss} />
-                <Button isCompact isFlexible label={t('common.share')} onPress={sharePayslip} />
+                <Button
+                    variant='outline'
+                    isCompact
+                    isFlexible
+                    label={t('common.cancel')}
+                    onPress={onDismiss}
+                />
+                <Button
+                    isCompact
+                    isFlexible
+                    label={t('common.share')}
+                    onPress={sharePayslip}
+                />
             </Row>
         </AppDialog>
     );

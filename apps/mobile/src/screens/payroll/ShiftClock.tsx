@@ -5,28 +5,52 @@ import { AppText } from '../../components/ui/AppText';
 import { BrandCard } from '../../components/ui/BrandCard';
 import { Button } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Stack';
-import { endShiftNow, startShiftNow } from '../../features/payroll/mutations';
 import { formatDuration } from '../../features/payroll/format';
+import { endShiftNow, startShiftNow } from '../../features/payroll/mutations';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useNow } from '../../stores/clock-store';
 
-/** Starts and ends the current shift. One button does both, so that a double tap cannot end the shift that it started. */
-export function ShiftClock({ profile, runningShift }: { profile: CaregiverProfile; runningShift?: Shift }): ReactNode {
+/** Starts and ends the current shift. */
+export function ShiftClock({
+    profile,
+    runningShift,
+}: {
+    profile: CaregiverProfile;
+    runningShift?: Shift;
+}): ReactNode {
     const formatter = useFormatter();
     const { t, today, timezone, joinParts } = formatter;
     const now = useNow();
     return (
         <BrandCard testID='shift-clock'>
-            <Row gap={12} isWrapping style={{ justifyContent: 'space-between' }}>
+            <Row
+                gap={12}
+                isWrapping
+                style={{ justifyContent: 'space-between' }}
+            >
                 <Column gap={0} style={{ flexGrow: 1, flexBasis: 130 }}>
                     <AppText variant='headline' color='onGradient'>
-                        {t(runningShift ? 'payroll.states.running' : 'payroll.hours.offShift')}
+                        {t(
+                            runningShift
+                                ? 'payroll.states.running'
+                                : 'payroll.hours.offShift',
+                        )}
                     </AppText>
                     <AppText variant='caption' color='onGradient'>
                         {runningShift
                             ? joinParts(
-                                  t('payroll.hours.since', { time: formatter.formatTimestamp(runningShift.start) }),
-                                  formatDuration(formatter, countElapsedMinutes({ start: runningShift.start, end: now })),
+                                  t('payroll.hours.since', {
+                                      time: formatter.formatTimestamp(
+                                          runningShift.start,
+                                      ),
+                                  }),
+                                  formatDuration(
+                                      formatter,
+                                      countElapsedMinutes({
+                                          start: runningShift.start,
+                                          end: now,
+                                      }),
+                                  ),
                               )
                             : formatter.formatDateWithWeekday(today)}
                     </AppText>
@@ -35,8 +59,20 @@ export function ShiftClock({ profile, runningShift }: { profile: CaregiverProfil
                     variant='outline'
                     tone={runningShift ? 'danger' : 'brand'}
                     icon={runningShift ? 'stop' : 'play'}
-                    label={t(runningShift ? 'payroll.hours.endShift' : 'payroll.hours.startShift')}
-                    onPress={() => (runningShift ? endShiftNow(runningShift, profile.restWeekday, timezone) : startShiftNow(profile.id))}
+                    label={t(
+                        runningShift
+                            ? 'payroll.hours.endShift'
+                            : 'payroll.hours.startShift',
+                    )}
+                    onPress={() =>
+                        runningShift
+                            ? endShiftNow(
+                                  runningShift,
+                                  profile.restWeekday,
+                                  timezone,
+                              )
+                            : startShiftNow(profile.id)
+                    }
                     style={{ borderWidth: 0 }}
                 />
             </Row>

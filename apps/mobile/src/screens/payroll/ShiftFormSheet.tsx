@@ -19,26 +19,44 @@ export interface ShiftFormProps {
     initialDate: LocalDate;
 }
 
-interface ShiftFormSheetProps<Values extends FieldValues> extends Omit<ShiftFormProps, 'initialDate'> {
+interface ShiftFormSheetProps<Values extends FieldValues> extends Omit<
+    ShiftFormProps,
+    'initialDate'
+> {
     form: EntryForm<Values>;
     subject: 'shift' | 'leave';
     children: ReactNode;
 }
 
 /** The frame shared by the forms for work and for leave. */
-export function ShiftFormSheet<Values extends FieldValues>({ form, subject, profile, shift, children }: ShiftFormSheetProps<Values>): ReactNode {
+export function ShiftFormSheet<Values extends FieldValues>({
+    form,
+    subject,
+    profile,
+    shift,
+    children,
+}: ShiftFormSheetProps<Values>): ReactNode {
     const { t, joinParts } = useFormatter();
     const member = useCurrentMember();
     return (
         <FormSheet
             form={form}
             title={t(`payroll.${subject}.${shift ? 'edit' : 'new'}`)}
-            subtitle={joinParts(profile.name, t('payroll.document.careOf', { name: useCircle().patientName }))}
+            subtitle={joinParts(
+                profile.name,
+                t('payroll.document.careOf', { name: useCircle().patientName }),
+            )}
             submitLabel={t(`payroll.${subject}.save`)}
             deleteAction={
-                shift && canDeleteShift(member, shift) && {
+                shift &&
+                canDeleteShift(member, shift) && {
                     label: t(`payroll.${subject}.delete`),
-                    onPress: () => deleteWithUndo(shiftDeletion, shift.id, t(`payroll.${subject}.deleted`)),
+                    onPress: () =>
+                        deleteWithUndo(
+                            shiftDeletion,
+                            shift.id,
+                            t(`payroll.${subject}.deleted`),
+                        ),
                 }
             }
         >

@@ -1,5 +1,8 @@
 import type { Shift } from '@marva/domain/payroll/records';
-import { approveShift, rejectShift } from '@marva/domain/payroll/review-mutations';
+import {
+    approveShift,
+    rejectShift,
+} from '@marva/domain/payroll/review-mutations';
 import { countElapsedMinutes } from '@marva/domain/payroll/shift-time';
 import { isAwaitingApproval } from '@marva/domain/payroll/work-time';
 import { memo, type ReactNode } from 'react';
@@ -9,7 +12,11 @@ import { ListRow } from '../../components/ui/ListRow';
 import { PendingPill, Pill } from '../../components/ui/Pill';
 import { Column, Row } from '../../components/ui/Stack';
 import { useMemberNames, usePermission } from '../../features/circles/queries';
-import { formatDuration, formatShiftDates, formatShiftTimes } from '../../features/payroll/format';
+import {
+    formatDuration,
+    formatShiftDates,
+    formatShiftTimes,
+} from '../../features/payroll/format';
 import type { ShiftView } from '../../features/payroll/queries';
 import { submitMutation } from '../../features/sync/mutations';
 import { useRecord } from '../../features/sync/queries';
@@ -31,44 +38,88 @@ const KIND_PILLS = {
 
 function StatePill({ shift }: { shift: Shift }): ReactNode {
     const state = shift.end ? shift.state : 'running';
-    return <Pill {...STATE_PILLS[state]} label={useFormatter().t(`payroll.states.${state}`)} />;
-}
-
-function ReviewButtons({ shift }: { shift: Shift }): ReactNode {
-    const formatter = useFormatter();
-    const dates = formatShiftDates(formatter, shift);
     return (
-        <Row>
-            {shift.state !== 'rejected' && (
-                <IconButton icon='close' color='danger' label={formatter.t('payroll.hours.reject', { dates })} onPress={() => submitMutation(rejectShift, shift)} />
-            )}
-            {shift.state !== 'approved' && (
-                <IconButton icon='checkmark' color='success' label={formatter.t('payroll.hours.approve', { dates })} onPress={() => submitMutation(approveShift, shift)} />
-            )}
-        </Row>
+        <Pill
+            {...STATE_PILLS[state]}
+            label={useFormatter().t(`payroll.states.${state}`)}
+        />
     );
 }
 
-export const ShiftRow = memo(function ShiftRow({ shift }: { shift: ShiftView }): ReactNode {
+const REVIEW_ACTIONS = [
+    { name: 'reject', mutation: rejectShift, state: 'rejected', icon: 'close', color: 'danger' },
+    { name: 'approve', mutation: approveShift, state: 'approved', icon: 'checkmark', color: 'success' },
+] as const;
+
+function ReviewButtons({ shift, hasText }: { shift: Shift; hasText?: boolean }): ReactNode {
+    const formatter = useFormatter();
+    const Stack = hasText ? Column : Row;
+    return (
+        <Stack gap={8}>
+            {REVIEW_ACTIONS.filter(({ state }) => state !== shift.state).map(({ name, mutation, icon, color }) => {
+                const label = formatter.t(`payroll.hours.${name}`);
+                const onPress = (): Promise<void> => submitMutation(mutation, shift);
+                return hasText ? (
+                    <Button key={name} variant='outline' isCompact tone={color} label={label} onPress={onPress} />
+                ) : (
+                    <IconButton key={name} icon={icon} color={color} label={`${label}: ${formatShiftDates(formatter, shift)}`} onPress={onPress} />
+                );
+            })}
+        </Stack>
+    );
+}
+
+export const ShiftRow = memo(function ShiftRow({
+    shift,
+}: {
+    shift: ShiftView;
+}): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
     const { id, start, end, kind, note } = shift;
-    const isReviewable = usePermission('payroll.manage') && isAwaitingApproval(shift);
+    const isReviewable =
+        usePermission('payroll.manage') && isAwaitingApproval(shift);
     return (
         <ListRow
             testID='shift-row'
             title={formatShiftDates(formatter, shift)}
             subtitle={formatter.joinParts(
                 formatShiftTimes(formatter, shift),
-                kind === 'leave' ? t('payroll.dayCount', { count: shift.leaveDates.length }) : end && formatDuration(formatter, countElapsedMinutes({ start, end })),
+                kind === 'leave'
+                    ? t('payroll.dayCount', { count: shift.leaveDates.length })
+                    : end &&
+                          formatDuration(
+                              formatter,
+                              countElapsedMinutes({ start, end }),
+                          ),
             )}
-            trailing={isReviewable ? <ReviewButtons shift={shift} /> : <StatePill shift={shift} />}
+            trailing={
+                isReviewable ? (
+                    <ReviewButtons shift={shift} />
+                ) : (
+                    <StatePill shift={shift} />
+                )
+            }
             onPress={() => openScreen('EditShift', { id })}
         >
-            {note ? <AppText variant='caption' color='secondary' numberOfLines={2} isUserText>{note}</AppText> : null}
+            {note ? (
+                <AppText
+                    variant='caption'
+                    color='secondary'
+                    numberOfLines={2}
+                    isUserText
+                >
+                    {note}
+                </AppText>
+            ) : null}
             <Row gap={4} isWrapping>
                 {isReviewable && <StatePill shift={shift} />}
-                {kind !== 'regular' && <Pill {...KIND_PILLS[kind]} label={t(`payroll.kinds.${kind}`)} />}
+                {kind !== 'regular' && (
+                    <Pill
+                        {...KIND_PILLS[kind]}
+                        label={t(`payroll.kinds.${kind}`)}
+                    />
+                )}
                 {shift.isPending && <PendingPill />}
             </Row>
         </ListRow>
@@ -87,18 +138,30 @@ export function ShiftStatus({ id }: { id: string }): ReactNode {
             <Column gap={2} isFlexible style={{ alignItems: 'flex-start' }}>
                 <StatePill shift={shift} />
                 <AppText variant='caption'>
-                    {joinParts(t('payroll.shift.loggedBy', { name: getMemberName(shift.loggedBy) }), formatDateTime(shift.loggedAt))}
+                    {joinParts(
+                        t('payroll.shift.loggedBy', {
+                            name: getMemberName(shift.loggedBy),
+                        }),
+                        formatDateTime(shift.loggedAt),
+                    )}
                 </AppText>
                 {shift.reviewedAt && (
                     <>
                         <AppText variant='caption'>
-                            {joinParts(t('payroll.shift.reviewedBy', { name: getMemberName(shift.reviewedBy) }), formatDateTime(shift.reviewedAt))}
+                            {joinParts(
+                                t('payroll.shift.reviewedBy', {
+                                    name: getMemberName(shift.reviewedBy),
+                                }),
+                                formatDateTime(shift.reviewedAt),
+                            )}
                         </AppText>
-                        <AppText variant='caption' color='warning'>{t('payroll.shift.reviewAgain')}</AppText>
+                        <AppText variant='caption' color='warning'>
+                            {t('payroll.shift.reviewAgain')}
+                        </AppText>
                     </>
                 )}
             </Column>
-            {canReview && shift.end && <ReviewButtons shift={shift} />}
+            {canReview && shift.end && <ReviewButtons shift={shift} hasText />}
         </Row>
     );
 }

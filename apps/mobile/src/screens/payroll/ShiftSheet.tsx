@@ -13,18 +13,31 @@ import { WorkShiftForm } from './WorkShiftForm';
 export function NewShiftSheet({ params }: ScreenProps<'NewShift'>): ReactNode {
     const { t, today } = useFormatter();
     const profile = useEditedRecord(useCaregiverProfile(params?.caregiverId));
-    if (!profile) return <MissingRecord title={t('payroll.tabs.hours')} isSheet />;
+    if (!profile)
+        return <MissingRecord title={t('payroll.tabs.hours')} isSheet />;
 
     const month = parseMonth(params?.month) ?? getMonth(today);
     const Form = params?.kind === 'leave' ? LeaveForm : WorkShiftForm;
-    return <Form profile={profile} initialDate={month === getMonth(today) ? today : getMonthStart(month)} />;
+    return (
+        <Form
+            profile={profile}
+            initialDate={
+                month === getMonth(today) ? today : getMonthStart(month)
+            }
+        />
+    );
 }
 
-export function EditShiftSheet({ params }: ScreenProps<'EditShift'>): ReactNode {
+export function EditShiftSheet({
+    params,
+}: ScreenProps<'EditShift'>): ReactNode {
     const { t, today } = useFormatter();
     const shift = useEditedRecord(useRecord('shift', params.id));
-    const profile = useEditedRecord(useRecord('caregiverProfile', shift?.caregiverId));
-    if (!shift || !profile) return <MissingRecord title={t('payroll.tabs.hours')} isSheet />;
+    const profile = useEditedRecord(
+        useRecord('caregiverProfile', shift?.caregiverId),
+    );
+    if (!shift || !profile)
+        return <MissingRecord title={t('payroll.tabs.hours')} isSheet />;
 
     const Form = shift.kind === 'leave' ? LeaveForm : WorkShiftForm;
     return <Form profile={profile} shift={shift} initialDate={today} />;

@@ -18,11 +18,17 @@ declare module '../../navigation/area' {
         EditCaregiver: { id: string; section?: string };
         EmployerChecklist: { id: string };
         Payroll: { id: string; month?: string; payslipId?: string };
-        PayslipAdjustment: { id: string; month: string; index?: string; preset?: string };
+        PayslipAdjustment: {
+            id: string;
+            month: string;
+            index?: string;
+            preset?: string;
+        };
         PayslipBasePay: { id: string; month: string };
         Payslip: { id: string };
         Hours: { caregiverId?: string; month?: string } | undefined;
-        NewShift: { caregiverId?: string; month?: string; kind?: string } | undefined;
+        NewShift:
+            { caregiverId?: string; month?: string; kind?: string } | undefined;
         EditShift: { id: string };
     }
 }
@@ -33,25 +39,83 @@ export const payrollArea: Area = {
             path: 'caregivers',
             component: CaregiversScreen,
             access: 'payroll.manage',
-            tab: { roles: ['admin'], position: 3, icon: 'people', labelKey: 'payroll.caregivers.title' },
+            tab: {
+                roles: ['admin'],
+                position: 3,
+                icon: 'people',
+                labelKey: 'payroll.caregivers.title',
+            },
         },
-        NewCaregiver: { path: 'caregivers/new', component: NewCaregiverSheet, access: 'payroll.manage', isSheet: true },
-        Caregiver: { path: 'caregivers/:id', component: CaregiverScreen, access: 'payroll.manage' },
-        EditCaregiver: { path: 'caregivers/:id/edit', component: EditCaregiverSheet, access: 'payroll.manage', isSheet: true },
-        EmployerChecklist: { path: 'caregivers/:id/checklist', component: ChecklistScreen, access: 'payroll.manage' },
-        Payroll: { path: 'caregivers/:id/payroll', component: PayrollScreen, access: 'payroll.manage' },
-        PayslipAdjustment: { path: 'caregivers/:id/payroll/adjustment', component: AdjustmentSheet, access: 'payroll.manage', isSheet: true },
-        PayslipBasePay: { path: 'caregivers/:id/payroll/base', component: BasePaySheet, access: 'payroll.manage', isSheet: true },
-        Payslip: { path: 'payslips/:id', component: PayslipScreen, access: 'payroll.manage' },
+        NewCaregiver: {
+            path: 'caregivers/new',
+            component: NewCaregiverSheet,
+            access: 'payroll.manage',
+            isSheet: true,
+        },
+        Caregiver: {
+            path: 'caregivers/:id',
+            component: CaregiverScreen,
+            access: 'payroll.manage',
+        },
+        EditCaregiver: {
+            path: 'caregivers/:id/edit',
+            component: EditCaregiverSheet,
+            access: 'payroll.manage',
+            isSheet: true,
+        },
+        EmployerChecklist: {
+            path: 'caregivers/:id/checklist',
+            component: ChecklistScreen,
+            access: 'payroll.manage',
+        },
+        Payroll: {
+            path: 'caregivers/:id/payroll',
+            component: PayrollScreen,
+            access: 'payroll.manage',
+        },
+        PayslipAdjustment: {
+            path: 'caregivers/:id/payroll/adjustment',
+            component: AdjustmentSheet,
+            access: 'payroll.manage',
+            isSheet: true,
+        },
+        PayslipBasePay: {
+            path: 'caregivers/:id/payroll/base',
+            component: BasePaySheet,
+            access: 'payroll.manage',
+            isSheet: true,
+        },
+        Payslip: {
+            path: 'payslips/:id',
+            component: PayslipScreen,
+            access: 'payroll.manage',
+        },
         Hours: {
             path: 'hours',
             component: HoursScreen,
             access: 'shifts.log',
-            tab: { roles: ['caregiver'], position: 3, icon: 'time', labelKey: 'payroll.tabs.hours' },
+            tab: {
+                roles: ['caregiver'],
+                position: 3,
+                icon: 'time',
+                labelKey: 'payroll.tabs.hours',
+            },
         },
-        NewShift: { path: 'hours/new', component: NewShiftSheet, access: 'shifts.log', isSheet: true },
-        EditShift: { path: 'hours/:id/edit', component: EditShiftSheet, access: 'shifts.log', isSheet: true },
+        NewShift: {
+            path: 'hours/new',
+            component: NewShiftSheet,
+            access: 'shifts.log',
+            isSheet: true,
+        },
+        EditShift: {
+            path: 'hours/:id/edit',
+            component: EditShiftSheet,
+            access: 'shifts.log',
+            isSheet: true,
+        },
     },
     mutationDescriptions: payrollDescriptions,
-    moreEntries: [{ group: 'money', permission: 'payroll.manage', component: HoursEntry }],
+    moreEntries: [
+        { group: 'money', permission: 'payroll.manage', component: HoursEntry },
+    ],
 };

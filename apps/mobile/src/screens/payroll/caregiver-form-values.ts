@@ -1,25 +1,59 @@
-import { DOCUMENT_KINDS, type Caregiver, type DocumentKind } from '@marva/domain/payroll/records';
+import {
+    DOCUMENT_KINDS,
+    type Caregiver,
+    type DocumentKind,
+} from '@marva/domain/payroll/records';
 import type { LocalDate } from '@marva/domain/time/local-date';
 import { toNumberText } from '../../components/form/TextField';
 import type { NumberReader } from '../../components/form/use-entry-form';
 import type { CaregiverInput } from '../../features/payroll/mutations';
 
-const REQUIRED_NUMBERS = ['baseRate', 'restDayRate', 'holidayRate', 'leaveDaysPerYear', 'employeeDeductPct', 'employerSsPct'] as const;
-export const OPTIONAL_NUMBERS = ['priorLeaveDays', 'holidaysPerYear', 'setAsidePct'] as const;
+const REQUIRED_NUMBERS = [
+    'baseRate',
+    'restDayRate',
+    'holidayRate',
+    'leaveDaysPerYear',
+    'employeeDeductPct',
+    'employerSsPct',
+] as const;
+export const OPTIONAL_NUMBERS = [
+    'priorLeaveDays',
+    'holidaysPerYear',
+    'setAsidePct',
+] as const;
 const SATURDAY = 6;
 
 type NumberName = (typeof REQUIRED_NUMBERS | typeof OPTIONAL_NUMBERS)[number];
 
-export type CaregiverValues = Pick<Caregiver, 'name' | 'origin' | 'userId' | 'startDate' | 'endDate' | 'payType' | 'premiumUnit' | 'restWeekday' | 'active'> &
+export type CaregiverValues = Pick<
+    Caregiver,
+    | 'name'
+    | 'origin'
+    | 'userId'
+    | 'startDate'
+    | 'endDate'
+    | 'payType'
+    | 'premiumUnit'
+    | 'restWeekday'
+    | 'active'
+> &
     Record<NumberName, string> &
     Record<DocumentKind, LocalDate | null>;
 
-function mapNames<Name extends string, Value>(names: readonly Name[], getValue: (name: Name) => Value): Record<Name, Value> {
-    return Object.fromEntries(names.map((name) => [name, getValue(name)])) as Record<Name, Value>;
+function mapNames<Name extends string, Value>(
+    names: readonly Name[],
+    getValue: (name: Name) => Value,
+): Record<Name, Value> {
+    return Object.fromEntries(
+        names.map((name) => [name, getValue(name)]),
+    ) as Record<Name, Value>;
 }
 
 /** A new caregiver's rates and entitlements start empty: every figure is the admin's. */
-export function toCaregiverValues(caregiver: Caregiver | undefined, today: LocalDate): CaregiverValues {
+export function toCaregiverValues(
+    caregiver: Caregiver | undefined,
+    today: LocalDate,
+): CaregiverValues {
     return {
         name: caregiver?.name ?? '',
         origin: caregiver?.origin ?? 'foreign',
@@ -30,12 +64,23 @@ export function toCaregiverValues(caregiver: Caregiver | undefined, today: Local
         premiumUnit: caregiver?.premiumUnit ?? 'hour',
         restWeekday: caregiver?.restWeekday ?? SATURDAY,
         active: caregiver?.active ?? true,
-        ...mapNames([...REQUIRED_NUMBERS, ...OPTIONAL_NUMBERS], (name) => toNumberText(caregiver?.[name])),
-        ...mapNames(DOCUMENT_KINDS, (kind) => caregiver?.documents.find((item) => item.kind === kind)?.expiryDate ?? null),
+        ...mapNames([...REQUIRED_NUMBERS, ...OPTIONAL_NUMBERS], (name) =>
+            toNumberText(caregiver?.[name]),
+        ),
+        ...mapNames(
+            DOCUMENT_KINDS,
+            (kind) =>
+                caregiver?.documents.find((item) => item.kind === kind)
+                    ?.expiryDate ?? null,
+        ),
     };
 }
 
-export function toCaregiverInput(id: string, values: CaregiverValues, reader: NumberReader<CaregiverValues>): CaregiverInput {
+export function toCaregiverInput(
+    id: string,
+    values: CaregiverValues,
+    reader: NumberReader<CaregiverValues>,
+): CaregiverInput {
     return {
         ...values,
         ...mapNames(REQUIRED_NUMBERS, reader.readNumber),
