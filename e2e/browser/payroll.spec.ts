@@ -1,12 +1,25 @@
-import { buildDecemberShiftInputs, buildShiftInput } from '@marva/domain/testing/payroll-fixtures';
-import { createApprovedShifts, createCaregiver, createFinalPayslip, postRecord } from '@marva/server/testing/payroll-api';
+import {
+    buildDecemberShiftInputs,
+    buildShiftInput,
+} from '@marva/domain/testing/payroll-fixtures';
+import {
+    createApprovedShifts,
+    createCaregiver,
+    createFinalPayslip,
+    postRecord,
+} from '@marva/server/testing/payroll-api';
 import { expect, test } from '../support/fixtures';
 
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
-const fillField = (page, name, text) => page.getByRole('textbox', { name }).fill(text);
+const clickButton = (page, name) =>
+    page.getByRole('button', { name, exact: true }).last().click();
+const fillField = (page, name, text) =>
+    page.getByRole('textbox', { name }).fill(text);
 const getFigure = (page, name) => page.getByTestId(`figure-${name}`);
 
-test('160 regular and 8 rest-day hours give gross 6,880, deduction 688, net 6,192 and employer 481.60', async ({ openApp, circle }) => {
+test('160 regular and 8 rest-day hours give gross 6,880, deduction 688, net 6,192 and employer 481.60', async ({
+    openApp,
+    circle,
+}) => {
     const page = await openApp(circle.admin, '/caregivers');
     await clickButton(page, 'Add a caregiver');
     await page.getByRole('radio', { name: 'Maria Santos' }).click();
@@ -23,7 +36,9 @@ test('160 regular and 8 rest-day hours give gross 6,880, deduction 688, net 6,19
     }))
         await fillField(page, name, text);
     await clickButton(page, 'Save');
-    await expect.poll(() => circle.admin.listItems('/caregivers')).toMatchObject([{ name: 'Maria Santos', userId: circle.caregiver.id }]);
+    await expect
+        .poll(() => circle.admin.listItems('/caregivers'))
+        .toMatchObject([{ name: 'Maria Santos', userId: circle.caregiver.id }]);
     const [{ id }] = await circle.admin.listItems('/caregivers');
     await createApprovedShifts(circle, buildDecemberShiftInputs(id));
 
@@ -35,14 +50,31 @@ test('160 regular and 8 rest-day hours give gross 6,880, deduction 688, net 6,19
     await expect(getFigure(page, 'employerSs')).toContainText('₪481.60');
     await clickButton(page, 'Save payslip');
     await expect(page.getByText('Saved as a draft')).toBeVisible();
-    expect(await circle.admin.listItems('/payslips')).toMatchObject([{ gross: 6880, employeeDeduct: 688, net: 6192, employerSs: 481.6, state: 'draft' }]);
+    expect(await circle.admin.listItems('/payslips')).toMatchObject([
+        {
+            gross: 6880,
+            employeeDeduct: 688,
+            net: 6192,
+            employerSs: 481.6,
+            state: 'draft',
+        },
+    ]);
 });
 
-test('a logged shift is excluded from the calculator until it is approved', async ({ openApp, circle }) => {
+test('a logged shift is excluded from the calculator until it is approved', async ({
+    openApp,
+    circle,
+}) => {
     const id = await createCaregiver(circle);
-    await postRecord(circle.caregiver, '/shifts', buildShiftInput(id, '2026-12-07 08:00', '2026-12-07 16:00'));
+    await postRecord(
+        circle.caregiver,
+        '/shifts',
+        buildShiftInput(id, '2026-12-07 08:00', '2026-12-07 16:00'),
+    );
     const page = await openApp(circle.admin, `/caregivers/${id}/payroll`);
-    await expect(page.getByText('1 shift is not counted until approved.')).toBeVisible();
+    await expect(
+        page.getByText('1 shift is not counted until approved.'),
+    ).toBeVisible();
     await expect(page.getByTestId('amount-due')).toHaveText('₪0.00');
 
     await clickButton(page, 'Review');
@@ -53,7 +85,10 @@ test('a logged shift is excluded from the calculator until it is approved', asyn
     await expect(page.getByText('not counted')).toHaveCount(0);
 });
 
-test('a professional has no Caregivers tab, and its routes show "No access"', async ({ openApp, circle }) => {
+test('a professional has no Caregivers tab, and its routes show "No access"', async ({
+    openApp,
+    circle,
+}) => {
     const id = await createCaregiver(circle);
     const page = await openApp(circle.professional, '/today');
     await expect(page.getByRole('tab', { name: 'Vitals' })).toBeVisible();
@@ -64,7 +99,10 @@ test('a professional has no Caregivers tab, and its routes show "No access"', as
     }
 });
 
-test('a caregiver starts and ends a shift offline, sees no rate, and sees the approval', async ({ openApp, circle }) => {
+test('a caregiver starts and ends a shift offline, sees no rate, and sees the approval', async ({
+    openApp,
+    circle,
+}) => {
     await createCaregiver(circle);
     const page = await openApp(circle.caregiver, '/hours');
     const row = page.getByTestId('shift-row');
@@ -83,9 +121,14 @@ test('a caregiver starts and ends a shift offline, sees no rate, and sees the ap
     await expect(page.locator('#root')).not.toContainText('₪');
 });
 
-test('the shift form suggests the rest day, refuses an overlap and an early end, and an edit voids approval', async ({ openApp, circle }) => {
+test('the shift form suggests the rest day, refuses an overlap and an early end, and an edit voids approval', async ({
+    openApp,
+    circle,
+}) => {
     const id = await createCaregiver(circle);
-    await createApprovedShifts(circle, [buildShiftInput(id, '2027-01-02 08:00', '2027-01-02 12:00')]);
+    await createApprovedShifts(circle, [
+        buildShiftInput(id, '2027-01-02 08:00', '2027-01-02 12:00'),
+    ]);
     const page = await openApp(circle.caregiver, '/hours');
     const rows = page.getByTestId('shift-row');
     await clickButton(page, 'Log a shift');
@@ -93,15 +136,22 @@ test('the shift form suggests the rest day, refuses an overlap and an early end,
     await page.getByLabel('Start: date').fill('2027-01-02');
     await expect(page.getByRole('radio', { name: 'Rest day' })).toBeChecked();
     await clickButton(page, 'Save shift');
-    await expect(page.getByRole('alert')).toContainText('overlaps another shift');
+    await expect(page.getByRole('alert')).toContainText(
+        'overlaps another shift',
+    );
 
     await page.getByLabel('Start: time').fill('18:00');
     await page.getByLabel('End: time').fill('01:30');
     await clickButton(page, 'Save shift');
-    await expect(page.getByRole('alert')).toContainText('The end must be after the start.');
+    await expect(page.getByRole('alert')).toContainText(
+        'The end must be after the start.',
+    );
     await page.getByLabel('End: date').fill('2027-01-03');
     await clickButton(page, 'Save shift');
-    await expect(rows).toContainText([/18:00–01:30 · 7 h 30 min.*Rest day/, 'Approved']);
+    await expect(rows).toContainText([
+        /18:00–01:30 · 7 h 30 min.*Rest day/,
+        'Approved',
+    ]);
 
     await rows.last().getByRole('button').click();
     await page.getByLabel('End: time').fill('13:00');
@@ -109,8 +159,14 @@ test('the shift form suggests the rest day, refuses an overlap and an early end,
     await expect(rows.last()).toContainText(/5 h.*Waiting/);
 });
 
-test('leave skips the rest day, shows a negative balance in red, and prompts for leave pay', async ({ openApp, circle }) => {
-    const id = await createCaregiver(circle, { startDate: '2026-11-01', leaveDaysPerYear: 15 });
+test('leave skips the rest day, shows a negative balance in red, and prompts for leave pay', async ({
+    openApp,
+    circle,
+}) => {
+    const id = await createCaregiver(circle, {
+        startDate: '2026-11-01',
+        leaveDaysPerYear: 15,
+    });
     const page = await openApp(circle.admin, `/caregivers/${id}?tab=leave`);
     const balance = page.getByTestId('leave-balance');
     await expect(balance).toHaveText('2.5');
@@ -130,14 +186,23 @@ test('leave skips the rest day, shows a negative balance in red, and prompts for
     await expect(page.getByText('Add leave pay')).toHaveCount(0);
 });
 
-test('a partial month takes last month’s payment, an advance and an edited base; offline, the input is kept', async ({ openApp, circle }) => {
-    const id = await createCaregiver(circle, { payType: 'monthly', baseRate: 6200, endDate: '2026-12-10' });
+test('a partial month takes last month’s payment, an advance and an edited base; offline, the input is kept', async ({
+    openApp,
+    circle,
+}) => {
+    const id = await createCaregiver(circle, {
+        payType: 'monthly',
+        baseRate: 6200,
+        endDate: '2026-12-10',
+    });
     await createFinalPayslip(circle, id, '2026-11', [
         { label: 'Bus pass', amount: 200, kind: 'addition' },
         { label: 'Cash', amount: 100, kind: 'advance' },
     ]);
     const page = await openApp(circle.admin, `/caregivers/${id}/payroll`);
-    await expect(getFigure(page, 'base')).toContainText(/10 of 31 days × ₪6,200.00.*₪2,000.00/);
+    await expect(getFigure(page, 'base')).toContainText(
+        /10 of 31 days × ₪6,200.00.*₪2,000.00/,
+    );
     await page.getByRole('button', { name: 'Add again' }).click();
     await expect(getFigure(page, 'gross')).toContainText('₪2,200.00');
     await getFigure(page, 'base').click();
@@ -150,56 +215,110 @@ test('a partial month takes last month’s payment, an advance and an edited bas
     await fillField(page, 'Amount', '250');
     await page.context().setOffline(true);
     await clickButton(page, 'Save');
-    await expect(page.getByRole('alert')).toContainText('This needs a connection.');
+    await expect(page.getByRole('alert')).toContainText(
+        'This needs a connection.',
+    );
     await page.context().setOffline(false);
     await clickButton(page, 'Save');
     await expect(page.getByTestId('amount-due')).toHaveText('₪2,000.00');
 });
 
-test('a month older than the cache is finalized, added to expenses, and corrected after a shift changes', async ({ openApp, circle }) => {
+test('a month older than the cache is finalized, added to expenses, and corrected after a shift changes', async ({
+    openApp,
+    circle,
+}) => {
     const id = await createCaregiver(circle);
-    await createApprovedShifts(circle, [buildShiftInput(id, '2026-03-02 08:00', '2026-03-02 18:00')]);
-    const page = await openApp(circle.admin, `/caregivers/${id}/payroll?month=2026-03`);
+    await createApprovedShifts(circle, [
+        buildShiftInput(id, '2026-03-02 08:00', '2026-03-02 18:00'),
+    ]);
+    const page = await openApp(
+        circle.admin,
+        `/caregivers/${id}/payroll?month=2026-03`,
+    );
     await expect(getFigure(page, 'gross')).toContainText('₪400.00');
-    for (const name of ['Save payslip', 'Finalize payslip', 'Finalize', 'Add to expenses']) await clickButton(page, name);
-    await expect(page.getByRole('alertdialog')).toContainText('Family members will see the total cost, ₪428.00.');
+    for (const name of [
+        'Save payslip',
+        'Finalize payslip',
+        'Finalize',
+        'Add to expenses',
+    ])
+        await clickButton(page, name);
+    await expect(page.getByRole('alertdialog')).toContainText(
+        'Family members will see the total cost, ₪428.00.',
+    );
     await clickButton(page, 'Add');
-    await expect(page.getByText('The total cost is in the family’s expenses.')).toBeVisible();
+    await expect(
+        page.getByText('The total cost is in the family’s expenses.'),
+    ).toBeVisible();
 
-    await createApprovedShifts(circle, [buildShiftInput(id, '2026-03-03 08:00', '2026-03-03 18:00')]);
-    await expect(page.getByText('Shifts changed after this month was finalized.')).toBeVisible();
+    await createApprovedShifts(circle, [
+        buildShiftInput(id, '2026-03-03 08:00', '2026-03-03 18:00'),
+    ]);
+    await expect(
+        page.getByText('Shifts changed after this month was finalized.'),
+    ).toBeVisible();
     await expect(getFigure(page, 'gross')).toContainText('₪400.00');
-    for (const name of ['Correct payslip', 'Finalize payslip', 'Finalize']) await clickButton(page, name);
+    for (const name of ['Correct payslip', 'Finalize payslip', 'Finalize'])
+        await clickButton(page, name);
     await expect(page.getByText('March 2026 · Final')).toBeVisible();
-    expect(await circle.family.listItems('/expenses')).toMatchObject([{ amount: 856 }]);
+    expect(await circle.family.listItems('/expenses')).toMatchObject([
+        { amount: 856 },
+    ]);
 
     await page.goto(`/caregivers/${id}?tab=payslips`);
-    await expect(page.getByTestId('payslip-row')).toContainText([/₪720.00.*Final/, /₪360.00.*Replaced/]);
+    await expect(page.getByTestId('payslip-row')).toContainText([
+        /₪720.00.*Final/,
+        /₪360.00.*Replaced/,
+    ]);
     await expect(getFigure(page, 'quarter-2026-01')).toContainText('₪56.00');
 });
 
-test('the PDF is in the language chosen for the caregiver, and typed text stays text', async ({ openApp, circle }) => {
-    const id = await createCaregiver(circle, { name: '<b>Maria</b>', payType: 'monthly', baseRate: 6000 });
-    await createFinalPayslip(circle, id, '2026-12', [{ label: '<i>Cash</i>', amount: 100, kind: 'advance' }]);
-    const page = await openApp(circle.admin, `/caregivers/${id}/payroll?month=2026-12`);
+test('the PDF is in the language chosen for the caregiver, and typed text stays text', async ({
+    openApp,
+    circle,
+}) => {
+    const id = await createCaregiver(circle, {
+        name: '<b>Maria</b>',
+        payType: 'monthly',
+        baseRate: 6000,
+    });
+    await createFinalPayslip(circle, id, '2026-12', [
+        { label: '<i>Cash</i>', amount: 100, kind: 'advance' },
+    ]);
+    const page = await openApp(
+        circle.admin,
+        `/caregivers/${id}/payroll?month=2026-12`,
+    );
     await clickButton(page, 'Share as PDF');
     await page.getByRole('radio', { name: 'עברית' }).click();
     await clickButton(page, 'Share');
     const root = page.frameLocator('#print-frame').locator('html');
     await expect(root).toHaveAttribute('dir', 'rtl');
-    await expect(root).toContainText(/תלוש שכר.*<b>Maria<\/b>.*₪5,300\.00.*<i>Cash<\/i>/s);
-    await expect.poll(() => circle.admin.listItems('/caregivers')).toMatchObject([{ payslipLocale: 'he' }]);
+    await expect(root).toContainText(
+        /תלוש שכר.*<b>Maria<\/b>.*₪5,300\.00.*<i>Cash<\/i>/s,
+    );
+    await expect
+        .poll(() => circle.admin.listItems('/caregivers'))
+        .toMatchObject([{ payslipLocale: 'he' }]);
 });
 
-test('an expiring document is renewed from its banner, and deleting the caregiver returns to the list', async ({ openApp, circle }) => {
-    const id = await createCaregiver(circle, { documents: [{ kind: 'visa', expiryDate: '2027-02-01' }] });
+test('an expiring document is renewed from its banner, and deleting the caregiver returns to the list', async ({
+    openApp,
+    circle,
+}) => {
+    const id = await createCaregiver(circle, {
+        documents: [{ kind: 'visa', expiryDate: '2027-02-01' }],
+    });
     const page = await openApp(circle.admin, `/caregivers/${id}`);
     await expect(page.getByText('Visa expires on 1 February.')).toBeVisible();
     await clickButton(page, 'Update');
-    await page.getByLabel('Visa valid until', { exact: true }).fill('2028-02-01');
+    await page
+        .getByLabel('Visa valid until', { exact: true })
+        .fill('2028-02-01');
     await clickButton(page, 'Save');
     await expect(page.getByText('Visa expires')).toHaveCount(0);
 
-    for (const name of ['Edit caregiver', 'Delete caregiver', 'Delete']) await clickButton(page, name);
+    for (const name of ['Edit caregiver', 'Delete caregiver', 'Delete'])
+        await clickButton(page, name);
     await expect(page.getByText('No caregivers yet')).toBeVisible();
 });

@@ -40,7 +40,9 @@ export function formatShiftDates(
     interval: Interval,
 ): string {
     const { from, to } = toDateSpan(interval, timezone);
-    return from === to ? formatDateWithWeekday(from, 'short') : `${formatDate(from, 'short')} – ${formatDate(to, 'short')}`;
+    return from === to
+        ? formatDateWithWeekday(from, 'short')
+        : `${formatDate(from, 'short')} – ${formatDate(to, 'short')}`;
 }
 
 /** `08:00–16:00` or `Since 08:00`; undefined for leave. */

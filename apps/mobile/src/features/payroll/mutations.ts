@@ -36,12 +36,23 @@ export function saveCaregiver(
 }
 
 /** Sends the fields of `original` that `input` changes. */
-export function saveShiftChanges(input: InputOf<typeof editShift>, original: Shift): Promise<void> {
-    return submitMutation(editShift, { ...pickChangedFields(original, input, [['start', 'end']]), id: original.id });
+export function saveShiftChanges(
+    input: InputOf<typeof editShift>,
+    original: Shift,
+): Promise<void> {
+    return submitMutation(editShift, {
+        ...pickChangedFields(original, input, [['start', 'end']]),
+        id: original.id,
+    });
 }
 
-export function saveShift(input: InputOf<typeof logShift>, original?: Shift): Promise<void> {
-    return original ? saveShiftChanges(input, original) : submitMutation(logShift, input);
+export function saveShift(
+    input: InputOf<typeof logShift>,
+    original?: Shift,
+): Promise<void> {
+    return original
+        ? saveShiftChanges(input, original)
+        : submitMutation(logShift, input);
 }
 
 export function startShiftNow(caregiverId: string): Promise<void> {

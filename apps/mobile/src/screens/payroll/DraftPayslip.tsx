@@ -180,7 +180,8 @@ export function DraftContent({ calculation, draft }: DraftProps): ReactNode {
             />
             <RepeatableAdjustments calculation={calculation} draft={draft} />
             <FigureList rows={rows.employer} />
-            <RatesBanner /><FigureList rows={rows.leave} />
+            <RatesBanner />
+            <FigureList rows={rows.leave} />
             {draft && (
                 <Button
                     variant='text'

@@ -74,7 +74,8 @@ export function FinalContent({
             )}
             <FigureList rows={rows.pay} />
             <FigureList rows={rows.employer} />
-            <FigureList rows={rows.leave} /><RatesBanner />
+            <FigureList rows={rows.leave} />
+            <RatesBanner />
         </>
     );
 }

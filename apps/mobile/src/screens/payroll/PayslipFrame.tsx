@@ -70,7 +70,7 @@ export function PayslipFrame({
                 </AppText>
             </BrandCard>
             {children}
-{isSharing && (
+            {isSharing && (
                 <SharePayslipDialog
                     {...subject}
                     onDismiss={() => setIsSharing(false)}

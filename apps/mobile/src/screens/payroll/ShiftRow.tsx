@@ -7,6 +7,7 @@ import { countElapsedMinutes } from '@marva/domain/payroll/shift-time';
 import { isAwaitingApproval } from '@marva/domain/payroll/work-time';
 import { memo, type ReactNode } from 'react';
 import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
 import { PendingPill, Pill } from '../../components/ui/Pill';
@@ -47,24 +48,58 @@ function StatePill({ shift }: { shift: Shift }): ReactNode {
 }
 
 const REVIEW_ACTIONS = [
-    { name: 'reject', mutation: rejectShift, state: 'rejected', icon: 'close', color: 'danger' },
-    { name: 'approve', mutation: approveShift, state: 'approved', icon: 'checkmark', color: 'success' },
+    {
+        name: 'reject',
+        mutation: rejectShift,
+        state: 'rejected',
+        icon: 'close',
+        color: 'danger',
+    },
+    {
+        name: 'approve',
+        mutation: approveShift,
+        state: 'approved',
+        icon: 'checkmark',
+        color: 'success',
+    },
 ] as const;
 
-function ReviewButtons({ shift, hasText }: { shift: Shift; hasText?: boolean }): ReactNode {
+function ReviewButtons({
+    shift,
+    hasText,
+}: {
+    shift: Shift;
+    hasText?: boolean;
+}): ReactNode {
     const formatter = useFormatter();
     const Stack = hasText ? Column : Row;
     return (
         <Stack gap={8}>
-            {REVIEW_ACTIONS.filter(({ state }) => state !== shift.state).map(({ name, mutation, icon, color }) => {
-                const label = formatter.t(`payroll.hours.${name}`);
-                const onPress = (): Promise<void> => submitMutation(mutation, shift);
-                return hasText ? (
-                    <Button key={name} variant='outline' isCompact tone={color} label={label} onPress={onPress} />
-                ) : (
-                    <IconButton key={name} icon={icon} color={color} label={`${label}: ${formatShiftDates(formatter, shift)}`} onPress={onPress} />
-                );
-            })}
+            {REVIEW_ACTIONS.filter(({ state }) => state !== shift.state).map(
+                ({ name, mutation, icon, color }) => {
+                    const label = formatter.t(`payroll.hours.${name}`);
+                    const onPress = (): Promise<void> =>
+                        submitMutation(mutation, shift);
+                    return hasText ? (
+                        <Button
+                            key={name}
+                            variant='outline'
+                            isCompact
+                            tone={color}
+                            label={label}
+                            onPress={onPress}
+                        />
+                    ) : (
+                        <IconButton
+                            key={name}
+                            icon={icon}
+                            color={color}
+                            label={`${label}: ${formatShiftDates(formatter, shift)}`}
+                            onPress={onPress}
+                        />
+                    );
+                },
+            )}
         </Stack>
     );
 }

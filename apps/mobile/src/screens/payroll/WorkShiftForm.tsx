@@ -72,7 +72,8 @@ export function WorkShiftForm({
         }),
         fieldsByPath: { start: 'start.time', end: 'end.time' },
         onSubmit: (input): Promise<void> =>
-            shift && isRunning ? saveShiftChanges({ ...input, end: undefined }, shift)
+            shift && isRunning
+                ? saveShiftChanges({ ...input, end: undefined }, shift)
                 : saveShift(input, shift),
     });
     const { control, getValues, setValue } = form;
