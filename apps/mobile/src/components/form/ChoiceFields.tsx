@@ -70,7 +70,14 @@ export function WeekdayField<Values extends FieldValues>({
         label: formatWeekday(weekday, 'short'),
         accessibilityLabel: formatWeekday(weekday),
     }));
-    return <ChoiceField {...props} choices={choices} isMultiple={isMultiple} />;
+    return (
+        <ChoiceField
+            {...props}
+            choices={choices}
+            columnCount={4}
+            isMultiple={isMultiple}
+        />
+    );
 }
 
 /** Holds a member's id, or null for the choice named `emptyLabel`. With `permission`, offers only the members who have it. */

@@ -5,6 +5,7 @@ import { createThemedStyles } from '../../styles/themed-styles';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
+import { useInvalidFieldRef } from './error-scrolling';
 
 export interface FieldProps {
     label: string;
@@ -54,7 +55,11 @@ export function Field({
     children,
 }: FieldProps & { children: ReactNode }): ReactNode {
     return (
-        <Column gap={6} isFlexible={isFlexible}>
+        <Column
+            ref={useInvalidFieldRef(Boolean(error))}
+            gap={6}
+            isFlexible={isFlexible}
+        >
             <AppText variant='label' color='secondary'>
                 {label}
             </AppText>

@@ -17,6 +17,8 @@ import { Sheet, type SheetProps } from '../layout/Sheet';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { Column } from '../ui/Stack';
+import { InvalidFieldsContext, useErrorScrolling } from './error-scrolling';
 import { FORM_ERROR_NAME, type EntryForm } from './use-entry-form';
 
 interface FormSheetProps<Values extends FieldValues> extends Omit<
@@ -63,6 +65,8 @@ export function FormSheet<Values extends FieldValues>({
     const navigation = useNavigation();
     const { key: routeKey } = useRoute();
     const { isDirty } = useFormState({ control: form.control });
+    const { invalidFields, scrollRef, contentRef, scrollToFirstError } =
+        useErrorScrolling();
     const isFinishedRef = useRef(false);
 
     usePreventRemove(isDirty, async ({ data }) => {
@@ -91,13 +95,15 @@ export function FormSheet<Values extends FieldValues>({
         leaveSheet();
     };
     const saveEntry = async (): Promise<void> => {
-        if (!isFinishedRef.current && (await form.submitForm()))
-            finishForm(onSaved);
+        if (isFinishedRef.current) return;
+        if (await form.submitForm()) finishForm(onSaved);
+        else void scrollToFirstError();
     };
 
     return (
         <Sheet
             {...sheet}
+            scrollRef={scrollRef}
             actions={
                 deleteAction && (
                     <IconButton
@@ -123,7 +129,13 @@ export function FormSheet<Values extends FieldValues>({
                 </>
             }
         >
-            <SubmitContext value={saveEntry}>{children}</SubmitContext>
+            <SubmitContext value={saveEntry}>
+                <InvalidFieldsContext value={invalidFields}>
+                    <Column ref={contentRef} gap={16} collapsable={false}>
+                        {children}
+                    </Column>
+                </InvalidFieldsContext>
+            </SubmitContext>
         </Sheet>
     );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
     Animated,
@@ -28,6 +28,7 @@ export interface SheetProps {
     actions?: ReactNode;
     /** Stays above the keyboard while the content scrolls. */
     footer?: ReactNode;
+    scrollRef?: Ref<ScrollView>;
     children: ReactNode;
 }
 
@@ -69,6 +70,7 @@ export function Sheet({
     subtitle,
     actions,
     footer,
+    scrollRef,
     children,
 }: SheetProps): ReactNode {
     const { t } = useTranslation();
@@ -156,6 +158,8 @@ export function Sheet({
                     />
                 </Row>
                 <ScrollView
+                    ref={scrollRef}
+                    tabIndex={0}
                     style={styles.scroll}
                     contentContainerStyle={styles.content}
                     keyboardShouldPersistTaps='handled'

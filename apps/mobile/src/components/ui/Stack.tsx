@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 interface StackProps extends ViewProps {
+    ref?: Ref<View>;
     gap?: number;
     /** Takes the free space of its parent. */
     isFlexible?: boolean;
