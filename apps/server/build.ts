@@ -3,7 +3,7 @@ import { dependencies } from './package.json';
 
 buildSync({
     absWorkingDir: __dirname,
-    entryPoints: { main: 'src/main.ts' },
+    entryPoints: { main: 'src/main.ts', cli: 'src/cli/main.ts' },
     outdir: 'dist',
     bundle: true,
     platform: 'node',

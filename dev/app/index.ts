@@ -1,13 +1,15 @@
 import { getApiUrl } from '@marva/mobile/src/lib/api-url';
-import { unavailableBilling } from '@marva/mobile/src/lib/billing';
 import { createApp } from '@marva/mobile/src/root/create-app';
 import { registerRootComponent } from 'expo';
 import { AccountPicker } from './AccountPicker';
+import { fakeBilling, withFakeStore } from './FakeStore';
 
 registerRootComponent(
-    createApp({
-        apiUrl: getApiUrl(),
-        SignInButtons: AccountPicker,
-        billing: unavailableBilling,
-    }),
+    withFakeStore(
+        createApp({
+            apiUrl: getApiUrl(),
+            SignInButtons: AccountPicker,
+            billing: fakeBilling,
+        }),
+    ),
 );

@@ -1,6 +1,7 @@
 import type { PurchaseVerifier } from '@marva/server/modules/chat/purchase-verifier';
 
-/** The fake store reports only successful purchases to the server, so each is confirmed. */
+/** Confirms any product and any purchase id, except an id that starts with `fail`. */
 export const fakePurchaseVerifier: PurchaseVerifier = {
-    verifyPurchase: () => Promise.resolve(true),
+    verifyPurchase: ({ purchaseId }) =>
+        Promise.resolve(!purchaseId.startsWith('fail')),
 };

@@ -1,10 +1,7 @@
-export interface Purchase {
-    productId: string;
-    purchaseId: string;
-}
+import type { Purchase } from '@marva/domain/chat/credit';
 
-/** Confirms a purchase with the store that sold it. */
 export interface PurchaseVerifier {
+    /** Resolves to whether the store sold `productId` under `purchaseId`. Rejects if the store is unreachable; the app then retries. */
     verifyPurchase(purchase: Purchase): Promise<boolean>;
 }
 

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { AppText } from '../components/ui/AppText';
+import { BrandMark } from '../components/ui/BrandMark';
+import { Column, Row } from '../components/ui/Stack';
+import { GUTTER } from '../styles/theme';
+import { createThemedStyles } from '../styles/themed-styles';
+
+const useStyles = createThemedStyles(({ palette }) => ({
+    header: {
+        paddingHorizontal: GUTTER,
+        paddingVertical: 12,
+        borderBottomWidth: 1,
+        borderColor: palette.outline,
+        backgroundColor: palette.card,
+    },
+    panel: {
+        flexGrow: 1,
+        justifyContent: 'center',
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: 480,
+        padding: GUTTER,
+        gap: 16,
+    },
+}));
+
+interface ConsoleFrameProps {
+    subtitle: string;
+    /** Icon buttons at the end of the header. */
+    actions?: ReactNode;
+    children: ReactNode;
+}
+
+export function ConsoleFrame({
+    subtitle,
+    actions,
+    children,
+}: ConsoleFrameProps): ReactNode {
+    const styles = useStyles();
+    const navigation = useNavigation();
+    const title = useTranslation().t('chat.console.title');
+    useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+    return (
+        <Column gap={0} isFlexible>
+            <Row role='banner' style={styles.header}>
+                <Row gap={12} isFlexible>
+                    <Column>
+                        <BrandMark size={40} />
+                    </Column>
+                    <Column gap={0} isFlexible>
+                        <AppText variant='title' role='heading'>
+                            {title}
+                        </AppText>
+                        <AppText variant='caption' numberOfLines={2}>
+                            {subtitle}
+                        </AppText>
+                    </Column>
+                </Row>
+                {actions}
+            </Row>
+            <Column role='main' gap={0} isFlexible>
+                {children}
+            </Column>
+        </Column>
+    );
+}
+
+export function CenteredPanel({
+    children,
+}: {
+    children: ReactNode;
+}): ReactNode {
+    return (
+        <ScrollView contentContainerStyle={useStyles().panel}>
+            {children}
+        </ScrollView>
+    );
+}

@@ -1,0 +1,118 @@
+import type { ReactNode } from 'react';
+import { AppText } from '../components/ui/AppText';
+import { Button } from '../components/ui/Button';
+import { IconButton } from '../components/ui/IconButton';
+import { IconTile } from '../components/ui/IconTile';
+import { MessageCard } from '../components/ui/MessageCard';
+import { Column, Row } from '../components/ui/Stack';
+import { useChatThread } from '../features/chat/queries';
+import { isAccessRefusal } from '../features/chat/use-stored-query';
+import { LANGUAGE_NAMES } from '../i18n/translator';
+import { useFormatter } from '../i18n/use-formatter';
+import { confirmAndCloseChat } from '../screens/chat/confirm-close';
+import { ThreadView } from '../screens/chat/ThreadView';
+import { TOPIC_STYLES } from '../screens/chat/topics';
+import { confirmAction } from '../stores/feedback-store';
+import { GUTTER } from '../styles/theme';
+import { createThemedStyles } from '../styles/themed-styles';
+import { useIsWideLayout } from '../styles/use-wide-layout';
+import { releaseChat } from './mutations';
+
+const useStyles = createThemedStyles(({ palette }) => ({
+    header: {
+        padding: GUTTER,
+        marginBottom: 12,
+        borderBottomWidth: 1,
+        borderColor: palette.outline,
+    },
+    heading: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+    actions: { flexShrink: 1 },
+}));
+
+export function ConsoleThread({
+    sessionId,
+    onLeave,
+}: {
+    sessionId: string;
+    onLeave(): void;
+}): ReactNode {
+    const { t, joinParts, formatDateTime } = useFormatter();
+    const styles = useStyles();
+    const isWide = useIsWideLayout();
+    const query = useChatThread(sessionId);
+    const chat = isAccessRefusal(query.error) ? undefined : query.data?.chat;
+    const confirmAndRelease = async (): Promise<void> => {
+        const isConfirmed = await confirmAction({
+            title: t('chat.console.releaseTitle'),
+            message: t('chat.console.releaseMessage'),
+            confirmLabel: t('chat.console.release'),
+        });
+        if (isConfirmed) await releaseChat(sessionId).then(onLeave);
+    };
+
+    return (
+        <Column gap={0} isFlexible>
+            <Row isWrapping style={styles.header}>
+                <Row gap={12} style={styles.heading}>
+                    {isWide ? (
+                        <IconTile
+                            size={44}
+                            {...(chat
+                                ? TOPIC_STYLES[chat.topic]
+                                : { icon: 'chatbubbles-outline' })}
+                        />
+                    ) : (
+                        <IconButton
+                            icon='chevron-back'
+                            label={t('common.back')}
+                            onPress={onLeave}
+                        />
+                    )}
+                    {chat && (
+                        <Column gap={0} isFlexible>
+                            <AppText
+                                variant='title'
+                                role='heading'
+                                aria-level={2}
+                            >
+                                {t(`chat.topics.${chat.topic}`)}
+                            </AppText>
+                            <AppText variant='caption'>
+                                {joinParts(
+                                    chat.askerName,
+                                    LANGUAGE_NAMES[chat.locale],
+                                    formatDateTime(chat.openedAt),
+                                )}
+                            </AppText>
+                        </Column>
+                    )}
+                </Row>
+                {chat?.state === 'open' && (
+                    <Row isWrapping style={styles.actions}>
+                        <Button
+                            isCompact
+                            variant='outline'
+                            label={t('chat.console.release')}
+                            onPress={confirmAndRelease}
+                        />
+                        <Button
+                            isCompact
+                            variant='outline'
+                            label={t('chat.close')}
+                            onPress={() => confirmAndCloseChat(t, chat)}
+                        />
+                    </Row>
+                )}
+            </Row>
+            <ThreadView sessionId={sessionId} query={query}>
+                {query.data?.messages.length === 0 && (
+                    <MessageCard
+                        icon='chatbubble-outline'
+                        title={t('chat.console.noMessages')}
+                        message={t('chat.console.emptyThreadMessage')}
+                    />
+                )}
+            </ThreadView>
+        </Column>
+    );
+}

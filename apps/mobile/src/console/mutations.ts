@@ -1,0 +1,31 @@
+import { queryClient, sendRequest } from '../api/client';
+import {
+    CHAT_LIST_QUERY_KEY,
+    getChatPath,
+    getThreadQueryKey,
+} from '../features/chat/chat-cache';
+import { flushPendingMessages } from '../features/chat/mutations';
+
+async function changeAssignment(
+    sessionId: string,
+    action: 'claim' | 'release',
+): Promise<void> {
+    try {
+        await sendRequest({
+            method: 'POST',
+            path: `${getChatPath(sessionId)}/${action}`,
+        });
+        queryClient.removeQueries({ queryKey: getThreadQueryKey(sessionId) });
+    } finally {
+        void queryClient.invalidateQueries({ queryKey: CHAT_LIST_QUERY_KEY });
+    }
+}
+
+export function claimChat(sessionId: string): Promise<void> {
+    return changeAssignment(sessionId, 'claim');
+}
+
+export async function releaseChat(sessionId: string): Promise<void> {
+    await flushPendingMessages(sessionId);
+    await changeAssignment(sessionId, 'release');
+}

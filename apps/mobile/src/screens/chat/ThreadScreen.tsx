@@ -1,0 +1,129 @@
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen } from '../../components/layout/Screen';
+import { AppDialog } from '../../components/ui/AppDialog';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { MessageCard } from '../../components/ui/MessageCard';
+import { useChatThread, useOutboxEntries } from '../../features/chat/queries';
+import { useOptionalCircle } from '../../features/sync/active-circle';
+import { useFormatter } from '../../i18n/use-formatter';
+import { openScreen } from '../../navigation/actions';
+import type { ScreenProps } from '../../navigation/area';
+import type { Action } from '../../stores/feedback-store';
+import { describeCounterpart } from './ChatRow';
+import { confirmAndCloseChat } from './confirm-close';
+import { EmergencyBanner } from './EmergencyBanner';
+import { ThreadView } from './ThreadView';
+import { TOPIC_STYLES } from './topics';
+
+function ThreadMenu({ actions }: { actions: Action[] }): ReactNode {
+    const { t } = useFormatter();
+    const [isOpen, setIsOpen] = useState(false);
+    const closeMenu = (): void => setIsOpen(false);
+    return (
+        <>
+            <IconButton
+                icon='ellipsis-horizontal'
+                label={t('chat.options')}
+                onPress={() => setIsOpen(true)}
+            />
+            {isOpen && (
+                <AppDialog title={t('chat.options')} onDismiss={closeMenu}>
+                    {actions.map(({ label, onPress }) => (
+                        <Button
+                            key={label}
+                            isCompact
+                            variant='outline'
+                            label={label}
+                            onPress={() => {
+                                closeMenu();
+                                return onPress();
+                            }}
+                        />
+                    ))}
+                    <Button
+                        variant='text'
+                        label={t('common.cancel')}
+                        onPress={closeMenu}
+                    />
+                </AppDialog>
+            )}
+        </>
+    );
+}
+
+export function ThreadScreen({
+    params: { sessionId },
+}: ScreenProps<'ChatThread'>): ReactNode {
+    const formatter = useFormatter();
+    const { t } = formatter;
+    const insets = useSafeAreaInsets();
+    const query = useChatThread(sessionId);
+    const chat = query.data?.chat;
+    const hasUnsentMessage = useOutboxEntries().some(
+        ({ request }) => request.message?.sessionId === sessionId,
+    );
+    const attachActions: Action[] =
+        useOptionalCircle() && chat?.circleId
+            ? [
+                  {
+                      label: t('chat.summary.attach'),
+                      onPress: () => openScreen('ChatSummary', { sessionId }),
+                  },
+              ]
+            : [];
+
+    return (
+        <KeyboardAvoidingView
+            behavior='padding'
+            keyboardVerticalOffset={-insets.bottom}
+            style={{ flex: 1 }}
+        >
+            <Screen
+                title={t(chat ? `chat.topics.${chat.topic}` : 'chat.title')}
+                subtitle={chat && describeCounterpart(formatter, chat)}
+                actions={
+                    chat?.state === 'open' && (
+                        <ThreadMenu
+                            actions={[
+                                ...attachActions,
+                                {
+                                    label: t('chat.close'),
+                                    onPress: () => confirmAndCloseChat(t, chat),
+                                },
+                            ]}
+                        />
+                    )
+                }
+                toolbar={<EmergencyBanner />}
+                hasOwnScroll
+            >
+                <ThreadView
+                    key={sessionId}
+                    sessionId={sessionId}
+                    query={query}
+                    attachAction={attachActions[0]}
+                >
+                    {chat &&
+                        !hasUnsentMessage &&
+                        (query.data?.messages.length === 0 ? (
+                            <MessageCard
+                                {...TOPIC_STYLES[chat.topic]}
+                                title={t('chat.emptyThreadTitle')}
+                                message={t('chat.emptyThreadMessage')}
+                            />
+                        ) : (
+                            !chat.expertName && (
+                                <AppText variant='caption' isCentered>
+                                    {t('chat.queuedNote')}
+                                </AppText>
+                            )
+                        ))}
+                </ThreadView>
+            </Screen>
+        </KeyboardAvoidingView>
+    );
+}
