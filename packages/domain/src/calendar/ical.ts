@@ -9,7 +9,7 @@ function removeControlCharacters(text: string): string {
 
 /** Serializes `occurrences` as iCalendar: one VEVENT each, times in UTC, and no notes. */
 export function buildICalendar(
-    name: string,
+    name: string | null,
     occurrences: readonly Occurrence[],
 ): string {
     const calendar = new ICalCalendar({

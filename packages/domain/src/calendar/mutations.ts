@@ -1,4 +1,4 @@
-import { createConflictError } from '../errors';
+import { createConflictError, createNotFoundError } from '../errors';
 import { deriveId } from '../ids';
 import { assertOwnerOrPermitted } from '../permissions';
 import { defineDeletionMutations } from '../sync/deletion-mutations';
@@ -44,7 +44,7 @@ import {
 import {
     isFirstOccurrence,
     overrideOccurrence,
-    requireOccurrenceOwner,
+    findOccurrenceOwner,
     splitSeries,
     truncateSeries,
 } from './series';
@@ -66,9 +66,10 @@ function* requireEvent(
     date: LocalDate | undefined,
     { timezone }: MutationContext,
 ): RecordReader<CalendarEvent> {
-    return date
-        ? yield* requireOccurrenceOwner(id, date, timezone)
-        : convertTimezone(yield* requireRecord('event', id), timezone);
+    if (!date) return convertTimezone(yield* requireRecord('event', id), timezone);
+    const event = yield* findOccurrenceOwner(id, date, timezone);
+    if (!event) throw createNotFoundError(`event "${id}" has no occurrence on ${date}`);
+    return event;
 }
 
 function* requireEditableEvent(

@@ -2,8 +2,8 @@ import { sortBy } from '../collections';
 import { listRecords, type RecordReader } from '../sync/reads';
 import type { DateRange } from '../sync/records';
 import { addDays, countDaysBetween, type LocalDate } from '../time/local-date';
-import { toLocalDate, type Instant } from '../time/zoned-time';
-import { MAX_DATE } from '../validation/fields';
+import { getDayStart, toLocalDate, type Instant } from '../time/zoned-time';
+import { MAX_DATE, MIN_DATE } from '../validation/fields';
 import {
     countCoveredDays,
     getCoveredDates,
@@ -208,6 +208,12 @@ export function listNextOccurrences<Event extends CalendarEvent>(
         if (occurrences.length >= count || to >= MAX_DATE)
             return occurrences.slice(0, count);
     }
+}
+
+export function hasOccurrenceIn(event: CalendarEvent, { from = MIN_DATE, to = MAX_DATE }: DateRange, timezone: string): boolean {
+    if (!event.recurrence) return event.firstDate <= to && (event.lastDate ?? from) >= from;
+    const instant = getDayStart(from > event.firstDate ? from : event.firstDate, timezone);
+    return listNextOccurrences([event], { instant, count: 1 }, timezone).some(({ firstDate }) => firstDate <= to);
 }
 
 /** Reads the events that can have an occurrence on or after `from`. */

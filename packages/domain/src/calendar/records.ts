@@ -89,6 +89,7 @@ export const calendarRecords = {
     event: defineRecord<CalendarEvent>({
         readPermission: 'care.read',
         listPath: '/events',
+        hasOwnListRoute: true,
         socketEvent: 'event.changed',
         history: { keyType: 'date', getSortKey: (event) => event.lastDate },
     }),

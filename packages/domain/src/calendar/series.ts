@@ -1,7 +1,8 @@
 import isDeepEqual from 'fast-deep-equal';
 import { applyPatch } from '../collections';
-import { createNotFoundError, createValidationError } from '../errors';
-import { findStoredRecord, type RecordReader } from '../sync/reads';
+import { createValidationError } from '../errors';
+import { getDayStart, type Instant } from '../time/zoned-time';
+import { findRecord, findStoredRecord, type RecordReader } from '../sync/reads';
 import { addDays, countDaysBetween, type LocalDate } from '../time/local-date';
 import { parsePeriod, patchEventFields, updateDateBounds } from './event-rules';
 import {
@@ -10,7 +11,9 @@ import {
     getDatePattern,
     getStartDate,
     isScheduledDate,
+    listNextOccurrences,
     listScheduledDates,
+ type Occurrence,
 } from './occurrences';
 import { shiftPeriod } from './period';
 import type { CalendarEvent, ChangeStamp, OccurrenceOverride } from './records';
@@ -153,11 +156,11 @@ export function splitSeries(
  * Returns the event that holds the occurrence `date` of the event `id`, in `timezone`. It follows splits, so a write
  * that was queued before another member's "this and following" reaches its occurrence. A single event matches any date.
  */
-export function* requireOccurrenceOwner(
+export function* findOccurrenceOwner(
     id: string,
     date: LocalDate,
     timezone: string,
-): RecordReader<CalendarEvent> {
+): RecordReader<CalendarEvent | undefined> {
     let stored = yield* findStoredRecord('event', id);
     while (stored) {
         const { record: event, isDeleted } = stored;
@@ -172,5 +175,16 @@ export function* requireOccurrenceOwner(
             return convertTimezone(event, timezone);
         stored = nextId ? yield* findStoredRecord('event', nextId) : undefined;
     }
-    throw createNotFoundError(`event "${id}" has no occurrence on ${date}`);
+    return undefined;
+}
+
+/** Without `date`, returns the next occurrence of the event `id`, or the first of an event that has ended. */
+export function* findOccurrence(id: string, date: LocalDate | undefined, { now, timezone }: { now: Instant; timezone: string }): RecordReader<Occurrence | undefined> {
+    if (date) {
+        const owner = yield* findOccurrenceOwner(id, date, timezone);
+        if (!owner || owner.overrides[date]?.isDeleted) return undefined;
+        return buildOccurrence(owner, owner.recurrence ? date : getStartDate(owner), timezone);
+    }
+    const event = yield* findRecord('event', id);
+    return event && [now, getDayStart(event.firstDate, timezone)].flatMap((instant) => listNextOccurrences([convertTimezone(event, timezone)], { instant, count: 1 }, timezone))[0];
 }

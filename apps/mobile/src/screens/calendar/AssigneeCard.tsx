@@ -1,0 +1,61 @@
+import type { Occurrence } from '@marva/domain/calendar/occurrences';
+import { useState, type ReactNode } from 'react';
+import { AppDialog } from '../../components/ui/AppDialog';
+import { AppText } from '../../components/ui/AppText';
+import { Avatar } from '../../components/ui/Avatar';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
+import { IconTile } from '../../components/ui/IconTile';
+import { Column, Row } from '../../components/ui/Stack';
+import { formatPeriod } from '../../features/calendar/format';
+import { releaseOccurrence, saveEventChanges, takeOccurrence } from '../../features/calendar/mutations';
+import { useCurrentMember, useMemberNames, useMembers, usePermission } from '../../features/circles/queries';
+import { useFormatter } from '../../i18n/use-formatter';
+import { useNow } from '../../stores/clock-store';
+import { ConflictBanner } from './ConflictBanner';
+
+/** Who takes `occurrence`; every action here leaves the rest of its series as it is. */
+export function AssigneeCard({ occurrence, canAssign }: { occurrence: Occurrence; canAssign: boolean }): ReactNode {
+    const formatter = useFormatter();
+    const { t } = formatter;
+    const members = useMembers();
+    const getMemberName = useMemberNames();
+    const { id: userId } = useCurrentMember();
+    const now = useNow();
+    const canTake = usePermission('care.mark') && occurrence.end >= now;
+    const [isDialogOpen, setIsDialogOpen] = useState(false);
+    const { assigneeId } = occurrence;
+
+    return (
+        <Card testID='assignee-card'>
+            <Row gap={12}>
+                {assigneeId ? <Avatar name={getMemberName(assigneeId)} size={40} /> : <IconTile icon='hand-left-outline' tone='warning' />}
+                <Column gap={0} isFlexible>
+                    <AppText variant='caption'>{t('calendar.assignee')}</AppText>
+                    <AppText variant='title' color={assigneeId ? 'text' : 'warning'} isUserText>
+                        {assigneeId ? getMemberName(assigneeId) : t('calendar.needsSomeone')}
+                    </AppText>
+                </Column>
+                {canAssign && <Button variant='text' label={t(assigneeId ? 'calendar.reassign' : 'calendar.assign')} onPress={() => setIsDialogOpen(true)} />}
+            </Row>
+            <ConflictBanner draft={{ ...occurrence, id: occurrence.event.id }} />
+            {canTake && !assigneeId && <Button isCompact icon='hand-left-outline' label={t('calendar.take')} onPress={() => takeOccurrence(occurrence)} />}
+            {canTake && assigneeId === userId && <Button isCompact variant='outline' label={t('calendar.release')} onPress={() => releaseOccurrence(occurrence)} />}
+            {isDialogOpen && (
+                <AppDialog title={t('calendar.assignee')} onDismiss={() => setIsDialogOpen(false)}>
+                    <AppText color='secondary'>{formatPeriod(formatter, occurrence)}</AppText>
+                    <ChoiceGroup<string | null>
+                        label={t('calendar.assignee')}
+                        choices={[{ value: null, label: t('calendar.nobodyYet') }, ...members.map(({ id }) => ({ value: id, label: getMemberName(id) }))]}
+                        selectedValues={[assigneeId]}
+                        onSelect={(value) => {
+                            setIsDialogOpen(false);
+                            return saveEventChanges(occurrence, 'this', { assigneeId: value });
+                        }}
+                    />
+                </AppDialog>
+            )}
+        </Card>
+    );
+}

@@ -1,0 +1,68 @@
+import type { Occurrence } from '@marva/domain/calendar/occurrences';
+import type { LocalDate } from '@marva/domain/time/local-date';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { IconTile } from '../../components/ui/IconTile';
+import { Column, Row } from '../../components/ui/Stack';
+import { Touchable } from '../../components/ui/Touchable';
+import { formatTimeOnDate } from '../../features/calendar/format';
+import { useFormatter } from '../../i18n/use-formatter';
+import { openScreen } from '../../navigation/actions';
+import { OUTLINE_WIDTH, RADIUS, useAppTheme } from '../../styles/theme';
+import { createThemedStyles } from '../../styles/themed-styles';
+import { AssigneeStatus } from './AssigneeStatus';
+import { EVENT_APPEARANCES } from './event-types';
+
+interface EventRowProps {
+    occurrence: Occurrence;
+    /** The day whose part of the occurrence is described. */
+    date: LocalDate;
+    /** Names `date`, for a list without day headings. */
+    hasDate?: boolean;
+}
+
+const useStyles = createThemedStyles(({ palette }) => ({
+    card: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        borderRadius: RADIUS.button,
+        borderWidth: OUTLINE_WIDTH,
+        borderStartWidth: 4,
+        borderColor: palette.outline,
+        backgroundColor: palette.card,
+    },
+    main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 62, paddingVertical: 10, paddingStart: 12, paddingEnd: 8 },
+    status: { maxWidth: '42%', paddingEnd: 12, paddingVertical: 4 },
+}));
+
+export const EventRow = memo(function EventRow({ occurrence, date, hasDate }: EventRowProps): ReactNode {
+    const formatter = useFormatter();
+    const styles = useStyles();
+    const { tones } = useAppTheme();
+    const { event, title, type, location } = occurrence;
+    const appearance = EVENT_APPEARANCES[type];
+    const dayName = hasDate && (formatter.getRelativeDayName(date) ?? formatter.formatDateWithWeekday(date, 'short'));
+    return (
+        <View testID='event-row' style={[styles.card, { borderStartColor: tones[appearance.tone].color }]}>
+            <Touchable onPress={() => openScreen('Event', { id: event.id, date: occurrence.date })} style={styles.main}>
+                <IconTile {...appearance} size={36} />
+                <Column gap={0} isFlexible>
+                    <Row gap={6}>
+                        <AppText variant='row' numberOfLines={3} isUserText>
+                            {title}
+                        </AppText>
+                        {event.recurrence && <Icon name='repeat' size={15} color='caption' />}
+                    </Row>
+                    <AppText variant='caption' numberOfLines={3}>
+                        {formatter.joinParts(dayName, formatTimeOnDate(formatter, occurrence, date), location)}
+                    </AppText>
+                </Column>
+            </Touchable>
+            <View style={styles.status}>
+                <AssigneeStatus occurrence={occurrence} />
+            </View>
+        </View>
+    );
+});

@@ -1,0 +1,50 @@
+import type { Occurrence } from '@marva/domain/calendar/occurrences';
+import type { ReactNode } from 'react';
+import { AppText } from '../../components/ui/AppText';
+import { Card, Divider } from '../../components/ui/Card';
+import { Icon, type IconName } from '../../components/ui/Icon';
+import { IconTile } from '../../components/ui/IconTile';
+import { PendingPill } from '../../components/ui/Pill';
+import { Row } from '../../components/ui/Stack';
+import { formatHolidays, formatPeriod, formatRecurrence, formatReminder } from '../../features/calendar/format';
+import { useHolidays } from '../../features/calendar/holidays';
+import { useIsOccurrencePending } from '../../features/calendar/queries';
+import { useFormatter } from '../../i18n/use-formatter';
+import { EVENT_APPEARANCES } from './event-types';
+
+function DetailLine({ icon, text, isUserText }: { icon: IconName; text: string | null; isUserText?: boolean }): ReactNode {
+    if (!text) return null;
+    return (
+        <Row gap={12} style={{ alignItems: 'flex-start' }}>
+            <Icon name={icon} />
+            <AppText selectable isUserText={isUserText}>
+                {text}
+            </AppText>
+        </Row>
+    );
+}
+
+export function EventSummaryCard({ occurrence }: { occurrence: Occurrence }): ReactNode {
+    const formatter = useFormatter();
+    const isPending = useIsOccurrencePending(occurrence);
+    const { event, title, type, location, reminderMin, notes, isAllDay, firstDate } = occurrence;
+    const holidays = useHolidays().get(firstDate) ?? [];
+    return (
+        <Card testID='event-summary'>
+            <Row gap={12}>
+                <IconTile {...EVENT_APPEARANCES[type]} size={48} />
+                <AppText variant='headline' role='heading' aria-level={2} isUserText>
+                    {title}
+                </AppText>
+            </Row>
+            {isPending && <Row><PendingPill /></Row>}
+            <Divider />
+            <DetailLine icon='time-outline' text={formatPeriod(formatter, occurrence)} />
+            <DetailLine icon='sparkles-outline' text={formatHolidays(formatter, holidays)} />
+            <DetailLine icon='repeat' text={event.recurrence && formatRecurrence(formatter, event.recurrence, event.anchorDate)} />
+            <DetailLine icon='location-outline' text={location} isUserText />
+            <DetailLine icon={reminderMin === null ? 'notifications-off-outline' : 'notifications-outline'} text={formatReminder(formatter, reminderMin, isAllDay)} />
+            <DetailLine icon='document-text-outline' text={notes} isUserText />
+        </Card>
+    );
+}
