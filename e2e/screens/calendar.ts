@@ -12,34 +12,49 @@ export const screens = [
         name: 'agenda',
         path: '/calendar',
         role: 'family',
-        interact: ({ page, t }) => page.getByRole('tab', { name: t('calendar.views.agenda') }).click(),
+        interact: ({ page, t }) =>
+            page.getByRole('tab', { name: t('calendar.views.agenda') }).click(),
     },
     {
         name: 'month-picker',
         path: '/calendar',
-        interact: ({ page }) => page.getByRole('button', { name: /2027/ }).click(),
+        interact: ({ page }) =>
+            page.getByRole('button', { name: /2027/ }).click(),
     },
-    { name: 'event', path: createEventPathReader('Physiotherapy', '?date=2027-01-11'), role: 'family' },
+    {
+        name: 'event',
+        path: createEventPathReader('Physiotherapy', '?date=2027-01-11'),
+        role: 'family',
+    },
     {
         name: 'scope',
         path: createEventPathReader('Physiotherapy', '?date=2027-01-18'),
-        interact: ({ page, t }) => page.getByRole('button', { name: t('calendar.editEvent') }).click(),
+        interact: ({ page, t }) =>
+            page.getByRole('button', { name: t('calendar.editEvent') }).click(),
     },
     {
         name: 'new-conflict',
         path: '/calendar/new?date=2027-01-12',
-        interact: ({ page }) => page.getByRole('radio', { name: 'Samira' }).click(),
+        interact: ({ page }) =>
+            page.getByRole('radio', { name: 'Samira' }).click(),
     },
     {
         name: 'edit-series',
-        path: createEventPathReader('Physiotherapy', '/edit?date=2027-01-18&scope=following'),
-        interact: ({ page, t }) => page.getByText(t('calendar.repeat.title'), { exact: true }).evaluate((element) => element.scrollIntoView()),
+        path: createEventPathReader(
+            'Physiotherapy',
+            '/edit?date=2027-01-18&scope=following',
+        ),
+        interact: ({ page, t }) =>
+            page
+                .getByText(t('calendar.repeat.title'), { exact: true })
+                .evaluate((element) => element.scrollIntoView()),
     },
     { name: 'options', path: '/calendar/options' },
     {
         name: 'subscription',
         path: '/calendar/subscription',
         isEmpty: true,
-        setUp: ({ member }) => member.sendCircleRequest('POST', '/calendar-feed'),
+        setUp: ({ member }) =>
+            member.sendCircleRequest('POST', '/calendar-feed'),
     },
 ];

@@ -224,6 +224,26 @@ describe('responsibility', () => {
         expect(listAssigneeRoles()).toEqual([null, null, null, null]);
     });
 
+    test('an occurrence that was released and moved back follows its series again', () => {
+        const address = { id, date: '2027-01-11' };
+        for (const mutation of [takeEvent, releaseEvent])
+            circle.applyMutation('family', mutation, address);
+        for (const day of ['12', '11'])
+            circle.applyMutation('family', editOccurrence, {
+                ...address,
+                ...buildPeriod(day),
+            });
+        circle.applyMutation('admin', editEvent, {
+            id,
+            ...buildPeriod('04', '12:00'),
+            assigneeId: circle.userIds.caregiver,
+        });
+        expect([listStarts()[1], listAssigneeRoles()[1]]).toEqual([
+            '11 12:00',
+            'caregiver',
+        ]);
+    });
+
     test('a take that was queued before a split reaches its occurrence', () => {
         circle.applyMutation('admin', editFollowing, {
             id,

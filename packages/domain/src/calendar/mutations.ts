@@ -42,9 +42,9 @@ import {
     occurrenceAddressFields,
 } from './schemas';
 import {
+    findOccurrenceOwner,
     isFirstOccurrence,
     overrideOccurrence,
-    findOccurrenceOwner,
     splitSeries,
     truncateSeries,
 } from './series';
@@ -66,9 +66,11 @@ function* requireEvent(
     date: LocalDate | undefined,
     { timezone }: MutationContext,
 ): RecordReader<CalendarEvent> {
-    if (!date) return convertTimezone(yield* requireRecord('event', id), timezone);
+    if (!date)
+        return convertTimezone(yield* requireRecord('event', id), timezone);
     const event = yield* findOccurrenceOwner(id, date, timezone);
-    if (!event) throw createNotFoundError(`event "${id}" has no occurrence on ${date}`);
+    if (!event)
+        throw createNotFoundError(`event "${id}" has no occurrence on ${date}`);
     return event;
 }
 

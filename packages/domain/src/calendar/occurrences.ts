@@ -19,11 +19,10 @@ import type {
 } from './records';
 import { listPatternDates, type DatePattern } from './recurrence';
 
-export interface Occurrence<Event extends CalendarEvent = CalendarEvent>
-    extends EventDetails, ChangeStamp, CoveredDates {
+export interface Occurrence extends EventDetails, ChangeStamp, CoveredDates {
     /** Unique in the circle, and unchanged when the occurrence is moved. */
     key: string;
-    event: Event;
+    event: CalendarEvent;
     /** The date on which the series schedules it; with the event's id, it addresses the occurrence. */
     date: LocalDate;
 }
@@ -32,7 +31,12 @@ export type DetailsPredicate = (
     details: Pick<EventDetails, 'type' | 'assigneeId' | 'reminderMin'>,
 ) => boolean;
 
-export function hasOwnPeriod(
+const occurrencesByEvent = new WeakMap<
+    CalendarEvent,
+    Map<string, Occurrence>
+>();
+
+function hasOwnPeriod(
     override: OccurrenceOverride,
 ): override is OccurrenceOverride & EventPeriod {
     return override.start !== undefined;
@@ -109,12 +113,11 @@ export function listOverrideDates({
     );
 }
 
-/** `date` must be a scheduled date of `event`. */
-export function buildOccurrence<Event extends CalendarEvent>(
-    event: Event,
+function calculateOccurrence(
+    event: CalendarEvent,
     date: LocalDate,
     timezone: string,
-): Occurrence<Event> {
+): Occurrence {
     const override = event.overrides[date];
     const { title, type, location, assigneeId, reminderMin, notes } = override
         ? { ...event, ...override }
@@ -149,14 +152,29 @@ export function buildOccurrence<Event extends CalendarEvent>(
     };
 }
 
+/** `date` must be a scheduled date of `event`. Records are immutable, so the result is memoized and keeps its identity until `event` is replaced. */
+export function buildOccurrence(
+    event: CalendarEvent,
+    date: LocalDate,
+    timezone: string,
+): Occurrence {
+    const occurrences =
+        occurrencesByEvent.get(event) ?? new Map<string, Occurrence>();
+    const occurrence =
+        occurrences.get(date + timezone) ??
+        calculateOccurrence(event, date, timezone);
+    occurrencesByEvent.set(event, occurrences.set(date + timezone, occurrence));
+    return occurrence;
+}
+
 /** Lists the occurrences of `events` that cover a date from `from` to `to` and satisfy `isMatch`, in order of start. */
-export function expandOccurrences<Event extends CalendarEvent>(
-    events: readonly Event[],
+export function expandOccurrences(
+    events: readonly CalendarEvent[],
     { from, to }: Required<DateRange>,
     timezone: string,
     isMatch: DetailsPredicate = () => true,
-): Occurrence<Event>[] {
-    const occurrences: Occurrence<Event>[] = [];
+): Occurrence[] {
+    const occurrences: Occurrence[] = [];
     for (const event of events) {
         if (event.firstDate > to || (event.lastDate ?? from) < from) continue;
 
@@ -190,12 +208,12 @@ export function expandOccurrences<Event extends CalendarEvent>(
 }
 
 /** Returns the first `count` occurrences that have not ended at `instant`, however far ahead they are. */
-export function listNextOccurrences<Event extends CalendarEvent>(
-    events: readonly Event[],
+export function listNextOccurrences(
+    events: readonly CalendarEvent[],
     { instant, count }: { instant: Instant; count: number },
     timezone: string,
     isMatch?: DetailsPredicate,
-): Occurrence<Event>[] {
+): Occurrence[] {
     const from = toLocalDate(instant, timezone);
     for (let dayCount = 4; ; dayCount *= 2) {
         const to = addDays(from, dayCount);
@@ -210,10 +228,20 @@ export function listNextOccurrences<Event extends CalendarEvent>(
     }
 }
 
-export function hasOccurrenceIn(event: CalendarEvent, { from = MIN_DATE, to = MAX_DATE }: DateRange, timezone: string): boolean {
-    if (!event.recurrence) return event.firstDate <= to && (event.lastDate ?? from) >= from;
-    const instant = getDayStart(from > event.firstDate ? from : event.firstDate, timezone);
-    return listNextOccurrences([event], { instant, count: 1 }, timezone).some(({ firstDate }) => firstDate <= to);
+export function hasOccurrenceIn(
+    event: CalendarEvent,
+    { from = MIN_DATE, to = MAX_DATE }: DateRange,
+    timezone: string,
+): boolean {
+    if (!event.recurrence)
+        return event.firstDate <= to && (event.lastDate ?? from) >= from;
+    const instant = getDayStart(
+        from > event.firstDate ? from : event.firstDate,
+        timezone,
+    );
+    return listNextOccurrences([event], { instant, count: 1 }, timezone).some(
+        ({ firstDate }) => firstDate <= to,
+    );
 }
 
 /** Reads the events that can have an occurrence on or after `from`. */

@@ -11,6 +11,9 @@ import {
 } from '../time/zoned-time';
 import type { EventPeriod } from './records';
 
+/** These fields are always written together. */
+export const PERIOD_FIELDS = ['start', 'end', 'isAllDay'] as const;
+
 export interface CoveredDates {
     firstDate: LocalDate;
     lastDate: LocalDate;

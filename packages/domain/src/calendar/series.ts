@@ -1,9 +1,9 @@
 import isDeepEqual from 'fast-deep-equal';
-import { applyPatch } from '../collections';
+import { applyPatch, pickChangedFields } from '../collections';
 import { createValidationError } from '../errors';
-import { getDayStart, type Instant } from '../time/zoned-time';
 import { findRecord, findStoredRecord, type RecordReader } from '../sync/reads';
 import { addDays, countDaysBetween, type LocalDate } from '../time/local-date';
+import { getDayStart, type Instant } from '../time/zoned-time';
 import { parsePeriod, patchEventFields, updateDateBounds } from './event-rules';
 import {
     buildOccurrence,
@@ -13,9 +13,9 @@ import {
     isScheduledDate,
     listNextOccurrences,
     listScheduledDates,
- type Occurrence,
+    type Occurrence,
 } from './occurrences';
-import { shiftPeriod } from './period';
+import { PERIOD_FIELDS, shiftPeriod } from './period';
 import type { CalendarEvent, ChangeStamp, OccurrenceOverride } from './records';
 import { findFirstPatternDate } from './recurrence';
 import type { EventPatch } from './schemas';
@@ -58,6 +58,27 @@ export function patchSeries(
     return updateDateBounds({ ...patched, overrides });
 }
 
+/** Drops the fields of `override` that equal those of the series, so they follow its later edits again. */
+function omitInheritedFields(
+    override: OccurrenceOverride,
+    event: CalendarEvent,
+    date: LocalDate,
+): OccurrenceOverride {
+    const scheduled = buildOccurrence(
+        { ...event, overrides: {} },
+        date,
+        event.timezone,
+    );
+    const { updatedBy, updatedAt } = override;
+    return {
+        ...pickChangedFields({ ...scheduled, isDeleted: false }, override, [
+            PERIOD_FIELDS,
+        ]),
+        updatedBy,
+        updatedAt,
+    };
+}
+
 /** Applies `patch` to the occurrence of a series on `date`. Returns `event` itself if nothing changes. */
 export function overrideOccurrence(
     event: CalendarEvent,
@@ -93,7 +114,10 @@ export function overrideOccurrence(
     );
     return updateDateBounds({
         ...event,
-        overrides: { ...event.overrides, [date]: override },
+        overrides: {
+            ...event.overrides,
+            [date]: omitInheritedFields(override, event, date),
+        },
     });
 }
 
@@ -179,12 +203,29 @@ export function* findOccurrenceOwner(
 }
 
 /** Without `date`, returns the next occurrence of the event `id`, or the first of an event that has ended. */
-export function* findOccurrence(id: string, date: LocalDate | undefined, { now, timezone }: { now: Instant; timezone: string }): RecordReader<Occurrence | undefined> {
+export function* findOccurrence(
+    id: string,
+    date: LocalDate | undefined,
+    { now, timezone }: { now: Instant; timezone: string },
+): RecordReader<Occurrence | undefined> {
     if (date) {
         const owner = yield* findOccurrenceOwner(id, date, timezone);
         if (!owner || owner.overrides[date]?.isDeleted) return undefined;
-        return buildOccurrence(owner, owner.recurrence ? date : getStartDate(owner), timezone);
+        return buildOccurrence(
+            owner,
+            owner.recurrence ? date : getStartDate(owner),
+            timezone,
+        );
     }
     const event = yield* findRecord('event', id);
-    return event && [now, getDayStart(event.firstDate, timezone)].flatMap((instant) => listNextOccurrences([convertTimezone(event, timezone)], { instant, count: 1 }, timezone))[0];
+    return (
+        event &&
+        [now, getDayStart(event.firstDate, timezone)].flatMap((instant) =>
+            listNextOccurrences(
+                [convertTimezone(event, timezone)],
+                { instant, count: 1 },
+                timezone,
+            ),
+        )[0]
+    );
 }

@@ -1,6 +1,13 @@
-import type { Holiday, HolidayTradition } from '@marva/domain/calendar/holidays';
+import type {
+    Holiday,
+    HolidayTradition,
+} from '@marva/domain/calendar/holidays';
 import { groupBy } from '@marva/domain/collections';
-import { getMonth, type LocalDate, type LocalMonth } from '@marva/domain/time/local-date';
+import {
+    getMonth,
+    type LocalDate,
+    type LocalMonth,
+} from '@marva/domain/time/local-date';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -45,7 +52,9 @@ export function HolidayLoader(): null {
 }
 
 export function useHolidayTraditions(): HolidayTradition[] {
-    return useRecords('calendarSettings')[0]?.holidayTraditions ?? NO_TRADITIONS;
+    return (
+        useRecords('calendarSettings')[0]?.holidayTraditions ?? NO_TRADITIONS
+    );
 }
 
 /** The holidays of the circle's traditions, by date. */
@@ -53,7 +62,13 @@ export function useHolidays(): Map<LocalDate, Holiday[]> {
     const holidays = useHolidayStore((state) => state.holidays);
     const traditions = useHolidayTraditions();
     return useMemo(
-        () => groupBy(holidays.filter(({ tradition }) => traditions.includes(tradition)), ({ date }) => date),
+        () =>
+            groupBy(
+                holidays.filter(({ tradition }) =>
+                    traditions.includes(tradition),
+                ),
+                ({ date }) => date,
+            ),
         [holidays, traditions],
     );
 }

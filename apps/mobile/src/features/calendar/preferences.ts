@@ -11,16 +11,33 @@ interface CalendarPreferences {
     filter: EventFilter;
 }
 
-const DEFAULT_PREFERENCES: CalendarPreferences = { view: 'month', filter: EMPTY_FILTER };
+const DEFAULT_PREFERENCES: CalendarPreferences = {
+    view: 'month',
+    filter: EMPTY_FILTER,
+};
 
 const usePreferenceStore = create<Record<string, CalendarPreferences>>()(
-    persist(() => ({}), { name: 'marva/calendar-preferences', storage: createJSONStorage(() => AsyncStorage) }),
+    persist(() => ({}), {
+        name: 'marva/calendar-preferences',
+        storage: createJSONStorage(() => AsyncStorage),
+    }),
 );
 
 /** The view and filter that this device remembers for the current user and circle. */
-export function useCalendarPreferences(): [CalendarPreferences, (patch: Partial<CalendarPreferences>) => void] {
+export function useCalendarPreferences(): [
+    CalendarPreferences,
+    (patch: Partial<CalendarPreferences>) => void,
+] {
     const { id, circleId } = useCurrentMember();
     const key = `${id}/${circleId}`;
-    const preferences = usePreferenceStore((state) => state[key] ?? DEFAULT_PREFERENCES);
-    return [preferences, (patch) => void usePreferenceStore.setState({ [key]: { ...preferences, ...patch } })];
+    const preferences = usePreferenceStore(
+        (state) => state[key] ?? DEFAULT_PREFERENCES,
+    );
+    return [
+        preferences,
+        (patch) =>
+            void usePreferenceStore.setState({
+                [key]: { ...preferences, ...patch },
+            }),
+    ];
 }

@@ -1,13 +1,26 @@
 import { findAssigneeConflict } from '@marva/domain/calendar/conflicts';
 import type { Holiday } from '@marva/domain/calendar/holidays';
 import type { OccurrenceAddress } from '@marva/domain/calendar/mutations';
-import { expandOccurrences, listNextOccurrences, type Occurrence } from '@marva/domain/calendar/occurrences';
+import {
+    expandOccurrences,
+    listNextOccurrences,
+    type Occurrence,
+} from '@marva/domain/calendar/occurrences';
 import type { EventInput } from '@marva/domain/calendar/schemas';
 import { findOccurrence } from '@marva/domain/calendar/series';
-import { createFilterPredicate, EMPTY_FILTER, groupByCoveredDate, type EventFilter } from '@marva/domain/calendar/views';
+import {
+    createFilterPredicate,
+    EMPTY_FILTER,
+    groupByCoveredDate,
+    type EventFilter,
+} from '@marva/domain/calendar/views';
 import { readTables } from '@marva/domain/sync/record-tables';
 import type { DateRange } from '@marva/domain/sync/records';
-import { addDays, listDates, type LocalDate } from '@marva/domain/time/local-date';
+import {
+    addDays,
+    listDates,
+    type LocalDate,
+} from '@marva/domain/time/local-date';
 import type { Instant } from '@marva/domain/time/zoned-time';
 import { isSupportedDate } from '@marva/domain/validation/fields';
 import { useMemo } from 'react';
@@ -15,7 +28,12 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { useNow } from '../../stores/clock-store';
 import { selectView } from '../../sync/optimistic-view';
 import { useCircle, useCurrentMember } from '../circles/queries';
-import { useRecordHistory, useRecords, useSyncState, type HistoryStatus } from '../sync/queries';
+import {
+    useRecordHistory,
+    useRecords,
+    useSyncState,
+    type HistoryStatus,
+} from '../sync/queries';
 import { useHolidays } from './holidays';
 
 export interface CalendarDay {
@@ -25,19 +43,36 @@ export interface CalendarDay {
 }
 
 /** Returns undefined for a URL parameter that is not a date. */
-export function parseDateParameter(text: string | undefined): LocalDate | undefined {
+export function parseDateParameter(
+    text: string | undefined,
+): LocalDate | undefined {
     return text && isSupportedDate(text) ? text : undefined;
 }
 
 /** Every day of a range. Events older than the cache are fetched, and `history` reports on that. */
-export function useCalendarDays({ from, to }: Required<DateRange>, filter: EventFilter): { days: CalendarDay[]; history: HistoryStatus } {
+export function useCalendarDays(
+    { from, to }: Required<DateRange>,
+    filter: EventFilter,
+): { days: CalendarDay[]; history: HistoryStatus } {
     const { timezone } = useFormatter();
     const events = useRecords('event');
     const holidays = useHolidays();
     const days = useMemo(() => {
         const range = { from, to };
-        const groups = groupByCoveredDate(expandOccurrences(events, range, timezone, createFilterPredicate(filter)), range);
-        return listDates(from, to).map((date) => ({ date, occurrences: groups.get(date) ?? [], holidays: holidays.get(date) ?? [] }));
+        const groups = groupByCoveredDate(
+            expandOccurrences(
+                events,
+                range,
+                timezone,
+                createFilterPredicate(filter),
+            ),
+            range,
+        );
+        return listDates(from, to).map((date) => ({
+            date,
+            occurrences: groups.get(date) ?? [],
+            holidays: holidays.get(date) ?? [],
+        }));
     }, [events, holidays, from, to, timezone, filter]);
     return { days, history: useRecordHistory('event', { from, to }) };
 }
@@ -46,11 +81,21 @@ export function useHasEvents(): boolean {
     return useRecords('event').length > 0;
 }
 
-export function useNextOccurrences(instant: Instant, count: number, filter: EventFilter = EMPTY_FILTER): Occurrence[] {
+export function useNextOccurrences(
+    instant: Instant,
+    count: number,
+    filter: EventFilter = EMPTY_FILTER,
+): Occurrence[] {
     const { timezone } = useFormatter();
     const events = useRecords('event');
     return useMemo(
-        () => listNextOccurrences(events, { instant, count }, timezone, createFilterPredicate(filter)),
+        () =>
+            listNextOccurrences(
+                events,
+                { instant, count },
+                timezone,
+                createFilterPredicate(filter),
+            ),
         [events, instant, count, timezone, filter],
     );
 }
@@ -61,14 +106,23 @@ export function useUnassignedCount(dayCount: number): number {
     const events = useRecords('event');
     const now = useNow();
     const occurrences = useMemo(
-        () => expandOccurrences(events, { from: today, to: addDays(today, dayCount - 1) }, timezone, ({ assigneeId }) => !assigneeId),
+        () =>
+            expandOccurrences(
+                events,
+                { from: today, to: addDays(today, dayCount - 1) },
+                timezone,
+                ({ assigneeId }) => !assigneeId,
+            ),
         [events, today, dayCount, timezone],
     );
     return occurrences.filter(({ end }) => end > now).length;
 }
 
 /** Resolves the `id` and `date` parameters of a URL. */
-export function useOccurrence(params: { id: string; date?: string }): Occurrence | undefined {
+export function useOccurrence(params: {
+    id: string;
+    date?: string;
+}): Occurrence | undefined {
     const { id: circleId, timezone } = useCircle();
     const { today } = useFormatter();
     const now = useNow();
@@ -76,7 +130,12 @@ export function useOccurrence(params: { id: string; date?: string }): Occurrence
     const table = useSyncState((state) => selectView(state, circleId).event);
     useRecordHistory('event', { from: date ?? today, to: date ?? today });
     return useMemo(
-        () => readTables({ event: table }, timezone, findOccurrence(params.id, date, { now, timezone })),
+        () =>
+            readTables(
+                { event: table },
+                timezone,
+                findOccurrence(params.id, date, { now, timezone }),
+            ),
         [table, params.id, date, now, timezone],
     );
 }
@@ -84,12 +143,17 @@ export function useOccurrence(params: { id: string; date?: string }): Occurrence
 /** A series is one record, so a queued write that addresses another occurrence does not count. */
 export function useIsOccurrencePending({ event, date }: Occurrence): boolean {
     return useSyncState((state) => {
-        if (!selectView(state, event.circleId).event?.get(event.id)?.isPending) return false;
+        if (!selectView(state, event.circleId).event?.get(event.id)?.isPending)
+            return false;
         const addresses = state.queue
             .filter((entry) => !entry.error)
             .map((entry) => entry.input as Partial<OccurrenceAddress>)
             .filter(({ id }) => id === event.id);
-        return !event.recurrence || addresses.length === 0 || addresses.some((address) => (address.date ?? date) === date);
+        return (
+            !event.recurrence ||
+            addresses.length === 0 ||
+            addresses.some((address) => (address.date ?? date) === date)
+        );
     });
 }
 
@@ -97,5 +161,10 @@ export function useAssigneeConflict(draft: EventInput): Occurrence | undefined {
     const { id: circleId, timezone } = useCircle();
     const actor = useCurrentMember();
     const now = useNow();
-    return findAssigneeConflict(useRecords('event'), draft, { circleId, actor, now, timezone });
+    return findAssigneeConflict(useRecords('event'), draft, {
+        circleId,
+        actor,
+        now,
+        timezone,
+    });
 }

@@ -7,7 +7,12 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { getContentStyle } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { useCalendarDays, useHasEvents, useNextOccurrences, type CalendarDay } from '../../features/calendar/queries';
+import {
+    useCalendarDays,
+    useHasEvents,
+    useNextOccurrences,
+    type CalendarDay,
+} from '../../features/calendar/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { DayHeading, EmptyDay, HistoryNotice } from './DayParts';
 import { EventRow } from './EventRow';
@@ -20,20 +25,45 @@ const styles = StyleSheet.create({
     footer: { paddingVertical: 16 },
 });
 
-export function AgendaView({ filter, maxWidth }: { filter: EventFilter; maxWidth: number }): ReactNode {
+export function AgendaView({
+    filter,
+    maxWidth,
+}: {
+    filter: EventFilter;
+    maxWidth: number;
+}): ReactNode {
     const { t, today, timezone, formatDate } = useFormatter();
     const hasEvents = useHasEvents();
     const [pastDayCount, setPastDayCount] = useState(0);
     const [futureDayCount, setFutureDayCount] = useState(PAGE_DAY_COUNT);
-    const range = { from: addDays(today, -pastDayCount), to: addDays(today, futureDayCount) };
+    const range = {
+        from: addDays(today, -pastDayCount),
+        to: addDays(today, futureDayCount),
+    };
     const { days, history } = useCalendarDays(range, filter);
-    const [nextOccurrence] = useNextOccurrences(getDayStart(addDays(range.to, 1), timezone), 1, filter);
+    const [nextOccurrence] = useNextOccurrences(
+        getDayStart(addDays(range.to, 1), timezone),
+        1,
+        filter,
+    );
     const sections = useMemo(
         () =>
             days
-                .filter(({ date, occurrences, holidays }) => date === today || occurrences.length > 0 || (holidays.length > 0 && !isFilterActive(filter)))
+                .filter(
+                    ({ date, occurrences, holidays }) =>
+                        date === today ||
+                        occurrences.length > 0 ||
+                        (holidays.length > 0 && !isFilterActive(filter)),
+                )
                 // A null item stands for the empty state of today.
-                .map((day) => ({ key: day.date, day, data: day.date === today && day.occurrences.length === 0 ? [null] : day.occurrences })),
+                .map((day) => ({
+                    key: day.date,
+                    day,
+                    data:
+                        day.date === today && day.occurrences.length === 0
+                            ? [null]
+                            : day.occurrences,
+                })),
         [days, today, filter],
     );
 
@@ -42,25 +72,54 @@ export function AgendaView({ filter, maxWidth }: { filter: EventFilter; maxWidth
             testID='agenda'
             sections={sections}
             stickySectionHeadersEnabled
-            initialNumToRender={16}
-            windowSize={7}
+            initialNumToRender={12}
+            windowSize={5}
             contentContainerStyle={getContentStyle(maxWidth)}
             keyExtractor={(occurrence) => occurrence?.key ?? 'empty'}
-            renderSectionHeader={({ section }) => <DayHeading day={section.day} />}
+            renderSectionHeader={({ section }) => (
+                <DayHeading day={section.day} />
+            )}
             renderItem={({ item, section: { day } }) => (
-                <View style={styles.row}>{item ? <EventRow occurrence={item} date={day.date} /> : <EmptyDay date={day.date} filter={filter} />}</View>
+                <View style={styles.row}>
+                    {item ? (
+                        <EventRow occurrence={item} date={day.date} />
+                    ) : (
+                        <EmptyDay date={day.date} filter={filter} />
+                    )}
+                </View>
             )}
             onEndReachedThreshold={2}
             onEndReached={() => {
-                if (nextOccurrence) setFutureDayCount(Math.max(futureDayCount, countDaysBetween(today, nextOccurrence.firstDate)) + PAGE_DAY_COUNT);
+                if (nextOccurrence)
+                    setFutureDayCount(
+                        Math.max(
+                            futureDayCount,
+                            countDaysBetween(today, nextOccurrence.firstDate),
+                        ) + PAGE_DAY_COUNT,
+                    );
             }}
             ListHeaderComponent={
                 <>
-                    <Button variant='text' icon='chevron-up' label={t('calendar.showEarlier')} onPress={() => setPastDayCount(pastDayCount * 2 + FIRST_PAST_DAY_COUNT)} />
+                    <Button
+                        variant='text'
+                        icon='chevron-up'
+                        label={t('calendar.showEarlier')}
+                        onPress={() =>
+                            setPastDayCount(
+                                pastDayCount * 2 + FIRST_PAST_DAY_COUNT,
+                            )
+                        }
+                    />
                     <HistoryNotice history={history} />
                     {pastDayCount > 0 && (
-                        <AppText variant='caption' aria-live='polite' isCentered>
-                            {t('calendar.shownFrom', { date: formatDate(range.from) })}
+                        <AppText
+                            variant='caption'
+                            aria-live='polite'
+                            isCentered
+                        >
+                            {t('calendar.shownFrom', {
+                                date: formatDate(range.from),
+                            })}
                         </AppText>
                     )}
                 </>

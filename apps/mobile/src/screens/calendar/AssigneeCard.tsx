@@ -9,14 +9,29 @@ import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 import { IconTile } from '../../components/ui/IconTile';
 import { Column, Row } from '../../components/ui/Stack';
 import { formatPeriod } from '../../features/calendar/format';
-import { releaseOccurrence, saveEventChanges, takeOccurrence } from '../../features/calendar/mutations';
-import { useCurrentMember, useMemberNames, useMembers, usePermission } from '../../features/circles/queries';
+import {
+    releaseOccurrence,
+    saveEventChanges,
+    takeOccurrence,
+} from '../../features/calendar/mutations';
+import {
+    useCurrentMember,
+    useMemberNames,
+    useMembers,
+    usePermission,
+} from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useNow } from '../../stores/clock-store';
 import { ConflictBanner } from './ConflictBanner';
 
 /** Who takes `occurrence`; every action here leaves the rest of its series as it is. */
-export function AssigneeCard({ occurrence, canAssign }: { occurrence: Occurrence; canAssign: boolean }): ReactNode {
+export function AssigneeCard({
+    occurrence,
+    canAssign,
+}: {
+    occurrence: Occurrence;
+    canAssign: boolean;
+}): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
     const members = useMembers();
@@ -30,28 +45,79 @@ export function AssigneeCard({ occurrence, canAssign }: { occurrence: Occurrence
     return (
         <Card testID='assignee-card'>
             <Row gap={12}>
-                {assigneeId ? <Avatar name={getMemberName(assigneeId)} size={40} /> : <IconTile icon='hand-left-outline' tone='warning' />}
+                {assigneeId ? (
+                    <Avatar name={getMemberName(assigneeId)} size={40} />
+                ) : (
+                    <IconTile icon='hand-left-outline' tone='warning' />
+                )}
                 <Column gap={0} isFlexible>
-                    <AppText variant='caption'>{t('calendar.assignee')}</AppText>
-                    <AppText variant='title' color={assigneeId ? 'text' : 'warning'} isUserText>
-                        {assigneeId ? getMemberName(assigneeId) : t('calendar.needsSomeone')}
+                    <AppText variant='caption'>
+                        {t('calendar.assignee')}
+                    </AppText>
+                    <AppText
+                        variant='title'
+                        color={assigneeId ? 'text' : 'warning'}
+                        isUserText
+                    >
+                        {assigneeId
+                            ? getMemberName(assigneeId)
+                            : t('calendar.needsSomeone')}
                     </AppText>
                 </Column>
-                {canAssign && <Button variant='text' label={t(assigneeId ? 'calendar.reassign' : 'calendar.assign')} onPress={() => setIsDialogOpen(true)} />}
+                {canAssign && (
+                    <Button
+                        variant='text'
+                        label={t(
+                            assigneeId
+                                ? 'calendar.reassign'
+                                : 'calendar.assign',
+                        )}
+                        onPress={() => setIsDialogOpen(true)}
+                    />
+                )}
             </Row>
-            <ConflictBanner draft={{ ...occurrence, id: occurrence.event.id }} />
-            {canTake && !assigneeId && <Button isCompact icon='hand-left-outline' label={t('calendar.take')} onPress={() => takeOccurrence(occurrence)} />}
-            {canTake && assigneeId === userId && <Button isCompact variant='outline' label={t('calendar.release')} onPress={() => releaseOccurrence(occurrence)} />}
+            <ConflictBanner
+                draft={{ ...occurrence, id: occurrence.event.id }}
+            />
+            {canTake && !assigneeId && (
+                <Button
+                    isCompact
+                    icon='hand-left-outline'
+                    label={t('calendar.take')}
+                    onPress={() => takeOccurrence(occurrence)}
+                />
+            )}
+            {canTake && assigneeId === userId && (
+                <Button
+                    isCompact
+                    variant='outline'
+                    label={t('calendar.release')}
+                    onPress={() => releaseOccurrence(occurrence)}
+                />
+            )}
             {isDialogOpen && (
-                <AppDialog title={t('calendar.assignee')} onDismiss={() => setIsDialogOpen(false)}>
-                    <AppText color='secondary'>{formatPeriod(formatter, occurrence)}</AppText>
+                <AppDialog
+                    title={t('calendar.assignee')}
+                    onDismiss={() => setIsDialogOpen(false)}
+                >
+                    <AppText color='secondary'>
+                        {formatPeriod(formatter, occurrence)}
+                    </AppText>
                     <ChoiceGroup<string | null>
                         label={t('calendar.assignee')}
-                        choices={[{ value: null, label: t('calendar.nobodyYet') }, ...members.map(({ id }) => ({ value: id, label: getMemberName(id) }))]}
+                        choices={[
+                            { value: null, label: t('calendar.nobodyYet') },
+                            ...members.map(({ id }) => ({
+                                value: id,
+                                label: getMemberName(id),
+                            })),
+                        ]}
                         selectedValues={[assigneeId]}
                         onSelect={(value) => {
                             setIsDialogOpen(false);
-                            return saveEventChanges(occurrence, 'this', { assigneeId: value });
+                            return saveEventChanges(occurrence, 'this', {
+                                assigneeId: value,
+                            });
                         }}
                     />
                 </AppDialog>

@@ -16,7 +16,11 @@ const styles = StyleSheet.create({
 });
 
 /** The end of an occurrence's row: who takes it, or the offer to take it. */
-export function AssigneeStatus({ occurrence }: { occurrence: Occurrence }): ReactNode {
+export function AssigneeStatus({
+    occurrence,
+}: {
+    occurrence: Occurrence;
+}): ReactNode {
     const { t, joinParts } = useFormatter();
     const getMemberName = useMemberNames();
     const canTake = usePermission('care.mark');
@@ -27,8 +31,20 @@ export function AssigneeStatus({ occurrence }: { occurrence: Occurrence }): Reac
         const name = getMemberName(occurrence.assigneeId);
         return (
             <View style={styles.status}>
-                {isPending ? <PendingPill /> : <View aria-hidden><Avatar name={name} /></View>}
-                <AppText variant='small' color='secondary' numberOfLines={1} isUserText style={styles.name}>
+                {isPending ? (
+                    <PendingPill />
+                ) : (
+                    <View aria-hidden>
+                        <Avatar name={name} />
+                    </View>
+                )}
+                <AppText
+                    variant='small'
+                    color='secondary'
+                    numberOfLines={1}
+                    isUserText
+                    style={styles.name}
+                >
                     {name}
                 </AppText>
             </View>
@@ -37,7 +53,13 @@ export function AssigneeStatus({ occurrence }: { occurrence: Occurrence }): Reac
     if (isPending) return <PendingPill />;
     if (hasEnded) return null;
     return canTake ? (
-        <Pill tone='brand' icon='hand-left-outline' label={t('calendar.take')} accessibilityLabel={joinParts(t('calendar.take'), occurrence.title)} onPress={() => takeOccurrence(occurrence)} />
+        <Pill
+            tone='brand'
+            icon='hand-left-outline'
+            label={t('calendar.take')}
+            accessibilityLabel={joinParts(t('calendar.take'), occurrence.title)}
+            onPress={() => takeOccurrence(occurrence)}
+        />
     ) : (
         <Pill tone='warning' label={t('calendar.needsSomeone')} />
     );

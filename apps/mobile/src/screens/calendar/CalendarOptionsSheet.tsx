@@ -4,32 +4,50 @@ import { Field } from '../../components/form/Field';
 import { Sheet } from '../../components/layout/Sheet';
 import { Button } from '../../components/ui/Button';
 import { Divider, ListCard } from '../../components/ui/Card';
-import { ChoiceGroup, type ChoiceGroupProps } from '../../components/ui/ChoiceGroup';
+import {
+    ChoiceGroup,
+    type ChoiceGroupProps,
+} from '../../components/ui/ChoiceGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { useHolidayTraditions } from '../../features/calendar/holidays';
 import { saveHolidayTradition } from '../../features/calendar/mutations';
 import { useCalendarPreferences } from '../../features/calendar/preferences';
-import { useCircle, useCurrentMember, useMemberNames, useMembers, usePermission } from '../../features/circles/queries';
+import {
+    useCircle,
+    useCurrentMember,
+    useMemberNames,
+    useMembers,
+    usePermission,
+} from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { goBack, openScreen } from '../../navigation/actions';
 import { listTypeChoices } from './event-types';
 
 /** Returns a function from a value of `EventFilter.assigneeIds` to its label. */
-export function useAssigneeFilterLabels(): (assigneeId: string | null) => string {
+export function useAssigneeFilterLabels(): (
+    assigneeId: string | null,
+) => string {
     const { t } = useFormatter();
     const { id } = useCurrentMember();
     const getMemberName = useMemberNames();
     return (assigneeId) => {
         if (assigneeId === null) return t('calendar.needsSomeone');
-        return assigneeId === id ? t('calendar.mine') : getMemberName(assigneeId);
+        return assigneeId === id
+            ? t('calendar.mine')
+            : getMemberName(assigneeId);
     };
 }
 
 function toggleValue<Value>(values: Value[], value: Value): Value[] {
-    return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+    return values.includes(value)
+        ? values.filter((other) => other !== value)
+        : [...values, value];
 }
 
-function OptionGroup<Value>({ hint, ...group }: ChoiceGroupProps<Value> & { hint?: string }): ReactNode {
+function OptionGroup<Value>({
+    hint,
+    ...group
+}: ChoiceGroupProps<Value> & { hint?: string }): ReactNode {
     return (
         <Field label={group.label} hint={hint}>
             <ChoiceGroup {...group} isMultiple />
@@ -41,38 +59,74 @@ export function CalendarOptionsSheet(): ReactNode {
     const { t } = useFormatter();
     const { patientName } = useCircle();
     const { id: userId } = useCurrentMember();
-    const assigneeIds = new Set([userId, null, ...useMembers().map(({ id }) => id)]);
+    const assigneeIds = new Set([
+        userId,
+        null,
+        ...useMembers().map(({ id }) => id),
+    ]);
     const getAssigneeLabel = useAssigneeFilterLabels();
     const [{ filter }, updatePreferences] = useCalendarPreferences();
     const traditions = useHolidayTraditions();
     const canChooseHolidays = usePermission('events.editAny');
 
     return (
-        <Sheet title={t('calendar.options')} subtitle={patientName} footer={<Button label={t('common.done')} onPress={goBack} />}>
+        <Sheet
+            title={t('calendar.options')}
+            subtitle={patientName}
+            footer={<Button label={t('common.done')} onPress={goBack} />}
+        >
             <OptionGroup
                 label={t('calendar.filterByAssignee')}
-                choices={[...assigneeIds].map((value) => ({ value, label: getAssigneeLabel(value) }))}
+                choices={[...assigneeIds].map((value) => ({
+                    value,
+                    label: getAssigneeLabel(value),
+                }))}
                 selectedValues={filter.assigneeIds}
-                onSelect={(value) => updatePreferences({ filter: { ...filter, assigneeIds: toggleValue(filter.assigneeIds, value) } })}
+                onSelect={(value) =>
+                    updatePreferences({
+                        filter: {
+                            ...filter,
+                            assigneeIds: toggleValue(filter.assigneeIds, value),
+                        },
+                    })
+                }
             />
             <OptionGroup
                 label={t('calendar.filterByType')}
                 choices={listTypeChoices(t)}
                 selectedValues={filter.types}
-                onSelect={(value) => updatePreferences({ filter: { ...filter, types: toggleValue(filter.types, value) } })}
+                onSelect={(value) =>
+                    updatePreferences({
+                        filter: {
+                            ...filter,
+                            types: toggleValue(filter.types, value),
+                        },
+                    })
+                }
             />
             <Divider />
             {canChooseHolidays && (
                 <OptionGroup
                     label={t('calendar.holidays')}
                     hint={t('calendar.holidaysHint')}
-                    choices={HOLIDAY_TRADITIONS.map((value) => ({ value, label: t(`calendar.traditions.${value}`) }))}
+                    choices={HOLIDAY_TRADITIONS.map((value) => ({
+                        value,
+                        label: t(`calendar.traditions.${value}`),
+                    }))}
                     selectedValues={traditions}
-                    onSelect={(value) => saveHolidayTradition(value, !traditions.includes(value))}
+                    onSelect={(value) =>
+                        saveHolidayTradition(value, !traditions.includes(value))
+                    }
                 />
             )}
             <ListCard>
-                <ListRow icon='link-outline' tone='info' title={t('calendar.subscription.title')} subtitle={t('calendar.subscription.providers')} onPress={() => openScreen('CalendarSubscription')} />
+                <ListRow
+                    icon='link-outline'
+                    tone='info'
+                    title={t('calendar.subscription.title')}
+                    subtitle={t('calendar.subscription.providers')}
+                    onPress={() => openScreen('CalendarSubscription')}
+                />
             </ListCard>
         </Sheet>
     );

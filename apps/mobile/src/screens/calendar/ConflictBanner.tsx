@@ -12,6 +12,15 @@ export function ConflictBanner({ draft }: { draft: EventInput }): ReactNode {
     const getMemberName = useMemberNames();
     const conflict = useAssigneeConflict(draft);
     if (!conflict) return null;
-    const summary = formatter.t('calendar.conflict', { name: getMemberName(conflict.assigneeId), title: conflict.title });
-    return <Banner tone='warning' icon='warning-outline' text={`${summary}\n${formatPeriod(formatter, conflict)}`} />;
+    const summary = formatter.t('calendar.conflict', {
+        name: getMemberName(conflict.assigneeId),
+        title: conflict.title,
+    });
+    return (
+        <Banner
+            tone='warning'
+            icon='warning-outline'
+            text={`${summary}\n${formatPeriod(formatter, conflict)}`}
+        />
+    );
 }

@@ -1,18 +1,37 @@
 import { ALL_DAY_REMINDER_TIME } from '@marva/domain/calendar/reminders';
-import { newEventSchema, type EventInput } from '@marva/domain/calendar/schemas';
-import { createFilterPredicate, EMPTY_FILTER } from '@marva/domain/calendar/views';
+import {
+    newEventSchema,
+    type EventInput,
+} from '@marva/domain/calendar/schemas';
+import {
+    createFilterPredicate,
+    EMPTY_FILTER,
+} from '@marva/domain/calendar/views';
 import { sortBy } from '@marva/domain/collections';
 import type { LocalDate } from '@marva/domain/time/local-date';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { ChoiceField, MemberField, SwitchField } from '../../components/form/ChoiceFields';
+import {
+    ChoiceField,
+    MemberField,
+    SwitchField,
+} from '../../components/form/ChoiceFields';
 import { FieldPair } from '../../components/form/Field';
 import { FormSheet } from '../../components/form/FormSheet';
 import { DateTimeField, PickerField } from '../../components/form/PickerFields';
 import { TextField } from '../../components/form/TextField';
-import { useEntryForm, type EntryForm } from '../../components/form/use-entry-form';
+import {
+    useEntryForm,
+    type EntryForm,
+} from '../../components/form/use-entry-form';
 import { Banner } from '../../components/ui/Banner';
-import { shiftDependentValues, toEventInput, toFormValues, type EventDraft, type EventFormValues } from '../../features/calendar/form-values';
+import {
+    shiftDependentValues,
+    toEventInput,
+    toFormValues,
+    type EventDraft,
+    type EventFormValues,
+} from '../../features/calendar/form-values';
 import { formatHolidays, formatReminder } from '../../features/calendar/format';
 import { useHolidays } from '../../features/calendar/holidays';
 import type { SeriesScope } from '../../features/calendar/mutations';
@@ -31,7 +50,7 @@ interface EventFormProps {
     draft: EventDraft;
     /** Present when a series is edited. */
     scope?: SeriesScope;
-    /** The day that the calendar shows after a save. Default: the start. */
+    /** The day that the calendar shows after a save that leaves the series' start as it is. */
     returnDate?: LocalDate;
     onSubmit(input: EventInput, initialInput: EventInput): Promise<void>;
 }
@@ -44,16 +63,31 @@ const TIMED_REMINDER_MINUTES = [null, 15, 30, 60, 120, 1440];
 const ALL_DAY_REMINDER_MINUTES = [null, 0, 1440, 2880];
 
 /** Applies `shiftDependentValues` whenever the start changes. */
-function useStartSubscription({ subscribe, getValues, setValue, clearErrors }: EntryForm<EventFormValues>): void {
+function useStartSubscription({
+    subscribe,
+    getValues,
+    setValue,
+    clearErrors,
+}: EntryForm<EventFormValues>): void {
     useEffect(() => {
         let { startDate, startTime } = getValues();
         return subscribe({
             formState: { values: true },
             callback({ values }) {
-                if (values.startDate === startDate && values.startTime === startTime) return;
-                const shifted = shiftDependentValues(values, { startDate, startTime });
+                if (
+                    values.startDate === startDate &&
+                    values.startTime === startTime
+                )
+                    return;
+                const shifted = shiftDependentValues(values, {
+                    startDate,
+                    startTime,
+                });
                 ({ startDate, startTime } = values);
-                for (const name of Object.keys(shifted) as (keyof typeof shifted)[]) setValue(name, shifted[name]);
+                for (const name of Object.keys(
+                    shifted,
+                ) as (keyof typeof shifted)[])
+                    setValue(name, shifted[name]);
                 clearErrors('untilDate');
             },
         });
@@ -63,41 +97,95 @@ function useStartSubscription({ subscribe, getValues, setValue, clearErrors }: E
 function PeriodFields({ control }: FieldsProps): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
-    const [isAllDay, startDate] = useWatch({ control, name: ['isAllDay', 'startDate'] });
+    const [isAllDay, startDate] = useWatch({
+        control,
+        name: ['isAllDay', 'startDate'],
+    });
     const holidays = useHolidays().get(startDate);
-    const startField = { control, label: t('calendar.start'), hint: holidays && formatHolidays(formatter, holidays) };
+    const startField = {
+        control,
+        label: t('calendar.start'),
+        hint: holidays && formatHolidays(formatter, holidays),
+    };
     return (
         <>
-            <SwitchField control={control} name='isAllDay' label={t('calendar.allDay')} />
+            <SwitchField
+                control={control}
+                name='isAllDay'
+                label={t('calendar.allDay')}
+            />
             {isAllDay ? (
                 <FieldPair>
-                    <PickerField {...startField} name='startDate' mode='date' isFlexible />
-                    <PickerField control={control} name='endDate' mode='date' label={t('calendar.end')} isFlexible />
+                    <PickerField
+                        {...startField}
+                        name='startDate'
+                        mode='date'
+                        isFlexible
+                    />
+                    <PickerField
+                        control={control}
+                        name='endDate'
+                        mode='date'
+                        label={t('calendar.end')}
+                        isFlexible
+                    />
                 </FieldPair>
             ) : (
                 <>
-                    <DateTimeField {...startField} dateName='startDate' timeName='startTime' />
-                    <DateTimeField control={control} dateName='endDate' timeName='endTime' label={t('calendar.end')} />
+                    <DateTimeField
+                        {...startField}
+                        dateName='startDate'
+                        timeName='startTime'
+                    />
+                    <DateTimeField
+                        control={control}
+                        dateName='endDate'
+                        timeName='endTime'
+                        label={t('calendar.end')}
+                    />
                 </>
             )}
         </>
     );
 }
 
-function DraftConflict({ control, id }: FieldsProps & { id: string }): ReactNode {
+function DraftConflict({
+    control,
+    id,
+}: FieldsProps & { id: string }): ReactNode {
     const { timezone } = useFormatter();
     // The texts do not affect an overlap, so typing them does not repeat the search.
-    const draft = useWatch({ control, compute: (values: EventFormValues) => toEventInput(id, { ...values, title: id, location: '', notes: '' }, timezone) });
+    const draft = useWatch({
+        control,
+        compute: (values: EventFormValues) =>
+            toEventInput(
+                id,
+                { ...values, title: id, location: '', notes: '' },
+                timezone,
+            ),
+    });
     return <ConflictBanner draft={draft} />;
 }
 
 function ReminderField({ control }: FieldsProps): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
-    const [isAllDay, reminderMin, assigneeId] = useWatch({ control, name: ['isAllDay', 'reminderMin', 'assigneeId'] });
-    const values = new Set([...(isAllDay ? ALL_DAY_REMINDER_MINUTES : TIMED_REMINDER_MINUTES), reminderMin]);
-    const recipientHint = t(assigneeId ? 'calendar.reminders.assigneeHint' : 'calendar.reminders.familyHint');
-    const hint = isAllDay ? `${recipientHint} ${t('calendar.reminders.allDayHint', { time: ALL_DAY_REMINDER_TIME })}` : recipientHint;
+    const [isAllDay, reminderMin, assigneeId] = useWatch({
+        control,
+        name: ['isAllDay', 'reminderMin', 'assigneeId'],
+    });
+    const values = new Set([
+        ...(isAllDay ? ALL_DAY_REMINDER_MINUTES : TIMED_REMINDER_MINUTES),
+        reminderMin,
+    ]);
+    const recipientHint = t(
+        assigneeId
+            ? 'calendar.reminders.assigneeHint'
+            : 'calendar.reminders.familyHint',
+    );
+    const hint = isAllDay
+        ? `${recipientHint} ${t('calendar.reminders.allDayHint', { time: ALL_DAY_REMINDER_TIME })}`
+        : recipientHint;
     return (
         <ChoiceField
             control={control}
@@ -105,20 +193,31 @@ function ReminderField({ control }: FieldsProps): ReactNode {
             label={t('calendar.reminder')}
             hint={reminderMin === null ? undefined : hint}
             columnCount={3}
-            choices={sortBy(values, (value) => value ?? -1).map((value) => ({ value, label: formatReminder(formatter, value, isAllDay) }))}
+            choices={sortBy(values, (value) => value ?? -1).map((value) => ({
+                value,
+                label: formatReminder(formatter, value, isAllDay),
+            }))}
         />
     );
 }
 
-export function EventForm({ id, title, draft, scope, returnDate, onSubmit }: EventFormProps): ReactNode {
-    const { t, timezone, joinParts } = useFormatter();
+export function EventForm({
+    id,
+    title,
+    draft,
+    scope,
+    returnDate,
+    onSubmit,
+}: EventFormProps): ReactNode {
+    const { t, timezone, joinParts, formatDateWithWeekday } = useFormatter();
     const { patientName } = useCircle();
-    const [{ filter }, updatePreferences] = useCalendarPreferences();
+    const [{ view, filter }, updatePreferences] = useCalendarPreferences();
     const [defaultValues] = useState(() => toFormValues(draft, timezone));
     const form = useEntryForm({
         defaultValues,
         schema: newEventSchema,
-        buildInput: (values, { readNumber }) => toEventInput(id, values, timezone, readNumber),
+        buildInput: (values, { readNumber }) =>
+            toEventInput(id, values, timezone, readNumber),
         fieldsByPath: {
             start: 'startDate',
             end: 'endDate',
@@ -128,29 +227,94 @@ export function EventForm({ id, title, draft, scope, returnDate, onSubmit }: Eve
             'recurrence.untilDate': 'untilDate',
             'recurrence.occurrenceCount': 'occurrenceCount',
         },
-        onSubmit: (input) => onSubmit(input, toEventInput(id, defaultValues, timezone)),
+        onSubmit: (input) =>
+            onSubmit(input, toEventInput(id, defaultValues, timezone)),
     });
     const { control } = form;
     useStartSubscription(form);
 
     const showSavedEvent = (): void => {
         const values = form.getValues();
-        openScreen('Calendar', { date: returnDate ?? values.startDate });
-        if (!createFilterPredicate(filter)(values)) showToast(t('calendar.hiddenByFilter'), { label: t('calendar.showAll'), onPress: () => updatePreferences({ filter: EMPTY_FILTER }) });
+        const isRescheduled =
+            values.startDate !== defaultValues.startDate || !values.frequency;
+        openScreen('Calendar', {
+            date: returnDate && !isRescheduled ? returnDate : values.startDate,
+        });
+        if (!createFilterPredicate(filter)(values))
+            showToast(t('calendar.hiddenByFilter'), {
+                label: t('calendar.showAll'),
+                onPress: () => updatePreferences({ filter: EMPTY_FILTER }),
+            });
+        else if (view === 'agenda')
+            showToast(
+                joinParts(
+                    t('calendar.saved'),
+                    formatDateWithWeekday(values.startDate),
+                ),
+            );
     };
 
     return (
-        <FormSheet form={form} title={title} subtitle={joinParts(patientName, scope && t(`calendar.scopes.${scope}`))} submitLabel={t('calendar.save')} onSaved={showSavedEvent}>
-            {scope && scope !== 'this' && <Banner icon='repeat' text={t('calendar.overridesHint')} />}
-            <TextField control={control} name='title' label={t('calendar.eventTitle')} placeholder={t('calendar.titleExample')} autoFocus={!draft.title} onSubmitEditing={undefined} />
-            <ChoiceField control={control} name='type' label={t('calendar.type')} choices={listTypeChoices(t)} />
+        <FormSheet
+            form={form}
+            title={title}
+            subtitle={joinParts(
+                patientName,
+                scope && t(`calendar.scopes.${scope}`),
+            )}
+            submitLabel={t('calendar.save')}
+            onSaved={showSavedEvent}
+        >
+            {scope && scope !== 'this' && (
+                <Banner icon='repeat' text={t('calendar.overridesHint')} />
+            )}
+            <TextField
+                control={control}
+                name='title'
+                label={t('calendar.eventTitle')}
+                placeholder={t('calendar.titleExample')}
+                autoFocus={!draft.title}
+                onSubmitEditing={undefined}
+            />
+            <ChoiceField
+                control={control}
+                name='type'
+                label={t('calendar.type')}
+                choices={listTypeChoices(t)}
+            />
             <PeriodFields control={control} />
-            <MemberField control={control} name='assigneeId' label={t('calendar.assignee')} emptyLabel={t('calendar.nobodyYet')} />
+            <MemberField
+                control={control}
+                name='assigneeId'
+                label={t('calendar.assignee')}
+                emptyLabel={t('calendar.nobodyYet')}
+            />
             <DraftConflict control={control} id={id} />
-            <TextField control={control} name='location' label={t('common.optionalField', { label: t('calendar.location') })} icon='location-outline' />
-            {scope !== 'this' && <RepeatFields control={control} defaultValues={defaultValues} anchorDate={draft.anchorDate} />}
+            <TextField
+                control={control}
+                name='location'
+                label={t('common.optionalField', {
+                    label: t('calendar.location'),
+                })}
+                icon='location-outline'
+            />
+            {scope !== 'this' && (
+                <RepeatFields
+                    control={control}
+                    defaultValues={defaultValues}
+                    anchorDate={draft.anchorDate}
+                />
+            )}
             <ReminderField control={control} />
-            <TextField control={control} name='notes' label={t('common.optionalField', { label: t('calendar.notes') })} placeholder={t('calendar.notesExample')} multiline />
+            <TextField
+                control={control}
+                name='notes'
+                label={t('common.optionalField', {
+                    label: t('calendar.notes'),
+                })}
+                placeholder={t('calendar.notesExample')}
+                multiline
+            />
         </FormSheet>
     );
 }

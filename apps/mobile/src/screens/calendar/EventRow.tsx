@@ -33,30 +33,63 @@ const useStyles = createThemedStyles(({ palette }) => ({
         borderColor: palette.outline,
         backgroundColor: palette.card,
     },
-    main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 62, paddingVertical: 10, paddingStart: 12, paddingEnd: 8 },
+    main: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        minHeight: 62,
+        paddingVertical: 10,
+        paddingStart: 12,
+        paddingEnd: 8,
+    },
     status: { maxWidth: '42%', paddingEnd: 12, paddingVertical: 4 },
 }));
 
-export const EventRow = memo(function EventRow({ occurrence, date, hasDate }: EventRowProps): ReactNode {
+export const EventRow = memo(function EventRow({
+    occurrence,
+    date,
+    hasDate,
+}: EventRowProps): ReactNode {
     const formatter = useFormatter();
     const styles = useStyles();
     const { tones } = useAppTheme();
     const { event, title, type, location } = occurrence;
     const appearance = EVENT_APPEARANCES[type];
-    const dayName = hasDate && (formatter.getRelativeDayName(date) ?? formatter.formatDateWithWeekday(date, 'short'));
+    const dayName =
+        hasDate &&
+        (formatter.getRelativeDayName(date) ??
+            formatter.formatDateWithWeekday(date, 'short'));
     return (
-        <View testID='event-row' style={[styles.card, { borderStartColor: tones[appearance.tone].color }]}>
-            <Touchable onPress={() => openScreen('Event', { id: event.id, date: occurrence.date })} style={styles.main}>
+        <View
+            testID='event-row'
+            style={[
+                styles.card,
+                { borderStartColor: tones[appearance.tone].color },
+            ]}
+        >
+            <Touchable
+                onPress={() =>
+                    openScreen('Event', { id: event.id, date: occurrence.date })
+                }
+                style={styles.main}
+            >
                 <IconTile {...appearance} size={36} />
                 <Column gap={0} isFlexible>
                     <Row gap={6}>
                         <AppText variant='row' numberOfLines={3} isUserText>
                             {title}
                         </AppText>
-                        {event.recurrence && <Icon name='repeat' size={15} color='caption' />}
+                        {event.recurrence && (
+                            <Icon name='repeat' size={15} color='caption' />
+                        )}
                     </Row>
                     <AppText variant='caption' numberOfLines={3}>
-                        {formatter.joinParts(dayName, formatTimeOnDate(formatter, occurrence, date), location)}
+                        {formatter.joinParts(
+                            dayName,
+                            formatTimeOnDate(formatter, occurrence, date),
+                            location,
+                        )}
                     </AppText>
                 </Column>
             </Touchable>

@@ -6,13 +6,26 @@ import { Icon, type IconName } from '../../components/ui/Icon';
 import { IconTile } from '../../components/ui/IconTile';
 import { PendingPill } from '../../components/ui/Pill';
 import { Row } from '../../components/ui/Stack';
-import { formatHolidays, formatPeriod, formatRecurrence, formatReminder } from '../../features/calendar/format';
+import {
+    formatHolidays,
+    formatPeriod,
+    formatRecurrence,
+    formatReminder,
+} from '../../features/calendar/format';
 import { useHolidays } from '../../features/calendar/holidays';
 import { useIsOccurrencePending } from '../../features/calendar/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { EVENT_APPEARANCES } from './event-types';
 
-function DetailLine({ icon, text, isUserText }: { icon: IconName; text: string | null; isUserText?: boolean }): ReactNode {
+function DetailLine({
+    icon,
+    text,
+    isUserText,
+}: {
+    icon: IconName;
+    text: string | null;
+    isUserText?: boolean;
+}): ReactNode {
     if (!text) return null;
     return (
         <Row gap={12} style={{ alignItems: 'flex-start' }}>
@@ -24,26 +37,71 @@ function DetailLine({ icon, text, isUserText }: { icon: IconName; text: string |
     );
 }
 
-export function EventSummaryCard({ occurrence }: { occurrence: Occurrence }): ReactNode {
+export function EventSummaryCard({
+    occurrence,
+}: {
+    occurrence: Occurrence;
+}): ReactNode {
     const formatter = useFormatter();
     const isPending = useIsOccurrencePending(occurrence);
-    const { event, title, type, location, reminderMin, notes, isAllDay, firstDate } = occurrence;
+    const {
+        event,
+        title,
+        type,
+        location,
+        reminderMin,
+        notes,
+        isAllDay,
+        firstDate,
+    } = occurrence;
     const holidays = useHolidays().get(firstDate) ?? [];
     return (
         <Card testID='event-summary'>
             <Row gap={12}>
                 <IconTile {...EVENT_APPEARANCES[type]} size={48} />
-                <AppText variant='headline' role='heading' aria-level={2} isUserText>
+                <AppText
+                    variant='headline'
+                    role='heading'
+                    aria-level={2}
+                    isUserText
+                >
                     {title}
                 </AppText>
             </Row>
-            {isPending && <Row><PendingPill /></Row>}
+            {isPending && (
+                <Row>
+                    <PendingPill />
+                </Row>
+            )}
             <Divider />
-            <DetailLine icon='time-outline' text={formatPeriod(formatter, occurrence)} />
-            <DetailLine icon='sparkles-outline' text={formatHolidays(formatter, holidays)} />
-            <DetailLine icon='repeat' text={event.recurrence && formatRecurrence(formatter, event.recurrence, event.anchorDate)} />
+            <DetailLine
+                icon='time-outline'
+                text={formatPeriod(formatter, occurrence)}
+            />
+            <DetailLine
+                icon='sparkles-outline'
+                text={formatHolidays(formatter, holidays)}
+            />
+            <DetailLine
+                icon='repeat'
+                text={
+                    event.recurrence &&
+                    formatRecurrence(
+                        formatter,
+                        event.recurrence,
+                        event.anchorDate,
+                    )
+                }
+            />
             <DetailLine icon='location-outline' text={location} isUserText />
-            <DetailLine icon={reminderMin === null ? 'notifications-off-outline' : 'notifications-outline'} text={formatReminder(formatter, reminderMin, isAllDay)} />
+            <DetailLine
+                icon={
+                    reminderMin === null
+                        ? 'notifications-off-outline'
+                        : 'notifications-outline'
+                }
+                text={formatReminder(formatter, reminderMin, isAllDay)}
+            />
             <DetailLine icon='document-text-outline' text={notes} isUserText />
         </Card>
     );

@@ -1,5 +1,15 @@
-import { getMonthGridRange, isFilterActive, type EventFilter } from '@marva/domain/calendar/views';
-import { addMonths, getMonth, getMonthStart, type LocalDate, type LocalMonth } from '@marva/domain/time/local-date';
+import {
+    getMonthGridRange,
+    isFilterActive,
+    type EventFilter,
+} from '@marva/domain/calendar/views';
+import {
+    addMonths,
+    getMonth,
+    getMonthStart,
+    type LocalDate,
+    type LocalMonth,
+} from '@marva/domain/time/local-date';
 import { isSupportedDate } from '@marva/domain/validation/fields';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +20,10 @@ import { PeriodStepper } from '../../components/ui/PeriodStepper';
 import { Column } from '../../components/ui/Stack';
 import { useSession } from '../../features/auth/queries';
 import { useCalendarPreferences } from '../../features/calendar/preferences';
-import { useCalendarDays, useUnassignedCount } from '../../features/calendar/queries';
+import {
+    useCalendarDays,
+    useUnassignedCount,
+} from '../../features/calendar/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useIsRtl } from '../../stores/locale-store';
 import { useIsWideLayout } from '../../styles/use-wide-layout';
@@ -30,7 +43,12 @@ const SWIPE_MIN_DISTANCE = 48;
 const UNASSIGNED_DAY_COUNT = 14;
 
 const styles = StyleSheet.create({
-    wideLayout: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 16 },
+    wideLayout: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'flex-start',
+        columnGap: 16,
+    },
     card: { paddingHorizontal: 4, paddingTop: 0, paddingBottom: 6, gap: 0 },
     wideCard: { flexGrow: 8, flexBasis: 620 },
     wideDay: { flexGrow: 1, flexBasis: 330 },
@@ -46,24 +64,39 @@ function UnassignedBanner(): ReactNode {
             tone='warning'
             icon='hand-left-outline'
             text={t('calendar.unassignedCount', { count })}
-            action={{ label: t('calendar.show'), onPress: () => updatePreferences({ view: 'agenda', filter: { types: [], assigneeIds: [null] } }) }}
+            action={{
+                label: t('calendar.show'),
+                onPress: () =>
+                    updatePreferences({
+                        view: 'agenda',
+                        filter: { types: [], assigneeIds: [null] },
+                    }),
+            }}
         />
     );
 }
 
-export function MonthView({ selectedDate, filter, onSelect }: MonthViewProps): ReactNode {
+export function MonthView({
+    selectedDate,
+    filter,
+    onSelect,
+}: MonthViewProps): ReactNode {
     const { t, today, formatMonth } = useFormatter();
     const { weekStart } = useSession().user;
     const isWide = useIsWideLayout();
     const isRtl = useIsRtl();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const month = getMonth(selectedDate);
-    const { days, history } = useCalendarDays(getMonthGridRange(month, weekStart), filter);
+    const { days, history } = useCalendarDays(
+        getMonthGridRange(month, weekStart),
+        filter,
+    );
     const selectedDay = days.find(({ date }) => date === selectedDate);
     const isComplete = !history.isLoading && !history.error;
 
     const selectMonth = (nextMonth: LocalMonth): void => {
-        const date = nextMonth === getMonth(today) ? today : getMonthStart(nextMonth);
+        const date =
+            nextMonth === getMonth(today) ? today : getMonthStart(nextMonth);
         if (isSupportedDate(date)) onSelect(date);
     };
     const swipeGesture = Gesture.Pan()
@@ -71,7 +104,13 @@ export function MonthView({ selectedDate, filter, onSelect }: MonthViewProps): R
         .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
         .failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
         .onEnd(({ translationX }) => {
-            if (Math.abs(translationX) >= SWIPE_MIN_DISTANCE) selectMonth(addMonths(month, Math.sign(isRtl ? translationX : -translationX)));
+            if (Math.abs(translationX) >= SWIPE_MIN_DISTANCE)
+                selectMonth(
+                    addMonths(
+                        month,
+                        Math.sign(isRtl ? translationX : -translationX),
+                    ),
+                );
         });
 
     return (
@@ -87,7 +126,12 @@ export function MonthView({ selectedDate, filter, onSelect }: MonthViewProps): R
                 />
                 <GestureDetector gesture={swipeGesture} touchAction='pan-y'>
                     <View collapsable={false} testID='month-grid'>
-                        <MonthGrid days={days} selectedDate={selectedDate} hasTitles={isWide} onSelect={onSelect} />
+                        <MonthGrid
+                            days={days}
+                            selectedDate={selectedDate}
+                            hasTitles={isWide}
+                            onSelect={onSelect}
+                        />
                     </View>
                 </GestureDetector>
             </Card>
@@ -97,14 +141,26 @@ export function MonthView({ selectedDate, filter, onSelect }: MonthViewProps): R
                     <Column gap={8}>
                         <HistoryNotice history={history} />
                         {selectedDay.occurrences.map((occurrence) => (
-                            <EventRow key={occurrence.key} occurrence={occurrence} date={selectedDate} />
+                            <EventRow
+                                key={occurrence.key}
+                                occurrence={occurrence}
+                                date={selectedDate}
+                            />
                         ))}
-                        {selectedDay.occurrences.length === 0 && isComplete && <EmptyDay date={selectedDate} filter={filter} />}
+                        {selectedDay.occurrences.length === 0 && isComplete && (
+                            <EmptyDay date={selectedDate} filter={filter} />
+                        )}
                         {!isFilterActive(filter) && <UnassignedBanner />}
                     </Column>
                 </View>
             )}
-            {isPickerOpen && <MonthPickerDialog month={month} onSelect={selectMonth} onDismiss={() => setIsPickerOpen(false)} />}
+            {isPickerOpen && (
+                <MonthPickerDialog
+                    month={month}
+                    onSelect={selectMonth}
+                    onDismiss={() => setIsPickerOpen(false)}
+                />
+            )}
         </View>
     );
 }

@@ -14,13 +14,32 @@ const NEXT_EVENT_COUNT = 3;
 export function NextEventsSection({ date }: { date: LocalDate }): ReactNode {
     const { t, today, timezone } = useFormatter();
     const now = useNow();
-    const occurrences = useNextOccurrences(date === today ? now : getDayStart(date, timezone), NEXT_EVENT_COUNT);
+    const occurrences = useNextOccurrences(
+        date === today ? now : getDayStart(date, timezone),
+        NEXT_EVENT_COUNT,
+    );
     if (occurrences.length === 0) return null;
     return (
-        <Section testID='next-events' title={t('calendar.nextEvents')} action={{ label: t('calendar.allEvents'), onPress: () => openScreen('Calendar', { date }) }}>
+        <Section
+            testID='next-events'
+            title={t('calendar.nextEvents')}
+            action={{
+                label: t('calendar.allEvents'),
+                onPress: () => openScreen('Calendar', { date }),
+            }}
+        >
             <Column gap={8}>
                 {occurrences.map((occurrence) => (
-                    <EventRow key={occurrence.key} occurrence={occurrence} date={occurrence.firstDate > date ? occurrence.firstDate : date} hasDate />
+                    <EventRow
+                        key={occurrence.key}
+                        occurrence={occurrence}
+                        date={
+                            occurrence.firstDate > date
+                                ? occurrence.firstDate
+                                : date
+                        }
+                        hasDate
+                    />
                 ))}
             </Column>
         </Section>

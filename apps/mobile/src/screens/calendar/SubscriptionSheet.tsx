@@ -7,7 +7,11 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ErrorCard, LoadingCard } from '../../components/ui/MessageCard';
-import { createSubscription, revokeSubscription, useSubscription } from '../../features/calendar/subscription';
+import {
+    createSubscription,
+    revokeSubscription,
+    useSubscription,
+} from '../../features/calendar/subscription';
 import { useCircle } from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { confirmAction, showToast } from '../../stores/feedback-store';
@@ -16,15 +20,40 @@ function LinkCard({ url }: { url: string }): ReactNode {
     const { t } = useFormatter();
     return (
         <Card>
-            <AppText variant='caption' color='text' selectable isUserText testID='subscription-url'>
+            <AppText
+                variant='caption'
+                color='text'
+                selectable
+                isUserText
+                testID='subscription-url'
+            >
                 {url}
             </AppText>
-            <Button isCompact icon='copy-outline' label={t('calendar.subscription.copy')} onPress={() => setStringAsync(url).then(() => showToast(t('common.copied')))} />
+            <Button
+                isCompact
+                icon='copy-outline'
+                label={t('calendar.subscription.copy')}
+                onPress={() =>
+                    setStringAsync(url).then(() =>
+                        showToast(t('common.copied')),
+                    )
+                }
+            />
             {/* Android has no handler for webcal: links. */}
             {Platform.OS !== 'android' && (
-                <Button isCompact variant='outline' icon='open-outline' label={t('calendar.subscription.open')} onPress={() => Linking.openURL(url.replace(/^https?:/, 'webcal:'))} />
+                <Button
+                    isCompact
+                    variant='outline'
+                    icon='open-outline'
+                    label={t('calendar.subscription.open')}
+                    onPress={() =>
+                        Linking.openURL(url.replace(/^https?:/, 'webcal:'))
+                    }
+                />
             )}
-            <AppText variant='caption'>{t('calendar.subscription.instructions')}</AppText>
+            <AppText variant='caption'>
+                {t('calendar.subscription.instructions')}
+            </AppText>
         </Card>
     );
 }
@@ -51,15 +80,34 @@ export function SubscriptionSheet(): ReactNode {
             footer={
                 subscription &&
                 (subscription.url ? (
-                    <Button variant='outline' tone='danger' label={t('calendar.subscription.revoke')} onPress={revokeLink} />
+                    <Button
+                        variant='outline'
+                        tone='danger'
+                        label={t('calendar.subscription.revoke')}
+                        onPress={revokeLink}
+                    />
                 ) : (
-                    <Button label={t('calendar.subscription.create')} onPress={() => createSubscription(circleId)} />
+                    <Button
+                        label={t('calendar.subscription.create')}
+                        onPress={() => createSubscription(circleId)}
+                    />
                 ))
             }
         >
-            <AppText color='secondary'>{t('calendar.subscription.message')}</AppText>
-            <Banner tone='warning' icon='eye-outline' text={t('calendar.subscription.privacy')} />
-            {!subscription && (error ? <ErrorCard error={error} onRetry={refetch} /> : <LoadingCard />)}
+            <AppText color='secondary'>
+                {t('calendar.subscription.message')}
+            </AppText>
+            <Banner
+                tone='warning'
+                icon='eye-outline'
+                text={t('calendar.subscription.privacy')}
+            />
+            {!subscription &&
+                (error ? (
+                    <ErrorCard error={error} onRetry={refetch} />
+                ) : (
+                    <LoadingCard />
+                ))}
             {subscription?.url ? <LinkCard url={subscription.url} /> : null}
         </Sheet>
     );

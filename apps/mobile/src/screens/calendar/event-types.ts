@@ -4,7 +4,10 @@ import type { Choice } from '../../components/ui/ChoiceGroup';
 import type { IconName } from '../../components/ui/Icon';
 import type { Tone } from '../../styles/theme';
 
-export const EVENT_APPEARANCES: Record<EventType, { icon: IconName; tone: Tone }> = {
+export const EVENT_APPEARANCES: Record<
+    EventType,
+    { icon: IconName; tone: Tone }
+> = {
     appointment: { icon: 'medkit-outline', tone: 'blue' },
     treatment: { icon: 'fitness-outline', tone: 'violet' },
     visit: { icon: 'home-outline', tone: 'brand' },
@@ -13,5 +16,9 @@ export const EVENT_APPEARANCES: Record<EventType, { icon: IconName; tone: Tone }
 };
 
 export function listTypeChoices(t: TFunction): Choice<EventType>[] {
-    return EVENT_TYPES.map((value) => ({ value, label: t(`calendar.types.${value}`), icon: EVENT_APPEARANCES[value].icon }));
+    return EVENT_TYPES.map((value) => ({
+        value,
+        label: t(`calendar.types.${value}`),
+        icon: EVENT_APPEARANCES[value].icon,
+    }));
 }

@@ -1,11 +1,22 @@
-import { convertTimezone, hasOccurrenceIn } from '@marva/domain/calendar/occurrences';
+import {
+    convertTimezone,
+    hasOccurrenceIn,
+} from '@marva/domain/calendar/occurrences';
 import type { CalendarEvent } from '@marva/domain/calendar/records';
 import type { ListPage } from '@marva/domain/sync/records';
-import { createDateField, createObjectSchema } from '@marva/domain/validation/fields';
+import {
+    createDateField,
+    createObjectSchema,
+} from '@marva/domain/validation/fields';
 import { sql } from 'kysely';
 import { cursorField, decodeCursor, encodeCursor } from '../../http/cursor';
 import { defineCircleRoute } from '../../http/route';
-import { assertDateRange, limitField, listCursorSchema, MAX_PAGE_SIZE } from '../../sync/list-route';
+import {
+    assertDateRange,
+    limitField,
+    listCursorSchema,
+    MAX_PAGE_SIZE,
+} from '../../sync/list-route';
 import { buildRecordQuery } from '../../sync/record-store';
 
 /** Lists the events and series that have an occurrence in the dates, latest start first. */
@@ -27,19 +38,32 @@ export const listEventsRoute = defineCircleRoute({
             .select(sql<CalendarEvent>`data`.as('event'))
             .orderBy(start, 'desc')
             .orderBy('id', 'desc');
-        if (from) query = query.where(sql<boolean>`(sort_key IS NULL OR sort_key >= ${from})`);
+        if (from)
+            query = query.where(
+                sql<boolean>`(sort_key IS NULL OR sort_key >= ${from})`,
+            );
         if (to) query = query.where(sql<boolean>`data->>'firstDate' <= ${to}`);
         if (cursor) {
             const { sortKey, id } = decodeCursor(listCursorSchema, cursor);
-            query = query.where(sql<boolean>`(${start}, id) < (${sortKey}, ${id})`);
+            query = query.where(
+                sql<boolean>`(${start}, id) < (${sortKey}, ${id})`,
+            );
         }
 
-        const events = (await query.execute()).map(({ event }) => event).filter((event) => !(from ?? to) || hasOccurrenceIn(event, input, access.timezone));
+        const events = (await query.execute())
+            .map(({ event }) => event)
+            .filter(
+                (event) =>
+                    !(from ?? to) ||
+                    hasOccurrenceIn(event, input, access.timezone),
+            );
         const page = events.slice(0, Number(limit ?? MAX_PAGE_SIZE));
         const lastEvent = events.length > page.length ? page.at(-1) : undefined;
         return {
             items: page.map((event) => convertTimezone(event, access.timezone)),
-            nextCursor: lastEvent ? encodeCursor({ sortKey: lastEvent.start, id: lastEvent.id }) : null,
+            nextCursor: lastEvent
+                ? encodeCursor({ sortKey: lastEvent.start, id: lastEvent.id })
+                : null,
         };
     },
 });

@@ -1,9 +1,21 @@
 import { buildICalendar } from '@marva/domain/calendar/ical';
-import { expandOccurrences, listEventsFrom } from '@marva/domain/calendar/occurrences';
+import {
+    expandOccurrences,
+    listEventsFrom,
+} from '@marva/domain/calendar/occurrences';
 import { createNotFoundError } from '@marva/domain/errors';
-import { addMonths, getMonth, getMonthEnd, type LocalDate } from '@marva/domain/time/local-date';
+import {
+    addMonths,
+    getMonth,
+    getMonthEnd,
+    type LocalDate,
+} from '@marva/domain/time/local-date';
 import { toLocalDate } from '@marva/domain/time/zoned-time';
-import { createObjectSchema, createStringField, emptySchema } from '@marva/domain/validation/fields';
+import {
+    createObjectSchema,
+    createStringField,
+    emptySchema,
+} from '@marva/domain/validation/fields';
 import { randomBytes } from 'node:crypto';
 import type { ServerContext } from '../../context';
 import { defineCircleRoute, definePublicRoute } from '../../http/route';
@@ -22,7 +34,11 @@ const TOKEN_BYTE_COUNT = 32;
 const PAST_MONTH_COUNT = 3;
 const FUTURE_MONTH_COUNT = 13;
 
-const subscriptionRoute = { path: '/calendar-feed', permission: 'care.read', schema: emptySchema } as const;
+const subscriptionRoute = {
+    path: '/calendar-feed',
+    permission: 'care.read',
+    schema: emptySchema,
+} as const;
 
 /** Returns the same day `monthCount` months later, or the last day of a shorter month. */
 function addMonthsToDate(date: LocalDate, monthCount: number): LocalDate {
@@ -31,9 +47,19 @@ function addMonthsToDate(date: LocalDate, monthCount: number): LocalDate {
     return sameDay < getMonthEnd(month) ? sameDay : getMonthEnd(month);
 }
 
-async function readSubscription({ db, config }: ServerContext, { circleId, member }: CircleAccess): Promise<{ url: string | null }> {
-    const feed = await db.selectFrom('calendar_feeds').select('token').where('circle_id', '=', circleId).where('user_id', '=', member.id).executeTakeFirst();
-    return { url: feed ? `${config.publicUrl}${FEED_PATH}/${feed.token}.ics` : null };
+async function readSubscription(
+    { db, config }: ServerContext,
+    { circleId, member }: CircleAccess,
+): Promise<{ url: string | null }> {
+    const feed = await db
+        .selectFrom('calendar_feeds')
+        .select('token')
+        .where('circle_id', '=', circleId)
+        .where('user_id', '=', member.id)
+        .executeTakeFirst();
+    return {
+        url: feed ? `${config.publicUrl}${FEED_PATH}/${feed.token}.ics` : null,
+    };
 }
 
 export const feedRoutes = [
@@ -48,7 +74,11 @@ export const feedRoutes = [
         async handle({ context, access }) {
             await context.db
                 .insertInto('calendar_feeds')
-                .values({ token: randomBytes(TOKEN_BYTE_COUNT).toString('base64url'), circle_id: access.circleId, user_id: access.member.id })
+                .values({
+                    token: randomBytes(TOKEN_BYTE_COUNT).toString('base64url'),
+                    circle_id: access.circleId,
+                    user_id: access.member.id,
+                })
                 .onConflict((conflict) => conflict.doNothing())
                 .execute();
             return readSubscription(context, access);
@@ -58,7 +88,11 @@ export const feedRoutes = [
         ...subscriptionRoute,
         method: 'DELETE',
         async handle({ context, access }) {
-            await context.db.deleteFrom('calendar_feeds').where('circle_id', '=', access.circleId).where('user_id', '=', access.member.id).execute();
+            await context.db
+                .deleteFrom('calendar_feeds')
+                .where('circle_id', '=', access.circleId)
+                .where('user_id', '=', access.member.id)
+                .execute();
         },
     }),
     definePublicRoute({
@@ -66,21 +100,53 @@ export const feedRoutes = [
         path: `${FEED_PATH}/:token.ics`,
         schema: createObjectSchema({ token: createStringField() }),
         async handle({ context: { db, clock }, input, response }) {
-            const feed = await db.selectFrom('calendar_feeds').selectAll().where('token', '=', input.token).executeTakeFirst();
-            if (!feed) throw createNotFoundError('token matches no calendar feed');
+            const feed = await db
+                .selectFrom('calendar_feeds')
+                .selectAll()
+                .where('token', '=', input.token)
+                .executeTakeFirst();
+            if (!feed)
+                throw createNotFoundError('token matches no calendar feed');
 
-            const access = await loadCircleAccess(db, feed.circle_id, feed.user_id);
+            const access = await loadCircleAccess(
+                db,
+                feed.circle_id,
+                feed.user_id,
+            );
             const today = toLocalDate(clock.getNow(), access.timezone);
-            const range = { from: addMonthsToDate(today, -PAST_MONTH_COUNT), to: addMonthsToDate(today, FUTURE_MONTH_COUNT) };
-            const events = await runReader(db, access, listEventsFrom(range.from));
-            response.type('text/calendar').send(buildICalendar('Marva', expandOccurrences(events, range, access.timezone)));
+            const range = {
+                from: addMonthsToDate(today, -PAST_MONTH_COUNT),
+                to: addMonthsToDate(today, FUTURE_MONTH_COUNT),
+            };
+            const events = await runReader(
+                db,
+                access,
+                listEventsFrom(range.from),
+            );
+            response
+                .type('text/calendar')
+                .send(
+                    buildICalendar(
+                        'Marva',
+                        expandOccurrences(events, range, access.timezone),
+                    ),
+                );
         },
     }),
 ];
 
 /** The link of a removed member stays void if that user joins again. */
-export const deleteFeedsOfRemovedMembers: CircleWriteHook = async (_context, { db, circleId }, writes) => {
+export const deleteFeedsOfRemovedMembers: CircleWriteHook = async (
+    _context,
+    { db, circleId },
+    writes,
+) => {
     for (const { type, record, isDeleted } of writes) {
-        if (type === 'member' && isDeleted) await db.deleteFrom('calendar_feeds').where('circle_id', '=', circleId).where('user_id', '=', record.id).execute();
+        if (type === 'member' && isDeleted)
+            await db
+                .deleteFrom('calendar_feeds')
+                .where('circle_id', '=', circleId)
+                .where('user_id', '=', record.id)
+                .execute();
     }
 };

@@ -1,4 +1,8 @@
-import type { Holiday, HolidayName, HolidayTradition } from '@marva/domain/calendar/holidays';
+import type {
+    Holiday,
+    HolidayName,
+    HolidayTradition,
+} from '@marva/domain/calendar/holidays';
 import type { ListPage } from '@marva/domain/sync/records';
 import { addDays, listDates } from '@marva/domain/time/local-date';
 import { emptySchema } from '@marva/domain/validation/fields';
@@ -8,7 +12,10 @@ const PAST_YEAR_COUNT = 2;
 const FUTURE_YEAR_COUNT = 5;
 
 /** `rule` is in the grammar of date-holidays. */
-const HOLIDAY_RULES: Record<HolidayName, [tradition: HolidayTradition, rule: string, dayCount?: number]> = {
+const HOLIDAY_RULES: Record<
+    HolidayName,
+    [tradition: HolidayTradition, rule: string, dayCount?: number]
+> = {
     roshHashanah: ['jewish', '1 Tishrei', 2],
     yomKippur: ['jewish', '10 Tishrei'],
     sukkot: ['jewish', '15 Tishrei', 7],
@@ -19,7 +26,10 @@ const HOLIDAY_RULES: Record<HolidayName, [tradition: HolidayTradition, rule: str
     passoverEve: ['jewish', '14 Nisan'],
     passover: ['jewish', '15 Nisan', 6],
     passoverEnd: ['jewish', '21 Nisan'],
-    independenceDay: ['jewish', '5 Iyyar if Friday,Saturday then previous Thursday if Monday then next Tuesday'],
+    independenceDay: [
+        'jewish',
+        '5 Iyyar if Friday,Saturday then previous Thursday if Monday then next Tuesday',
+    ],
     lagBaomer: ['jewish', '18 Iyyar'],
     shavuot: ['jewish', '6 Sivan'],
     tishaBeav: ['jewish', '9 Av if Saturday then next Sunday'],
@@ -46,12 +56,15 @@ async function calculateHolidays(year: number): Promise<Holiday[]> {
     // Imported on demand: the package loads the data of every country.
     const { default: Holidays } = await import('date-holidays');
     const calendar = new Holidays();
-    for (const [name, [, rule]] of Object.entries(HOLIDAY_RULES)) calendar.setHoliday(rule, name);
+    for (const [name, [, rule]] of Object.entries(HOLIDAY_RULES))
+        calendar.setHoliday(rule, name);
     return calendar.getHolidays(year).flatMap((holiday) => {
         const name = holiday.name as HolidayName;
         const [tradition, , dayCount = 1] = HOLIDAY_RULES[name];
         const firstDate = holiday.date.slice(0, 10);
-        return listDates(firstDate, addDays(firstDate, dayCount - 1)).map((date) => ({ date, name, tradition }));
+        return listDates(firstDate, addDays(firstDate, dayCount - 1)).map(
+            (date) => ({ date, name, tradition }),
+        );
     });
 }
 
@@ -62,8 +75,13 @@ export const listHolidaysRoute = defineUserRoute({
     async handle({ context }): Promise<ListPage<Holiday>> {
         const currentYear = Number(context.clock.getNow().slice(0, 4));
         const items: Holiday[] = [];
-        for (let year = currentYear - PAST_YEAR_COUNT; year <= currentYear + FUTURE_YEAR_COUNT; year++) {
-            const holidays = holidaysByYear.get(year) ?? (await calculateHolidays(year));
+        for (
+            let year = currentYear - PAST_YEAR_COUNT;
+            year <= currentYear + FUTURE_YEAR_COUNT;
+            year++
+        ) {
+            const holidays =
+                holidaysByYear.get(year) ?? (await calculateHolidays(year));
             holidaysByYear.set(year, holidays);
             items.push(...holidays);
         }
