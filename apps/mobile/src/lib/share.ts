@@ -18,7 +18,7 @@ export async function shareTextFile({
 }: TextFile): Promise<void> {
     const file = new File(Paths.cache, toSafeFileName(name));
     file.create({ overwrite: true });
-    await file.write(content);
+    file.write(content);
     await shareAsync(file.uri, { mimeType });
 }
 
