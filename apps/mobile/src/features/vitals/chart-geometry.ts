@@ -41,6 +41,8 @@ export interface ChartGeometry {
     height: number;
     plot: { left: number; right: number; top: number; bottom: number };
     dayWidth: number;
+/** The usual horizontal distance between points. */
+pointSpacing: number;
     /** Oldest first. */
     points: ChartPoint[];
     /** The runs of `points` that a line connects. */
@@ -56,28 +58,24 @@ const MARGINS = { left: 36, top: 10, bottom: 28 };
 /** Keeps a marker at either end of the period inside the plot. */
 const TIME_AXIS_INSET = 6;
 const VALUE_TICK_COUNT = 4;
-/** With less width than this per reading, readings are merged by day. */
-const MIN_READING_SPACING = 4.5;
+/** Closer markers would overlap. */
+export const MIN_POINT_SPACING = 4.5;
+const MIN_DENSE_READING_COUNT = 20;
+/** The line breaks over this many usual intervals, or over half the period. */
 const GAP_FACTOR = 3;
 
-/** Breaks the line at an interval longer than `GAP_FACTOR` times the median one between measured days, or than half the period. */
-function splitAtGaps(points: ChartPoint[], dayCount: number): ChartPoint[][] {
-    const intervals = points.map((point, index) =>
-        countDaysBetween((points[index - 1] ?? point).date, point.date),
-    );
-    const dayIntervals = sortBy(
-        intervals.filter((interval) => interval > 0),
-        (interval) => interval,
-    );
-    const medianInterval =
-        dayIntervals[Math.floor((dayIntervals.length - 1) / 2)] ?? 1;
-    const maxInterval = Math.min(GAP_FACTOR * medianInterval, dayCount / 2);
-    const startIndexes = intervals.flatMap((interval, index) =>
-        index === 0 || interval > maxInterval ? [index] : [],
-    );
-    return startIndexes.map((startIndex, index) =>
-        points.slice(startIndex, startIndexes[index + 1]),
-    );
+/** Returns the median number of days from one of `dates` to the next. */
+function getUsualInterval(dates: LocalDate[]): number {
+    const intervals = dates.slice(1).map((date, index) => countDaysBetween(dates[index] as LocalDate, date));
+    return sortBy(intervals, (interval) => interval)[Math.floor((intervals.length - 1) / 2)] ?? 1;
+}
+
+function splitAtGaps(points: ChartPoint[], maxDayCount: number): ChartPoint[][] {
+    const startIndexes = points.flatMap((point, index) => {
+        const previous = points[index - 1];
+        return previous && countDaysBetween(previous.date, point.date) <= maxDayCount ? [] : [index];
+    });
+    return startIndexes.map((startIndex, index) => points.slice(startIndex, startIndexes[index + 1]));
 }
 
 /** Lays out at least one reading in a `width` by `height` box, left to right in every language. */
@@ -106,14 +104,14 @@ export function buildChartGeometry(
     const getDayX = (date: LocalDate): number =>
         timeScale(Date.parse(toInstant(date, '12:00', timezone)));
 
-    const plotWidth = plot.right - plot.left;
-    const isDense = readings.length * MIN_READING_SPACING > plotWidth;
-    const points = [
-        ...groupBy(readings, (reading) =>
-            toLocalDate(reading.takenAt, timezone),
-        ),
-    ]
-        .flatMap(([date, dayReadings]) =>
+    const dayCount = countPeriodDays(period);
+    const dayWidth = (plot.right - plot.left) / dayCount;
+    const readingsByDate = groupBy(readings, (reading) => toLocalDate(reading.takenAt, timezone));
+    const usualInterval = getUsualInterval([...readingsByDate.keys()]);
+    // Two months of daily readings are as crowded in a year's chart as twelve.
+    const occupiedWidth = readingsByDate.size * usualInterval * dayWidth;
+    const isDense = readings.length >= MIN_DENSE_READING_COUNT && occupiedWidth / readings.length < MIN_POINT_SPACING;
+    const points = [...readingsByDate].flatMap(([date, dayReadings]) =>
             isDense
                 ? [{ id: date, date, x: getDayX(date), readings: dayReadings }]
                 : dayReadings.map((reading) => ({
@@ -128,16 +126,15 @@ export function buildChartGeometry(
             statistics: calculateStatistics(point.readings),
         }));
 
-    const dayCount = countPeriodDays(period);
     const tickValues = valueScale.ticks(VALUE_TICK_COUNT);
     const decimalCount = tickValues.every(Number.isInteger) ? 0 : 1;
     return {
         width,
         height,
         plot,
-        dayWidth: plotWidth / dayCount,
+        dayWidth, pointSpacing: occupiedWidth / points.length,
         points,
-        segments: splitAtGaps(points, dayCount),
+        segments: splitAtGaps(points, Math.min(GAP_FACTOR * usualInterval, dayCount / 2)),
         hasDailyRanges: points.length < readings.length,
         valueTicks: tickValues.map((value) => ({
             y: valueScale(value),

@@ -6,7 +6,7 @@ import { isolateText } from '../../i18n/bidi';
 import type { Formatter } from '../../i18n/formatter';
 import {
     PRINT_COLORS,
-    renderHtml,
+    renderCaption, renderHtml,
     renderTable,
     type SafeHtml,
 } from '../../lib/documents/html';
@@ -73,5 +73,5 @@ export function renderChartFigure(
             ),
         ]),
     );
-    return renderHtml`<figure><h2>${t(`vitals.types.${type}`)}</h2><p class="caption">${caption}</p>${renderSvg(formatter, geometry)}${table}</figure>`;
+    return renderHtml`<figure><h2>${t(`vitals.types.${type}`)}</h2>${renderCaption(caption)}${renderSvg(formatter, geometry)}${table}</figure>`;
 }

@@ -1,7 +1,7 @@
 import type { SeriesStatistics } from '@marva/domain/vitals/statistics';
 import { line } from 'd3-shape';
 import { clampValue } from './chart-axes';
-import type { ChartGeometry, ChartPoint } from './chart-geometry';
+import { MIN_POINT_SPACING, type ChartGeometry, type ChartPoint } from './chart-geometry';
 
 export interface ChartColors {
     series: readonly [string, string];
@@ -20,8 +20,6 @@ export interface ChartPath {
 }
 
 const STROKE_DEFAULTS = { fill: 'none', opacity: 1, strokeWidth: 1 };
-/** With less width than this per point, only the points that no line shows get a marker. */
-const MIN_MARKER_SPACING = 4.5;
 const SELECTED_MARKER_RADIUS = 5;
 
 const lineGenerator = line().digits(1);
@@ -78,10 +76,10 @@ export function buildChartPaths(
     geometry: ChartGeometry,
     colors: ChartColors,
 ): ChartPath[] {
-    const { plot, points, segments, valueTicks, timeTicks, dayWidth } =
+    const { plot, points, segments, valueTicks, timeTicks, dayWidth, pointSpacing } =
         geometry;
-    const spacing = (plot.right - plot.left) / points.length;
-    const hasAllMarkers = spacing >= MIN_MARKER_SPACING;
+    // Crowded points are left to the line, unless it is too short to see.
+const hasMarkers = (segment: ChartPoint[]): boolean => pointSpacing >= MIN_POINT_SPACING || (segment.length - 1) * pointSpacing < MIN_POINT_SPACING;
     const gridPath = {
         ...STROKE_DEFAULTS,
         name: 'grid',
@@ -118,7 +116,7 @@ export function buildChartPaths(
                 ...STROKE_DEFAULTS,
                 name: `line-${seriesIndex}`,
                 stroke,
-                strokeWidth: clampValue(spacing / 2, 1, 2),
+                strokeWidth: clampValue(pointSpacing / 2, 1, 2),
                 d: tracePolylines(
                     segments
                         .filter((segment) => segment.length > 1)
@@ -135,9 +133,9 @@ export function buildChartPaths(
         geometry,
         colors,
         segments
-            .filter((segment) => hasAllMarkers || segment.length === 1)
+            .filter(hasMarkers)
             .flat(),
-        clampValue(Math.round(spacing / 2.4) / 2, 1.5, 3.5),
+        clampValue(Math.round(pointSpacing / 2.4) / 2, 1.5, 3.5),
     );
     return [gridPath, ...seriesPaths, ...markerPaths].filter(
         (path) => path.d !== '',

@@ -57,14 +57,15 @@ export function formatDayAndMonth(
 }
 
 /** `9 Dec – 7 Jan`, `9 Nov – 8 Dec 2026` or `8 Jan 2026 – 7 Jan 2027`. */
-export function formatPeriod(formatter: Formatter, period: Period): string {
+export function formatPeriod(formatter: Formatter, period: Period, referenceDate: LocalDate = formatter.today): string {
     const { from, to } = period;
+if (from === to) return formatDayAndMonth(formatter, to, referenceDate);
     const hasBothYears =
-        countPeriodDays(period) >= YEAR_DAY_COUNT &&
+        countPeriodDays(period) > YEAR_DAY_COUNT / 2 &&
         from.slice(0, 4) !== to.slice(0, 4);
     return [
         formatDayAndMonth(formatter, from, hasBothYears ? to : from),
-        formatDayAndMonth(formatter, to, hasBothYears ? from : formatter.today),
+        formatDayAndMonth(formatter, to, hasBothYears ? from : referenceDate),
     ].join(' – ');
 }
 

@@ -12,7 +12,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { useCircle, useMembers } from '../circles/queries';
 import {
     useRecordHistory,
-    useRecords,
+    useRecords, useSyncStatus,
     type HistoryStatus,
     type ViewRecord,
 } from '../sync/queries';
@@ -76,8 +76,7 @@ export function useVitalsSource(
             formatter: new Formatter(locale, timezone, today),
             circle: useCircle(),
             members: useMembers(),
-            period,
-            charts,
+            period, charts, outdatedSince: useSyncStatus().outdatedSince,
         },
         history: useRecordHistory('vital', { ...period }),
     };

@@ -36,6 +36,10 @@ export function renderHtml(
     );
 }
 
+export function renderCaption(text: string): SafeHtml {
+ return renderHtml`<p class="caption">${text}</p>`;
+}
+
 /** Each cell is isolated, so typed text keeps its own direction. */
 export function renderTable(
     headings: readonly string[],
@@ -57,7 +61,7 @@ export const PRINT_COLORS = {
 };
 
 const PRINT_STYLES = new SafeHtml(`
-    @page { size: A4; margin: 14mm; }
+    @page { size: A4; margin: 14mm; @bottom-center { content: counter(page) "/" counter(pages); color: ${PRINT_COLORS.caption}; font: 11px system-ui, sans-serif; } }
     body { margin: 0; color: #111827; font: 13px/1.45 system-ui, sans-serif; overflow-wrap: break-word; -webkit-print-color-adjust: exact; }
     header { margin-bottom: 16px; padding-bottom: 10px; border-bottom: 2px solid ${PRINT_COLORS.brand}; }
     h1 { margin: 0; color: ${PRINT_COLORS.brand}; font-size: 24px; }
@@ -67,7 +71,11 @@ const PRINT_STYLES = new SafeHtml(`
     tr, figure { margin: 0; break-inside: avoid; }
     th, td { max-width: 300px; padding: 5px 8px; border-bottom: 1px solid ${PRINT_COLORS.outline}; text-align: start; vertical-align: top; }
     th { background: #f3f4f6; color: ${PRINT_COLORS.caption}; }
-    td > bdi { white-space: pre-line; }
+    bdi { white-space: pre-line; }
+dl { display: grid; grid-template-columns: max-content minmax(0, 1fr); gap: 4px 20px; margin: 0; }
+dt { color: ${PRINT_COLORS.caption}; }
+dd { margin: 0; }
+h2 + .caption { margin-bottom: 6px; break-after: avoid; }
 figure svg { display: block; width: 100%; }
 figure table { table-layout: fixed; }
 .caption { color: ${PRINT_COLORS.caption}; }
@@ -88,6 +96,6 @@ export function renderDocument({
     return renderHtml`<!doctype html>
         <html lang="${locale}" dir="${isRtlLocale(locale) ? 'rtl' : 'ltr'}">
             <head><meta charset="utf-8"><title>${title}</title><style>${PRINT_STYLES}</style></head>
-            <body><header><h1>${title}</h1><p class="caption">${subtitle}</p></header>${body}</body>
+            <body><header><h1>${title}</h1>${renderCaption(subtitle)}</header>${body}</body>
         </html>`.source;
 }

@@ -1,3 +1,13 @@
 import type { Area } from '../../navigation/area';
+import { ReportEntry, ReportScreen } from './ReportScreen';
 
-export const reportArea: Area = { routes: {} };
+declare module '../../navigation/area' {
+    interface RouteParams {
+        Report: undefined;
+    }
+}
+
+export const reportArea: Area = {
+    routes: { Report: { path: 'report', component: ReportScreen, access: 'care.read' } },
+    moreEntries: [{ group: 'care', permission: 'care.read', component: ReportEntry }],
+};

@@ -8,7 +8,7 @@ import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 import {
     buildFileName,
     buildVitalsCsv,
-    countReadings,
+    describeReadingCount,
     renderVitalsDocument,
 } from '../../features/vitals/documents';
 import { useVitalsSource } from '../../features/vitals/queries';
@@ -23,13 +23,14 @@ import { parseVitalType } from './vital-types';
 export function ShareVitalsSheet({
     params,
 }: ScreenProps<'ShareVitals'>): ReactNode {
-    const { t, locale: appLocale } = useFormatter();
+    const formatter = useFormatter();
+const { t } = formatter;
     const type = parseVitalType(params?.type);
     const selection = usePeriodSelection(
         PERIOD_DAY_COUNTS.find((dayCount) => String(dayCount) === params?.days),
         isSupportedDate(params?.to ?? '') ? params?.to : undefined,
     );
-    const [locale, setLocale] = useState(appLocale);
+    const [locale, setLocale] = useState(formatter.locale);
     const [hasAllTypes, setHasAllTypes] = useState(false);
     const { source: fullSource, history } = useVitalsSource(
         selection.period,
@@ -41,13 +42,8 @@ export function ShareVitalsSheet({
             (chart) => hasAllTypes || chart.type === type,
         ),
     };
-    const readingCount = countReadings(source);
     const isDisabled =
-        readingCount === 0 || history.isLoading || history.error !== null;
-    const countText =
-        readingCount > 0
-            ? t('vitals.readingCount', { count: readingCount })
-            : t('vitals.emptyPeriod');
+        source.charts.length === 0 || history.isLoading || history.error !== null;
 
     return (
         <Sheet
@@ -79,7 +75,7 @@ export function ShareVitalsSheet({
         >
             <Field
                 label={t('vitals.share.scope')}
-                hint={history.isLoading ? t('common.loading') : countText}
+                hint={history.isLoading ? t('common.loading') : describeReadingCount(formatter, source)}
             >
                 <ChoiceGroup
                     label={t('vitals.share.scope')}
