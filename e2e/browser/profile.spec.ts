@@ -1,8 +1,13 @@
 import { expect, test } from '../support/fixtures';
 
-test('an admin edits the profile offline, and a caregiver reads it without a connection', async ({ openApp, circle }) => {
+test('an admin edits the profile offline, and a caregiver reads it without a connection', async ({
+    openApp,
+    circle,
+}) => {
     const caregiverPage = await openApp(circle.caregiver, '/more');
-    await caregiverPage.getByRole('button', { name: 'Profile, allergies and contacts' }).click();
+    await caregiverPage
+        .getByRole('button', { name: 'Profile, allergies and contacts' })
+        .click();
     const page = await openApp(circle.admin, '/profile');
     await page.getByRole('button', { name: 'Edit profile' }).click();
     await page.context().setOffline(true);
@@ -13,15 +18,22 @@ test('an admin edits the profile offline, and a caregiver reads it without a con
 
     await page.context().setOffline(false);
     await expect(caregiverPage.getByText('Penicillin')).toBeVisible();
-    await expect.poll(() => caregiverPage.evaluate(() => JSON.stringify(localStorage))).toContain('Penicillin');
+    await expect
+        .poll(() => caregiverPage.evaluate(() => JSON.stringify(localStorage)))
+        .toContain('Penicillin');
     await caregiverPage.route('**/v1/**', (route) => route.abort());
     await caregiverPage.reload();
     await expect(caregiverPage.getByText('Penicillin')).toBeVisible();
     await expect(caregiverPage.getByText('Asthma')).toBeVisible();
-    await expect(caregiverPage.getByRole('button', { name: /Edit profile|Add contact/ })).toHaveCount(0);
+    await expect(
+        caregiverPage.getByRole('button', { name: /Edit profile|Add contact/ }),
+    ).toHaveCount(0);
 });
 
-test('a contact is added, corrected and deleted', async ({ openApp, circle }) => {
+test('a contact is added, corrected and deleted', async ({
+    openApp,
+    circle,
+}) => {
     const page = await openApp(circle.admin, '/profile');
     const savePhone = async (phone) => {
         await page.getByRole('textbox', { name: 'Phone' }).fill(phone);
@@ -30,13 +42,19 @@ test('a contact is added, corrected and deleted', async ({ openApp, circle }) =>
     await page.getByRole('button', { name: 'Add contact' }).click();
     await page.getByRole('textbox', { name: 'Name' }).fill('Clinic');
     await savePhone('ask Dana');
-    await expect(page.getByRole('alert')).toContainText('Enter one phone number');
+    await expect(page.getByRole('alert')).toContainText(
+        'Enter one phone number',
+    );
     await savePhone('04-000-0117');
-    await expect(page.getByTestId('contact-row')).toHaveText([/Clinic04-000-0117/]);
+    await expect(page.getByTestId('contact-row')).toHaveText([
+        /Clinic04-000-0117/,
+    ]);
 
     await page.getByRole('button', { name: 'Edit: Clinic' }).click();
     await savePhone('04-000-0118');
-    await expect(page.getByTestId('contact-row')).toHaveText([/Clinic04-000-0118/]);
+    await expect(page.getByTestId('contact-row')).toHaveText([
+        /Clinic04-000-0118/,
+    ]);
 
     await page.getByRole('button', { name: 'Edit: Clinic' }).click();
     await page.getByRole('button', { name: 'Delete contact' }).click();
@@ -44,12 +62,23 @@ test('a contact is added, corrected and deleted', async ({ openApp, circle }) =>
     await expect(page.getByText('No contacts yet')).toBeVisible();
 });
 
-test('a new time zone says that dose times follow from tomorrow', async ({ openApp, circle }) => {
+test('a new time zone says that dose times follow from tomorrow', async ({
+    openApp,
+    circle,
+}) => {
     const page = await openApp(circle.admin, '/profile/edit');
     await page.getByRole('button', { name: 'Israel' }).click();
     await page.getByRole('textbox', { name: 'Search by city' }).fill('Lisbon');
     await page.getByRole('button', { name: 'Portugal' }).click();
-    await expect(page.getByText('Dose times follow the new time zone from tomorrow.')).toBeInViewport();
+    await expect(
+        page.getByText('Dose times follow the new time zone from tomorrow.'),
+    ).toBeInViewport();
     await page.getByRole('button', { name: 'Save', exact: true }).click();
-    await expect.poll(async () => (await circle.family.sendRequest('GET', '/v1/circles')).body.items[0].timezone).toBe('Europe/Lisbon');
+    await expect
+        .poll(
+            async () =>
+                (await circle.family.sendRequest('GET', '/v1/circles')).body
+                    .items[0].timezone,
+        )
+        .toBe('Europe/Lisbon');
 });

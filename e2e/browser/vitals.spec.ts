@@ -6,10 +6,17 @@ import { expect, test } from '../support/fixtures';
 import { logReadings } from '../support/vitals';
 
 function buildPressure(dayOffset, value1, value2 = 80) {
-    return { value1, value2, takenAt: addMinutes(TEST_NOW, dayOffset * 24 * 60) };
+    return {
+        value1,
+        value2,
+        takenAt: addMinutes(TEST_NOW, dayOffset * 24 * 60),
+    };
 }
 
-test("a blood pressure logged offline is marked pending, then appears on another member's 30-day chart", async ({ openApp, circle }) => {
+test("a blood pressure logged offline is marked pending, then appears on another member's 30-day chart", async ({
+    openApp,
+    circle,
+}) => {
     const familyPage = await openApp(circle.family, '/vitals');
     const page = await openApp(circle.caregiver, '/vitals');
     await expect(page.getByText('No readings yet')).toBeVisible();
@@ -19,19 +26,30 @@ test("a blood pressure logged offline is marked pending, then appears on another
     await expect(page.getByRole('textbox', { name: 'Systolic' })).toBeFocused();
     await page.keyboard.type('12879');
     await page.getByRole('button', { name: 'Save reading' }).dblclick();
-    await expect(page.getByTestId('reading-row')).toContainText(['Pending sync']);
+    await expect(page.getByTestId('reading-row')).toContainText([
+        'Pending sync',
+    ]);
     await expect(page.getByText(/^Offline/)).toBeVisible();
 
     await page.context().setOffline(false);
-    await expect(familyPage.getByTestId('reading-row')).toHaveText([/128\/79.*Maria/]);
-    await expect(familyPage.getByRole('tab', { name: '30 days', selected: true })).toBeVisible();
+    await expect(familyPage.getByTestId('reading-row')).toHaveText([
+        /128\/79.*Maria/,
+    ]);
+    await expect(
+        familyPage.getByRole('tab', { name: '30 days', selected: true }),
+    ).toBeVisible();
     await expect(familyPage.getByTestId('chart-markers-1')).toBeVisible();
     await familyPage.getByTestId('chart-markers-0').click();
-    await expect(familyPage.getByTestId('chart-tooltip')).toHaveText(/^128\/79\smmHgToday, 12:0\d · Maria$/);
+    await expect(familyPage.getByTestId('chart-tooltip')).toHaveText(
+        /^128\/79\smmHgToday, 12:0\d · Maria$/,
+    );
     await expect(page.getByText('Pending sync')).toHaveCount(0);
 });
 
-test('SpO2 104 is refused with a range message, as is any value in the wrong unit or order', async ({ openApp, circle }) => {
+test('SpO2 104 is refused with a range message, as is any value in the wrong unit or order', async ({
+    openApp,
+    circle,
+}) => {
     const page = await openApp(circle.admin, '/vitals/new');
     for (const [typeName, text, expectedMessage] of [
         ['Oxygen', '104', 'Enter a value between 50 and 100%.'],
@@ -48,7 +66,10 @@ test('SpO2 104 is refused with a range message, as is any value in the wrong uni
     expect(await circle.admin.listItems('/vitals')).toEqual([]);
 });
 
-test('a pressure fills both fields however it is typed or pasted', async ({ openApp, circle }) => {
+test('a pressure fills both fields however it is typed or pasted', async ({
+    openApp,
+    circle,
+}) => {
     const page = await openApp(circle.admin, '/vitals/new');
     const systolic = page.getByRole('textbox', { name: 'Systolic' });
     const diastolic = page.getByRole('textbox', { name: 'Diastolic' });
@@ -59,7 +80,12 @@ test('a pressure fills both fields however it is typed or pasted', async ({ open
         await systolic.clear();
     };
     await expect(systolic).toBeFocused();
-    for (const keys of ['1 2 0 / 8 0', '1 2 0 Tab 8 0', '1 2 0 Enter 8 0', '1 2 9 Backspace 0 8 0']) {
+    for (const keys of [
+        '1 2 0 / 8 0',
+        '1 2 0 Tab 8 0',
+        '1 2 0 Enter 8 0',
+        '1 2 9 Backspace 0 8 0',
+    ]) {
         for (const key of keys.split(' ')) await page.keyboard.press(key);
         await expectPressure();
     }
@@ -68,7 +94,10 @@ test('a pressure fills both fields however it is typed or pasted', async ({ open
     await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
-test('a corrected reading says so, and a deletion can be undone', async ({ openApp, circle }) => {
+test('a corrected reading says so, and a deletion can be undone', async ({
+    openApp,
+    circle,
+}) => {
     await logReadings(circle.caregiver, [buildPressure(-1, 182)]);
     const page = await openApp(circle.admin, '/vitals');
     const rows = page.getByTestId('reading-row');
@@ -84,14 +113,27 @@ test('a corrected reading says so, and a deletion can be undone', async ({ openA
     await expect(rows).toHaveText([/128\/80/]);
 });
 
-test('a point is selected by keyboard, by drag and by touch, and the chart has a text summary', async ({ openApp, circle }) => {
-    await logReadings(circle.caregiver, [buildPressure(-28, 140, 90), buildPressure(-14, 130), buildPressure(0, 120, 70)]);
+test('a point is selected by keyboard, by drag and by touch, and the chart has a text summary', async ({
+    openApp,
+    circle,
+}) => {
+    await logReadings(circle.caregiver, [
+        buildPressure(-28, 140, 90),
+        buildPressure(-14, 130),
+        buildPressure(0, 120, 70),
+    ]);
     const page = await openApp(circle.family, '/vitals', { hasTouch: true });
     const chart = page.getByRole('slider');
     const tooltip = page.getByTestId('chart-tooltip');
-    await expect(chart).toHaveAccessibleName(/3 readings\. Systolic: lowest 120\smmHg, average 130\smmHg, highest 140\smmHg\. Diastolic: lowest 70/);
+    await expect(chart).toHaveAccessibleName(
+        /3 readings\. Systolic: lowest 120\smmHg, average 130\smmHg, highest 140\smmHg\. Diastolic: lowest 70/,
+    );
 
-    for (const [key, expectedText] of [['ArrowLeft', '120/70'], ['ArrowLeft', '130/80'], ['Home', '140/90']]) {
+    for (const [key, expectedText] of [
+        ['ArrowLeft', '120/70'],
+        ['ArrowLeft', '130/80'],
+        ['Home', '140/90'],
+    ]) {
         await chart.press(key);
         await expect(tooltip).toContainText(expectedText);
     }
@@ -105,8 +147,14 @@ test('a point is selected by keyboard, by drag and by touch, and the chart has a
     await expect(tooltip).toContainText('120/70');
 });
 
-test('a period before the cache is fetched; offline it says so and cannot be shared incomplete', async ({ openApp, circle }) => {
-    await logReadings(circle.caregiver, [buildPressure(-120, 150), buildPressure(0, 120)]);
+test('a period before the cache is fetched; offline it says so and cannot be shared incomplete', async ({
+    openApp,
+    circle,
+}) => {
+    await logReadings(circle.caregiver, [
+        buildPressure(-120, 150),
+        buildPressure(0, 120),
+    ]);
     const page = await openApp(circle.family, '/vitals');
     await page.getByRole('tab', { name: '90 days' }).click();
     await page.getByRole('button', { name: 'Earlier period' }).click();
@@ -115,51 +163,107 @@ test('a period before the cache is fetched; offline it says so and cannot be sha
 
     await page.context().setOffline(true);
     await page.getByRole('tab', { name: 'Year' }).click();
-    await expect(page.getByText('Part of this period isn’t on this device.')).toBeVisible();
+    await expect(
+        page.getByText('Part of this period isn’t on this device.'),
+    ).toBeVisible();
     await page.getByRole('button', { name: 'Share readings' }).click();
-    await expect(page.getByRole('dialog').getByText('Part of this period')).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Share as PDF' })).toBeDisabled();
+    await expect(
+        page.getByRole('dialog').getByText('Part of this period'),
+    ).toBeVisible();
+    await expect(
+        page.getByRole('button', { name: 'Share as PDF' }),
+    ).toBeDisabled();
     await page.context().setOffline(false);
-    await expect(page.getByRole('button', { name: 'Share as PDF' })).toBeEnabled();
+    await expect(
+        page.getByRole('button', { name: 'Share as PDF' }),
+    ).toBeEnabled();
 });
 
-test('the table renders a window of rows and loads older pages on demand', async ({ openApp, circle }) => {
-    const oldReadings = Array.from({ length: 105 }, (_, index) => buildPressure(-400 - index, 140));
-    await logReadings(circle.caregiver, [buildPressure(0, 120), buildPressure(-50, 130), ...oldReadings]);
+test('the table renders a window of rows and loads older pages on demand', async ({
+    openApp,
+    circle,
+}) => {
+    const oldReadings = Array.from({ length: 105 }, (_, index) =>
+        buildPressure(-400 - index, 140),
+    );
+    await logReadings(circle.caregiver, [
+        buildPressure(0, 120),
+        buildPressure(-50, 130),
+        ...oldReadings,
+    ]);
     const page = await openApp(circle.family, '/vitals');
     for (const expectedCount of [2, 102, 107]) {
-        await page.getByRole('button', { name: 'Show earlier readings' }).dispatchEvent('click');
-        await expect(page.getByRole('heading', { name: `${expectedCount} readings`, exact: true })).toBeAttached();
+        await page
+            .getByRole('button', { name: 'Show earlier readings' })
+            .dispatchEvent('click');
+        await expect(
+            page.getByRole('heading', {
+                name: `${expectedCount} readings`,
+                exact: true,
+            }),
+        ).toBeAttached();
     }
-    await expect(page.getByText('There are no earlier readings.')).toBeAttached();
+    await expect(
+        page.getByText('There are no earlier readings.'),
+    ).toBeAttached();
     expect(await page.getByTestId('reading-row').count()).toBeLessThan(60);
 });
 
-test('the PDF is in the reader’s language and direction, with 120/80 in order', async ({ openApp, circle }) => {
-    await logReadings(circle.caregiver, [{ ...buildPressure(0, 120), note: '<i>left arm</i>' }]);
-    for (const [languageName, expectedHeading] of [['עברית', 'לחץ דם'], ['العربية', 'ضغط الدم']]) {
+test('the PDF is in the reader’s language and direction, with 120/80 in order', async ({
+    openApp,
+    circle,
+}) => {
+    await logReadings(circle.caregiver, [
+        { ...buildPressure(0, 120), note: '<i>left arm</i>' },
+    ]);
+    for (const [languageName, expectedHeading] of [
+        ['עברית', 'לחץ דם'],
+        ['العربية', 'ضغط الدم'],
+    ]) {
         const page = await openApp(circle.family, '/vitals/share');
         await page.getByRole('radio', { name: languageName }).click();
         await page.getByRole('button', { name: 'Share as PDF' }).click();
         const documentPage = await openPrintedDocument(page);
-        await expect(documentPage.locator('body')).toHaveCSS('direction', 'rtl');
+        await expect(documentPage.locator('body')).toHaveCSS(
+            'direction',
+            'rtl',
+        );
         await expect(documentPage.locator('svg')).toHaveCSS('direction', 'ltr');
-        await expect(documentPage.locator('figure h2')).toHaveText(expectedHeading);
+        await expect(documentPage.locator('figure h2')).toHaveText(
+            expectedHeading,
+        );
         await expect(documentPage.getByText('<i>left arm</i>')).toBeVisible();
-        expect(await readVisualOrder(documentPage.locator('td b'))).toContain('120/80');
+        expect(await readVisualOrder(documentPage.locator('td b'))).toContain(
+            '120/80',
+        );
     }
 });
 
-test('the CSV keeps Hebrew and Arabic, and a note like =1+1 stays text', async ({ openApp, circle }) => {
+test('the CSV keeps Hebrew and Arabic, and a note like =1+1 stays text', async ({
+    openApp,
+    circle,
+}) => {
     await logReadings(circle.caregiver, [
         { ...buildPressure(-1, 120), note: '=1+1' },
-        { type: 'temp', value1: 36.6, note: 'אחרי הליכה، بعد المشي', takenAt: TEST_NOW },
+        {
+            type: 'temp',
+            value1: 36.6,
+            note: 'אחרי הליכה، بعد المشي',
+            takenAt: TEST_NOW,
+        },
     ]);
     const page = await openApp(circle.professional, '/vitals/share');
     await page.getByRole('radio', { name: 'All vitals' }).click();
-    const [download] = await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name: 'Spreadsheet (CSV)' }).click()]);
-    expect(download.suggestedFilename()).toBe('Vitals Rivka Levi 2027-01-07.csv');
-    expect((await readFile(await download.path(), 'utf8')).split('\r\n')).toEqual([
+    const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        page.getByRole('button', { name: 'Spreadsheet (CSV)' }).click(),
+    ]);
+    expect(download.suggestedFilename()).toBe(
+        'Vitals Rivka Levi 2027-01-07.csv',
+    );
+    expect(
+        (await readFile(await download.path(), 'utf8')).split('\r\n'),
+    ).toEqual([
         expect.stringMatching(/^\uFEFF"Date","Time",/),
         `"2027-01-06","12:00","Blood pressure",120,80,"mmHg",,"Maria Santos","'=1+1",`,
         '"2027-01-07","12:00","Temperature",36.6,,"°C",,"Maria Santos","אחרי הליכה، بعد المشي",',

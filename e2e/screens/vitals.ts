@@ -16,7 +16,13 @@ export const screens = [
                 .getByTestId('reading-list')
                 .evaluate((list) => (list.scrollTop = 500)),
     },
-    { name: 'oxygen', path: '/vitals?type=spo2', role: 'professional' },
+    {
+        name: 'year',
+        path: '/vitals',
+        role: 'professional',
+        interact: ({ page, t }) =>
+            page.getByRole('tab', { name: t('vitals.periods.365') }).click(),
+    },
     {
         name: 'dense-glucose',
         path: '/vitals?type=glucose',

@@ -19,9 +19,13 @@ export function readVisualOrder(locator) {
                 range.setStart(node, index);
                 range.setEnd(node, index + 1);
                 const { left, width } = range.getBoundingClientRect();
-                if (width > 0) characters.push({ left, text: node.data[index] });
+                if (width > 0)
+                    characters.push({ left, text: node.data[index] });
             }
         }
-        return characters.sort((first, second) => first.left - second.left).map(({ text }) => text).join('');
+        return characters
+            .sort((first, second) => first.left - second.left)
+            .map(({ text }) => text)
+            .join('');
     });
 }

@@ -21,7 +21,8 @@ jest.mock('expo-file-system', () => ({
             return mockFiles.has(this.uri);
         }
         create(options) {
-            if (this.exists && !options?.overwrite) throw new Error(`${this.uri} already exists`);
+            if (this.exists && !options?.overwrite)
+                throw new Error(`${this.uri} already exists`);
             this.write('');
         }
         write(content) {
@@ -44,15 +45,21 @@ beforeEach(() => {
 });
 
 test('a text file is shared under a safe name, replacing an earlier export', async () => {
-    for (const content of ['first', 'second']) await shareTextFile({ name: 'a/b.csv', mimeType: 'text/csv', content });
+    for (const content of ['first', 'second'])
+        await shareTextFile({ name: 'a/b.csv', mimeType: 'text/csv', content });
     expect([...mockFiles]).toEqual([['cache/a-b.csv', 'second']]);
-    expect(shareAsync).toHaveBeenLastCalledWith('cache/a-b.csv', { mimeType: 'text/csv' });
+    expect(shareAsync).toHaveBeenLastCalledWith('cache/a-b.csv', {
+        mimeType: 'text/csv',
+    });
 });
 
 test('a PDF is shared under its name, replacing an earlier export', async () => {
     for (const html of ['first', 'second']) await sharePdf('מדדים', html);
     expect([...mockFiles]).toEqual([['cache/מדדים.pdf', 'second']]);
-    expect(shareAsync).toHaveBeenLastCalledWith('cache/מדדים.pdf', { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+    expect(shareAsync).toHaveBeenLastCalledWith('cache/מדדים.pdf', {
+        mimeType: 'application/pdf',
+        UTI: 'com.adobe.pdf',
+    });
 });
 
 test('a failure to print is reported and nothing is shared', async () => {

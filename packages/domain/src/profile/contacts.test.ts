@@ -1,8 +1,14 @@
 import { expect, test } from 'vitest';
 import { parseInput } from '../validation/parse-input';
-import { contactSchema, omitContact, toDialUrl, upsertContact } from './contacts';
+import {
+    contactSchema,
+    omitContact,
+    toDialUrl,
+    upsertContact,
+} from './contacts';
 
-const parsePhone = (phone) => parseInput(contactSchema, { name: 'Clinic', phone }).phone;
+const parsePhone = (phone) =>
+    parseInput(contactSchema, { name: 'Clinic', phone }).phone;
 
 test.each([
     ['04-000-0117', 'tel:040000117'],
@@ -18,13 +24,29 @@ test.each([
     expect(toDialUrl(parsePhone(phone))).toBe(expectedUrl);
 });
 
-test.each(['', '12', 'ask Dana', '04-000-0117 ext. 2', '040000117, 040000118', '040000117 040000118', '*21*040000117#', 40000117])('%j is refused', (phone) => {
+test.each([
+    '',
+    '12',
+    'ask Dana',
+    '04-000-0117 ext. 2',
+    '040000117, 040000118',
+    '040000117 040000118',
+    '*21*040000117#',
+    40000117,
+])('%j is refused', (phone) => {
     expect(() => parsePhone(phone)).toThrow(/^phone /);
 });
 
 test('an edit finds its contact after the list has changed', () => {
-    const [first, second, edited] = ['A', 'B', 'C'].map((name) => ({ name, relation: null, phone: '101' }));
-    expect(upsertContact([second, first], edited, { ...first })).toEqual([second, edited]);
+    const [first, second, edited] = ['A', 'B', 'C'].map((name) => ({
+        name,
+        relation: null,
+        phone: '101',
+    }));
+    expect(upsertContact([second, first], edited, { ...first })).toEqual([
+        second,
+        edited,
+    ]);
     expect(upsertContact([second], edited, first)).toEqual([second, edited]);
     expect(omitContact([second], first)).toEqual([second]);
     expect(omitContact([first, second, first], first)).toEqual([second, first]);

@@ -15,21 +15,53 @@ test('edits to different fields both survive, and a repeated edit writes nothing
         allergies: 'Penicillin',
         contacts: [{ name: 'Clinic', relation: null, phone: '*2700' }],
     });
-    expect(circle.applyMutation('admin', updateProfile, input).writes).toEqual([]);
+    expect(circle.applyMutation('admin', updateProfile, input).writes).toEqual(
+        [],
+    );
 });
 
 test('optional fields can be cleared and the name cannot', () => {
     const circle = createTestCircle();
-    circle.applyMutation('admin', updateProfile, { allergies: 'Latex', conditions: 'Asthma', birthYear: 1941 });
-    circle.applyMutation('admin', updateProfile, { allergies: ' ', conditions: null, birthYear: null });
-    expect(circle.getRecord('circle', circle.id)).toMatchObject({ allergies: '', conditions: '', birthYear: null });
-    expect(() => circle.applyMutation('admin', updateProfile, { patientName: ' ' })).toThrow(/^patientName /);
+    circle.applyMutation('admin', updateProfile, {
+        allergies: 'Latex',
+        conditions: 'Asthma',
+        birthYear: 1941,
+    });
+    circle.applyMutation('admin', updateProfile, {
+        allergies: ' ',
+        conditions: null,
+        birthYear: null,
+    });
+    expect(circle.getRecord('circle', circle.id)).toMatchObject({
+        allergies: '',
+        conditions: '',
+        birthYear: null,
+    });
+    expect(() =>
+        circle.applyMutation('admin', updateProfile, { patientName: ' ' }),
+    ).toThrow(/^patientName /);
 });
 
 test('a new timezone moves dose times from tomorrow', () => {
     const circle = createTestCircle();
-    circle.applyMutation('admin', addMedication, { id: randomUUID(), name: 'Ramipril', doseText: '5 mg', times: ['20:00'], startDate: '2027-01-07' });
+    circle.applyMutation('admin', addMedication, {
+        id: randomUUID(),
+        name: 'Ramipril',
+        doseText: '5 mg',
+        times: ['20:00'],
+        startDate: '2027-01-07',
+    });
     circle.applyMutation('admin', updateProfile, { timezone: 'Europe/London' });
-    const doses = circle.runReader(readDoses({ from: '2027-01-07', to: '2027-01-08', timezone: 'Europe/London', now: circle.now }));
-    expect(doses.map((dose) => dose.scheduledAt)).toEqual(['2027-01-07T18:00:00.000Z', '2027-01-08T20:00:00.000Z']);
+    const doses = circle.runReader(
+        readDoses({
+            from: '2027-01-07',
+            to: '2027-01-08',
+            timezone: 'Europe/London',
+            now: circle.now,
+        }),
+    );
+    expect(doses.map((dose) => dose.scheduledAt)).toEqual([
+        '2027-01-07T18:00:00.000Z',
+        '2027-01-08T20:00:00.000Z',
+    ]);
 });

@@ -1,7 +1,13 @@
 import { expect, test } from 'vitest';
 import { listIrregularDoses, summarizeDoses } from './dose-summary';
 
-function buildDose(dayOfMonth, doseText, state, markStates = [], time = '08:00') {
+function buildDose(
+    dayOfMonth,
+    doseText,
+    state,
+    markStates = [],
+    time = '08:00',
+) {
     return {
         medicationId: 'ramipril',
         name: 'Ramipril',
@@ -9,7 +15,10 @@ function buildDose(dayOfMonth, doseText, state, markStates = [], time = '08:00')
         date: `2027-01-0${dayOfMonth}`,
         time,
         state,
-        marks: markStates.map((markState) => ({ state: markState, retractedAt: null })),
+        marks: markStates.map((markState) => ({
+            state: markState,
+            retractedAt: null,
+        })),
     };
 }
 
@@ -25,12 +34,26 @@ const doses = [
 
 test('totals separate dose texts and as-needed doses, count a Given that lost, and omit pending doses', () => {
     expect(summarizeDoses(doses)).toMatchObject([
-        { doseText: '5 mg', from: '2027-01-01', to: '2027-01-03', counts: { given: 2, skipped: 0, missed: 1 } },
-        { doseText: '10 mg', from: '2027-01-04', to: '2027-01-05', counts: { given: 1, skipped: 1, missed: 0 } },
+        {
+            doseText: '5 mg',
+            from: '2027-01-01',
+            to: '2027-01-03',
+            counts: { given: 2, skipped: 0, missed: 1 },
+        },
+        {
+            doseText: '10 mg',
+            from: '2027-01-04',
+            to: '2027-01-05',
+            counts: { given: 1, skipped: 1, missed: 0 },
+        },
         { isAsNeeded: true, counts: { given: 1 } },
     ]);
 });
 
 test('irregular doses are those missed, skipped or given twice', () => {
-    expect(listIrregularDoses(doses).map(({ date }) => date)).toEqual(['2027-01-02', '2027-01-04', '2027-01-05']);
+    expect(listIrregularDoses(doses).map(({ date }) => date)).toEqual([
+        '2027-01-02',
+        '2027-01-04',
+        '2027-01-05',
+    ]);
 });

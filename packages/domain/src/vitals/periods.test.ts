@@ -1,5 +1,10 @@
 import { expect, test } from 'vitest';
-import { buildPeriod, countPeriodDays, selectReadings, toInstantRange } from './periods';
+import {
+    buildPeriod,
+    countPeriodDays,
+    selectReadings,
+    toInstantRange,
+} from './periods';
 
 test('a period includes its last day', () => {
     const period = buildPeriod('2027-01-07', 30);
@@ -15,6 +20,12 @@ test('readings are selected by type between the local midnights, across a clock 
         ['first', 'bp', '2027-03-21T22:00:00.000Z'],
         ['pulse', 'pulse', '2027-03-25T08:00:00.000Z'],
     ].map(([id, type, takenAt]) => ({ id, type, takenAt }));
-    const range = toInstantRange(buildPeriod('2027-03-28', 7), 'Asia/Jerusalem');
-    expect(selectReadings(readings, 'bp', range).map(({ id }) => id)).toEqual(['first', 'last']);
+    const range = toInstantRange(
+        buildPeriod('2027-03-28', 7),
+        'Asia/Jerusalem',
+    );
+    expect(selectReadings(readings, 'bp', range).map(({ id }) => id)).toEqual([
+        'first',
+        'last',
+    ]);
 });

@@ -1,18 +1,48 @@
 import { expect, test } from 'vitest';
-import { isSystolicComplete, splitPressureInput, stripPressureSeparator } from './pressure-input';
+import {
+    isSystolicComplete,
+    splitPressureInput,
+    stripPressureSeparator,
+} from './pressure-input';
 
-test.each(['120/80', ' 120 / 80 ', '120\\80', '120 80', '120-80', '١٢٠/٨٠', '\u2066120/80\u2069', '120/80 mmHg', '120/80 мм рт. ст.', '120 на 80', '120 על 80', '120 over 80'])(
-    '%j fills both fields',
-    (text) => {
-        expect(splitPressureInput(text)).toEqual({ systolic: '120', diastolic: '80' });
-    },
-);
-
-test('a trailing slash leaves the diastolic value to be typed', () => {
-    expect(splitPressureInput('120/')).toEqual({ systolic: '120', diastolic: '' });
+test.each([
+    '120/80',
+    ' 120 / 80 ',
+    '120\\80',
+    '120 80',
+    '120-80',
+    '١٢٠/٨٠',
+    '\u2066120/80\u2069',
+    '120/80 mmHg',
+    '120/80 мм рт. ст.',
+    '120 на 80',
+    '120 על 80',
+    '120 over 80',
+])('%j fills both fields', (text) => {
+    expect(splitPressureInput(text)).toEqual({
+        systolic: '120',
+        diastolic: '80',
+    });
 });
 
-test.each(['', '120', '12 5', '1e2', '0x50', '120.80', '120/80/72', '120/80 72', '/80'])('%j is not split', (text) => {
+test('a trailing slash leaves the diastolic value to be typed', () => {
+    expect(splitPressureInput('120/')).toEqual({
+        systolic: '120',
+        diastolic: '',
+    });
+});
+
+test.each([
+    '',
+    '120',
+    '12 5',
+    '1e2',
+    '0x50',
+    '120.80',
+    '120/80/72',
+    '120/80 72',
+    '/80',
+])('%j is not split', (text) => {
     expect(splitPressureInput(text)).toBeNull();
 });
 
@@ -24,10 +54,17 @@ test('every systolic value in range is complete at its last digit and not before
     }
 });
 
-test.each(['49', '261', '1e2', '0x50', '120.'])('%j is not complete', (text) => {
-    expect(isSystolicComplete(text)).toBe(false);
-});
+test.each(['49', '261', '1e2', '0x50', '120.'])(
+    '%j is not complete',
+    (text) => {
+        expect(isSystolicComplete(text)).toBe(false);
+    },
+);
 
 test('a separator typed after the advance is removed', () => {
-    expect(['/', ' /8', '80'].map(stripPressureSeparator)).toEqual(['', '8', '80']);
+    expect(['/', ' /8', '80'].map(stripPressureSeparator)).toEqual([
+        '',
+        '8',
+        '80',
+    ]);
 });

@@ -2,7 +2,12 @@ import { expect, test } from 'vitest';
 import { calculateStatistics } from './statistics';
 
 test('a pressure has two series, and no readings have none', () => {
-    expect(calculateStatistics([{ type: 'bp', value1: 120, value2: 90 }, { type: 'bp', value1: 141, value2: 70 }])).toEqual([
+    expect(
+        calculateStatistics([
+            { type: 'bp', value1: 120, value2: 90 },
+            { type: 'bp', value1: 141, value2: 70 },
+        ]),
+    ).toEqual([
         { min: 120, mean: 131, max: 141 },
         { min: 70, mean: 80, max: 90 },
     ]);
@@ -15,5 +20,9 @@ test.each([
     ['weight', [64.25], 64.25],
     ['pulse', [70.5, 70.5], 70.5],
 ])('the mean %s of %j is %d', (type, values, expectedMean) => {
-    expect(calculateStatistics(values.map((value1) => ({ type, value1, value2: null })))).toMatchObject([{ mean: expectedMean }]);
+    expect(
+        calculateStatistics(
+            values.map((value1) => ({ type, value1, value2: null })),
+        ),
+    ).toMatchObject([{ mean: expectedMean }]);
 });

@@ -5,7 +5,11 @@ import { isCurrentMedication } from '@marva/domain/medications/schedule';
 import type { Instant } from '@marva/domain/time/zoned-time';
 import type { Period } from '@marva/domain/vitals/periods';
 import { useNow } from '../../stores/clock-store';
-import { useRecordHistory, useRecords, type HistoryStatus } from '../sync/queries';
+import {
+    useRecordHistory,
+    useRecords,
+    type HistoryStatus,
+} from '../sync/queries';
 import type { VitalsSource } from '../vitals/documents';
 import { useVitalsSource } from '../vitals/queries';
 
@@ -17,20 +21,32 @@ export interface ReportSource extends VitalsSource {
     now: Instant;
 }
 
-export function useReportSource(period: Period, locale: Locale): { source: ReportSource; history: HistoryStatus } {
+export function useReportSource(
+    period: Period,
+    locale: Locale,
+): { source: ReportSource; history: HistoryStatus } {
     const vitals = useVitalsSource(period, locale);
     const doseHistory = useRecordHistory('doseEvent', { ...period });
     const medications = useRecords('medication');
     const currentMedications = sortBy(
-        medications.filter((medication) => isCurrentMedication(medication, vitals.source.formatter.today)),
+        medications.filter((medication) =>
+            isCurrentMedication(medication, vitals.source.formatter.today),
+        ),
         ({ name }) => name.toLowerCase(),
     );
     return {
-        source: { ...vitals.source, medications, currentMedications, doseEvents: useRecords('doseEvent'), now: useNow() },
+        source: {
+            ...vitals.source,
+            medications,
+            currentMedications,
+            doseEvents: useRecords('doseEvent'),
+            now: useNow(),
+        },
         history: {
             isLoading: vitals.history.isLoading || doseHistory.isLoading,
             error: vitals.history.error ?? doseHistory.error,
-            retry: () => Promise.all([vitals.history.retry(), doseHistory.retry()]),
+            retry: () =>
+                Promise.all([vitals.history.retry(), doseHistory.retry()]),
         },
     };
 }

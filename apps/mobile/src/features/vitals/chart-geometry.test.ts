@@ -16,29 +16,55 @@ const TODAY = '2027-01-07';
 const COLORS = { series: ['teal', 'blue'], grid: 'grey', background: 'white' };
 
 /** Each entry is `[dayOffset, value1, time?]`. */
-function buildGeometry(entries, { type = 'glucose', dayCount = 30, locale = 'en', width = 328 } = {}) {
-    const readings = entries.map(([dayOffset, value1, time = '08:00'], index) => ({
-        id: String(index),
-        type,
-        value1,
-        value2: type === 'bp' ? value1 - 20 : null,
-        takenAt: toInstant(addDays(TODAY, dayOffset), time, TIMEZONE),
-    }));
-    return buildChartGeometry(new Formatter(locale, TIMEZONE, TODAY), { type, period: buildPeriod(TODAY, dayCount), readings }, width, 180);
+function buildGeometry(
+    entries,
+    { type = 'glucose', dayCount = 30, locale = 'en', width = 328 } = {},
+) {
+    const readings = entries.map(
+        ([dayOffset, value1, time = '08:00'], index) => ({
+            id: String(index),
+            type,
+            value1,
+            value2: type === 'bp' ? value1 - 20 : null,
+            takenAt: toInstant(addDays(TODAY, dayOffset), time, TIMEZONE),
+        }),
+    );
+    return buildChartGeometry(
+        new Formatter(locale, TIMEZONE, TODAY),
+        { type, period: buildPeriod(TODAY, dayCount), readings },
+        width,
+        180,
+    );
 }
 
 function countSubpaths(geometry, pathName) {
-    return buildChartPaths(geometry, COLORS).find(({ name }) => name === pathName)?.d.match(/M/g).length ?? 0;
+    return (
+        buildChartPaths(geometry, COLORS)
+            .find(({ name }) => name === pathName)
+            ?.d.match(/M/g).length ?? 0
+    );
 }
 
 test('one reading is drawn inside a labelled axis', () => {
     const geometry = buildGeometry([[0, 36.6]], { type: 'temp' });
     expect(countSubpaths(geometry, 'markers-0')).toBe(1);
-    expect(geometry.valueTicks.map(({ label }) => label)).toEqual(['35.5', '36.0', '36.5', '37.0', '37.5']);
+    expect(geometry.valueTicks.map(({ label }) => label)).toEqual([
+        '35.5',
+        '36.0',
+        '36.5',
+        '37.0',
+        '37.5',
+    ]);
 });
 
 test('two equal pressures give two markers in each series', () => {
-    const geometry = buildGeometry([[-1, 120], [0, 120]], { type: 'bp' });
+    const geometry = buildGeometry(
+        [
+            [-1, 120],
+            [0, 120],
+        ],
+        { type: 'bp' },
+    );
     expect(countSubpaths(geometry, 'markers-0')).toBe(2);
     expect(countSubpaths(geometry, 'markers-1')).toBe(2);
     expect(geometry.getY(120)).toBeLessThan(geometry.getY(100));
@@ -46,8 +72,19 @@ test('two equal pressures give two markers in each series', () => {
 
 test('readings 29 days apart are 29 times as far apart as those of consecutive days', () => {
     const measureDistance = ({ points }) => points[1].x - points[0].x;
-    const geometry = buildGeometry([[-29, 100], [0, 110]]);
-    expect(measureDistance(geometry)).toBeCloseTo(29 * measureDistance(buildGeometry([[-1, 100], [0, 110]])));
+    const geometry = buildGeometry([
+        [-29, 100],
+        [0, 110],
+    ]);
+    expect(measureDistance(geometry)).toBeCloseTo(
+        29 *
+            measureDistance(
+                buildGeometry([
+                    [-1, 100],
+                    [0, 110],
+                ]),
+            ),
+    );
     expect(countSubpaths(geometry, 'markers-0')).toBe(2);
 });
 
@@ -58,7 +95,9 @@ test.each([
     ['two readings 29 days apart', [-29, 0], [1, 1]],
     ['weekly pairs', [-14, -14, -7, -7, 0, 0], [6]],
 ])('the line of %s', (_, dayOffsets, expectedLengths) => {
-    const { segments } = buildGeometry(dayOffsets.map((dayOffset) => [dayOffset, 100]));
+    const { segments } = buildGeometry(
+        dayOffsets.map((dayOffset) => [dayOffset, 100]),
+    );
     expect(segments.map((segment) => segment.length)).toEqual(expectedLengths);
 });
 
@@ -70,51 +109,101 @@ test('a dense period has the range and mean of each local day', () => {
     ]).flat();
     const geometry = buildGeometry(entries);
     expect(countSubpaths(geometry, 'ranges-0')).toBe(30);
-    expect(describePoint(new Formatter('en', TIMEZONE, TODAY), 'glucose', geometry.points.at(-1))).toEqual({
+    expect(
+        describePoint(
+            new Formatter('en', TIMEZONE, TODAY),
+            'glucose',
+            geometry.points.at(-1),
+        ),
+    ).toEqual({
         title: 'Average 120 mg/dL',
         caption: 'Today · 90–170',
     });
-    expect(buildGeometry(entries.slice(-21), { dayCount: 7 }).points).toHaveLength(21);
+    expect(
+        buildGeometry(entries.slice(-21), { dayCount: 7 }).points,
+    ).toHaveLength(21);
 });
 
 test('in a year, 40 daily readings are a plain line and a lone reading keeps its marker', () => {
-    const entries = [[-300, 100], ...Array.from({ length: 40 }, (_, index) => [index - 39, 100])];
-    expect(countSubpaths(buildGeometry(entries, { dayCount: 365 }), 'markers-0')).toBe(1);
+    const entries = [
+        [-300, 100],
+        ...Array.from({ length: 40 }, (_, index) => [index - 39, 100]),
+    ];
+    expect(
+        countSubpaths(buildGeometry(entries, { dayCount: 365 }), 'markers-0'),
+    ).toBe(1);
 });
 
 test('the oxygen axis ends at 100', () => {
-    expect(buildGeometry([[0, 100]], { type: 'spo2' }).valueTicks.at(-1).label).toBe('100');
+    expect(
+        buildGeometry([[0, 100]], { type: 'spo2' }).valueTicks.at(-1).label,
+    ).toBe('100');
 });
 
 test('the height of a touch chooses between readings taken minutes apart', () => {
-    const geometry = buildGeometry([[-3, 90, '08:00'], [-3, 180, '08:05'], [0, 100]]);
-    const findId = (value) => findNearestPoint(geometry, geometry.points[0].x, geometry.getY(value)).id;
+    const geometry = buildGeometry([
+        [-3, 90, '08:00'],
+        [-3, 180, '08:05'],
+        [0, 100],
+    ]);
+    const findId = (value) =>
+        findNearestPoint(geometry, geometry.points[0].x, geometry.getY(value))
+            .id;
     expect([findId(95), findId(170)]).toEqual(['0', '1']);
 });
 
 test('any readings stay inside the plot, under distinct labels that do not overlap', () => {
-    const fraction = fc.integer({ min: 0, max: 1000 }).map((value) => value / 1000);
+    const fraction = fc
+        .integer({ min: 0, max: 1000 })
+        .map((value) => value / 1000);
     const optionsArbitrary = fc.record({
         type: fc.constantFrom(...VITAL_TYPES),
         dayCount: fc.constantFrom(...PERIOD_DAY_COUNTS),
         locale: fc.constantFrom(...LOCALES),
         width: fc.integer({ min: 250, max: 700 }),
     });
-    const property = fc.property(optionsArbitrary, fc.array(fc.tuple(fraction, fraction), { minLength: 1, maxLength: 120, size: 'max' }), (options, samples) => {
-        const { min, max } = VITAL_RANGES[options.type];
-        const entries = samples
-            .map(([age, level]) => [-Math.round(age * (options.dayCount - 1)), min + Math.round(level * (max - min))])
-            .sort(([left], [right]) => left - right);
-        const { points, plot, getY, timeTicks, valueTicks } = buildGeometry(entries, options);
+    const property = fc.property(
+        optionsArbitrary,
+        fc.array(fc.tuple(fraction, fraction), {
+            minLength: 1,
+            maxLength: 120,
+            size: 'max',
+        }),
+        (options, samples) => {
+            const { min, max } = VITAL_RANGES[options.type];
+            const entries = samples
+                .map(([age, level]) => [
+                    -Math.round(age * (options.dayCount - 1)),
+                    min + Math.round(level * (max - min)),
+                ])
+                .sort(([left], [right]) => left - right);
+            const { points, plot, getY, timeTicks, valueTicks } = buildGeometry(
+                entries,
+                options,
+            );
 
-        expect(points.flatMap((point) => point.readings)).toHaveLength(entries.length);
-        expect(points.every(({ x }) => x > plot.left && x < plot.right)).toBe(true);
-        expect(entries.every(([, value]) => getY(value) >= plot.top && getY(value) <= plot.bottom)).toBe(true);
-        expect(new Set(valueTicks.map(({ label }) => label)).size).toBe(valueTicks.length);
-        expect(timeTicks.length).toBeGreaterThan(1);
-        timeTicks.forEach(({ labelStart, labelWidth }, index) =>
-            expect(labelStart + labelWidth).toBeLessThanOrEqual(timeTicks[index + 1]?.labelStart ?? options.width),
-        );
-    });
+            expect(points.flatMap((point) => point.readings)).toHaveLength(
+                entries.length,
+            );
+            expect(
+                points.every(({ x }) => x > plot.left && x < plot.right),
+            ).toBe(true);
+            expect(
+                entries.every(
+                    ([, value]) =>
+                        getY(value) >= plot.top && getY(value) <= plot.bottom,
+                ),
+            ).toBe(true);
+            expect(new Set(valueTicks.map(({ label }) => label)).size).toBe(
+                valueTicks.length,
+            );
+            expect(timeTicks.length).toBeGreaterThan(1);
+            timeTicks.forEach(({ labelStart, labelWidth }, index) =>
+                expect(labelStart + labelWidth).toBeLessThanOrEqual(
+                    timeTicks[index + 1]?.labelStart ?? options.width,
+                ),
+            );
+        },
+    );
     fc.assert(property, { seed: 1, numRuns: 200 });
 });

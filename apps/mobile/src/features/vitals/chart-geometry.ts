@@ -41,8 +41,8 @@ export interface ChartGeometry {
     height: number;
     plot: { left: number; right: number; top: number; bottom: number };
     dayWidth: number;
-/** The usual horizontal distance between points. */
-pointSpacing: number;
+    /** The usual horizontal distance between points. */
+    pointSpacing: number;
     /** Oldest first. */
     points: ChartPoint[];
     /** The runs of `points` that a line connects. */
@@ -66,16 +66,32 @@ const GAP_FACTOR = 3;
 
 /** Returns the median number of days from one of `dates` to the next. */
 function getUsualInterval(dates: LocalDate[]): number {
-    const intervals = dates.slice(1).map((date, index) => countDaysBetween(dates[index] as LocalDate, date));
-    return sortBy(intervals, (interval) => interval)[Math.floor((intervals.length - 1) / 2)] ?? 1;
+    const intervals = dates
+        .slice(1)
+        .map((date, index) =>
+            countDaysBetween(dates[index] as LocalDate, date),
+        );
+    return (
+        sortBy(intervals, (interval) => interval)[
+            Math.floor((intervals.length - 1) / 2)
+        ] ?? 1
+    );
 }
 
-function splitAtGaps(points: ChartPoint[], maxDayCount: number): ChartPoint[][] {
+function splitAtGaps(
+    points: ChartPoint[],
+    maxDayCount: number,
+): ChartPoint[][] {
     const startIndexes = points.flatMap((point, index) => {
         const previous = points[index - 1];
-        return previous && countDaysBetween(previous.date, point.date) <= maxDayCount ? [] : [index];
+        return previous &&
+            countDaysBetween(previous.date, point.date) <= maxDayCount
+            ? []
+            : [index];
     });
-    return startIndexes.map((startIndex, index) => points.slice(startIndex, startIndexes[index + 1]));
+    return startIndexes.map((startIndex, index) =>
+        points.slice(startIndex, startIndexes[index + 1]),
+    );
 }
 
 /** Lays out at least one reading in a `width` by `height` box, left to right in every language. */
@@ -106,12 +122,17 @@ export function buildChartGeometry(
 
     const dayCount = countPeriodDays(period);
     const dayWidth = (plot.right - plot.left) / dayCount;
-    const readingsByDate = groupBy(readings, (reading) => toLocalDate(reading.takenAt, timezone));
+    const readingsByDate = groupBy(readings, (reading) =>
+        toLocalDate(reading.takenAt, timezone),
+    );
     const usualInterval = getUsualInterval([...readingsByDate.keys()]);
     // Two months of daily readings are as crowded in a year's chart as twelve.
     const occupiedWidth = readingsByDate.size * usualInterval * dayWidth;
-    const isDense = readings.length >= MIN_DENSE_READING_COUNT && occupiedWidth / readings.length < MIN_POINT_SPACING;
-    const points = [...readingsByDate].flatMap(([date, dayReadings]) =>
+    const isDense =
+        readings.length >= MIN_DENSE_READING_COUNT &&
+        occupiedWidth / readings.length < MIN_POINT_SPACING;
+    const points = [...readingsByDate]
+        .flatMap(([date, dayReadings]) =>
             isDense
                 ? [{ id: date, date, x: getDayX(date), readings: dayReadings }]
                 : dayReadings.map((reading) => ({
@@ -132,9 +153,13 @@ export function buildChartGeometry(
         width,
         height,
         plot,
-        dayWidth, pointSpacing: occupiedWidth / points.length,
+        dayWidth,
+        pointSpacing: occupiedWidth / points.length,
         points,
-        segments: splitAtGaps(points, Math.min(GAP_FACTOR * usualInterval, dayCount / 2)),
+        segments: splitAtGaps(
+            points,
+            Math.min(GAP_FACTOR * usualInterval, dayCount / 2),
+        ),
         hasDailyRanges: points.length < readings.length,
         valueTicks: tickValues.map((value) => ({
             y: valueScale(value),

@@ -6,7 +6,8 @@ import { isolateText } from '../../i18n/bidi';
 import type { Formatter } from '../../i18n/formatter';
 import {
     PRINT_COLORS,
-    renderCaption, renderHtml,
+    renderCaption,
+    renderHtml,
     renderTable,
     type SafeHtml,
 } from '../../lib/documents/html';

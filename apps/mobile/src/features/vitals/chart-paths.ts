@@ -1,7 +1,11 @@
 import type { SeriesStatistics } from '@marva/domain/vitals/statistics';
 import { line } from 'd3-shape';
 import { clampValue } from './chart-axes';
-import { MIN_POINT_SPACING, type ChartGeometry, type ChartPoint } from './chart-geometry';
+import {
+    MIN_POINT_SPACING,
+    type ChartGeometry,
+    type ChartPoint,
+} from './chart-geometry';
 
 export interface ChartColors {
     series: readonly [string, string];
@@ -76,10 +80,19 @@ export function buildChartPaths(
     geometry: ChartGeometry,
     colors: ChartColors,
 ): ChartPath[] {
-    const { plot, points, segments, valueTicks, timeTicks, dayWidth, pointSpacing } =
-        geometry;
+    const {
+        plot,
+        points,
+        segments,
+        valueTicks,
+        timeTicks,
+        dayWidth,
+        pointSpacing,
+    } = geometry;
     // Crowded points are left to the line, unless it is too short to see.
-const hasMarkers = (segment: ChartPoint[]): boolean => pointSpacing >= MIN_POINT_SPACING || (segment.length - 1) * pointSpacing < MIN_POINT_SPACING;
+    const hasMarkers = (segment: ChartPoint[]): boolean =>
+        pointSpacing >= MIN_POINT_SPACING ||
+        (segment.length - 1) * pointSpacing < MIN_POINT_SPACING;
     const gridPath = {
         ...STROKE_DEFAULTS,
         name: 'grid',
@@ -132,9 +145,7 @@ const hasMarkers = (segment: ChartPoint[]): boolean => pointSpacing >= MIN_POINT
     const markerPaths = buildMarkerPaths(
         geometry,
         colors,
-        segments
-            .filter(hasMarkers)
-            .flat(),
+        segments.filter(hasMarkers).flat(),
         clampValue(Math.round(pointSpacing / 2.4) / 2, 1.5, 3.5),
     );
     return [gridPath, ...seriesPaths, ...markerPaths].filter(

@@ -1,13 +1,19 @@
 import type { Circle, Member } from '@marva/domain/circles/records';
 import { sortBy } from '@marva/domain/collections';
-import { toInstant, toLocalDate, toLocalDateTime, type Instant } from '@marva/domain/time/zoned-time';
+import {
+    toInstant,
+    toLocalDate,
+    toLocalDateTime,
+    type Instant,
+} from '@marva/domain/time/zoned-time';
 import type { Period } from '@marva/domain/vitals/periods';
 import type { VitalReading } from '@marva/domain/vitals/records';
 import type { ParseKeys } from 'i18next';
 import type { Formatter } from '../../i18n/formatter';
 import { buildCsvFile } from '../../lib/documents/csv';
 import {
-    renderCaption, renderDocument,
+    renderCaption,
+    renderDocument,
     renderHtml,
     renderTable,
     type HtmlValue,
@@ -26,13 +32,18 @@ export interface VitalsSource {
     period: Period;
     /** One for each type that has readings in `period`. */
     charts: readonly ChartData[];
-/** The time of the last pull, if the device may be behind the server. */
-outdatedSince: Instant | null;
+    /** The time of the last pull, if the device may be behind the server. */
+    outdatedSince: Instant | null;
 }
 
-export function describeReadingCount({ t }: Formatter, { charts }: VitalsSource): string {
+export function describeReadingCount(
+    { t }: Formatter,
+    { charts }: VitalsSource,
+): string {
     const count = charts.reduce((sum, chart) => sum + chart.readings.length, 0);
-    return count > 0 ? t('vitals.readingCount', { count }) : t('vitals.emptyPeriod');
+    return count > 0
+        ? t('vitals.readingCount', { count })
+        : t('vitals.emptyPeriod');
 }
 
 /** `Vitals Rivka Levi 2027-01-07`. */
@@ -90,7 +101,8 @@ export function renderReadingTable(
 }
 
 /** Puts `sections` under a header that names the patient and the period. */
-export function renderPatientDocument({ formatter, circle, period, outdatedSince }: VitalsSource,
+export function renderPatientDocument(
+    { formatter, circle, period, outdatedSince }: VitalsSource,
     titleKey: ParseKeys,
     sections: HtmlValue,
 ): string {
@@ -107,8 +119,15 @@ export function renderPatientDocument({ formatter, circle, period, outdatedSince
         date: formatDate(today, 'full'),
         zone: formatTimezone(timezone, toInstant(period.to, '12:00', timezone)),
     });
-    const syncWarning = outdatedSince && renderCaption(t('vitals.share.outdated', { date: formatDate(toLocalDate(outdatedSince, timezone), 'full'), time: formatter.formatTime(outdatedSince) }));
-return renderDocument({
+    const syncWarning =
+        outdatedSince &&
+        renderCaption(
+            t('vitals.share.outdated', {
+                date: formatDate(toLocalDate(outdatedSince, timezone), 'full'),
+                time: formatter.formatTime(outdatedSince),
+            }),
+        );
+    return renderDocument({
         locale,
         title: joinParts(t(titleKey), circle.patientName),
         subtitle: formatFullPeriod(formatter, period),

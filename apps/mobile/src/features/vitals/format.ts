@@ -57,9 +57,13 @@ export function formatDayAndMonth(
 }
 
 /** `9 Dec – 7 Jan`, `9 Nov – 8 Dec 2026` or `8 Jan 2026 – 7 Jan 2027`. */
-export function formatPeriod(formatter: Formatter, period: Period, referenceDate: LocalDate = formatter.today): string {
+export function formatPeriod(
+    formatter: Formatter,
+    period: Period,
+    referenceDate: LocalDate = formatter.today,
+): string {
     const { from, to } = period;
-if (from === to) return formatDayAndMonth(formatter, to, referenceDate);
+    if (from === to) return formatDayAndMonth(formatter, to, referenceDate);
     const hasBothYears =
         countPeriodDays(period) > YEAR_DAY_COUNT / 2 &&
         from.slice(0, 4) !== to.slice(0, 4);

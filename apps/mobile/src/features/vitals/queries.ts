@@ -12,7 +12,8 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { useCircle, useMembers } from '../circles/queries';
 import {
     useRecordHistory,
-    useRecords, useSyncStatus,
+    useRecords,
+    useSyncStatus,
     type HistoryStatus,
     type ViewRecord,
 } from '../sync/queries';
@@ -76,7 +77,9 @@ export function useVitalsSource(
             formatter: new Formatter(locale, timezone, today),
             circle: useCircle(),
             members: useMembers(),
-            period, charts, outdatedSince: useSyncStatus().outdatedSince,
+            period,
+            charts,
+            outdatedSince: useSyncStatus().outdatedSince,
         },
         history: useRecordHistory('vital', { ...period }),
     };

@@ -2,10 +2,16 @@ import { parse } from 'papaparse';
 import { expect, test } from 'vitest';
 import { buildCsvFile } from './csv';
 
-const readCells = (row) => parse(buildCsvFile('name', [row]).content, { delimiter: ',' }).data[0];
+const readCells = (row) =>
+    parse(buildCsvFile('name', [row]).content, { delimiter: ',' }).data[0];
 
 test('the file has a byte order mark, CRLF line ends and unquoted numbers', () => {
-    expect(buildCsvFile('Vitals', [['a', -2.5], [null, 36.6]])).toEqual({
+    expect(
+        buildCsvFile('Vitals', [
+            ['a', -2.5],
+            [null, 36.6],
+        ]),
+    ).toEqual({
         name: 'Vitals.csv',
         mimeType: 'text/csv',
         content: '\uFEFF"a",-2.5\r\n,36.6',
@@ -13,11 +19,27 @@ test('the file has a byte order mark, CRLF line ends and unquoted numbers', () =
 });
 
 test('text in any script survives with its commas, quotes and line breaks', () => {
-    const row = ['מ"מ כספית', 'بعد المشي، مساءً', 'a,b;c', 'first\nsecond', '1+1=2'];
+    const row = [
+        'מ"מ כספית',
+        'بعد المشي، مساءً',
+        'a,b;c',
+        'first\nsecond',
+        '1+1=2',
+    ];
     expect(readCells(row)).toEqual(row);
 });
 
-test.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1+1', '\t1', '\r1', '=1+1\nsecond', '＝1+1'])('%j stays text', (text) => {
+test.each([
+    '=1+1',
+    '+1',
+    '-1',
+    '@SUM(A1)',
+    ' =1+1',
+    '\t1',
+    '\r1',
+    '=1+1\nsecond',
+    '＝1+1',
+])('%j stays text', (text) => {
     expect(readCells([text])).toEqual([`'${text}`]);
 });
 

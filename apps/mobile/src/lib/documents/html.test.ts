@@ -4,7 +4,10 @@ import { renderDocument, renderHtml, renderTable } from './html';
 test('interpolated text is escaped once, in content and in attributes', () => {
     const text = `<b>&"'`;
     const escapedText = '&#60;b&#62;&#38;&#34;&#39;';
-    expect(renderHtml`<p title="${text}">${[renderHtml`<i>${text}</i>`]}</p>`.source).toBe(`<p title="${escapedText}"><i>${escapedText}</i></p>`);
+    expect(
+        renderHtml`<p title="${text}">${[renderHtml`<i>${text}</i>`]}</p>`
+            .source,
+    ).toBe(`<p title="${escapedText}"><i>${escapedText}</i></p>`);
 });
 
 test('absent values render nothing, and zero renders', () => {
@@ -13,11 +16,23 @@ test('absent values render nothing, and zero renders', () => {
 
 test('markup in a title, subtitle, heading or cell stays text', () => {
     const text = '</title><img>';
-    const html = renderDocument({ locale: 'en', title: text, subtitle: text, body: renderTable([text], [[text]]) });
+    const html = renderDocument({
+        locale: 'en',
+        title: text,
+        subtitle: text,
+        body: renderTable([text], [[text]]),
+    });
     expect(html).not.toContain('<img');
     expect(html.match(/&#60;img&#62;/g)).toHaveLength(5);
 });
 
-test.each([['he', 'rtl'], ['ar', 'rtl'], ['ru', 'ltr'], ['en', 'ltr']])('a document in %s is %s', (locale, direction) => {
-    expect(renderDocument({ locale, title: '', subtitle: '', body: renderHtml`` })).toContain(`<html lang="${locale}" dir="${direction}">`);
+test.each([
+    ['he', 'rtl'],
+    ['ar', 'rtl'],
+    ['ru', 'ltr'],
+    ['en', 'ltr'],
+])('a document in %s is %s', (locale, direction) => {
+    expect(
+        renderDocument({ locale, title: '', subtitle: '', body: renderHtml`` }),
+    ).toContain(`<html lang="${locale}" dir="${direction}">`);
 });

@@ -37,7 +37,7 @@ export function renderHtml(
 }
 
 export function renderCaption(text: string): SafeHtml {
- return renderHtml`<p class="caption">${text}</p>`;
+    return renderHtml`<p class="caption">${text}</p>`;
 }
 
 /** Each cell is isolated, so typed text keeps its own direction. */

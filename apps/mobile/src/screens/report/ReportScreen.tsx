@@ -7,7 +7,10 @@ import { ListRow } from '../../components/ui/ListRow';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useReportSource } from '../../features/report/queries';
 import { renderReport } from '../../features/report/report-document';
-import { buildFileName, describeReadingCount } from '../../features/vitals/documents';
+import {
+    buildFileName,
+    describeReadingCount,
+} from '../../features/vitals/documents';
 import { useFormatter } from '../../i18n/use-formatter';
 import { sharePdf } from '../../lib/share';
 import { openScreen } from '../../navigation/actions';
@@ -33,29 +36,63 @@ export function ReportScreen(): ReactNode {
                         icon='share-outline'
                         label={t('vitals.share.pdf')}
                         disabled={history.isLoading || history.error !== null}
-                        onPress={() => sharePdf(buildFileName(source, 'report.title'), renderReport(source, { hasReadingTables }))}
+                        onPress={() =>
+                            sharePdf(
+                                buildFileName(source, 'report.title'),
+                                renderReport(source, { hasReadingTables }),
+                            )
+                        }
                     />
                 </>
             }
         >
-            <DocumentFields selection={selection} locale={locale} onLocaleChange={setLocale} />
-            <Field label={t('report.contents')} hint={t('report.typedTextHint')}>
+            <DocumentFields
+                selection={selection}
+                locale={locale}
+                onLocaleChange={setLocale}
+            />
+            <Field
+                label={t('report.contents')}
+                hint={t('report.typedTextHint')}
+            >
                 <ListCard>
-                    <ListRow icon='person-outline' title={t('profile.entryHint')} />
+                    <ListRow
+                        icon='person-outline'
+                        title={t('profile.entryHint')}
+                    />
                     <ListRow
                         icon='pill'
                         tone='warning'
                         title={t('report.medications')}
-                        subtitle={joinParts(...source.currentMedications.map(({ name }) => name)) || t('report.noMedications')}
+                        subtitle={
+                            joinParts(
+                                ...source.currentMedications.map(
+                                    ({ name }) => name,
+                                ),
+                            ) || t('report.noMedications')
+                        }
                     />
-                    <ListRow icon='checkmark-done-outline' tone='success' title={t('report.doses')} />
+                    <ListRow
+                        icon='checkmark-done-outline'
+                        tone='success'
+                        title={t('report.doses')}
+                    />
                     <ListRow
                         icon='pulse'
                         tone='blue'
                         title={t('report.charts')}
-                        subtitle={history.isLoading ? t('common.loading') : describeReadingCount(formatter, source)}
+                        subtitle={
+                            history.isLoading
+                                ? t('common.loading')
+                                : describeReadingCount(formatter, source)
+                        }
                     />
-                    <SwitchRow label={t('report.readingTables')} value={hasReadingTables} onChange={setHasReadingTables} style={{ padding: CARD_PADDING }} />
+                    <SwitchRow
+                        label={t('report.readingTables')}
+                        value={hasReadingTables}
+                        onChange={setHasReadingTables}
+                        style={{ padding: CARD_PADDING }}
+                    />
                 </ListCard>
             </Field>
         </Screen>
@@ -64,5 +101,13 @@ export function ReportScreen(): ReactNode {
 
 export function ReportEntry(): ReactNode {
     const { t } = useFormatter();
-    return <ListRow icon='document-text-outline' tone='blue' title={t('report.title')} subtitle={t('report.entryHint')} onPress={() => openScreen('Report')} />;
+    return (
+        <ListRow
+            icon='document-text-outline'
+            tone='blue'
+            title={t('report.title')}
+            subtitle={t('report.entryHint')}
+            onPress={() => openScreen('Report')}
+        />
+    );
 }

@@ -8,6 +8,14 @@ declare module '../../navigation/area' {
 }
 
 export const reportArea: Area = {
-    routes: { Report: { path: 'report', component: ReportScreen, access: 'care.read' } },
-    moreEntries: [{ group: 'care', permission: 'care.read', component: ReportEntry }],
+    routes: {
+        Report: {
+            path: 'report',
+            component: ReportScreen,
+            access: 'care.read',
+        },
+    },
+    moreEntries: [
+        { group: 'care', permission: 'care.read', component: ReportEntry },
+    ],
 };

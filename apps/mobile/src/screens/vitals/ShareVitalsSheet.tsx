@@ -24,7 +24,7 @@ export function ShareVitalsSheet({
     params,
 }: ScreenProps<'ShareVitals'>): ReactNode {
     const formatter = useFormatter();
-const { t } = formatter;
+    const { t } = formatter;
     const type = parseVitalType(params?.type);
     const selection = usePeriodSelection(
         PERIOD_DAY_COUNTS.find((dayCount) => String(dayCount) === params?.days),
@@ -43,7 +43,9 @@ const { t } = formatter;
         ),
     };
     const isDisabled =
-        source.charts.length === 0 || history.isLoading || history.error !== null;
+        source.charts.length === 0 ||
+        history.isLoading ||
+        history.error !== null;
 
     return (
         <Sheet
@@ -75,7 +77,11 @@ const { t } = formatter;
         >
             <Field
                 label={t('vitals.share.scope')}
-                hint={history.isLoading ? t('common.loading') : describeReadingCount(formatter, source)}
+                hint={
+                    history.isLoading
+                        ? t('common.loading')
+                        : describeReadingCount(formatter, source)
+                }
             >
                 <ChoiceGroup
                     label={t('vitals.share.scope')}
