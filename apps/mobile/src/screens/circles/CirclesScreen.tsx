@@ -16,6 +16,7 @@ import { useSession } from '../../features/auth/queries';
 import { selectCircle } from '../../features/circles/mutations';
 import { useCircleListRefresh } from '../../features/circles/queries';
 import { goBack, openPath, openScreen } from '../../navigation/actions';
+import { ChatEntry } from '../chat/ChatEntry';
 
 export function CirclesScreen(): ReactNode {
     const { t } = useTranslation();
@@ -91,6 +92,7 @@ export function CirclesScreen(): ReactNode {
                 label={t('circles.joinWithCode')}
                 onPress={() => openScreen('JoinCircle')}
             />
+            {circles?.length === 0 && <ChatEntry isHiddenWhenEmpty />}
         </Screen>
     );
 }
