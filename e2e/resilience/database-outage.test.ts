@@ -1,9 +1,9 @@
 import { addVital } from '@marva/domain/vitals/mutations';
+import { buildReading } from '@marva/server/testing/readings';
 import { setTimeout as delay } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { startDatabaseProxy } from './database-proxy';
 import {
-    buildReading,
     createDatabase,
     expectNoLostWrite,
     holdLock,

@@ -1,11 +1,11 @@
 import { addVital } from '@marva/domain/vitals/mutations';
+import { buildReading } from '@marva/server/testing/readings';
 import {
     createApiFixtures,
     createTestDatabase,
     requireSuccess,
     TEST_NOW,
 } from '@marva/server/testing/test-server';
-import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { Client } from 'pg';
@@ -92,10 +92,6 @@ export async function startDevice(url, member) {
             return reading.id;
         },
     };
-}
-
-export function buildReading() {
-    return { id: randomUUID(), type: 'pulse', value1: 72 };
 }
 
 export async function writeReading(member) {

@@ -8,6 +8,7 @@ import {
     selectView,
 } from '../../apps/mobile/src/sync/optimistic-view';
 import { createSeededRandom } from '../../dev/random';
+import { attachRandomReceipt } from './receipt-upload';
 import { SimulatedDevice } from './simulated-device';
 
 /**
@@ -77,8 +78,16 @@ async function checkDevice(server, device, commits) {
     }
 }
 
+/** Half of the time, picks among the `items` that satisfy `isPreferred`, if there are any. */
+function pickWithPreference(random, items, isPreferred) {
+    const preferredItems = random.pickBoolean(0.5)
+        ? items.filter(isPreferred)
+        : [];
+    return random.pickItem(preferredItems.length > 0 ? preferredItems : items);
+}
+
 /** Runs three devices until `writeCount` writes were shown as saved, ends all faults, and checks the write guarantee and convergence. */
-export async function runSimulation(server, { seed, writeCount }) {
+export async function runSimulation(server, { seed, writeCount, coverage }) {
     const random = createSeededRandom(seed);
     const circle = await server.createCircle();
     const devices = DEVICE_SETUPS.map(
@@ -88,14 +97,15 @@ export async function runSimulation(server, { seed, writeCount }) {
                 member: circle[role],
                 skewMinutes,
                 seed: seed * 10 + index,
+                onCommit: (entry) => coverage.recordCommit(entry, devices),
             }),
     );
-    const savedNames = [];
+    let savedCount = 0;
     let idCount = 0;
 
     try {
         for (const device of devices) await device.startProcess();
-        while (savedNames.length < writeCount) {
+        while (savedCount < writeCount) {
             const device = random.pickItem(devices);
             if (random.pickBoolean(device.isOffline ? 0.1 : 0.04))
                 device.isOffline = !device.isOffline;
@@ -111,11 +121,20 @@ export async function runSimulation(server, { seed, writeCount }) {
                     ),
                 );
                 await server.runSweeps();
+                await attachRandomReceipt(server, circle.id, random);
             }
 
             const view = selectView(device.engine.store.getState(), circle.id);
             const listRecords = (type) => listViewRecords(view, type);
-            const { mutation, buildInput } = random.pickItem(ACTIONS);
+            const { mutation, buildInput } = pickWithPreference(
+                random,
+                ACTIONS,
+                (action) => coverage.isNeeded(action.mutation),
+            );
+            // A record that an unsent mutation refers to is where conflicts arise.
+            const unsentJson = JSON.stringify(
+                devices.map((other) => other.listUnsentMutations()),
+            );
             const input = buildInput({
                 random,
                 circleId: circle.id,
@@ -126,7 +145,10 @@ export async function runSimulation(server, { seed, writeCount }) {
                 deviceUserIds: devices.map(({ member }) => member.id),
                 createId: () => deriveId(String(seed), String(idCount++)),
                 listRecords,
-                pickRecord: (type) => random.pickItem(listRecords(type)),
+                pickRecord: (type) =>
+                    pickWithPreference(random, listRecords(type), ({ id }) =>
+                        unsentJson.includes(id),
+                    ),
                 pickDeletedId: (type) =>
                     random.pickItem(
                         [...(view[type] ?? [])].filter(
@@ -135,7 +157,7 @@ export async function runSimulation(server, { seed, writeCount }) {
                     )?.[0],
             });
             if (input && (await device.submitMutation(mutation, input)))
-                savedNames.push(mutation.name);
+                savedCount++;
         }
 
         for (const device of devices)
@@ -184,7 +206,6 @@ export async function runSimulation(server, { seed, writeCount }) {
             });
         }
         return {
-            savedNames,
             faultCounts: devices.map((device) => device.faultCounts),
         };
     } finally {

@@ -19,6 +19,8 @@ export class SimulatedDevice {
     storedMutations = new Map();
     /** The `commit` values of all responses, by idempotency key. */
     commitsByKey = new Map();
+    /** The idempotency keys that reached the server. */
+    sentKeys = new Set();
     faultCounts = {
         droppedRequest: 0,
         droppedResponse: 0,
@@ -28,11 +30,12 @@ export class SimulatedDevice {
     /** The storage step at which the next crash occurs; each crash uses the following step number. */
     stepsUntilCrash = Infinity;
 
-    constructor({ server, member, seed, skewMinutes }) {
+    constructor({ server, member, seed, skewMinutes, onCommit }) {
         Object.assign(this, {
             server,
             member,
             skewMinutes,
+            onCommit,
             token: member.token,
             random: createSeededRandom(seed),
         });
@@ -80,7 +83,14 @@ export class SimulatedDevice {
                 const [result] = await Promise.allSettled([
                     sendRequest(request),
                 ]);
+                this.sentKeys.add(request.idempotencyKey);
                 if (result.value?.commit) {
+                    // An online-only mutation is sent without being stored.
+                    if (result.value.changes.length > 0)
+                        this.onCommit(
+                            this.storedMutations.get(request.idempotencyKey) ??
+                                this.lastSubmission,
+                        );
                     this.commitsByKey.set(
                         request.idempotencyKey,
                         new Set(
@@ -101,6 +111,12 @@ export class SimulatedDevice {
     async killProcess() {
         if (this.appProcess) this.appProcess.isAlive = false;
         await this.engine?.stopSync();
+    }
+
+    listUnsentMutations() {
+        return this.engine.store
+            .getState()
+            .queue.filter(({ id }) => !this.sentKeys.has(id));
     }
 
     scheduleCrash() {
@@ -127,6 +143,7 @@ export class SimulatedDevice {
 
     /** Returns true when the app would have shown the write as saved. */
     async submitMutation(mutation, input) {
+        this.lastSubmission = { name: mutation.name, input };
         try {
             await this.engine.submitMutation(
                 this.member.circleId,

@@ -1,12 +1,15 @@
 import { MUTATIONS } from '@marva/domain/mutation-registry';
 import { setUpTestServer } from '@marva/server/testing/server-suite';
 import { expect, test } from 'vitest';
+import { Coverage } from './coverage';
 import { ACTIONS, runSimulation } from './run-simulation';
 
 const WRITE_COUNT_PER_SEED = 250;
 const seedCount = Math.ceil(
     Number(process.env.SIMULATION_WRITE_COUNT ?? 750) / WRITE_COUNT_PER_SEED,
 );
+const MAX_EXTRA_SEED_COUNT = 20;
+const coverage = new Coverage();
 const server = setUpTestServer();
 
 test('every mutation has a simulated action', () => {
@@ -25,6 +28,7 @@ test.each(Array.from({ length: seedCount }, (_, index) => index + 1))(
     async (seed) => {
         const { faultCounts } = await runSimulation(server, {
             seed,
+            coverage,
             writeCount: WRITE_COUNT_PER_SEED,
         });
         for (const fault of Object.keys(faultCounts[0])) {
@@ -35,3 +39,19 @@ test.each(Array.from({ length: seedCount }, (_, index) => index + 1))(
         }
     },
 );
+
+test('every mutation has changed a record, and a schedule edit has met an offline mark', async () => {
+    // Ids and timing differ between runs of one seed, so a rare mutation may need further seeds.
+    for (
+        let index = 1;
+        index <= MAX_EXTRA_SEED_COUNT && coverage.missingNames.size > 0;
+        index++
+    ) {
+        await runSimulation(server, {
+            seed: seedCount + index,
+            writeCount: WRITE_COUNT_PER_SEED,
+            coverage,
+        });
+    }
+    expect([...coverage.missingNames]).toEqual([]);
+}, 600_000);

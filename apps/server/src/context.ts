@@ -11,6 +11,7 @@ import type { Session } from './http/sessions';
 import type { IdentityProvider } from './modules/auth/identity-providers';
 import type { PurchaseVerifier } from './modules/chat/purchase-verifier';
 import type { PushSender } from './modules/notifications/push-sender';
+import type { CommitAnnouncer } from './sync/commit-announcer';
 import type { CircleWriteHook } from './sync/write-circle';
 
 export interface Clock {
@@ -33,6 +34,7 @@ export interface ServerContext extends Omit<
     db: Database;
     pool: Pool;
     io: SocketServer;
+    commitAnnouncer: CommitAnnouncer;
     logger: Logger;
     pushSender: PushSender;
     sessionKey: CryptoKey;

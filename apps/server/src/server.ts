@@ -15,6 +15,7 @@ import { createExpressApp, MAX_BODY_BYTES } from './http/express-app';
 import { importSessionKey } from './http/sessions';
 import { createLogger } from './logger';
 import { MODULES } from './modules/registry';
+import { createCommitAnnouncer } from './sync/commit-announcer';
 import { createSocketAdapter } from './sync/socket-adapter';
 import { acceptSockets } from './sync/socket-server';
 
@@ -67,6 +68,7 @@ export async function createServer(
         db,
         pool,
         io,
+        commitAnnouncer: createCommitAnnouncer(io),
         logger,
         pushSender: createPushSender(db, io),
         sessionKey: await importSessionKey(config.sessionSecret),
@@ -82,6 +84,7 @@ export async function createServer(
     const closeServer = async (): Promise<void> => {
         drainConnections(httpServer);
         await io.close();
+        await context.commitAnnouncer.flushAnnouncements();
         await pool.end();
     };
     await once(httpServer.listen(config.port, config.host), 'listening').catch(

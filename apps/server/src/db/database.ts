@@ -76,11 +76,9 @@ export function createDatabase(pool: Pool): Database {
     };
     const wrapClient = (client: PoolClient): PostgresPoolClient => ({
         query: ((text: string, values: unknown[]) =>
-            client.query({
-                text,
-                values,
-                name: values.length > 0 ? getStatementName(text) : undefined,
-            })) as unknown as PostgresPoolClient['query'],
+            values.length > 0
+                ? client.query({ text, values, name: getStatementName(text) })
+                : client.query(text)) as unknown as PostgresPoolClient['query'],
         release: () => client.release(),
     });
     return new Kysely({

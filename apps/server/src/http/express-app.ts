@@ -25,7 +25,7 @@ export function createExpressApp(context: ServerContext): Express {
         });
         next();
     });
-    app.use('/v1', compression({ threshold: MIN_COMPRESSED_BYTES }));
+    app.get(/^\/v1\//, compression({ threshold: MIN_COMPRESSED_BYTES }));
     app.use(parseJson({ limit: MAX_BODY_BYTES }));
 
     for (const route of modules.flatMap((module) => module.routes ?? [])) {

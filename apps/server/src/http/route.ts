@@ -1,4 +1,4 @@
-import { createValidationError } from '@marva/domain/errors';
+import { createValidationError, DomainError } from '@marva/domain/errors';
 import { isUuid } from '@marva/domain/ids';
 import { assertPermission, type Permission } from '@marva/domain/permissions';
 import {
@@ -16,7 +16,12 @@ import {
     loadCircleAccess,
     type CircleAccess,
 } from '../sync/circle-access';
-import { authenticateToken, type Session } from './sessions';
+import {
+    assertSessionExists,
+    authenticateToken,
+    verifyToken,
+    type Session,
+} from './sessions';
 
 export const CIRCLE_PATH = '/v1/circles/:circleId';
 
@@ -80,14 +85,42 @@ export function readCircleId(request: Request): string {
     return circleId;
 }
 
+function readBearerToken(request: Request): string | undefined {
+    return /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+}
+
 export function authenticateRequest(
     context: ServerContext,
     request: Request,
 ): Promise<Session> {
-    return authenticateToken(
-        context,
-        /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1],
-    );
+    return authenticateToken(context, readBearerToken(request));
+}
+
+/**
+ * Authenticates a request to a circle without a query of its own: `action` must pass `sessionId` to its access query.
+ * When `action` is refused, a revoked session takes precedence as `unauthenticated`.
+ */
+export async function withCircleCaller<Result>(
+    context: ServerContext,
+    request: Request,
+    action: (caller: {
+        circleId: string;
+        userId: string;
+        sessionId: string;
+    }) => Promise<Result>,
+): Promise<Result> {
+    const session = await verifyToken(context, readBearerToken(request));
+    try {
+        return await action({
+            circleId: readCircleId(request),
+            userId: session.userId,
+            sessionId: session.id,
+        });
+    } catch (error) {
+        if (error instanceof DomainError)
+            await assertSessionExists(context, session);
+        throw error;
+    }
 }
 
 export function definePublicRoute<Input extends object>({
@@ -139,21 +172,26 @@ export function defineCircleRoute<Input extends object>({
         ...route,
         path: CIRCLE_PATH + route.path,
         access: permission,
-        async handleRequest(context, request, response) {
-            const session = await authenticateRequest(context, request);
-            const access = await loadCircleAccess(
-                context.db,
-                readCircleId(request),
-                session.userId,
-            );
-            assertPermission(access.member.role, permission);
-            return handle({
+        handleRequest: (context, request, response) =>
+            withCircleCaller(
                 context,
                 request,
-                response,
-                access,
-                input: readInput(route.schema, request),
-            });
-        },
+                async ({ circleId, userId, sessionId }) => {
+                    const access = await loadCircleAccess(
+                        context.db,
+                        circleId,
+                        userId,
+                        { sessionId },
+                    );
+                    assertPermission(access.member.role, permission);
+                    return handle({
+                        context,
+                        request,
+                        response,
+                        access,
+                        input: readInput(route.schema, request),
+                    });
+                },
+            ),
     };
 }

@@ -1,6 +1,7 @@
 import { createAuthenticationError } from '@marva/domain/errors';
 import { addMinutes } from '@marva/domain/time/zoned-time';
 import { errors, jwtVerify, SignJWT, type CryptoKey } from 'jose';
+import { sql } from 'kysely';
 import { subtle } from 'node:crypto';
 import type { ServerContext } from '../context';
 
@@ -50,27 +51,47 @@ export async function issueToken(
         .sign(sessionKey);
 }
 
-/** Returns the session that `token` names, or throws `unauthenticated` if it is invalid, expired or revoked. */
-export async function authenticateToken(
-    { db, clock, sessionKey }: ServerContext,
+/** Checks the signature and expiry of `token`, but not whether its session has been revoked. */
+export async function verifyToken(
+    { clock, sessionKey }: ServerContext,
     token: unknown,
 ): Promise<Session> {
     if (typeof token !== 'string')
         throw createAuthenticationError('a bearer token is required');
-    const { payload } = await jwtVerify<{ sid: string }>(token, sessionKey, {
-        algorithms: [ALGORITHM],
-        requiredClaims: ['sid', 'exp'],
-        currentDate: new Date(clock.getNow()),
-    }).catch((error: unknown) => {
+    const { payload } = await jwtVerify<{ sid: string; sub: string }>(
+        token,
+        sessionKey,
+        {
+            algorithms: [ALGORITHM],
+            requiredClaims: ['sid', 'sub', 'exp'],
+            currentDate: new Date(clock.getNow()),
+        },
+    ).catch((error: unknown) => {
         throw error instanceof errors.JOSEError
             ? createAuthenticationError('the token is invalid or expired')
             : error;
     });
-    const session = await db
-        .selectFrom('sessions')
-        .select(['id', 'user_id as userId'])
-        .where('id', '=', payload.sid)
-        .executeTakeFirst();
-    if (!session) throw createAuthenticationError('the session was revoked');
+    return { id: payload.sid, userId: payload.sub };
+}
+
+export async function assertSessionExists(
+    { db }: ServerContext,
+    { id, userId }: Session,
+): Promise<void> {
+    const { rows } =
+        await sql`SELECT FROM sessions WHERE id = ${id} AND user_id = ${userId}`.execute(
+            db,
+        );
+    if (rows.length === 0)
+        throw createAuthenticationError('the session was revoked');
+}
+
+/** Returns the session that `token` names, or throws `unauthenticated` if it is invalid, expired or revoked. */
+export async function authenticateToken(
+    context: ServerContext,
+    token: unknown,
+): Promise<Session> {
+    const session = await verifyToken(context, token);
+    await assertSessionExists(context, session);
     return session;
 }

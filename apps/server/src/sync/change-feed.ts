@@ -22,6 +22,7 @@ const PAGE_SIZE = 1000;
 export interface FeedRequest {
     circleId: string;
     userId: string;
+    sessionId: string;
     cursor: FeedCursor | null;
     /** Commits whose records the client holds from write responses. */
     commits: CommitId[];
@@ -60,14 +61,16 @@ async function buildWindowFilter(
 /** Returns the changes after `cursor` that the member may read, ordered by version, type and id. */
 export async function readChanges(
     { db, clock }: ServerContext,
-    { circleId, userId, cursor, commits }: FeedRequest,
+    { circleId, userId, sessionId, cursor, commits }: FeedRequest,
 ): Promise<ChangePage> {
     const knownCommits = cursor ? [cursor.head, ...commits] : [];
     const { member, timezone, head, hasLostCommit } = await loadCircleAccess(
         db,
         circleId,
         userId,
-        sql<{ head: CommitId; hasLostCommit: boolean }>`(
+        {
+            sessionId,
+            extraColumns: sql<{ head: CommitId; hasLostCommit: boolean }>`(
             SELECT json_build_object('version', version, 'nonce', nonce) FROM commits
             WHERE commits.circle_id = members.circle_id ORDER BY version DESC LIMIT 1
         ) AS head, EXISTS (
@@ -76,6 +79,7 @@ export async function readChanges(
                 SELECT nonce FROM commits WHERE commits.circle_id = members.circle_id AND commits.version = known.version
             )
         ) AS "hasLostCommit"`,
+        },
     );
     const accessKey = getAccessKey(member);
     if (hasLostCommit || (cursor && cursor.accessKey !== accessKey)) {

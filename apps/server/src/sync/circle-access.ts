@@ -13,22 +13,38 @@ export interface CircleAccess extends CircleReference {
     member: Member;
 }
 
-/**
- * Loads the current membership of `userId`, or throws `no_access`, also for a circle that does not exist.
- * `extraColumns` are read in the same snapshot.
- */
-export async function loadCircleAccess<Extra = object>(
-    db: Database,
+interface AccessOptions<Extra> {
+    /** If given, access also requires that this session has not been revoked. */
+    sessionId?: string;
+    /** Read in the same snapshot. */
+    extraColumns?: RawBuilder<Extra>;
+}
+
+/** Selects one row if `userId` is a current member of `circleId`, and none otherwise. */
+export function buildAccessQuery<Extra = object>(
     circleId: string,
     userId: string,
-    extraColumns?: RawBuilder<Extra>,
-): Promise<CircleAccess & Extra> {
-    const { rows } = await sql<CircleAccess & Extra>`
+    { sessionId, extraColumns }: AccessOptions<Extra>,
+): RawBuilder<CircleAccess & Extra> {
+    return sql`
         SELECT members.circle_id AS "circleId", members.data AS member, circle_profiles.data->>'timezone' AS timezone
             ${extraColumns ? sql`, ${extraColumns}` : sql``}
         FROM members JOIN circle_profiles USING (circle_id)
         WHERE members.circle_id = ${circleId} AND members.id = ${userId} AND NOT members.is_deleted
-    `.execute(db);
+            ${sessionId ? sql`AND EXISTS (SELECT FROM sessions WHERE id = ${sessionId} AND user_id = members.id)` : sql``}
+    `;
+}
+
+/** Loads the current membership of `userId`, or throws `no_access`, also for a circle that does not exist. */
+export async function loadCircleAccess<Extra = object>(
+    db: Database,
+    circleId: string,
+    userId: string,
+    options: AccessOptions<Extra> = {},
+): Promise<CircleAccess & Extra> {
+    const { rows } = await buildAccessQuery(circleId, userId, options).execute(
+        db,
+    );
     if (!rows[0]) throw createCircleAccessError(circleId);
     return rows[0];
 }

@@ -4,13 +4,23 @@ import {
     runMutation,
     type Mutation,
 } from '@marva/domain/sync/mutation';
-import { canReadRecord, type WriteResult } from '@marva/domain/sync/records';
+import {
+    canReadRecord,
+    RECORD_TYPES,
+    type WriteResult,
+} from '@marva/domain/sync/records';
 import { sql, type Selectable } from 'kysely';
 import type { ServerContext } from '../context';
-import type { Tables } from '../db/tables';
-import { loadCircleAccess } from './circle-access';
+import type { RecordKey, Tables } from '../db/tables';
+import { buildAccessQuery, createCircleAccessError } from './circle-access';
 import { formatCommitId } from './feed-cursor';
-import { RECORD_COLUMNS, runReader, toChange } from './record-store';
+import {
+    buildPrefetchQuery,
+    RECORD_COLUMNS,
+    runReader,
+    toChange,
+    type PrefetchedRead,
+} from './record-store';
 import {
     storeOutcome,
     withCircleLock,
@@ -24,11 +34,26 @@ export interface MutationCall<Input extends object> {
     input: Input;
     circleId: string;
     userId: string;
+    /** If given, the mutation is refused when this session has been revoked. */
+    sessionId?: string;
     idempotencyKey: string;
 }
 
 type CommitRow = Selectable<Tables['commits']>;
 type MutationCommit = StoredCommit & { error?: DomainError };
+
+/** Most mutations are named `<type>.<action>` and read the record `input.id`. A wrong guess only costs a query. */
+function guessTargetRecord(
+    mutationName: string,
+    input: object,
+): RecordKey | null {
+    const type = RECORD_TYPES.find((name) =>
+        mutationName.startsWith(`${name}.`),
+    );
+    return type && 'id' in input && typeof input.id === 'string'
+        ? { type, id: input.id }
+        : null;
+}
 
 /** Rebuilds the outcome of an earlier commit from the current state of its records. */
 async function replayCommit(
@@ -64,23 +89,33 @@ async function replayCommit(
  */
 export async function executeMutation<Input extends object>(
     context: ServerContext,
-    { mutation, input, circleId, userId, idempotencyKey }: MutationCall<Input>,
+    {
+        mutation,
+        input,
+        circleId,
+        userId,
+        sessionId,
+        idempotencyKey,
+    }: MutationCall<Input>,
 ): Promise<WriteResult> {
+    const target = guessTargetRecord(mutation.name, input);
+    const accessQuery = buildAccessQuery(circleId, userId, {
+        sessionId,
+        extraColumns: sql<{
+            knownCommit: CommitRow | null;
+            prefetched: PrefetchedRead | null;
+        }>`(
+            SELECT to_json(commits) FROM commits
+            WHERE idempotency_key = ${idempotencyKey} AND user_id = members.id AND commits.circle_id = members.circle_id
+        ) AS "knownCommit", ${target ? buildPrefetchQuery(circleId, target) : sql`NULL`} AS prefetched`,
+    });
     const result = await withCircleLock(
         context,
         circleId,
-        async (transaction): Promise<WriteResult | DomainError> => {
+        async (transaction, access): Promise<WriteResult | DomainError> => {
+            if (!access) throw createCircleAccessError(circleId);
             const { db, now } = transaction;
-            const access = await loadCircleAccess(
-                db,
-                circleId,
-                userId,
-                sql<{ knownCommit: CommitRow | null }>`(
-                SELECT to_json(commits) FROM commits
-                WHERE idempotency_key = ${idempotencyKey} AND user_id = members.id AND commits.circle_id = members.circle_id
-            ) AS "knownCommit"`,
-            );
-            const { member, timezone, knownCommit } = access;
+            const { member, timezone, knownCommit, prefetched } = access;
 
             let commit: MutationCommit;
             if (knownCommit) {
@@ -96,6 +131,7 @@ export async function executeMutation<Input extends object>(
                         timezone,
                         mutationId: idempotencyKey,
                     }),
+                    prefetched,
                 );
                 if (outcome.error && outcome.writes.length === 0)
                     return runReader(db, access, addActorName(outcome.error));
@@ -117,6 +153,7 @@ export async function executeMutation<Input extends object>(
                 commit: formatCommitId(commit),
             };
         },
+        { initialQuery: accessQuery },
     );
     if (result instanceof DomainError) throw result;
     return result;

@@ -2,6 +2,7 @@ import { createValidationError } from '@marva/domain/errors';
 import {
     canReadRecord,
     getRecordDefinition,
+    getSortKey,
     type AnyRecord,
     type RecordType,
 } from '@marva/domain/sync/records';
@@ -50,6 +51,13 @@ export function assertDateRange({
     }
 }
 
+function encodeListCursor(type: RecordType, record: AnyRecord): string {
+    return encodeCursor({
+        sortKey: getSortKey(type, record) ?? '',
+        id: record.id,
+    });
+}
+
 /** Defines the list route of `type`: live records, newest first. */
 export function defineListRoute(type: RecordType, path: string): Route {
     const {
@@ -82,12 +90,8 @@ export function defineListRoute(type: RecordType, path: string): Route {
                 where,
                 ...(history && { from, to }),
             })
-                .select([
-                    sql<string>`data::text`.as('json'),
-                    sortKey.as('sortKey'),
-                    'id',
-                ])
-                .orderBy('sortKey', 'desc')
+                .select('data')
+                .orderBy(sortKey, 'desc')
                 .orderBy('id', 'desc')
                 .limit(pageSize + 1);
             if (cursor) {
@@ -97,16 +101,20 @@ export function defineListRoute(type: RecordType, path: string): Route {
                 );
             }
 
-            const rows = await query.execute();
-            const lastRow =
-                rows.length > pageSize ? rows[pageSize - 1] : undefined;
-            const nextCursor = lastRow
-                ? encodeCursor({ sortKey: lastRow.sortKey, id: lastRow.id })
+            // Records pass through as lines of JSON text; they are parsed only for the cursor and for a record-level read rule.
+            const { rows } = await sql<{
+                lines: string | null;
+            }>`SELECT string_agg(data::text, chr(10)) AS lines FROM ${query} AS page`.execute(
+                context.db,
+            );
+            const lines = rows[0]?.lines?.split('\n') ?? [];
+            const lastLine =
+                lines.length > pageSize ? lines[pageSize - 1] : undefined;
+            const nextCursor = lastLine
+                ? encodeListCursor(type, JSON.parse(lastLine) as AnyRecord)
                 : null;
-            // Records pass through as JSON text; they are parsed only for a record-level read rule.
-            const items = rows
+            const items = lines
                 .slice(0, pageSize)
-                .map((row) => row.json)
                 .filter(
                     (json) =>
                         !canRead ||

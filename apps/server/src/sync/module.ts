@@ -10,12 +10,10 @@ import {
 import type { ServerModule } from '../context';
 import { cursorField, decodeCursor } from '../http/cursor';
 import {
-    authenticateRequest,
     CIRCLE_PATH,
-    defineUserRoute,
-    readCircleId,
     readIdempotencyKey,
     readInput,
+    withCircleCaller,
     type Route,
 } from '../http/route';
 import { readChanges } from './change-feed';
@@ -34,63 +32,61 @@ function defineMutationRoute(mutation: Mutation): Route {
         path: CIRCLE_PATH + mutation.path,
         access: mutation.permission,
         schema: mutation.schema,
-        async handleRequest(context, request) {
-            const { userId } = await authenticateRequest(context, request);
-            const circleId = readCircleId(request);
-            let call: { input: object; idempotencyKey: string };
-            try {
-                call = {
-                    input: readInput(mutation.schema, request),
-                    idempotencyKey: readIdempotencyKey(request),
-                };
-            } catch (error) {
-                // As on every circle route, `no_access` takes precedence over `validation_failed`.
-                const { member } = await loadCircleAccess(
-                    context.db,
-                    circleId,
-                    userId,
-                );
-                assertPermission(member.role, mutation.permission);
-                throw error;
-            }
-            return executeMutation(context, {
-                mutation,
-                circleId,
-                userId,
-                ...call,
-            });
-        },
+        handleRequest: (context, request) =>
+            withCircleCaller(context, request, async (caller) => {
+                let call: { input: object; idempotencyKey: string };
+                try {
+                    call = {
+                        input: readInput(mutation.schema, request),
+                        idempotencyKey: readIdempotencyKey(request),
+                    };
+                } catch (error) {
+                    // `no_access` takes precedence over `validation_failed`.
+                    const { member } = await loadCircleAccess(
+                        context.db,
+                        caller.circleId,
+                        caller.userId,
+                    );
+                    assertPermission(member.role, mutation.permission);
+                    throw error;
+                }
+                return executeMutation(context, {
+                    mutation,
+                    ...caller,
+                    ...call,
+                });
+            }),
     };
 }
 
+const changesSchema = createObjectSchema({
+    cursor: cursorField,
+    commits: createStringField()
+        .test(
+            createRule<string>(
+                'invalid',
+                'be a comma-separated list of at most 50 commit values',
+                (text) => COMMIT_LIST_PATTERN.test(text),
+            ),
+        )
+        .optional(),
+});
+
 const changesRoute: Route = {
-    ...defineUserRoute({
-        method: 'GET',
-        path: `${CIRCLE_PATH}/changes`,
-        schema: createObjectSchema({
-            cursor: cursorField,
-            commits: createStringField()
-                .test(
-                    createRule<string>(
-                        'invalid',
-                        'be a comma-separated list of at most 50 commit values',
-                        (text) => COMMIT_LIST_PATTERN.test(text),
-                    ),
-                )
-                .optional(),
-        }),
-        // `readChanges` checks the membership in the snapshot that also gives the circle's version.
-        handle: ({ context, input, request, session }) =>
-            readChanges(context, {
-                circleId: readCircleId(request),
-                userId: session.userId,
-                cursor: input.cursor
-                    ? decodeCursor(feedCursorSchema, input.cursor)
-                    : null,
-                commits: parseCommitList(input.commits),
-            }),
-    }),
+    method: 'GET',
+    path: `${CIRCLE_PATH}/changes`,
     access: 'care.read',
+    schema: changesSchema,
+    handleRequest: (context, request) =>
+        withCircleCaller(context, request, (caller) => {
+            const { cursor, commits } = readInput(changesSchema, request);
+            // `readChanges` checks the membership in the snapshot that also gives the circle's version.
+            return readChanges(context, {
+                ...caller,
+                cursor: cursor ? decodeCursor(feedCursorSchema, cursor) : null,
+                commits: parseCommitList(commits),
+            });
+        }),
 };
 
 const listRoutes = RECORD_TYPES.flatMap((type) => {

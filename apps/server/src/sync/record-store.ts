@@ -9,9 +9,9 @@ import {
     type Change,
     type RecordType,
 } from '@marva/domain/sync/records';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../db/database';
-import type { Tables } from '../db/tables';
+import type { RecordKey, Tables } from '../db/tables';
 
 /** The circle that a read addresses. */
 export interface CircleReference {
@@ -69,21 +69,38 @@ export function buildRecordQuery(
     return builder.where(sql<boolean>`NOT is_deleted`);
 }
 
+/** The answer to a query by id, read ahead under the same lock. */
+export interface PrefetchedRead extends RecordKey {
+    rows: StoredRecord[];
+}
+
+/** Selects the `PrefetchedRead` of one record as a JSON value. */
+export function buildPrefetchQuery(
+    circleId: string,
+    { type, id }: RecordKey,
+): RawBuilder<PrefetchedRead> {
+    return sql`json_build_object('type', ${sql.lit(type)}, 'id', ${id}::uuid, 'rows', ARRAY(
+        SELECT json_build_object('record', data, 'isDeleted', is_deleted) FROM records
+        WHERE circle_id = ${circleId} AND type = ${sql.lit(type)} AND id = ${id}
+    ))`;
+}
+
 /** Runs a domain `reader`, answering its queries from `db`. Applies no read permission. */
 export async function runReader<Result>(
     db: Database,
     circle: CircleReference,
     reader: RecordReader<Result>,
+    prefetched?: PrefetchedRead | null,
 ): Promise<Result> {
     let step = reader.next([]);
     while (!step.done) {
-        const rows: StoredRecord[] = await buildRecordQuery(
-            db,
-            circle,
-            step.value,
-        )
-            .select(['data as record', 'is_deleted as isDeleted'])
-            .execute();
+        const query = step.value;
+        const rows: StoredRecord[] =
+            prefetched?.type === query.type && prefetched.id === query.id
+                ? prefetched.rows
+                : await buildRecordQuery(db, circle, query)
+                      .select(['data as record', 'is_deleted as isDeleted'])
+                      .execute();
         step = reader.next(rows);
     }
     return step.value;

@@ -1,8 +1,8 @@
 import type { MutationOutcome, RecordWrite } from '@marva/domain/sync/mutation';
 import type { RecordReader } from '@marva/domain/sync/reads';
-import { getRecordDefinition, getSortKey } from '@marva/domain/sync/records';
+import { getSortKey } from '@marva/domain/sync/records';
 import type { Instant } from '@marva/domain/time/zoned-time';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { randomInt } from 'node:crypto';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
@@ -14,7 +14,6 @@ import {
     type CircleReference,
     type RecordRow,
 } from './record-store';
-import { getCircleRoom, getUserRoom } from './rooms';
 
 /** A transaction that holds the lock of one circle. */
 export interface CircleTransaction {
@@ -37,12 +36,43 @@ export interface StoredCommit extends CommitId {
     rows: RecordRow[];
 }
 
+interface LockOptions<Row> {
+    shouldCreate?: boolean;
+    /** Selects at most one row from the circle's records and commits. It shares the lock's round trip, and `action` receives the row. */
+    initialQuery?: RawBuilder<Row>;
+}
+
+async function lockCircle<Row>(
+    db: Database,
+    circleId: string,
+    initialQuery?: RawBuilder<Row>,
+): Promise<{ version: number; initialRow: Row | null }> {
+    const { rows } = await sql<{
+        version: number;
+        snapshotVersion: number;
+        initialRow: Row | null;
+    }>`
+        SELECT version, (SELECT version FROM circles WHERE id = ${circleId}) AS "snapshotVersion",
+            ${initialQuery ? sql`(SELECT to_json(initial) FROM (${initialQuery}) AS initial)` : sql`NULL`} AS "initialRow"
+        FROM circles WHERE id = ${circleId} FOR NO KEY UPDATE
+    `.execute(db);
+    const [circle] = rows;
+    if (!circle) throw createCircleAccessError(circleId);
+    // A statement that waited for the lock reads other rows from its snapshot, which lacks the commits made meanwhile.
+    return initialQuery && circle.snapshotVersion !== circle.version
+        ? lockCircle(db, circleId, initialQuery)
+        : circle;
+}
+
 /** Runs `action` in a transaction under the lock of `circleId`. Throws `no_access` for a missing circle unless `shouldCreate` is set. */
-export async function withCircleLock<Result>(
+export async function withCircleLock<Result, Row = never>(
     context: ServerContext,
     circleId: string,
-    action: (transaction: CircleTransaction) => Promise<Result>,
-    { shouldCreate = false }: { shouldCreate?: boolean } = {},
+    action: (
+        transaction: CircleTransaction,
+        initialRow: Row | null,
+    ) => Promise<Result>,
+    { shouldCreate = false, initialQuery }: LockOptions<Row> = {},
 ): Promise<Result> {
     const afterCommit: CircleTransaction['afterCommit'] = [];
     const result = await context.db.transaction().execute(async (db) => {
@@ -53,49 +83,24 @@ export async function withCircleLock<Result>(
                 .onConflict((conflict) => conflict.doNothing())
                 .execute();
         }
-        const circle = await db
-            .selectFrom('circles')
-            .select('version')
-            .where('id', '=', circleId)
-            .forNoKeyUpdate()
-            .executeTakeFirst();
-        if (!circle) throw createCircleAccessError(circleId);
-        return action({
+        const { version, initialRow } = await lockCircle(
             db,
             circleId,
-            version: circle.version + 1,
-            now: context.clock.getNow(),
-            afterCommit,
-        });
+            initialQuery,
+        );
+        return action(
+            {
+                db,
+                circleId,
+                version: version + 1,
+                now: context.clock.getNow(),
+                afterCommit,
+            },
+            initialRow,
+        );
     });
     for (const runAction of afterCommit) await runAction();
     return result;
-}
-
-function announceWrites(
-    { io }: ServerContext,
-    { circleId, version }: CircleTransaction,
-    writes: RecordWrite[],
-): void {
-    const room = getCircleRoom(circleId);
-    for (const { type, record, isDeleted } of writes) {
-        if (type !== 'member') continue;
-        const userSockets = io.in(getUserRoom(record.id));
-        if (isDeleted) {
-            userSockets.socketsLeave(room);
-            // The pull that this triggers is refused, which clears the device's cache.
-            userSockets.emit('circle.changed', { circleId, version });
-        } else {
-            userSockets.socketsJoin(room);
-        }
-    }
-    const events = new Set(
-        writes.map(
-            ({ type }) =>
-                getRecordDefinition(type).socketEvent ?? 'circle.changed',
-        ),
-    );
-    for (const event of events) io.to(room).emit(event, { circleId, version });
 }
 
 /** Stamps and stores `outcome` as the circle's next version. Call it at most once per transaction. */
@@ -146,7 +151,9 @@ export async function storeOutcome(
         VALUES (${circleId}, ${version}, ${nonce}, ${idempotency?.userId ?? null}, ${idempotency?.key ?? null}, ${JSON.stringify(recordKeys)}, ${error})
     `.execute(db);
 
-    afterCommit.push(() => announceWrites(context, transaction, writes));
+    afterCommit.push(() =>
+        context.commitAnnouncer.announceCommit(circleId, version, writes),
+    );
     for (const { onCircleWrite } of context.modules) {
         if (onCircleWrite) await onCircleWrite(context, transaction, writes);
     }
