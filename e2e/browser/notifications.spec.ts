@@ -162,6 +162,8 @@ test('a dose is announced at its time and 30 minutes later, unless it is marked 
     expect(await listTitles()).toHaveLength(2);
 
     await circle.caregiver.sendRequest('DELETE', '/v1/auth/sessions/current');
+    // The periodic pull discovers the revoked session.
+    await advanceClock(page, '01:00');
     await expect(page.getByText('Care at home,')).toBeVisible();
     await advanceClock(page, '01:00:00');
     expect(await listTitles()).toHaveLength(2);
