@@ -26,6 +26,10 @@ export interface DoseParams {
     id: string;
 }
 
+function filterDoses(doses: readonly Dose[], medicationId: string | undefined): readonly Dose[] {
+ return medicationId ? doses.filter((dose) => dose.medicationId === medicationId) : doses;
+}
+
 /** All medications, past ones included, by name. */
 export function useMedications(): Medication[] {
     const medications = useRecords('medication');
@@ -51,14 +55,7 @@ export function useDoses(
     const doseEvents = useRecords('doseEvent');
     return useMemo(
         () =>
-            listDoses(medications, doseEvents, {
-                from,
-                to,
-                timezone,
-                now,
-            }).filter(
-                (dose) => !medicationId || dose.medicationId === medicationId,
-            ),
+            listDoses(medications.filter(({ id }) => !medicationId || id === medicationId), filterDoses(doseEvents, medicationId), { from, to, timezone, now }),
         [medications, doseEvents, from, to, timezone, now, medicationId],
     );
 }
@@ -86,9 +83,7 @@ export function useGivenSummary(medicationId?: string): {
     const now = useNow();
     const doseEvents = useRecords('doseEvent');
     return useMemo(() => {
-        const doses = doseEvents.filter(
-            (dose) => !medicationId || dose.medicationId === medicationId,
-        );
+        const doses = filterDoses(doseEvents, medicationId);
         return {
             last: findLastGivenDose(doses),
             recentCount: countRecentGivenMarks(doses, now),

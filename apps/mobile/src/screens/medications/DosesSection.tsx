@@ -8,7 +8,8 @@ import {
     isAvailableAsNeeded,
 } from '@marva/domain/medications/schedule';
 import { addDays, type LocalDate } from '@marva/domain/time/local-date';
-import type { ReactNode } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Card, ListCard } from '../../components/ui/Card';
@@ -27,6 +28,9 @@ import { openScreen } from '../../navigation/actions';
 import { useNow } from '../../stores/clock-store';
 import { AsNeededRow } from './AsNeededRow';
 import { DoseRow } from './DoseRow';
+
+/** A dose without a record is a new object in every listing. */
+const MemoizedDoseRow = memo(DoseRow, isDeepEqual);
 
 function DoseList({
     doses,
@@ -47,8 +51,7 @@ function DoseList({
     return (
         <ListCard>
             {doses.map((dose) => (
-                <DoseRow
-                    key={dose.id}
+                <MemoizedDoseRow key={dose.id}
                     dose={dose}
                     hasButtons={canMark && isDue(dose)}
                 />
