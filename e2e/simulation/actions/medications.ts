@@ -155,10 +155,11 @@ export function checkInvariants({ listRecords, mutations }) {
     const medicationIds = new Set(
         listRecords('medication').map(({ id }) => id),
     );
-    for (const { name, input, userId } of mutations) {
+    for (const { name, input, userId, errorCode } of mutations) {
         if (
             name !== markDose.name ||
             input.state !== 'given' ||
+            errorCode === 'no_access' ||
             !medicationIds.has(input.medicationId)
         )
             continue;

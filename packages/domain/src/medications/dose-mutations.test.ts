@@ -119,6 +119,18 @@ describe('markDose', () => {
         },
     );
 
+    test('a queued Given for a time that the server never scheduled is stored as a dose of its own', () => {
+        const circle = createDueCircle();
+        circle.markDose('family', {
+            time: '07:00',
+            recordedAt: getInstant('07:02'),
+        });
+        expect(circle.describeDoses()).toEqual([
+            '07:00 5 mg given',
+            '08:00 5 mg pending',
+        ]);
+    });
+
     test('a Given from a device whose clock is an hour fast is stored with the server’s time', () => {
         const circle = createDueCircle();
         circle.markDose('caregiver', {

@@ -75,10 +75,17 @@ function* requireStoredMedication(id: string): RecordReader<Medication> {
 
 function* requireDose(
     medication: Medication,
-    date: LocalDate,
-    requestedTime: LocalTime,
+    {
+        date,
+        time: requestedTime,
+        state,
+        recordedAt,
+    }: { date: LocalDate; time: LocalTime } & Partial<MarkInput>,
 ): RecordReader<DoseEvent> {
-    const time = resolveSlotTime(medication, date, requestedTime);
+    // A queued Given may follow a schedule edit that the server refused; it is stored regardless.
+    const time =
+        resolveSlotTime(medication, date, requestedTime) ??
+        (state === 'given' && recordedAt ? requestedTime : undefined);
     if (!time) {
         throw createValidationError({
             path: 'time',
@@ -166,9 +173,15 @@ export const markDose = defineMutation({
     *apply(input, context) {
         const { actor, now, timezone, mutationId } = context;
         const medication = yield* requireStoredMedication(input.medicationId);
-        const dose = yield* requireDose(medication, input.date, input.time);
+        const dose = yield* requireDose(medication, input);
         if (dose.marks.some(({ id }) => id === mutationId)) return NO_WRITES;
-        if (!isMarkable(dose, now, timezone)) {
+        if (
+            !isMarkable(
+                dose,
+                addMinutes(now, CLOCK_TOLERANCE_MINUTES),
+                timezone,
+            )
+        ) {
             throw createValidationError({
                 path: 'date',
                 code: 'dose_not_due',
@@ -269,7 +282,7 @@ export const moveDose = defineMutation({
     }),
     *apply(input, { actor, now, timezone }) {
         const medication = yield* requireStoredMedication(input.medicationId);
-        const dose = yield* requireDose(medication, input.date, input.time);
+        const dose = yield* requireDose(medication, input);
         const date = toLocalDate(dose.scheduledAt, timezone);
         const scheduledAt = toInstant(date, input.toTime, timezone);
         if (scheduledAt === dose.scheduledAt) return NO_WRITES;

@@ -26,8 +26,13 @@ export interface DoseParams {
     id: string;
 }
 
-function filterDoses(doses: readonly Dose[], medicationId: string | undefined): readonly Dose[] {
- return medicationId ? doses.filter((dose) => dose.medicationId === medicationId) : doses;
+function filterDoses(
+    doses: readonly Dose[],
+    medicationId: string | undefined,
+): readonly Dose[] {
+    return medicationId
+        ? doses.filter((dose) => dose.medicationId === medicationId)
+        : doses;
 }
 
 /** All medications, past ones included, by name. */
@@ -55,7 +60,13 @@ export function useDoses(
     const doseEvents = useRecords('doseEvent');
     return useMemo(
         () =>
-            listDoses(medications.filter(({ id }) => !medicationId || id === medicationId), filterDoses(doseEvents, medicationId), { from, to, timezone, now }),
+            listDoses(
+                medications.filter(
+                    ({ id }) => !medicationId || id === medicationId,
+                ),
+                filterDoses(doseEvents, medicationId),
+                { from, to, timezone, now },
+            ),
         [medications, doseEvents, from, to, timezone, now, medicationId],
     );
 }

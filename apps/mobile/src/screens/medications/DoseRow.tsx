@@ -13,8 +13,8 @@ import type {
 } from '@marva/domain/medications/records';
 import { findOpenInterruption } from '@marva/domain/medications/schedule';
 import { toLocalDate } from '@marva/domain/time/zoned-time';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { CARD_PADDING } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
@@ -29,6 +29,9 @@ import { useNow } from '../../stores/clock-store';
 import type { Tone } from '../../styles/theme';
 import { DOSE_STATE_STYLES } from './dose-styles';
 import { MarkButtons } from './MarkButtons';
+
+/** Below this width, divided by the font scale, the name and the dose text need the icon's space. */
+const ICON_MIN_WINDOW_WIDTH = 360;
 
 const styles = StyleSheet.create({
     footer: { paddingHorizontal: CARD_PADDING, paddingBottom: 12 },
@@ -88,14 +91,20 @@ function MarkLines({ dose }: { dose: Dose }): ReactNode {
               })
             : joinParts(getMemberName(actedBy), formatDateTime(actedAt));
     return marks.map((mark) => (
-        <AppText key={mark.id} variant='caption' numberOfLines={3}>
-            {joinParts(
-                marks.length > 1 && t(`medications.states.${mark.state}`),
-                formatActor(mark),
-                mark.doseText !== dose.doseText && mark.doseText,
-                mark.note,
-            )}
-        </AppText>
+        <Fragment key={mark.id}>
+            <AppText variant='caption'>
+                {joinParts(
+                    marks.length > 1 && t(`medications.states.${mark.state}`),
+                    formatActor(mark),
+                    mark.doseText !== dose.doseText && mark.doseText,
+                )}
+            </AppText>
+            {mark.note ? (
+                <AppText variant='caption' numberOfLines={2} isUserText>
+                    {mark.note}
+                </AppText>
+            ) : null}
+        </Fragment>
     ));
 }
 
@@ -150,12 +159,17 @@ export function DoseRow({
 }: DoseRowProps): ReactNode {
     const { t, joinParts, formatTime, formatDateTime } = useFormatter();
     const getMemberName = useMemberNames();
+    const { width, fontScale } = useWindowDimensions();
     const hasSlotTime =
         !isInSheet && dose.state !== 'pending' && dose.time !== null;
     return (
         <View testID={isInSheet ? undefined : 'dose-row'}>
             <ListRow
-                icon='pill'
+                icon={
+                    width / fontScale >= ICON_MIN_WINDOW_WIDTH
+                        ? 'pill'
+                        : undefined
+                }
                 tone={useDoseTone(dose)}
                 title={dose.name}
                 subtitle={joinParts(

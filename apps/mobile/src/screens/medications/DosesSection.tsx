@@ -51,7 +51,8 @@ function DoseList({
     return (
         <ListCard>
             {doses.map((dose) => (
-                <MemoizedDoseRow key={dose.id}
+                <MemoizedDoseRow
+                    key={dose.id}
                     dose={dose}
                     hasButtons={canMark && isDue(dose)}
                 />
