@@ -23,6 +23,7 @@ module.exports = {
         rootDir: __dirname,
         // Files named `.test.ts` need no React Native and run under Vitest.
         testMatch: ['<rootDir>/src/**/*.test.tsx'],
+        transform: { '\\.mjs$': 'babel-jest' },
         transformIgnorePatterns: [
             `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
         ],

@@ -27,6 +27,8 @@ interface FormSheetProps<Values extends FieldValues> extends Omit<
 > {
     form: EntryForm<Values>;
     submitLabel?: string;
+    /** A consequence of saving; stays in view above the submit button. */
+    notice?: ReactNode;
     isDestructive?: boolean;
     /** A header button that closes the sheet when its handler resolves, unless it resolves to false. */
     deleteAction?: Action | false;
@@ -55,6 +57,7 @@ export function FormError<Values extends FieldValues>({
 export function FormSheet<Values extends FieldValues>({
     form,
     submitLabel,
+    notice,
     isDestructive,
     deleteAction,
     onSaved,
@@ -120,6 +123,7 @@ export function FormSheet<Values extends FieldValues>({
             }
             footer={
                 <>
+                    {notice}
                     <FormError form={form} />
                     <Button
                         label={submitLabel ?? t('common.save')}

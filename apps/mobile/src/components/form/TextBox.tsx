@@ -1,6 +1,7 @@
 import { isRtlLocale } from '@marva/domain/locales';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { isolateText } from '../../i18n/bidi';
 import { useLocaleStore } from '../../stores/locale-store';
 import { useAppTheme } from '../../styles/theme';
 import { getFontFamily, TEXT_VARIANTS } from '../../styles/typography';
@@ -62,6 +63,9 @@ export function TextBox({
             <TextInput
                 {...props}
                 aria-label={label}
+                placeholder={
+                    props.placeholder && isolateText(props.placeholder, locale)
+                }
                 aria-invalid={isInvalid}
                 placeholderTextColor={palette.caption}
                 onFocus={(event) => {
