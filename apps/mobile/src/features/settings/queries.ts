@@ -1,10 +1,14 @@
+import { useOutboxEntries } from '../chat/queries';
 import { usePendingReceiptStore } from '../expenses/pending-receipts';
 import { useQueuedMutations } from '../sync/queries';
 
-/** Counts the queued writes, refused ones included, and the receipts that wait for their upload. */
+/** Counts the queued writes, refused ones included, and the unsent receipts and chat messages. */
 export function useUnsentCount(): number {
     const receiptCount = usePendingReceiptStore(
         ({ receipts }) => receipts.filter((receipt) => !receipt.error).length,
     );
-    return useQueuedMutations().length + receiptCount;
+    const messageCount = useOutboxEntries().filter(
+        ({ request }) => request.message,
+    ).length;
+    return useQueuedMutations().length + receiptCount + messageCount;
 }

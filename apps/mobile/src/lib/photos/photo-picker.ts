@@ -16,7 +16,10 @@ export type PhotoResult =
 const MAX_PIXEL_COUNT = 5_000_000;
 
 /** The library opens in the system's picker, which needs no permission. */
-export async function pickPhoto(source: PhotoSource): Promise<PhotoResult> {
+export async function pickPhoto(
+    source: PhotoSource,
+    onEncodingStart?: () => void,
+): Promise<PhotoResult> {
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
         return { status: 'denied' };
     const launchPicker =
@@ -25,6 +28,7 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoResult> {
         const asset = (await launchPicker({ mediaTypes: ['images'] }))
             .assets?.[0];
         if (!asset) return { status: 'cancelled' };
+        onEncodingStart?.();
         const uri = await encodeJpeg(asset.uri, (width, height) => {
             const scale = Math.min(
                 1,

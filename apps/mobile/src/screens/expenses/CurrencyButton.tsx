@@ -6,6 +6,9 @@ import { AppDialog } from '../../components/ui/AppDialog';
 import { Button } from '../../components/ui/Button';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 
+/** The same in each language's font, so that the button matches the input and its border. */
+export const AMOUNT_INPUT_HEIGHT = 60;
+
 /** The API accepts any three-letter code. */
 const OFFERED_CURRENCIES = [
     DEFAULT_CURRENCY,
@@ -33,9 +36,9 @@ export function CurrencyButton({
             <Button
                 variant='outline'
                 icon='chevron-down'
-                label={value}
+                label={value === DEFAULT_CURRENCY ? '₪' : value}
                 aria-label={`${label}: ${value}`}
-                style={{ minHeight: 60 }}
+                style={{ minHeight: AMOUNT_INPUT_HEIGHT + 2 }}
                 onPress={() => {
                     Keyboard.dismiss();
                     setIsOpen(true);

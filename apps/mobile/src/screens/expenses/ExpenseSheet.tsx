@@ -5,7 +5,7 @@ import {
 } from '@marva/domain/expenses/records';
 import { DEFAULT_CURRENCY } from '@marva/domain/money';
 import { getMonth } from '@marva/domain/time/local-date';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { ChoiceField, MemberField } from '../../components/form/ChoiceFields';
 import { Field, FieldPair } from '../../components/form/Field';
@@ -34,7 +34,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { goBack, openPath, openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
 import { CATEGORY_STYLES } from './category-styles';
-import { CurrencyButton } from './CurrencyButton';
+import { AMOUNT_INPUT_HEIGHT, CurrencyButton } from './CurrencyButton';
 import { ReceiptField } from './ReceiptField';
 
 const UNCHANGED_RECEIPT: ReceiptChange = { photoUri: null, isRemoved: false };
@@ -46,6 +46,7 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
     const canOpenPayslip = usePermission('payroll.manage');
     const newId = useNewId();
     const id = expense?.id ?? newId;
+    const [photoEncoding, setPhotoEncoding] = useState<Promise<void>>();
     const form = useEntryForm({
         defaultValues: {
             amount: expense?.amount.toFixed(2) ?? '',
@@ -62,8 +63,10 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
             id,
             amount: readNumber('amount'),
         }),
-        onSubmit: (input): Promise<void> =>
-            saveExpense(input, form.getValues('receipt'), expense),
+        async onSubmit(input): Promise<void> {
+            await photoEncoding;
+            await saveExpense(input, form.getValues('receipt'), expense);
+        },
     });
     const { control } = form;
     const { value: currency, onChange: setCurrency } = useController({
@@ -117,6 +120,10 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
                     label={t('expenses.amount')}
                     isFlexible
                     isLarge
+                    style={{
+                        minHeight: AMOUNT_INPUT_HEIGHT,
+                        paddingVertical: 0,
+                    }}
                     autoFocus={!expense}
                 />
                 <Field label={t('expenses.currency')}>
@@ -144,6 +151,7 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
                 expenseId={id}
                 value={receipt}
                 onChange={setReceipt}
+                onEncodingStart={setPhotoEncoding}
             />
             <PickerField
                 control={control}

@@ -30,12 +30,15 @@ interface ReceiptFieldProps {
     expenseId: string;
     value: ReceiptChange;
     onChange(value: ReceiptChange): void;
+    /** A chosen photo is being encoded; `completion` resolves after its `onChange`. */
+    onEncodingStart(completion: Promise<void>): void;
 }
 
 export function ReceiptField({
     expenseId,
     value,
     onChange,
+    onEncodingStart,
 }: ReceiptFieldProps): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
@@ -49,11 +52,15 @@ export function ReceiptField({
     );
     const source = pickedSource ?? (isRemoved ? null : savedSource);
 
-    const addPhoto = async (photoSource: PhotoSource): Promise<void> => {
-        const result = await pickPhoto(photoSource);
-        setPickerStatus(result.status);
-        if (result.status === 'picked')
-            onChange({ ...value, photoUri: result.uri });
+    const addPhoto = (photoSource: PhotoSource): Promise<void> => {
+        const completion: Promise<void> = pickPhoto(photoSource, () =>
+            onEncodingStart(completion),
+        ).then((result) => {
+            setPickerStatus(result.status);
+            if (result.status === 'picked')
+                onChange({ ...value, photoUri: result.uri });
+        });
+        return completion;
     };
 
     return (

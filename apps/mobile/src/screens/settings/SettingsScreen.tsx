@@ -27,6 +27,7 @@ function WeekStartField(): ReactNode {
         <Field label={label}>
             <ChoiceGroup
                 label={label}
+                columnCount={3}
                 choices={WEEK_STARTS.map((value) => ({
                     value,
                     label: formatWeekday(value),
