@@ -17,6 +17,6 @@ export function buildRoleChoices<Value extends Role>(
     return roles.map((value) => ({
         value,
         label: t(`circles.roles.${value as Role}`),
-        icon: ROLE_ICONS[value],
+        icon: ROLE_ICONS[value as Role],
     }));
 }
