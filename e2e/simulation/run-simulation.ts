@@ -200,6 +200,10 @@ export async function runSimulation(server, { seed, writeCount, coverage }) {
                 mutations: devices.flatMap((device) =>
                     [...device.storedMutations.values()].map((entry) => ({
                         ...entry,
+                        errorCode: device.engine.store
+                            .getState()
+                            .queue.find(({ id }) => id === entry.id)?.error
+                            ?.code,
                         userId: device.member.id,
                     })),
                 ),
