@@ -21,7 +21,12 @@ export const screens = [
         path: '/vitals',
         role: 'professional',
         interact: ({ page, t }) =>
-            page.getByRole('tab', { name: t('vitals.periods.365') }).click(),
+            page
+                .getByRole('tab', {
+                    name: t('vitals.periods.365'),
+                    exact: true,
+                })
+                .click(),
     },
     {
         name: 'dense-glucose',

@@ -21,7 +21,7 @@ import type { PeriodSelection } from './use-period-selection';
 import { TOOLTIP_AREA_HEIGHT, VitalChart } from './VitalChart';
 
 const styles = StyleSheet.create({
-    stepper: { marginHorizontal: -8, marginTop: -10, marginBottom: -12 },
+    stepper: { marginHorizontal: -8, marginTop: -6, marginBottom: -12 },
     placeholder: {
         flexGrow: 1,
         alignItems: 'center',
@@ -77,6 +77,7 @@ export function ChartCard({
                 />
             </View>
             <View
+                testID='chart-area'
                 style={{ minHeight: TOOLTIP_AREA_HEIGHT + plotHeight }}
                 // A hidden tab reports a width of 0.
                 onLayout={({ nativeEvent }) =>

@@ -15,7 +15,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { createThemedStyles } from '../../styles/themed-styles';
 
 const useStyles = createThemedStyles(({ tones }) => ({
-    name: { flex: 1.8 },
+    name: { flex: 1.4 },
     cell: { flex: 1, alignItems: 'flex-end' },
     marker: { width: 10, height: 10, borderRadius: 5 },
     firstMarker: { backgroundColor: tones.brand.color },
