@@ -1,5 +1,7 @@
 import {
     addEvent,
+    editEvent,
+    eventDeletion,
     setHolidayTradition,
     takeEvent,
 } from '@marva/domain/calendar/mutations';
@@ -7,6 +9,7 @@ import { requireSuccess } from '@marva/server/testing/test-server';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/fixtures';
+import { advanceClock, openRecordingApp } from '../support/notifications';
 
 const MONDAYS = {
     start: '2027-01-04T08:00:00Z',
@@ -160,7 +163,7 @@ test('the form starts on the selected day, keeps the duration, warns of a clash 
     await getButton(page, 'Save event').click();
     await expect(
         page.getByText('The end must be after the start.'),
-    ).toBeVisible();
+    ).toBeInViewport();
     await page.getByLabel('Ends: time').fill('14:30');
     await getButton(page, 'Save event').dblclick();
 
@@ -428,4 +431,25 @@ test('a subscription link is created after a privacy notice and turned off', asy
         .click();
     await expect(getButton(page, 'Create my link')).toBeVisible();
     expect((await fetch(url)).status).toBe(404);
+});
+
+test('a reminder follows the edits and deletions of another member, and a tap on it opens the event', async ({ openApp, circle }) => {
+    const fields = { start: '2027-01-07T11:00:00Z', end: '2027-01-07T14:00:00Z', reminderMin: 30, assigneeId: circle.caregiver.id };
+    const movedId = await createEvent(circle, fields);
+    const deletedId = await createEvent(circle, { ...fields, title: 'Dentist' });
+    const { page, listTitles } = await openRecordingApp(openApp, circle.caregiver, '/calendar');
+    const countReminders = async () => (await listTitles()).filter((title) => title === 'You have an event coming up').length;
+    await expect(getRows(page)).toHaveCount(2);
+    await advanceClock(page, '00:01');
+
+    await circle.admin.submitMutation(editEvent, { id: movedId, start: '2027-01-07T12:00:00Z' });
+    await circle.admin.submitMutation(eventDeletion.remove, { id: deletedId });
+    await expect(getRows(page)).toHaveText([/14:00–16:00/]);
+    await advanceClock(page, '31:00');
+    expect(await countReminders()).toBe(0);
+    await advanceClock(page, '01:00:00');
+    await expect.poll(countReminders).toBe(1);
+
+    await page.evaluate(() => window.shownNotifications.at(-1).dispatchEvent(new Event('click')));
+    await expect(page.getByTestId('event-summary')).toContainText('Eye clinic');
 });

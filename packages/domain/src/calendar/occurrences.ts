@@ -6,8 +6,7 @@ import { getDayStart, toLocalDate, type Instant } from '../time/zoned-time';
 import { MAX_DATE, MIN_DATE } from '../validation/fields';
 import {
     countCoveredDays,
-    getCoveredDates,
-    shiftPeriod,
+    getMovedDates, movePeriod,
     type CoveredDates,
 } from './period';
 import type {
@@ -60,7 +59,7 @@ export function convertTimezone(
 ): CalendarEvent {
     if (event.timezone === timezone) return event;
     const convertPeriod = (period: EventPeriod): EventPeriod =>
-        shiftPeriod(period, 0, event.timezone, timezone);
+        movePeriod(period, event.timezone, { timezone });
     const overrides = Object.entries(event.overrides).map(
         ([date, override]) => [
             date,
@@ -126,15 +125,7 @@ function calculateOccurrence(
         override?.updatedAt && override.updatedAt >= (event.updatedAt ?? '')
             ? override
             : event;
-    const period =
-        override && hasOwnPeriod(override)
-            ? shiftPeriod(override, 0, event.timezone, timezone)
-            : shiftPeriod(
-                  event,
-                  countDaysBetween(getStartDate(event), date),
-                  event.timezone,
-                  timezone,
-              );
+    const [period, periodDate] = override && hasOwnPeriod(override) ? [override, undefined] : [event, date];
     return {
         key: event.recurrence ? `${event.id}-${date}` : event.id,
         event,
@@ -147,8 +138,8 @@ function calculateOccurrence(
         notes,
         updatedBy,
         updatedAt,
-        ...period,
-        ...getCoveredDates(period, timezone),
+        ...movePeriod(period, event.timezone, { date: periodDate, timezone }),
+...getMovedDates(period, event.timezone, periodDate),
     };
 }
 

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, type LocalDate } from '../time/local-date';
+import { addDays, countDaysBetween, type LocalDate, type LocalTime } from '../time/local-date';
 import {
     addMinutes,
     countMinutesBetween,
@@ -19,6 +19,18 @@ export interface CoveredDates {
     lastDate: LocalDate;
 }
 
+interface WallPeriod {
+    timezone: string;
+    startDate: LocalDate;
+    startTime: LocalTime;
+    endTime: LocalTime;
+    /** Days from `startDate` to the date of the end, and to the last covered date. */
+    endDayOffset: number;
+    lastDayOffset: number;
+}
+
+const wallPeriods = new WeakMap<EventPeriod, WallPeriod>();
+
 /** A period that ends at midnight does not cover the day that starts then. */
 export function getCoveredDates(
     { start, end }: Pick<EventPeriod, 'start' | 'end'>,
@@ -34,72 +46,58 @@ export function getCoveredDates(
     };
 }
 
-export function buildAllDayPeriod(
-    { firstDate, lastDate }: CoveredDates,
-    timezone: string,
-): EventPeriod {
-    return {
-        start: getDayStart(firstDate, timezone),
-        end: getDayStart(addDays(lastDate, 1), timezone),
-        isAllDay: true,
-    };
-}
-
 /** Extends an all-day period to whole local days. */
-export function normalizePeriod(
-    { start, end, isAllDay }: EventPeriod,
-    timezone: string,
-): EventPeriod {
-    return isAllDay
-        ? buildAllDayPeriod(getCoveredDates({ start, end }, timezone), timezone)
-        : { start, end, isAllDay };
+export function normalizePeriod({ start, end, isAllDay }: EventPeriod, timezone: string): EventPeriod {
+    if (!isAllDay) return { start, end, isAllDay };
+    const { firstDate, lastDate } = getCoveredDates({ start, end }, timezone);
+    return { start: getDayStart(firstDate, timezone), end: getDayStart(addDays(lastDate, 1), timezone), isAllDay };
 }
 
-/** Returns the period with the same wall times, `dayCount` days later and in `targetTimezone`. */
-export function shiftPeriod(
-    period: EventPeriod,
-    dayCount: number,
-    timezone: string,
-    targetTimezone: string = timezone,
-): EventPeriod {
-    if (dayCount === 0 && targetTimezone === timezone)
-        return normalizePeriod(period, timezone);
-    if (period.isAllDay) {
-        const { firstDate, lastDate } = getCoveredDates(period, timezone);
-        return buildAllDayPeriod(
-            {
-                firstDate: addDays(firstDate, dayCount),
-                lastDate: addDays(lastDate, dayCount),
-            },
-            targetTimezone,
-        );
-    }
-    const shiftInstant = (instant: Instant): Instant => {
-        const { date, time } = toLocalDateTime(instant, timezone);
-        return toInstant(addDays(date, dayCount), time, targetTimezone);
+/** Expanding a series reads the same period for each occurrence, and the conversions dominate its cost. */
+function getWallPeriod(period: EventPeriod, timezone: string): WallPeriod {
+    const cached = wallPeriods.get(period);
+    if (cached?.timezone === timezone) return cached;
+
+    const start = toLocalDateTime(period.start, timezone);
+    const end = toLocalDateTime(period.end, timezone);
+    const wallPeriod = {
+        timezone,
+        startDate: start.date,
+        startTime: period.isAllDay ? '00:00' : start.time,
+        endTime: period.isAllDay ? '00:00' : end.time,
+        endDayOffset: countDaysBetween(start.date, end.date),
+        lastDayOffset: countDaysBetween(start.date, getCoveredDates(period, timezone).lastDate),
     };
-    const start = shiftInstant(period.start);
-    const end = shiftInstant(period.end);
+    wallPeriods.set(period, wallPeriod);
+    return wallPeriod;
+}
+
+/** Returns the period that has the wall times of the normalized `period` on the `target` date and in the `target` timezone. */
+export function movePeriod(period: EventPeriod, timezone: string, target: { date?: LocalDate; timezone?: string }): EventPeriod {
+    const { startDate, startTime, endTime, endDayOffset } = getWallPeriod(period, timezone);
+    const { date = startDate, timezone: targetTimezone = timezone } = target;
+    const { isAllDay } = period;
+    if (date === startDate && targetTimezone === timezone) return { start: period.start, end: period.end, isAllDay };
+
+    const start = toInstant(date, startTime, targetTimezone);
+    const end = toInstant(endDayOffset === 0 ? date : addDays(date, endDayOffset), endTime, targetTimezone);
     return {
         start,
         // A start in a skipped hour moves forward and can pass the end.
-        end:
-            end > start
-                ? end
-                : addMinutes(
-                      start,
-                      countMinutesBetween(period.start, period.end),
-                  ),
-        isAllDay: false,
+        end: end > start ? end : addMinutes(start, countMinutesBetween(period.start, period.end)),
+        isAllDay,
     };
 }
 
-export function countCoveredDays(
-    period: EventPeriod,
-    timezone: string,
-): number {
-    const { firstDate, lastDate } = getCoveredDates(period, timezone);
-    return countDaysBetween(firstDate, lastDate) + 1;
+/** Returns the dates that `period` covers once it is moved to `date`. */
+export function getMovedDates(period: EventPeriod, timezone: string, date?: LocalDate): CoveredDates {
+    const { startDate, lastDayOffset } = getWallPeriod(period, timezone);
+    const firstDate = date ?? startDate;
+    return { firstDate, lastDate: lastDayOffset === 0 ? firstDate : addDays(firstDate, lastDayOffset) };
+}
+
+export function countCoveredDays(period: EventPeriod, timezone: string): number {
+    return getWallPeriod(period, timezone).lastDayOffset + 1;
 }
 
 /** Adjacent periods do not overlap; periods with the same start always do. */

@@ -15,7 +15,7 @@ import {
     listScheduledDates,
     type Occurrence,
 } from './occurrences';
-import { PERIOD_FIELDS, shiftPeriod } from './period';
+import { PERIOD_FIELDS, movePeriod } from './period';
 import type { CalendarEvent, ChangeStamp, OccurrenceOverride } from './records';
 import { findFirstPatternDate } from './recurrence';
 import type { EventPatch } from './schemas';
@@ -161,7 +161,7 @@ export function splitSeries(
         ),
         tail: updateDateBounds({
             ...event,
-            ...shiftPeriod(event, countDaysBetween(startDate, date), timezone),
+            ...movePeriod(event, timezone, { date }),
             id: tailId,
             overrides: pickOverrides(true),
             recurrence: recurrence && {

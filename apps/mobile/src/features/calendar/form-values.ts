@@ -1,5 +1,5 @@
 import type { Occurrence } from '@marva/domain/calendar/occurrences';
-import { getCoveredDates, shiftPeriod } from '@marva/domain/calendar/period';
+import { getCoveredDates, movePeriod } from '@marva/domain/calendar/period';
 import type {
     EventDetails,
     EventType,
@@ -12,7 +12,7 @@ import { splitSeries } from '@marva/domain/calendar/series';
 import { sortBy } from '@marva/domain/collections';
 import {
     addDays,
-    countDaysBetween,
+    
     getWeekday,
     type LocalDate,
     type LocalTime,
@@ -95,14 +95,7 @@ export function buildDuplicateDraft(
     today: LocalDate,
     timezone: string,
 ): EventDraft {
-    return {
-        ...occurrence,
-        ...shiftPeriod(
-            occurrence,
-            Math.max(0, countDaysBetween(occurrence.firstDate, today)),
-            timezone,
-        ),
-    };
+    return occurrence.firstDate < today ? { ...occurrence, ...movePeriod(occurrence, timezone, { date: today }) } : occurrence;
 }
 
 export function buildEditDraft(

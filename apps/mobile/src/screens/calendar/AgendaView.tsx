@@ -25,13 +25,7 @@ const styles = StyleSheet.create({
     footer: { paddingVertical: 16 },
 });
 
-export function AgendaView({
-    filter,
-    maxWidth,
-}: {
-    filter: EventFilter;
-    maxWidth: number;
-}): ReactNode {
+export function AgendaView({ filter }: { filter: EventFilter }): ReactNode {
     const { t, today, timezone, formatDate } = useFormatter();
     const hasEvents = useHasEvents();
     const [pastDayCount, setPastDayCount] = useState(0);
@@ -74,7 +68,7 @@ export function AgendaView({
             stickySectionHeadersEnabled
             initialNumToRender={12}
             windowSize={5}
-            contentContainerStyle={getContentStyle(maxWidth)}
+            contentContainerStyle={getContentStyle()}
             keyExtractor={(occurrence) => occurrence?.key ?? 'empty'}
             renderSectionHeader={({ section }) => (
                 <DayHeading day={section.day} />

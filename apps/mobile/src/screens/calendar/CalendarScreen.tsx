@@ -119,7 +119,6 @@ export function CalendarScreen({ params }: ScreenProps<'Calendar'>): ReactNode {
                 <AgendaView
                     key={`${agendaKey}${JSON.stringify(filter)}`}
                     filter={filter}
-                    maxWidth={maxWidth}
                 />
             )}
         </Screen>

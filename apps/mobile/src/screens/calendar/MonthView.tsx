@@ -140,9 +140,10 @@ export function MonthView({
                     <DayHeading day={selectedDay} />
                     <Column gap={8}>
                         <HistoryNotice history={history} />
-                        {selectedDay.occurrences.map((occurrence) => (
+                        {/* Keyed by position, so a change of day updates the rows without remounting. */}
+{selectedDay.occurrences.map((occurrence, index) => (
                             <EventRow
-                                key={occurrence.key}
+                                key={index}
                                 occurrence={occurrence}
                                 date={selectedDate}
                             />
