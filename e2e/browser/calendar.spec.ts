@@ -433,16 +433,37 @@ test('a subscription link is created after a privacy notice and turned off', asy
     expect((await fetch(url)).status).toBe(404);
 });
 
-test('a reminder follows the edits and deletions of another member, and a tap on it opens the event', async ({ openApp, circle }) => {
-    const fields = { start: '2027-01-07T11:00:00Z', end: '2027-01-07T14:00:00Z', reminderMin: 30, assigneeId: circle.caregiver.id };
+test('a reminder follows the edits and deletions of another member, and a tap on it opens the event', async ({
+    openApp,
+    circle,
+}) => {
+    const fields = {
+        start: '2027-01-07T11:00:00Z',
+        end: '2027-01-07T14:00:00Z',
+        reminderMin: 30,
+        assigneeId: circle.caregiver.id,
+    };
     const movedId = await createEvent(circle, fields);
-    const deletedId = await createEvent(circle, { ...fields, title: 'Dentist' });
-    const { page, listTitles } = await openRecordingApp(openApp, circle.caregiver, '/calendar');
-    const countReminders = async () => (await listTitles()).filter((title) => title === 'You have an event coming up').length;
+    const deletedId = await createEvent(circle, {
+        ...fields,
+        title: 'Dentist',
+    });
+    const { page, listTitles } = await openRecordingApp(
+        openApp,
+        circle.caregiver,
+        '/calendar',
+    );
+    const countReminders = async () =>
+        (await listTitles()).filter(
+            (title) => title === 'You have an event coming up',
+        ).length;
     await expect(getRows(page)).toHaveCount(2);
     await advanceClock(page, '00:01');
 
-    await circle.admin.submitMutation(editEvent, { id: movedId, start: '2027-01-07T12:00:00Z' });
+    await circle.admin.submitMutation(editEvent, {
+        id: movedId,
+        start: '2027-01-07T12:00:00Z',
+    });
     await circle.admin.submitMutation(eventDeletion.remove, { id: deletedId });
     await expect(getRows(page)).toHaveText([/14:00–16:00/]);
     await advanceClock(page, '31:00');
@@ -450,6 +471,8 @@ test('a reminder follows the edits and deletions of another member, and a tap on
     await advanceClock(page, '01:00:00');
     await expect.poll(countReminders).toBe(1);
 
-    await page.evaluate(() => window.shownNotifications.at(-1).dispatchEvent(new Event('click')));
+    await page.evaluate(() =>
+        window.shownNotifications.at(-1).dispatchEvent(new Event('click')),
+    );
     await expect(page.getByTestId('event-summary')).toContainText('Eye clinic');
 });

@@ -1,12 +1,13 @@
 import { sortBy } from '../collections';
 import { listRecords, type RecordReader } from '../sync/reads';
 import type { DateRange } from '../sync/records';
-import { addDays, countDaysBetween, type LocalDate } from '../time/local-date';
+import { addDays, type LocalDate } from '../time/local-date';
 import { getDayStart, toLocalDate, type Instant } from '../time/zoned-time';
 import { MAX_DATE, MIN_DATE } from '../validation/fields';
 import {
     countCoveredDays,
-    getMovedDates, movePeriod,
+    getMovedDates,
+    movePeriod,
     type CoveredDates,
 } from './period';
 import type {
@@ -125,7 +126,10 @@ function calculateOccurrence(
         override?.updatedAt && override.updatedAt >= (event.updatedAt ?? '')
             ? override
             : event;
-    const [period, periodDate] = override && hasOwnPeriod(override) ? [override, undefined] : [event, date];
+    const [period, periodDate] =
+        override && hasOwnPeriod(override)
+            ? [override, undefined]
+            : [event, date];
     return {
         key: event.recurrence ? `${event.id}-${date}` : event.id,
         event,
@@ -139,7 +143,7 @@ function calculateOccurrence(
         updatedBy,
         updatedAt,
         ...movePeriod(period, event.timezone, { date: periodDate, timezone }),
-...getMovedDates(period, event.timezone, periodDate),
+        ...getMovedDates(period, event.timezone, periodDate),
     };
 }
 

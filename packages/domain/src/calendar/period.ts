@@ -1,4 +1,9 @@
-import { addDays, countDaysBetween, type LocalDate, type LocalTime } from '../time/local-date';
+import {
+    addDays,
+    countDaysBetween,
+    type LocalDate,
+    type LocalTime,
+} from '../time/local-date';
 import {
     addMinutes,
     countMinutesBetween,
@@ -7,7 +12,6 @@ import {
     toInstant,
     toLocalDate,
     toLocalDateTime,
-    type Instant,
 } from '../time/zoned-time';
 import type { EventPeriod } from './records';
 
@@ -47,10 +51,17 @@ export function getCoveredDates(
 }
 
 /** Extends an all-day period to whole local days. */
-export function normalizePeriod({ start, end, isAllDay }: EventPeriod, timezone: string): EventPeriod {
+export function normalizePeriod(
+    { start, end, isAllDay }: EventPeriod,
+    timezone: string,
+): EventPeriod {
     if (!isAllDay) return { start, end, isAllDay };
     const { firstDate, lastDate } = getCoveredDates({ start, end }, timezone);
-    return { start: getDayStart(firstDate, timezone), end: getDayStart(addDays(lastDate, 1), timezone), isAllDay };
+    return {
+        start: getDayStart(firstDate, timezone),
+        end: getDayStart(addDays(lastDate, 1), timezone),
+        isAllDay,
+    };
 }
 
 /** Expanding a series reads the same period for each occurrence, and the conversions dominate its cost. */
@@ -66,37 +77,69 @@ function getWallPeriod(period: EventPeriod, timezone: string): WallPeriod {
         startTime: period.isAllDay ? '00:00' : start.time,
         endTime: period.isAllDay ? '00:00' : end.time,
         endDayOffset: countDaysBetween(start.date, end.date),
-        lastDayOffset: countDaysBetween(start.date, getCoveredDates(period, timezone).lastDate),
+        lastDayOffset: countDaysBetween(
+            start.date,
+            getCoveredDates(period, timezone).lastDate,
+        ),
     };
     wallPeriods.set(period, wallPeriod);
     return wallPeriod;
 }
 
 /** Returns the period that has the wall times of the normalized `period` on the `target` date and in the `target` timezone. */
-export function movePeriod(period: EventPeriod, timezone: string, target: { date?: LocalDate; timezone?: string }): EventPeriod {
-    const { startDate, startTime, endTime, endDayOffset } = getWallPeriod(period, timezone);
+export function movePeriod(
+    period: EventPeriod,
+    timezone: string,
+    target: { date?: LocalDate; timezone?: string },
+): EventPeriod {
+    const { startDate, startTime, endTime, endDayOffset } = getWallPeriod(
+        period,
+        timezone,
+    );
     const { date = startDate, timezone: targetTimezone = timezone } = target;
     const { isAllDay } = period;
-    if (date === startDate && targetTimezone === timezone) return { start: period.start, end: period.end, isAllDay };
+    if (date === startDate && targetTimezone === timezone)
+        return { start: period.start, end: period.end, isAllDay };
 
     const start = toInstant(date, startTime, targetTimezone);
-    const end = toInstant(endDayOffset === 0 ? date : addDays(date, endDayOffset), endTime, targetTimezone);
+    const end = toInstant(
+        endDayOffset === 0 ? date : addDays(date, endDayOffset),
+        endTime,
+        targetTimezone,
+    );
     return {
         start,
         // A start in a skipped hour moves forward and can pass the end.
-        end: end > start ? end : addMinutes(start, countMinutesBetween(period.start, period.end)),
+        end:
+            end > start
+                ? end
+                : addMinutes(
+                      start,
+                      countMinutesBetween(period.start, period.end),
+                  ),
         isAllDay,
     };
 }
 
 /** Returns the dates that `period` covers once it is moved to `date`. */
-export function getMovedDates(period: EventPeriod, timezone: string, date?: LocalDate): CoveredDates {
+export function getMovedDates(
+    period: EventPeriod,
+    timezone: string,
+    date?: LocalDate,
+): CoveredDates {
     const { startDate, lastDayOffset } = getWallPeriod(period, timezone);
     const firstDate = date ?? startDate;
-    return { firstDate, lastDate: lastDayOffset === 0 ? firstDate : addDays(firstDate, lastDayOffset) };
+    return {
+        firstDate,
+        lastDate:
+            lastDayOffset === 0 ? firstDate : addDays(firstDate, lastDayOffset),
+    };
 }
 
-export function countCoveredDays(period: EventPeriod, timezone: string): number {
+export function countCoveredDays(
+    period: EventPeriod,
+    timezone: string,
+): number {
     return getWallPeriod(period, timezone).lastDayOffset + 1;
 }
 

@@ -12,7 +12,6 @@ import { splitSeries } from '@marva/domain/calendar/series';
 import { sortBy } from '@marva/domain/collections';
 import {
     addDays,
-    
     getWeekday,
     type LocalDate,
     type LocalTime,
@@ -95,7 +94,12 @@ export function buildDuplicateDraft(
     today: LocalDate,
     timezone: string,
 ): EventDraft {
-    return occurrence.firstDate < today ? { ...occurrence, ...movePeriod(occurrence, timezone, { date: today }) } : occurrence;
+    return occurrence.firstDate < today
+        ? {
+              ...occurrence,
+              ...movePeriod(occurrence, timezone, { date: today }),
+          }
+        : occurrence;
 }
 
 export function buildEditDraft(

@@ -141,7 +141,7 @@ export function MonthView({
                     <Column gap={8}>
                         <HistoryNotice history={history} />
                         {/* Keyed by position, so a change of day updates the rows without remounting. */}
-{selectedDay.occurrences.map((occurrence, index) => (
+                        {selectedDay.occurrences.map((occurrence, index) => (
                             <EventRow
                                 key={index}
                                 occurrence={occurrence}
