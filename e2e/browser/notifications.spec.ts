@@ -5,28 +5,7 @@ import { addTask } from '@marva/domain/tasks/mutations';
 import { requireSuccess } from '@marva/server/testing/test-server';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
-
-/** Opens `urlPath` with the browser's notifications recorded in `window.shownNotifications`. */
-async function openRecordingApp(openApp, member, urlPath) {
-    const page = await openApp(member, '/health');
-    await page.addInitScript(() => {
-        window.shownNotifications = [];
-        window.Notification = class extends Notification {
-            constructor(title, options) {
-                super(title, options);
-                window.shownNotifications.push(this);
-            }
-        };
-    });
-    await page.goto(urlPath);
-    return {
-        page,
-        listTitles: () =>
-            page.evaluate(() =>
-                window.shownNotifications.map(({ title }) => title),
-            ),
-    };
-}
+import { advanceClock, openRecordingApp } from '../support/notifications';
 
 async function addRamipril(member, times) {
     const id = randomUUID();
@@ -39,12 +18,6 @@ async function addRamipril(member, times) {
         }),
     );
     return id;
-}
-
-/** Lets a pending replan run, then advances the page's clock by `duration`. */
-async function advanceClock(page, duration) {
-    await page.clock.runFor(1000);
-    await page.clock.fastForward(duration);
 }
 
 test('a notification is shown once, on start or over the socket, and opening the inbox clears the badge', async ({
@@ -181,7 +154,7 @@ test('a family member turns dose reminders on, sends a test and mutes a category
     );
     await expect(
         page.getByRole('switch', { name: 'A dose is missed' }),
-    ).toContainText('may come late');
+    ).toContainText('may get this alert late');
     await expect(
         page.getByRole('switch', { name: 'Someone joins' }),
     ).toHaveCount(0);

@@ -125,7 +125,7 @@ test('Monday picked in Russian is stored as 1 and read as Monday in Arabic', asy
     );
 });
 
-test('editing a routine leaves today alone, and removing it can be undone', async ({
+test('editing a routine changes today only on request, and removing it can be undone', async ({
     openApp,
     circle,
 }) => {
@@ -144,6 +144,13 @@ test('editing a routine leaves today alone, and removing it can be undone', asyn
     await page.getByRole('button', { name: 'Undo' }).click();
     await page.getByRole('tab', { name: 'Today' }).click();
     await expect(page.getByRole('checkbox', { name: 'Walk' })).toBeVisible();
+
+    await page.getByRole('tab', { name: 'Routine' }).click();
+    await page.getByTestId('routine-row').getByRole('button').click();
+    await page.getByRole('switch', { name: 'Apply to today too' }).click();
+    await page.getByRole('button', { name: 'Save' }).click();
+    await page.getByRole('tab', { name: 'Today' }).click();
+    await expect(page.getByRole('checkbox', { name: 'Swim' })).toBeVisible();
 });
 
 test('a one-off task is added, taken, completed with a note, undone and deleted', async ({

@@ -51,7 +51,8 @@ export const taskRecords = {
     }),
     taskInstance: defineRecord<TaskInstance>({
         readPermission: 'care.read',
-        listPath: '/task-instances/stored',
+        listPath: '/task-instances',
+        hasOwnListRoute: true,
         socketEvent: 'task.updated',
         history: { keyType: 'date', getSortKey: (task) => task.date },
     }),

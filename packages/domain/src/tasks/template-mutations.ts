@@ -54,14 +54,21 @@ export function reviseTemplate(
     ];
     const patched = affected.map((revision) => applyPatch(revision, patch));
     if (isDeepEqual(patched, affected)) return template;
+    const distinct = patched.filter(
+        (revision, index) =>
+            !isDeepEqual(revision, {
+                ...patched[index - 1],
+                effectiveFrom: revision.effectiveFrom,
+            }),
+    );
     return {
         ...template,
-        ...patched.at(-1),
+        ...distinct.at(-1),
         previousRevisions: [
             ...revisions.filter(
                 (revision) => revision.effectiveFrom < effectiveFrom,
             ),
-            ...patched.slice(0, -1),
+            ...distinct.slice(0, -1),
         ],
     };
 }

@@ -6,12 +6,14 @@ import {
     taskDeletion,
     updateTask,
 } from '@marva/domain/tasks/mutations';
+import { findRevision } from '@marva/domain/tasks/schedule';
 import { toTaskReference } from '@marva/domain/tasks/task-reference';
 import {
     addTemplate,
     editTemplate,
     templateDeletion,
 } from '@marva/domain/tasks/template-mutations';
+import type { LocalDate } from '@marva/domain/time/local-date';
 import { getNow } from '../../lib/clock';
 import { playLightHaptic } from '../../lib/haptics';
 import { deleteWithUndo, submitMutation } from '../sync/mutations';
@@ -69,18 +71,19 @@ export function addRoutine(input: InputOf<typeof addTemplate>): Promise<void> {
     return submitMutation(addTemplate, { ...input, createdAt: getNow() });
 }
 
+/** With `today`, the edit also covers that day, including what an earlier edit changed only from tomorrow. */
 export function editRoutine(
     original: Routine,
     input: InputOf<typeof addTemplate>,
-    includesToday: boolean,
+    today?: LocalDate,
 ): Promise<void> {
+    const fields = { ...input, repeatDays: [...input.repeatDays].sort() };
+    const currentRevision = today ? findRevision(original, today) : undefined;
     return submitMutation(editTemplate, {
-        ...pickChangedFields(original, {
-            ...input,
-            repeatDays: [...input.repeatDays].sort(),
-        }),
+        ...pickChangedFields(original, fields),
+        ...(currentRevision && pickChangedFields(currentRevision, fields)),
         id: original.id,
-        includesToday,
+        includesToday: today !== undefined,
     });
 }
 

@@ -58,9 +58,7 @@ function InboxRow({
             tone={tone}
             title={item.title}
             trailing={
-                isNew ? (
-                    <UnreadDot label={t('notifications.unread')} />
-                ) : undefined
+                isNew ? <UnreadDot label={t('notifications.unread')} /> : null
             }
             onPress={() =>
                 setPendingTarget({

@@ -139,7 +139,7 @@ function TaskForm({ task }: { task?: Task }): ReactNode {
 }
 
 function RoutineForm({ routine }: { routine?: Routine }): ReactNode {
-    const { t } = useFormatter();
+    const { t, today } = useFormatter();
     const newId = useNewId();
     const form = useEntryForm({
         defaultValues: {
@@ -156,7 +156,11 @@ function RoutineForm({ routine }: { routine?: Routine }): ReactNode {
         }),
         onSubmit: (input): Promise<void> =>
             routine
-                ? editRoutine(routine, input, form.getValues('includesToday'))
+                ? editRoutine(
+                      routine,
+                      input,
+                      form.getValues('includesToday') ? today : undefined,
+                  )
                 : addRoutine(input),
     });
     const { control } = form;

@@ -14,10 +14,13 @@ import { sql } from 'kysely';
 import type { ServerModule } from '../../context';
 import { cursorField, decodeCursor, encodeCursor } from '../../http/cursor';
 import { defineCircleRoute } from '../../http/route';
-import { assertDateRange } from '../../sync/list-route';
+import {
+    assertDateRange,
+    limitField,
+    MAX_PAGE_SIZE,
+} from '../../sync/list-route';
 import { buildRecordQuery, runReader } from '../../sync/record-store';
 
-const PAGE_SIZE = 1000;
 /** Untouched instances are listed within this many days of today. */
 const SCHEDULE_WINDOW_DAYS = 366;
 
@@ -38,14 +41,16 @@ const listTasksRoute = defineCircleRoute({
     schema: createObjectSchema({
         from: createDateField().optional(),
         to: createDateField().optional(),
+        limit: limitField,
         cursor: cursorField,
     }),
     async handle({
         context: { db, clock },
-        input: { from, to, cursor },
+        input: { from, to, limit, cursor },
         access,
     }): Promise<ListPage<TaskInstance>> {
         assertDateRange({ from, to });
+        const pageSize = Number(limit ?? MAX_PAGE_SIZE);
         const position = cursor
             ? decodeCursor(taskCursorSchema, cursor)
             : undefined;
@@ -57,7 +62,7 @@ const listTasksRoute = defineCircleRoute({
             .select('data')
             .orderBy('sort_key', 'desc')
             .orderBy('id', 'desc')
-            .limit(PAGE_SIZE + 1);
+            .limit(pageSize + 1);
         if (position)
             query = query.where(
                 sql<boolean>`(sort_key, id) < (${position.date}, ${position.id})`,
@@ -77,7 +82,7 @@ const listTasksRoute = defineCircleRoute({
         );
         const tasksById = new Map<string, TaskInstance>();
         for (const date of dates.reverse()) {
-            if (tasksById.size > PAGE_SIZE) break;
+            if (tasksById.size > pageSize) break;
             for (const task of listTasksOn(templates, [], date)) {
                 if (!position || getListKey(task) < getListKey(position))
                     tasksById.set(task.id, task);
@@ -88,9 +93,9 @@ const listTasksRoute = defineCircleRoute({
 
         const tasks = sortBy(tasksById.values(), getListKey, 'desc');
         const lastTask =
-            tasks.length > PAGE_SIZE ? tasks[PAGE_SIZE - 1] : undefined;
+            tasks.length > pageSize ? tasks[pageSize - 1] : undefined;
         return {
-            items: tasks.slice(0, PAGE_SIZE),
+            items: tasks.slice(0, pageSize),
             nextCursor: lastTask
                 ? encodeCursor({ date: lastTask.date, id: lastTask.id })
                 : null,
