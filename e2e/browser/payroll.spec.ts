@@ -8,6 +8,7 @@ import {
     createFinalPayslip,
     postRecord,
 } from '@marva/server/testing/payroll-api';
+import { openPrintedDocument, readVisualOrder } from '../support/documents';
 import { expect, test } from '../support/fixtures';
 
 const clickButton = (page, name) =>
@@ -83,6 +84,9 @@ test('a logged shift is excluded from the calculator until it is approved', asyn
     await clickButton(page, 'Back');
     await expect(page.getByTestId('amount-due')).toHaveText('₪288.00');
     await expect(page.getByText('not counted')).toHaveCount(0);
+
+    await clickButton(page, 'Ask an expert');
+    await expect(page).toHaveURL(/\/chat.*topic=labor/);
 });
 
 test('a professional has no Caregivers tab, and its routes show "No access"', async ({
@@ -112,13 +116,41 @@ test('a caregiver starts and ends a shift offline, sees no rate, and sees the ap
     await expect(row).toContainText('On shift');
     await page.clock.fastForward('02:00:00');
     await clickButton(page, 'End shift');
-    await expect(row).toContainText(/2 h.*Pending sync.*Waiting/);
+    await expect(row).toContainText(/2\sh.*Pending sync.*Waiting/);
 
     await page.context().setOffline(false);
     const adminPage = await openApp(circle.admin, '/hours');
     await adminPage.getByRole('button', { name: 'Approve: ' }).click();
     await expect(row).toContainText('Approved');
     await expect(page.locator('#root')).not.toContainText('₪');
+});
+
+test('a shift logged offline over one that the admin logged is listed as not saved, with its input', async ({
+    openApp,
+    circle,
+}) => {
+    const id = await createCaregiver(circle);
+    const page = await openApp(circle.caregiver, '/hours');
+    await clickButton(page, 'Log a shift');
+    await page.context().setOffline(true);
+    await fillField(page, 'Note', 'Stayed for lunch');
+    await clickButton(page, 'Save shift');
+    await expect(page.getByTestId('shift-row')).toContainText('Pending sync');
+    await postRecord(
+        circle.admin,
+        '/shifts',
+        buildShiftInput(id, '2027-01-07 09:00', '2027-01-07 11:00'),
+    );
+
+    await page.context().setOffline(false);
+    await expect(page.getByTestId('shift-row')).toHaveText([/09:00–11:00/]);
+    await page.goto('/sync');
+    for (const text of [
+        '08:00–16:00',
+        'Stayed for lunch',
+        'overlaps another shift',
+    ])
+        await expect(page.getByText(text)).toBeVisible();
 });
 
 test('the shift form suggests the rest day, refuses an overlap and an early end, and an edit voids approval', async ({
@@ -149,14 +181,14 @@ test('the shift form suggests the rest day, refuses an overlap and an early end,
     await page.getByLabel('End: date').fill('2027-01-03');
     await clickButton(page, 'Save shift');
     await expect(rows).toContainText([
-        /18:00–01:30 · 7 h 30 min.*Rest day/,
+        /18:00–01:30 · 7\sh 30\smin.*Rest day/,
         'Approved',
     ]);
 
     await rows.last().getByRole('button').click();
     await page.getByLabel('End: time').fill('13:00');
     await clickButton(page, 'Save shift');
-    await expect(rows.last()).toContainText(/5 h.*Waiting/);
+    await expect(rows.last()).toContainText(/5\sh.*Waiting/);
 });
 
 test('leave skips the rest day, shows a negative balance in red, and prompts for leave pay', async ({
@@ -292,7 +324,10 @@ test('the PDF is in the language chosen for the caregiver, and typed text stays 
     await clickButton(page, 'Share as PDF');
     await page.getByRole('radio', { name: 'עברית' }).click();
     await clickButton(page, 'Share');
-    const root = page.frameLocator('#print-frame').locator('html');
+    const root = (await openPrintedDocument(page)).locator('html');
+    expect(
+        await readVisualOrder(root.locator('td', { hasText: '600.00' })),
+    ).toBe('−₪600.00');
     await expect(root).toHaveAttribute('dir', 'rtl');
     await expect(root).toContainText(
         /תלוש שכר.*<b>Maria<\/b>.*₪5,300\.00.*<i>Cash<\/i>/s,

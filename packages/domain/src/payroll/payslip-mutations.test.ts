@@ -9,6 +9,7 @@ import {
     hasWorkTimeChanged,
     listQuarterTotals,
     listRepeatableAdjustments,
+    replaceAdjustment,
     sumSetAside,
 } from './payslip-history';
 import {
@@ -187,3 +188,17 @@ test.each([
         ).toBe(expected);
     },
 );
+
+test('replaceAdjustment appends, replaces or removes one item', () => {
+    const bonus = { ...TRAVEL, label: 'Bonus' };
+    expect(replaceAdjustment([TRAVEL], undefined, bonus)).toEqual([
+        TRAVEL,
+        bonus,
+    ]);
+    expect(replaceAdjustment([TRAVEL, TRAVEL], TRAVEL, bonus)).toEqual([
+        bonus,
+        TRAVEL,
+    ]);
+    expect(replaceAdjustment([TRAVEL, bonus], TRAVEL)).toEqual([bonus]);
+    expect(replaceAdjustment([TRAVEL], bonus)).toEqual([TRAVEL]);
+});

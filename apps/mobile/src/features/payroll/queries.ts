@@ -117,11 +117,11 @@ export function usePayrollMonth(
     }, [caregiver, month, patientName, payslips, shifts, timezone]);
 }
 
-/** The approved holidays of the current calendar year; null until older shifts have loaded. */
+/** The approved holidays of the current calendar year; undefined while older shifts load, and null if they cannot. */
 export function useHolidayCount({
     id,
     restWeekday,
-}: CaregiverProfile): number | null {
+}: CaregiverProfile): number | null | undefined {
     const { today, timezone } = useFormatter();
     const period = today.slice(0, 4);
     const shifts = useShifts(id);
@@ -131,7 +131,8 @@ export function useHolidayCount({
         caregiverId: id,
         kind: 'holiday',
     });
-    return isLoading || error
+    if (isLoading) return undefined;
+    return error
         ? null
         : countPremiumDays(shifts, {
               kind: 'holiday',

@@ -43,7 +43,8 @@ function IdentityFields({
     const { t } = useFormatter();
     const { control } = form;
     const accounts = useMembers().filter(
-        ({ id, role }) => role === 'caregiver' || id === caregiver?.userId,
+        ({ id, role, caregiverId }) =>
+            (role === 'caregiver' && !caregiverId) || id === caregiver?.userId,
     );
 
     function fillName(userId: string | null): void {

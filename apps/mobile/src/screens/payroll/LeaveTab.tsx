@@ -16,7 +16,7 @@ function HolidayCount({ caregiver }: { caregiver: Caregiver }): ReactNode {
     const { t, today, formatNumber } = useFormatter();
     const used = useHolidayCount(caregiver);
     const total = caregiver.holidaysPerYear;
-    const usedText = used === null ? '…' : formatNumber(used);
+    const usedText = typeof used === 'number' ? formatNumber(used) : '…';
     return (
         <FigureList
             rows={[
