@@ -112,6 +112,13 @@ function MedicationForm({
         intervalDays: 'value' in interval ? interval.value : 0,
     });
     const isScheduled = schedule.frequency !== 'asNeeded';
+    const preview = (
+        <SchedulePreview
+            medication={medication}
+            schedule={schedule}
+            doseText={values.doseText}
+        />
+    );
 
     return (
         <FormSheet
@@ -123,6 +130,7 @@ function MedicationForm({
             )}
             subtitle={useCircle().patientName}
             submitLabel={t('medications.form.save')}
+            notice={medication && preview}
             deleteAction={
                 medication &&
                 !hasGivenDose && {
@@ -181,11 +189,7 @@ function MedicationForm({
                     label={t('medications.form.times')}
                 />
             )}
-            <SchedulePreview
-                medication={medication}
-                schedule={schedule}
-                doseText={values.doseText}
-            />
+            {!medication && preview}
             <PickerField
                 control={control}
                 name='startDate'
