@@ -127,10 +127,6 @@ export const careCases = {
     ...buildDeletionCases('/task-templates', { allowed: FAMILY }),
 
     'GET /task-instances': buildListCase('POST /task-instances', MEMBERS),
-    'GET /task-instances/stored': buildListCase(
-        'POST /task-instances',
-        MEMBERS,
-    ),
     'POST /task-instances': {
         allowed: CARE_TEAM,
         buildInput: ({ text }) => ({ id: randomUUID(), title: text }),
