@@ -182,7 +182,7 @@ test('a receipt opens full screen; an unreadable replacement is reported and the
     await page.getByRole('button', { name: 'Zoom in' }).click();
     await expect(
         page.getByRole('img', { name: 'Receipt', exact: true }),
-    ).toHaveJSProperty('naturalWidth', 40);
+    ).toHaveJSProperty('width', 390 * 2.5);
     await page.getByRole('button', { name: 'Back' }).click();
 
     await page.getByRole('button', { name: 'Remove receipt' }).click();

@@ -140,7 +140,7 @@ export function ExpensesScreen({ params }: ScreenProps<'Expenses'>): ReactNode {
             <FlatList
                 data={view === 'all' ? expenses : []}
                 contentContainerStyle={getContentStyle()}
-                windowSize={5}
+                windowSize={3}
                 ListHeaderComponent={header}
                 renderItem={({ item, index }) => (
                     <CardSegment

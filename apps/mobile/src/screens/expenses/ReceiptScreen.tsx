@@ -20,11 +20,14 @@ export function ReceiptScreen({ params }: ScreenProps<'Receipt'>): ReactNode {
         'loading',
     );
     const [viewport, setViewport] = useState({ width: 0, height: 0 });
+    const [image, setImage] = useState({ width: 1, height: 1 });
     const [isZoomed, setIsZoomed] = useState(false);
     if (!expense || !source)
         return <MissingRecord title={t('expenses.receipt')} />;
 
-    const scale = isZoomed ? ZOOM_SCALE : 1;
+    const scale =
+        Math.min(viewport.width / image.width, viewport.height / image.height) *
+        (isZoomed ? ZOOM_SCALE : 1);
     return (
         <Screen
             title={t('expenses.receipt')}
@@ -66,10 +69,19 @@ export function ReceiptScreen({ params }: ScreenProps<'Receipt'>): ReactNode {
                                 contentFit='contain'
                                 allowDownscaling={false}
                                 style={{
-                                    width: viewport.width * scale,
-                                    height: viewport.height * scale,
+                                    width: Math.max(
+                                        viewport.width,
+                                        image.width * scale,
+                                    ),
+                                    height: Math.max(
+                                        viewport.height,
+                                        image.height * scale,
+                                    ),
                                 }}
-                                onLoad={() => setStatus('loaded')}
+                                onLoad={(event) => {
+                                    setImage(event.source);
+                                    setStatus('loaded');
+                                }}
                                 onError={() => setStatus('failed')}
                             />
                         </ScrollView>
