@@ -284,6 +284,10 @@ test('the console admits a new account once an operator grants the role to its c
     );
     await page.clock.fastForward('00:30');
     await expect(page.getByText('Noa Cohen · Nursing')).toBeVisible();
-    await clickButton(page, 'Sign out');
+    await clickButton(page, 'Settings');
+    await expect(page.getByRole('radio', { name: 'English' })).toBeChecked();
+    await clickButton(page, 'Back');
+    await clickButton(page.getByRole('banner'), 'Sign out');
+    await clickButton(page.getByRole('alertdialog'), 'Sign out');
     await expect(page.getByText('Sign in to answer families')).toBeVisible();
 });

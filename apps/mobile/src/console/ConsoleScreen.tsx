@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { IconButton } from '../components/ui/IconButton';
 import {
     ErrorCard,
@@ -6,11 +6,11 @@ import {
     MessageCard,
 } from '../components/ui/MessageCard';
 import { useSession } from '../features/auth/queries';
-import { signOut } from '../features/auth/session';
 import { useFormatter } from '../i18n/use-formatter';
 import { openPath } from '../navigation/actions';
 import type { ScreenProps } from '../navigation/area';
 import { AccountCode } from '../screens/chat/AccountCode';
+import { SignOutDialog } from '../screens/settings/SignOutDialog';
 import { CenteredPanel, ConsoleFrame } from './ConsoleFrame';
 import { ConsoleWorkspace } from './ConsoleWorkspace';
 import { useExpertProfile } from './queries';
@@ -18,6 +18,7 @@ import { useExpertProfile } from './queries';
 export function ConsoleScreen({ params }: ScreenProps<'Console'>): ReactNode {
     const { t, joinParts } = useFormatter();
     const { user } = useSession();
+    const [isSigningOut, setIsSigningOut] = useState(false);
     const { data: profile, error, refetch } = useExpertProfile(user.id, true);
     const topicNames = profile?.topics
         .map((topic) => t(`chat.topics.${topic}`))
@@ -34,9 +35,14 @@ export function ConsoleScreen({ params }: ScreenProps<'Console'>): ReactNode {
                     />
                     <IconButton
                         icon='log-out-outline'
-                        label={t('chat.console.signOut')}
-                        onPress={() => signOut()}
+                        label={t('settings.signOut')}
+                        onPress={() => setIsSigningOut(true)}
                     />
+                    {isSigningOut && (
+                        <SignOutDialog
+                            onDismiss={() => setIsSigningOut(false)}
+                        />
+                    )}
                 </>
             }
         >

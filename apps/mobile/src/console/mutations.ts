@@ -3,6 +3,7 @@ import {
     CHAT_LIST_QUERY_KEY,
     getChatPath,
     getThreadQueryKey,
+    refreshQueries,
 } from '../features/chat/chat-cache';
 import { flushPendingMessages } from '../features/chat/mutations';
 
@@ -17,7 +18,7 @@ async function changeAssignment(
         });
         queryClient.removeQueries({ queryKey: getThreadQueryKey(sessionId) });
     } finally {
-        void queryClient.invalidateQueries({ queryKey: CHAT_LIST_QUERY_KEY });
+        refreshQueries(CHAT_LIST_QUERY_KEY);
     }
 }
 

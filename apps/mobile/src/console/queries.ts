@@ -12,9 +12,12 @@ import {
     type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { queryClient, sendRequest } from '../api/client';
+import { sendRequest } from '../api/client';
 import { useSession } from '../features/auth/queries';
-import { CHAT_LIST_QUERY_KEY } from '../features/chat/chat-cache';
+import {
+    CHAT_LIST_QUERY_KEY,
+    refreshQueries,
+} from '../features/chat/chat-cache';
 import { POLL_INTERVAL_MS } from '../features/chat/use-stored-query';
 
 const QUEUE_PATH = '/v1/expert/queue';
@@ -54,9 +57,7 @@ export function useWaitingChats(): UseInfiniteQueryResult<WaitingChat[]> {
     const { socket } = useSession();
     useEffect(() => {
         const invalidateQueue = (): void =>
-            void queryClient.invalidateQueries({
-                queryKey: [...CHAT_LIST_QUERY_KEY, QUEUE_PATH],
-            });
+            refreshQueries([...CHAT_LIST_QUERY_KEY, QUEUE_PATH]);
         socket.on('queue.changed', invalidateQueue);
         return () => void socket.off('queue.changed', invalidateQueue);
     }, [socket]);

@@ -51,8 +51,8 @@ export async function createExpert(
 }
 
 /** Opens a conversation of `asker` and assigns it to a new expert. */
-export async function createClaimedChat(server, asker) {
-    const sessionId = await createChat(asker);
+export async function createClaimedChat(server, asker, topic?) {
+    const sessionId = await createChat(asker, topic);
     const expert = await createExpert(server);
     requireSuccess(await postChatAction(expert, sessionId, 'claim'));
     return { asker, expert, sessionId };

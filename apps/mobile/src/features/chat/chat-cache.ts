@@ -21,14 +21,24 @@ export function getChatPath(sessionId: string): string {
     return `/v1/chat-sessions/${encodeURIComponent(sessionId)}`;
 }
 
+/** Restarts the queries under `queryKey`. Invalidation alone would keep a first fetch that predates the change. */
+export function refreshQueries(queryKey: string[]): void {
+    void queryClient
+        .cancelQueries({
+            queryKey,
+            predicate: (query) => query.state.data === undefined,
+        })
+        .then(() => queryClient.invalidateQueries({ queryKey }));
+}
+
 /** Refetches whatever shows the conversation `sessionId`. */
 export function invalidateChat(sessionId: string): void {
-    for (const queryKey of [getThreadQueryKey(sessionId), CHAT_LIST_QUERY_KEY])
-        void queryClient.invalidateQueries({ queryKey });
+    refreshQueries(getThreadQueryKey(sessionId));
+    refreshQueries(CHAT_LIST_QUERY_KEY);
 }
 
 export function invalidateCredit(): void {
-    void queryClient.invalidateQueries({ queryKey: CREDIT_QUERY_KEY });
+    refreshQueries(CREDIT_QUERY_KEY);
 }
 
 /** Shows `message` at once if it is the next in its thread. The refetch fills any gap. */

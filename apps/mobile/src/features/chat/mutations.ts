@@ -13,6 +13,7 @@ import { ConnectionError } from '../../api/http-client';
 import type { PurchaseError } from '../../lib/billing';
 import { getServices } from '../../services';
 import { requireSession } from '../../stores/session-store';
+import { refreshInbox } from '../notifications/inbox';
 import {
     getChatPath,
     invalidateChat,
@@ -111,6 +112,8 @@ export async function markMessagesRead(
         path: `${getChatPath(sessionId)}/read`,
         body: { sequence },
     });
+    // The server has marked the reply notifications as read too.
+    await refreshInbox();
 }
 
 export function retryOutboxEntry(entry: OutboxEntry): Promise<void> {

@@ -1,4 +1,5 @@
 import { DomainError } from '@marva/domain/errors';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queryClient } from '../../api/client';
@@ -31,7 +32,7 @@ export function useStoredQuery<Value>({
     const query = useQuery({
         queryKey,
         queryFn: fetchValue,
-        refetchInterval: POLL_INTERVAL_MS,
+        refetchInterval: useIsFocused() && POLL_INTERVAL_MS,
     });
     const { data } = query;
     const isRefused = isAccessRefusal(query.error);

@@ -11,7 +11,12 @@ import { ConnectionError, REQUEST_TIMEOUT_MS } from '../../api/http-client';
 import { getNow } from '../../lib/clock';
 import { useSessionStore } from '../../stores/session-store';
 import { addSessionEndListener } from '../auth/session';
-import { CREDIT_QUERY_KEY, invalidateChat, receiveMessage } from './chat-cache';
+import {
+    CREDIT_QUERY_KEY,
+    invalidateChat,
+    receiveMessage,
+    THREAD_QUERY_NAME,
+} from './chat-cache';
 import { ChatOutbox, type OutboxRequest } from './chat-outbox';
 import { deleteStoredCopies } from './chat-storage';
 
@@ -63,7 +68,14 @@ export function getUserOutbox(userId: string): ChatOutbox {
             userId,
             storage: AsyncStorage,
             getNow,
-            freeStorage: () => deleteStoredCopies(userId),
+            async freeStorage() {
+                await deleteStoredCopies(userId, (name) =>
+                    name.startsWith(THREAD_QUERY_NAME),
+                );
+                await useSessionStore
+                    .getState()
+                    .session?.engine.replicas.evictStoredCaches();
+            },
             deliverRequest: (request) => deliverRequest(userId, request),
         });
     outboxesByUserId.set(userId, outbox);

@@ -1,13 +1,12 @@
 import { formatAccountCode } from '@marva/domain/chat/account-code';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
+import { copyText } from '../../components/ui/copy-text';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Stack';
 import { useSession } from '../../features/auth/queries';
 import { useFormatter } from '../../i18n/use-formatter';
-import { showToast } from '../../stores/feedback-store';
 
 /** The code by which an operator finds the signed-in user. */
 export function AccountCode(): ReactNode {
@@ -25,11 +24,7 @@ export function AccountCode(): ReactNode {
                 <IconButton
                     icon='copy-outline'
                     label={t('common.copy')}
-                    onPress={() =>
-                        setStringAsync(code).then(() =>
-                            showToast(t('common.copied')),
-                        )
-                    }
+                    onPress={() => copyText(t, code)}
                 />
             </Row>
         </Card>

@@ -1,16 +1,19 @@
 import type { ChatMessage, NewMessageInput } from '@marva/domain/chat/messages';
-import { setStringAsync } from 'expo-clipboard';
 import { memo, type ReactNode } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { copyText } from '../../components/ui/copy-text';
 import { Icon } from '../../components/ui/Icon';
 import { Column, Row } from '../../components/ui/Stack';
 import type { OutboxEntry } from '../../features/chat/chat-outbox';
 import { discardOutboxEntry } from '../../features/chat/mutations';
 import { useDraft } from '../../features/chat/use-draft';
+import { detectDirection } from '../../i18n/bidi';
 import { describeErrorBody } from '../../i18n/error-messages';
 import { useFormatter } from '../../i18n/use-formatter';
-import { confirmAction, showToast } from '../../stores/feedback-store';
+import { getStartAlignment } from '../../lib/layout-direction';
+import { confirmAction } from '../../stores/feedback-store';
+import { useIsRtl } from '../../stores/locale-store';
 import { RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
 import { SummaryView } from './SummaryView';
@@ -46,6 +49,22 @@ interface BubbleProps {
     children: ReactNode;
 }
 
+/** A paragraph written against the layout's direction is aligned to its own start. */
+function MessageText({ text }: { text: string }): ReactNode {
+    const isRtl = useIsRtl();
+    const isOpposite = detectDirection(text) === (isRtl ? 'ltr' : 'rtl');
+    const endAlignment = getStartAlignment(isRtl) === 'left' ? 'right' : 'left';
+    return (
+        <AppText
+            selectable
+            isUserText
+            style={isOpposite && { textAlign: endAlignment }}
+        >
+            {text}
+        </AppText>
+    );
+}
+
 function Bubble({
     content: { text, summary },
     isOwn,
@@ -59,11 +78,7 @@ function Bubble({
             style={[styles.bubble, isOwn ? styles.own : styles.received]}
         >
             {summary && <SummaryView summary={summary} />}
-            {text ? (
-                <AppText selectable isUserText>
-                    {text}
-                </AppText>
-            ) : null}
+            {text ? <MessageText text={text} /> : null}
             {children}
         </Column>
     );
@@ -120,11 +135,7 @@ function RefusedBubble({
                     <Button
                         variant='text'
                         label={t('common.copy')}
-                        onPress={() =>
-                            setStringAsync(text).then(() =>
-                                showToast(t('common.copied')),
-                            )
-                        }
+                        onPress={() => copyText(t, text)}
                     />
                 ) : null}
                 <Button

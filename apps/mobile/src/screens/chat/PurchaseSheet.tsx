@@ -43,19 +43,29 @@ export function PurchaseSheet({
         ({ request, error }) => request.purchase && !error,
     );
 
+    // The user may have closed the sheet while the store was open.
+    const closeSheet = (): void => {
+        if (navigation.isFocused()) navigation.goBack();
+    };
     const completePurchase = async (): Promise<void> => {
         setStatus('buying');
         const outcome = await buyConversation();
         setStatus(outcome);
         if (outcome !== 'credited' && outcome !== 'unreported') return;
-        // The user may have closed the sheet while the store was open.
-        const isSheetOpen = navigation.isFocused();
-        if (isSheetOpen) navigation.goBack();
-        if (outcome === 'unreported') return;
-        if (!isSheetOpen || !topic || !circleId)
-            return showToast(t('chat.purchase.credited'));
-        await openChat({ id: sessionId, circleId, topic });
-        openScreen('ChatThread', { sessionId });
+        if (
+            outcome === 'credited' &&
+            topic &&
+            circleId &&
+            navigation.isFocused()
+        ) {
+            // The sheet closes after a failure too, so that a retry uses the credit instead of buying again.
+            await openChat({ id: sessionId, circleId, topic }).finally(
+                closeSheet,
+            );
+            return openScreen('ChatThread', { sessionId });
+        }
+        closeSheet();
+        if (outcome === 'credited') showToast(t('chat.purchase.credited'));
     };
 
     if (status === 'unavailable') {

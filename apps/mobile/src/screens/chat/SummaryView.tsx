@@ -12,11 +12,17 @@ import { formatReading } from '../../features/vitals/format';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/use-formatter';
 
+interface SummaryLine {
+    /** Emphasized before `text`. */
+    label?: string;
+    text: string;
+}
+
 function listSectionLines(
     formatter: Formatter,
     { profile, medications = [], vitals = [] }: PatientSummary,
     section: SummarySection,
-): string[] {
+): SummaryLine[] {
     const { t, joinParts, formatDateTime } = formatter;
     switch (section) {
         case 'profile':
@@ -25,25 +31,25 @@ function listSectionLines(
                     t('chat.summary.birthYear', {
                         year: String(profile.birthYear),
                     }),
-                profile?.conditions && joinParts(profile.conditions),
+                joinParts(profile?.conditions),
                 profile?.allergies &&
                     t('chat.summary.allergies', {
                         allergies: profile.allergies,
                     }),
-            ].flatMap((line) => line || []);
+            ].flatMap((text) => (text ? { text } : []));
         case 'medications':
-            return medications.map(
-                (medication) =>
-                    `${joinParts(medication.name, medication.doseText)} · ${formatSchedule(formatter, medication)}`,
-            );
+            return medications.map((medication) => ({
+                label: joinParts(medication.name, medication.doseText),
+                text: formatSchedule(formatter, medication),
+            }));
         case 'vitals':
-            return vitals.map((reading) =>
-                joinParts(
+            return vitals.map((reading) => ({
+                label: joinParts(
                     t(`vitals.shortTypes.${reading.type}`),
                     formatReading(formatter, reading),
-                    formatDateTime(reading.takenAt),
                 ),
-            );
+                text: formatDateTime(reading.takenAt),
+            }));
     }
 }
 
@@ -57,14 +63,25 @@ export function SummaryLines({
 }): ReactNode {
     const formatter = useFormatter();
     const lines = listSectionLines(formatter, summary, section);
+    if (lines.length === 0)
+        return (
+            <AppText variant='caption'>
+                {formatter.t('chat.summary.noRecords')}
+            </AppText>
+        );
     return (
-        <Column gap={2}>
-            {(lines.length > 0
-                ? lines
-                : [formatter.t('chat.summary.noRecords')]
-            ).map((line, index) => (
-                <AppText key={index} variant='caption' color='text' selectable>
-                    {line}
+        <Column gap={6}>
+            {lines.map(({ label, text }, index) => (
+                <AppText
+                    key={index}
+                    variant='caption'
+                    color='secondary'
+                    selectable
+                >
+                    {label ? (
+                        <AppText variant='pill'>{`${label} · `}</AppText>
+                    ) : null}
+                    {text}
                 </AppText>
             ))}
         </Column>
@@ -86,7 +103,7 @@ export function SummaryView({
             {SUMMARY_SECTIONS.filter((section) => summary[section]).map(
                 (section) => (
                     <Column key={section} gap={2}>
-                        <AppText variant='pill' color='secondary'>
+                        <AppText variant='pill' color='blue'>
                             {t(`chat.summary.sections.${section}`)}
                         </AppText>
                         <SummaryLines summary={summary} section={section} />
