@@ -20,7 +20,7 @@ import {
 import { listKeys, type KeyValueStorage } from './storage';
 
 /** Raise this when a record's shape changes or a type is added: devices then discard their cache and pull again. */
-export const CACHE_FORMAT_VERSION = 1;
+const CACHE_FORMAT_VERSION = 1;
 
 const CACHE_PREFIX = 'marva/cache/';
 const MANIFEST_NAME = 'manifest';

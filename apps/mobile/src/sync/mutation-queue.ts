@@ -5,7 +5,7 @@ import { createMutex } from './mutex';
 import { listKeys, type KeyValueStorage } from './storage';
 
 /** A later release must open every entry of this format. */
-export const QUEUE_FORMAT_VERSION = 1;
+const QUEUE_FORMAT_VERSION = 1;
 
 export interface QueueEntry {
     formatVersion: number;

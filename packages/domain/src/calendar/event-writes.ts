@@ -1,10 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
-import { assertMemberReference } from '../circles/membership';
+import { createAssignmentReader } from '../circles/assignment';
 import { createNotFoundError, createValidationError } from '../errors';
-import type {
-    NotificationRequest,
-    NotificationText,
-} from '../notifications/notification';
+import type { NotificationText } from '../notifications/notification';
 import {
     NO_WRITES,
     putRecord,
@@ -36,27 +33,7 @@ export function createChangeStamp({
     return { updatedBy: actor.id, updatedAt: now };
 }
 
-/** Validates a change of assignee from `previousId` to `assigneeId`, and returns the notification for it. */
-export function* prepareAssignment(
-    previousId: string | null,
-    assigneeId: string | null | undefined,
-    path: string,
-    { actor, mutationId }: MutationContext,
-): RecordReader<NotificationRequest[]> {
-    if (!assigneeId || assigneeId === previousId || assigneeId === actor.id)
-        return [];
-    yield* assertMemberReference('assigneeId', assigneeId);
-    return [
-        {
-            category: 'assignment',
-            deduplicationKey: `event-assignment:${mutationId}`,
-            userIds: [assigneeId],
-            actorId: actor.id,
-            path,
-            text: ASSIGNMENT_TEXT,
-        },
-    ];
-}
+export const prepareAssignment = createAssignmentReader(ASSIGNMENT_TEXT);
 
 /** Refuses to extend the head of a split series over its continuation, which would double those occurrences. */
 function* assertEndsBeforeContinuation({

@@ -240,7 +240,12 @@ function defineSelfAssignment(
             const { assigneeId } = date
                 ? buildOccurrence(event, date, context.timezone)
                 : event;
-            if (assigneeId && assigneeId !== context.actor.id) {
+            // A restored event can name a former member.
+            if (
+                assigneeId &&
+                assigneeId !== context.actor.id &&
+                (yield* findRecord('member', assigneeId))
+            ) {
                 if (action === 'release') return NO_WRITES;
                 throw createConflictError(
                     'already_taken',

@@ -22,7 +22,7 @@ export interface DatePattern {
 }
 
 const MIN_MONTH_LENGTH = 28;
-export const LAST_WEEKDAY_ORDINAL = -1;
+const LAST_WEEKDAY_ORDINAL = -1;
 
 export function getMonthDay(date: LocalDate): number {
     return Number(date.slice(8));

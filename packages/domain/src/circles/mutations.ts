@@ -1,5 +1,7 @@
+import { createConflictError } from '../errors';
 import { defineMutation, putRecord } from '../sync/mutation';
 import { requireRecord } from '../sync/reads';
+import { resolveActionTime } from '../time/action-time';
 import {
     createInstantField,
     createObjectSchema,
@@ -18,14 +20,24 @@ export const setStatusNote = defineMutation({
     }),
     *apply({ statusNote, writtenAt }, { circleId, actor, now }) {
         const circle = yield* requireRecord('circle', circleId);
-        const statusNoteAt = writtenAt && writtenAt < now ? writtenAt : now;
+        if (
+            writtenAt &&
+            circle.statusNoteBy &&
+            writtenAt < (circle.statusNoteAt ?? '')
+        ) {
+            throw createConflictError(
+                'status_note_outdated',
+                `writtenAt must not be before statusNoteAt (${circle.statusNoteAt}), received ${writtenAt}`,
+                { actorId: circle.statusNoteBy },
+            );
+        }
         return {
             writes: [
                 putRecord('circle', {
                     ...circle,
                     statusNote: statusNote ?? '',
                     statusNoteBy: actor.id,
-                    statusNoteAt,
+                    statusNoteAt: resolveActionTime(writtenAt, now),
                 }),
             ],
         };

@@ -31,6 +31,7 @@ import {
     makeOptional,
 } from '../validation/fields';
 import { doseMutations } from './dose-mutations';
+import { assertNoUnseenEdit } from './edit-conflict';
 import { markMutations } from './mark-mutations';
 import {
     FREQUENCIES,
@@ -234,8 +235,15 @@ export const editMedication = defineMutation({
     schema: createObjectSchema({
         id: createIdField(),
         ...makeOptional(medicationFields),
+        /** The values that the actor saw in the edited fields. */
+        expectedValues: createObjectSchema(
+            makeOptional(medicationFields),
+        ).optional(),
     }),
-    *apply({ active, changedAt: deviceTime, ...patch }, context) {
+    *apply(
+        { active, changedAt: deviceTime, expectedValues, ...patch },
+        context,
+    ) {
         const { now, timezone } = context;
         const medication = yield* requireRecord('medication', patch.id);
         const stamp = buildStamp(deviceTime, context);
@@ -243,6 +251,11 @@ export const editMedication = defineMutation({
         const patched = applyPatch(medication, patch);
         const schedule = normalizeSchedule(patched);
         assertSchedule(schedule);
+        assertNoUnseenEdit(
+            medication,
+            { ...patched, ...schedule },
+            expectedValues,
+        );
 
         const doseEvents = yield* listRecords('doseEvent', {
             from: toLocalDate(changedAt, timezone),

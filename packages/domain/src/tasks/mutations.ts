@@ -22,7 +22,7 @@ import {
     makeOptional,
 } from '../validation/fields';
 import { TASK_STATES, type TaskInstance } from './records';
-import { checkAssignment, isActiveAssignee, taskFields } from './rules';
+import { isActiveAssignee, prepareAssignment, taskFields } from './rules';
 import { getTaskPath, referenceFields, requireTask } from './task-reference';
 import {
     addTemplate,
@@ -116,7 +116,7 @@ function* writeTask(
     if (isDeepEqual(previous, task)) return NO_WRITES;
     return {
         writes: [putRecord('taskInstance', task)],
-        notifications: yield* checkAssignment(
+        notifications: yield* prepareAssignment(
             previous?.assigneeId ?? null,
             task.assigneeId,
             getTaskPath(task),

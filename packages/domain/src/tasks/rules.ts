@@ -1,12 +1,7 @@
-import { assertMemberReference } from '../circles/membership';
+import { createAssignmentReader } from '../circles/assignment';
 import type { Member } from '../circles/records';
-import type {
-    NotificationRequest,
-    NotificationText,
-} from '../notifications/notification';
+import type { NotificationText } from '../notifications/notification';
 import { hasPermission } from '../permissions';
-import type { MutationContext } from '../sync/mutation';
-import type { RecordReader } from '../sync/reads';
 import {
     createIdField,
     createTextField,
@@ -34,24 +29,4 @@ export function isActiveAssignee(
     return !!assignee && hasPermission(assignee.role, 'care.mark');
 }
 
-/** Validates a change of assignee and returns the notification that opens `path` for the new one. */
-export function* checkAssignment(
-    previousAssigneeId: string | null,
-    assigneeId: string | null,
-    path: string,
-    { actor, mutationId }: MutationContext,
-): RecordReader<NotificationRequest[]> {
-    if (!assigneeId || assigneeId === previousAssigneeId) return [];
-    yield* assertMemberReference('assigneeId', assigneeId);
-    if (assigneeId === actor.id) return [];
-    return [
-        {
-            category: 'assignment',
-            deduplicationKey: `task-assigned:${mutationId}`,
-            userIds: [assigneeId],
-            actorId: actor.id,
-            path,
-            text: ASSIGNMENT_TEXT,
-        },
-    ];
-}
+export const prepareAssignment = createAssignmentReader(ASSIGNMENT_TEXT);

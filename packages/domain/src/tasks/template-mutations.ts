@@ -22,7 +22,7 @@ import {
     makeOptional,
 } from '../validation/fields';
 import type { TaskTemplate, TemplateRevision } from './records';
-import { checkAssignment, taskFields } from './rules';
+import { prepareAssignment, taskFields } from './rules';
 import { findRevision, getInstanceId, listRevisions } from './schedule';
 
 export const MAX_TEMPLATE_COUNT = 100;
@@ -112,7 +112,7 @@ export const addTemplate = defineMutation({
         };
         return {
             writes: [putRecord('taskTemplate', template)],
-            notifications: yield* checkAssignment(
+            notifications: yield* prepareAssignment(
                 null,
                 template.assigneeId,
                 ROUTINES_PATH,
@@ -161,7 +161,7 @@ export const editTemplate = defineMutation({
         }
         return {
             writes,
-            notifications: yield* checkAssignment(
+            notifications: yield* prepareAssignment(
                 template.assigneeId,
                 revised.assigneeId,
                 ROUTINES_PATH,

@@ -2,6 +2,7 @@ import type { Invite, InviteRole } from '@marva/domain/circles/invites';
 import { setStatusNote } from '@marva/domain/circles/mutations';
 import type { CircleSummary } from '@marva/domain/circles/records';
 import type { NewCircleInput } from '@marva/domain/circles/schemas';
+import type { Instant } from '@marva/domain/time/zoned-time';
 import { queryClient, sendRequest } from '../../api/client';
 import { getNow } from '../../lib/clock';
 import { updateAccount, updateAccountFromServer } from '../auth/account';
@@ -55,10 +56,15 @@ export async function createInvite(
     );
 }
 
-export function saveStatusNote({
-    statusNote,
-}: {
-    statusNote: string | null;
-}): Promise<void> {
-    return submitMutation(setStatusNote, { statusNote, writtenAt: getNow() });
+/** Never stamps a time before that of the note on screen, so a slow device clock does not make the new note outdated. */
+export function saveStatusNote(
+    statusNote: string | null,
+    replacedNoteAt: Instant | null,
+): Promise<void> {
+    const now = getNow();
+    return submitMutation(setStatusNote, {
+        statusNote,
+        writtenAt:
+            replacedNoteAt && replacedNoteAt > now ? replacedNoteAt : now,
+    });
 }

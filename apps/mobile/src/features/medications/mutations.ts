@@ -43,10 +43,14 @@ export function saveMedication(
     const changedAt = getNow();
     if (!original)
         return submitMutation(addMedication, { ...input, changedAt });
+    const patch = pickChangedFields(original, input, [
+        ['frequency', 'times', 'repeatDays', 'intervalDays'],
+    ]);
     return submitMutation(editMedication, {
-        ...pickChangedFields(original, input, [
-            ['frequency', 'times', 'repeatDays', 'intervalDays'],
-        ]),
+        ...patch,
+        expectedValues: Object.fromEntries(
+            Object.entries(original).filter(([field]) => field in patch),
+        ),
         id: original.id,
         changedAt,
     });

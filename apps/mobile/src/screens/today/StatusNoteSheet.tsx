@@ -9,12 +9,12 @@ import { getFirstName, useCircle } from '../../features/circles/queries';
 
 export function StatusNoteSheet(): ReactNode {
     const { t } = useTranslation();
-    const { patientName, statusNote } = useCircle();
+    const { patientName, statusNote, statusNoteAt } = useCircle();
     const form = useEntryForm({
         defaultValues: { statusNote },
         schema: setStatusNote.schema,
         buildInput: (values) => values,
-        onSubmit: saveStatusNote,
+        onSubmit: (input) => saveStatusNote(input.statusNote, statusNoteAt),
     });
     return (
         <FormSheet
