@@ -19,6 +19,9 @@ test('a new user creates a circle, sees an empty Today and is its admin', async 
 
     await expect(page.getByTestId('status-card')).toContainText('Test patient');
     await expect(page).toHaveURL('/today');
+    await expect(
+        page.getByText('Add a first medication or task'),
+    ).toBeVisible();
     await page.getByRole('tab', { name: 'More' }).click();
     await page.getByRole('button', { name: 'Members' }).click();
     await expect(page.getByText('Admin · You')).toBeVisible();

@@ -1,3 +1,5 @@
+import { markDose } from '@marva/domain/medications/dose-mutations';
+import { createMedication } from '@marva/server/testing/medications';
 import { expect, test } from '../support/fixtures';
 
 async function logPulse(page, value) {
@@ -75,6 +77,71 @@ test('a refused write is listed under "Not saved" with its value and reason, and
     await page.getByRole('button', { name: 'Retry' }).click();
     await expect(page.getByText('Everything is saved')).toBeVisible();
     expect(await listPulses(circle.admin)).toEqual([71]);
+});
+
+test('of three queued writes, a 422 is listed under "Not saved", a 409 names the winner and the third is saved', async ({
+    openApp,
+    circle,
+    server,
+}) => {
+    const slot = await createMedication(circle.admin, { times: ['11:30'] });
+    const page = await openApp(circle.caregiver);
+    await page.getByTestId('dose-row').waitFor();
+    await page.context().setOffline(true);
+    await logPulse(page, 71);
+    await page.getByRole('tab', { name: 'Today' }).click();
+    await page.getByRole('button', { name: 'Given', exact: true }).click();
+    await page.getByRole('button', { name: 'Add a status note' }).click();
+    await page.getByRole('textbox').fill('Slept well');
+    await page.getByRole('button', { name: 'Save' }).click();
+
+    server.clock.setNow('2027-01-07T09:30:00.000Z');
+    await circle.admin.submitMutation(markDose, { ...slot, state: 'given' });
+    const statuses = [];
+    page.on('response', (response) => {
+        const isCircleWrite =
+            response.request().method() !== 'GET' &&
+            response.url().includes(circle.id);
+        if (isCircleWrite) statuses.push(response.status());
+    });
+    await page.context().setOffline(false);
+    await expect.poll(() => statuses).toEqual([422, 409, 200]);
+    await expect(page.getByText('Already marked by Dana Levi')).toBeVisible();
+    await page.getByRole('button', { name: 'Review' }).click();
+    await expect(page.getByRole('main')).toContainText(
+        /Not saved.*71 bpm.*This time is in the future/,
+    );
+    const adminPage = await openApp(circle.admin);
+    await expect(adminPage.getByTestId('status-card')).toContainText(
+        'Slept well',
+    );
+});
+
+test('a Given whose response is lost is sent again, stored once and never "Already marked" by its own author', async ({
+    openApp,
+    circle,
+}) => {
+    await createMedication(circle.admin, { times: ['12:00'] });
+    const page = await openApp(circle.caregiver);
+    const statuses = [];
+    await page.route(`**/v1/circles/${circle.id}/**`, async (route) => {
+        if (route.request().method() === 'GET') return route.continue();
+        const response = await route.fetch();
+        statuses.push(response.status());
+        return statuses.length === 1
+            ? route.abort()
+            : route.fulfill({ response });
+    });
+    await page.getByRole('button', { name: 'Given', exact: true }).click();
+
+    await expect.poll(() => statuses).toEqual([200, 200]);
+    await expect(page.getByText('Pending sync')).toHaveCount(0);
+    expect(await page.getByText(/Already marked|not saved/).count()).toBe(0);
+    expect(
+        await circle.admin.listItems(
+            '/dose-events?from=2027-01-07&to=2027-01-07',
+        ),
+    ).toMatchObject([{ state: 'given', marks: [{ state: 'given' }] }]);
 });
 
 test('a revoked session returns to Welcome, and its queue is sent after the same user signs in', async ({
