@@ -41,6 +41,12 @@ export function showErrorToast(error: unknown): void {
     useFeedbackStore.setState({ toast: { id: ++toastCount, error } });
 }
 
+/** Removes a toast that has an action, which could be tapped in place of a control beneath it. */
+export function dismissActionToast(): void {
+    if (useFeedbackStore.getState().toast?.action)
+        useFeedbackStore.setState({ toast: null });
+}
+
 /** Asks in a dialog; resolves to false if the user cancels. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
     useFeedbackStore.getState().confirmation?.resolve(false);

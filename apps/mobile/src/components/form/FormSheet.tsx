@@ -3,7 +3,7 @@ import {
     usePreventRemove,
     useRoute,
 } from '@react-navigation/native';
-import { createContext, useRef, type ReactNode } from 'react';
+import { createContext, useEffect, useRef, type ReactNode } from 'react';
 import {
     get,
     useFormState,
@@ -12,7 +12,11 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { navigationRef } from '../../navigation/actions';
-import { confirmAction, type Action } from '../../stores/feedback-store';
+import {
+    confirmAction,
+    dismissActionToast,
+    type Action,
+} from '../../stores/feedback-store';
 import { Sheet, type SheetProps } from '../layout/Sheet';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -71,6 +75,7 @@ export function FormSheet<Values extends FieldValues>({
     const { invalidFields, scrollRef, contentRef, scrollToFirstError } =
         useErrorScrolling();
     const isFinishedRef = useRef(false);
+    useEffect(dismissActionToast, []);
 
     usePreventRemove(isDirty, async ({ data }) => {
         const shouldClose =

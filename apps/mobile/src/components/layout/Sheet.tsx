@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEscapeKey } from '../../lib/escape-key';
+import { useOverlayFocus } from '../../lib/overlay-focus';
 import { useFeedbackStore } from '../../stores/feedback-store';
 import { MOTION_DURATION_MS, RADIUS, useAppTheme } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
@@ -78,6 +79,7 @@ export function Sheet({
     const insets = useSafeAreaInsets();
     const isWide = useIsWideLayout();
     const navigation = useNavigation();
+    const focusRef = useOverlayFocus();
     const hasOpenDialog = useFeedbackStore(
         (state) => state.openDialogCount > 0,
     );
@@ -117,6 +119,7 @@ export function Sheet({
                 style={StyleSheet.absoluteFill}
             />
             <Animated.View
+                ref={focusRef}
                 role='dialog'
                 aria-modal
                 aria-label={title}

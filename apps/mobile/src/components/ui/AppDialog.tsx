@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useEscapeKey } from '../../lib/escape-key';
+import { useOverlayFocus } from '../../lib/overlay-focus';
 import { useFeedbackStore } from '../../stores/feedback-store';
 import { RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
@@ -41,6 +42,7 @@ export function AppDialog({
 }: AppDialogProps): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
+    const focusRef = useOverlayFocus();
     useEscapeKey(onDismiss);
     useEffect(() => {
         addOpenDialogs(1);
@@ -55,6 +57,7 @@ export function AppDialog({
                 contentContainerStyle={styles.surface}
             >
                 <View
+                    ref={focusRef}
                     role='alertdialog'
                     aria-modal
                     aria-label={title}

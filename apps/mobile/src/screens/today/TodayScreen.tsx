@@ -31,6 +31,8 @@ export function TodayScreen({ params }: ScreenProps<'Today'>): ReactNode {
 
     return (
         <Screen
+            // Resets the scroll position when the date changes.
+            key={today}
             title={formatDay(date)}
             subtitle={formatDateWithWeekday(date)}
             syncBanners={hasMedications ? 'refused' : 'all'}
