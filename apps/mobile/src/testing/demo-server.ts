@@ -2,6 +2,22 @@ import { startTestServer } from '@marva/server/testing/test-server';
 import { createDemoCircle } from '../../../../e2e/support/app-page';
 import { SCREEN_CASES } from '../../../../e2e/support/screen-cases';
 
+/** The URLs of the routes that the browser's screen cases reach by tapping, or not with the demo circle. */
+async function listOtherPaths(admin) {
+    const findId = async (listPath, isMatch = (_item) => true) =>
+        (await admin.listItems(listPath)).find(isMatch).id;
+    const range = 'from=2027-01-07&to=2027-01-07';
+    return [
+        `/calendar/events/${await findId('/events', (event) => !event.recurrence)}/duplicate`,
+        `/doses/2027-01-07/${await findId(`/dose-events?${range}`, (dose) => dose.state === 'pending')}/give`,
+        `/members/${await findId('/members', (member) => member.role === 'family')}/edit`,
+        `/notes/${await findId('/notes')}/edit`,
+        `/payslips/${await findId('/payslips')}`,
+        `/hours/${await findId(`/shifts?from=2026-12-01`)}/edit`,
+        `/tasks/day/2027-01-07/${await findId(`/task-instances?${range}`, (task) => task.state === 'open')}/edit`,
+    ];
+}
+
 /** A child process of the Jest run: serves the demo circle, reports how to reach it, and ends with its parent. */
 async function serveDemo() {
     const server = await startTestServer();
@@ -13,8 +29,12 @@ async function serveDemo() {
             continue;
         const urlPath =
             typeof path === 'string' ? path : await path(circle[role]);
-        screens.set(role + urlPath, { role, urlPath });
+        // The console is not part of the phone app.
+        if (!urlPath.startsWith('/console'))
+            screens.set(role + urlPath, { role, urlPath });
     }
+    for (const urlPath of await listOtherPaths(circle.admin))
+        screens.set(`admin${urlPath}`, { role: 'admin', urlPath });
     process.send({ url: server.url, screens: [...screens.values()] });
 }
 
