@@ -214,5 +214,10 @@ export async function runSimulation(server, { seed, writeCount, coverage }) {
         };
     } finally {
         for (const device of devices) await device.killProcess();
+        // Otherwise the sweeps of every later seed would process this circle too.
+        await server.context.db
+            .deleteFrom('circles')
+            .where('id', '=', circle.id)
+            .execute();
     }
 }

@@ -36,7 +36,11 @@ export function openLiveConnection(
     };
 
     socket.on('connect', () => void engine.resumeSync());
-    socket.on('connect_error', retryIfInactive);
+    socket.on('connect_error', () => {
+        retryIfInactive();
+        // After a refused handshake, the pull finds out whether the session has ended.
+        if (!socket.active) void engine.requestPull();
+    });
     socket.on('disconnect', () => {
         retryIfInactive();
         void engine.requestPull();
