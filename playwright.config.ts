@@ -11,6 +11,8 @@ export default defineConfig({
     use: { launchOptions: getLaunchOptions(), actionTimeout: 30_000 },
     projects: [
         { name: 'browser', testDir: 'e2e/browser' },
+        // Needs the output of `npm run build`.
+        { name: 'production', testDir: 'e2e/production' },
         {
             name: 'screenshots',
             testDir: 'e2e',

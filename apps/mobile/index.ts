@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { getApiUrl } from './src/lib/api-url';
 import { unavailableBilling } from './src/lib/billing';
+import { enableOfflineStart } from './src/lib/offline-start';
 import { ProviderButtons } from './src/lib/sign-in/ProviderButtons';
 import { createApp } from './src/root/create-app';
 
@@ -11,3 +12,5 @@ registerRootComponent(
         billing: unavailableBilling,
     }),
 );
+
+enableOfflineStart();

@@ -5,10 +5,11 @@ import { listPageErrors, openAppPage, WEB_DIRECTORY } from './app-page';
 export { expect };
 
 export const test = baseTest.extend({
-    /** The real server, with a database and a clock of its own, serving the exported dev app. */
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-    async server({}, provideFixture) {
-        const server = await startTestServer({ webDirectory: WEB_DIRECTORY });
+    webDirectory: [WEB_DIRECTORY, { option: true }],
+
+    /** The real server, with a database and a clock of its own, serving `webDirectory`. */
+    async server({ webDirectory }, provideFixture) {
+        const server = await startTestServer({ webDirectory });
         await provideFixture(server);
         await server.close();
     },

@@ -1,0 +1,2 @@
+/** A phone app's code is installed with it, so nothing needs caching. */
+export function enableOfflineStart(): void {}
