@@ -23,7 +23,7 @@ import { startServerProcess } from '../support/server-process';
 /** Below the 60 s of the app's periodic pull, so that a test cannot pass through that fallback. */
 export const RECOVERY_POLL_OPTIONS = { timeout: 40_000, interval: 50 };
 
-export async function connectToDatabase(databaseUrl) {
+async function connectToDatabase(databaseUrl) {
     const client = new Client({ connectionString: databaseUrl });
     await client.connect();
     return client;

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { expect, test } from 'vitest';
 import {
     createDatabase,
@@ -8,6 +10,16 @@ import {
     startWriteLoad,
     writeReading,
 } from './fixtures';
+
+function waitUntilClosed(instance) {
+    return expect
+        .poll(() =>
+            instance
+                .sendRequest('GET', '/health')
+                .catch((error) => error.cause.code),
+        )
+        .toBe('ECONNREFUSED');
+}
 
 test('no acknowledged write is lost when the server is killed under load', async () => {
     const database = await createDatabase();
@@ -45,13 +57,7 @@ test('SIGTERM refuses new connections and completes the request in progress', as
     await lock.waitForBlockedQuery();
 
     const exitCode = instance.sendSignal('SIGTERM');
-    await expect
-        .poll(() =>
-            instance
-                .sendRequest('GET', '/health')
-                .catch((error) => error.cause.code),
-        )
-        .toBe('ECONNREFUSED');
+    await waitUntilClosed(instance);
     await lock.release();
 
     const id = await pendingWrite;
@@ -59,4 +65,28 @@ test('SIGTERM refuses new connections and completes the request in progress', as
     expect(await database.queryRows('SELECT id FROM vital_readings')).toEqual([
         { id },
     ]);
+});
+
+test('SIGTERM completes a request whose client has disconnected', async () => {
+    const database = await createDatabase();
+    const instance = await startInstance(database.url);
+    const { family } = await instance.createCircle();
+    const lock = await holdLock(database, 'SELECT FROM circles FOR UPDATE');
+    const deletion = request(`${instance.url}/v1/me`, {
+        method: 'DELETE',
+        headers: { Authorization: `Bearer ${family.token}` },
+    }).end();
+    await lock.waitForBlockedQuery();
+    await once(deletion.destroy(), 'error');
+
+    const exitCode = instance.sendSignal('SIGTERM');
+    await waitUntilClosed(instance);
+    await lock.release();
+
+    expect(await exitCode).toBe(0);
+    expect(
+        await database.queryRows('SELECT id FROM users WHERE id = $1', [
+            family.id,
+        ]),
+    ).toEqual([]);
 });

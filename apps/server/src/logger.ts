@@ -11,7 +11,17 @@ function serializeError(error: unknown): object {
         ?.replace(error.message, '')
         .split('\n')
         .filter((line) => /^\s+at /.test(line));
-    return { type: error.constructor.name, code, constraint, frames };
+    const firstCause =
+        error instanceof AggregateError
+            ? serializeError(error.errors[0])
+            : undefined;
+    return {
+        type: error.constructor.name,
+        code,
+        constraint,
+        frames,
+        firstCause,
+    };
 }
 
 /** Log a thrown value under the key `error`. */

@@ -74,9 +74,10 @@ export async function createServer(
         sessionKey: await importSessionKey(config.sessionSecret),
         modules: [...MODULES, ...extraModules],
     };
+    const pendingHandlers = new Set<Promise<unknown>>();
     const httpServer = createHttpServer(
         { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-        createExpressApp(context),
+        createExpressApp(context, pendingHandlers),
     );
     io.attach(httpServer);
     acceptSockets(context);
@@ -84,6 +85,7 @@ export async function createServer(
     const closeServer = async (): Promise<void> => {
         drainConnections(httpServer);
         await io.close();
+        await Promise.allSettled(pendingHandlers);
         await context.commitAnnouncer.flushAnnouncements();
         await pool.end();
     };

@@ -1,4 +1,5 @@
 import { createValidationError } from '@marva/domain/errors';
+import type { ListPage } from '@marva/domain/sync/records';
 import { createOptionalTextField } from '@marva/domain/validation/fields';
 import {
     parseInput,
@@ -27,4 +28,17 @@ export function decodeCursor<Value>(
             message: 'cursor must be a value returned by this route',
         });
     }
+}
+
+/** Returns the first `pageSize` of `items`. If there are more, `nextCursor` encodes `getPosition` of the page's last item. */
+export function buildListPage<Item>(
+    items: Item[],
+    pageSize: number,
+    getPosition: (item: Item) => object,
+): ListPage<Item> {
+    const lastItem = items.length > pageSize ? items[pageSize - 1] : undefined;
+    return {
+        items: items.slice(0, pageSize),
+        nextCursor: lastItem ? encodeCursor(getPosition(lastItem)) : null,
+    };
 }

@@ -11,7 +11,11 @@ export const MAX_BODY_BYTES = 100 * 1024;
 /** Selects first pulls and long lists, which are slow on a mobile network. */
 const MIN_COMPRESSED_BYTES = 64 * 1024;
 
-export function createExpressApp(context: ServerContext): Express {
+/** `pendingHandlers` holds each handler until it settles, which can be after its client has disconnected. */
+export function createExpressApp(
+    context: ServerContext,
+    pendingHandlers: Set<Promise<unknown>>,
+): Express {
     const { config, logger, modules } = context;
     const app = express();
     app.disable('x-powered-by')
@@ -32,10 +36,10 @@ export function createExpressApp(context: ServerContext): Express {
         app[route.method.toLowerCase() as Lowercase<Route['method']>](
             route.path,
             async (request, response) => {
-                const body = await route.handleRequest(
-                    context,
-                    request,
-                    response,
+                const handler = route.handleRequest(context, request, response);
+                pendingHandlers.add(handler);
+                const body = await handler.finally(() =>
+                    pendingHandlers.delete(handler),
                 );
                 if (response.headersSent) return;
                 if (body === undefined) response.status(204).end();

@@ -79,7 +79,7 @@ export function readIdempotencyKey(request: Request): string {
     })['Idempotency-Key'];
 }
 
-export function readCircleId(request: Request): string {
+function readCircleId(request: Request): string {
     const circleId = String(request.params.circleId).toLowerCase();
     if (!isUuid(circleId)) throw createCircleAccessError(circleId);
     return circleId;
@@ -87,13 +87,6 @@ export function readCircleId(request: Request): string {
 
 function readBearerToken(request: Request): string | undefined {
     return /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
-}
-
-export function authenticateRequest(
-    context: ServerContext,
-    request: Request,
-): Promise<Session> {
-    return authenticateToken(context, readBearerToken(request));
 }
 
 /**
@@ -148,7 +141,10 @@ export function defineUserRoute<Input extends object>({
         ...route,
         access: 'user',
         async handleRequest(context, request, response) {
-            const session = await authenticateRequest(context, request);
+            const session = await authenticateToken(
+                context,
+                readBearerToken(request),
+            );
             return handle({
                 context,
                 request,

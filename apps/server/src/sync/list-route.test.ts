@@ -1,5 +1,7 @@
+import { buildShiftInput } from '@marva/domain/testing/payroll-fixtures';
 import { vitalDeletion } from '@marva/domain/vitals/mutations';
 import { expect, test } from 'vitest';
+import { createCaregiver, postRecord } from '../testing/payroll-api';
 import { storeReadings } from '../testing/readings';
 import { setUpTestServer } from '../testing/server-suite';
 import { requireSuccess } from '../testing/test-server';
@@ -94,4 +96,46 @@ test.each([
         status: 422,
         body: { error: { details: { issues: [{ path }] } } },
     });
+});
+
+test('dates select and order leave and a running shift, which have no sort key', async () => {
+    const circle = await server.createCircle();
+    const caregiverId = await createCaregiver(circle);
+    const [running, leave, work, ...others] = [
+        ['2027-01-07 08:00', '2027-01-07 09:00', 'regular'],
+        ['2027-01-05 00:00', '2027-01-06 00:00', 'leave'],
+        ['2027-01-04 08:00', '2027-01-04 16:00', 'regular'],
+        ['2026-12-31 00:00', '2027-01-01 00:00', 'leave'],
+        ['2027-02-01 00:00', '2027-02-02 00:00', 'leave'],
+    ].map((values) => buildShiftInput(caregiverId, ...values));
+    await postRecord(circle.admin, '/shifts/start', running);
+    for (const shift of [leave, work, ...others])
+        await postRecord(circle.admin, '/shifts', shift);
+
+    const path = '/shifts?from=2027-01-01&to=2027-01-31&limit=2';
+    const { body } = await circle.admin.sendCircleRequest('GET', path);
+    const nextItems = await circle.admin.listItems(
+        `${path}&cursor=${body.nextCursor ?? ''}`,
+    );
+    expect([...body.items, ...nextItems].map(({ id }) => id)).toEqual([
+        running.id,
+        leave.id,
+        work.id,
+    ]);
+});
+
+test('a cursor reveals no record that the member may not read', async () => {
+    const circle = await server.createCircle();
+    const caregiverId = await createCaregiver(circle, { userId: null });
+    for (const date of ['2027-01-04', '2027-01-05'])
+        await postRecord(
+            circle.admin,
+            '/shifts',
+            buildShiftInput(caregiverId, `${date} 08:00`, `${date} 16:00`),
+        );
+    const { body } = await circle.caregiver.sendCircleRequest(
+        'GET',
+        '/shifts?limit=1',
+    );
+    expect(body).toEqual({ items: [], nextCursor: null });
 });

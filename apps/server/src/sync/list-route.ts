@@ -1,8 +1,8 @@
 import { createValidationError } from '@marva/domain/errors';
 import {
-    canReadRecord,
     getRecordDefinition,
     getSortKey,
+    getSortKeyBounds,
     type AnyRecord,
     type RecordType,
 } from '@marva/domain/sync/records';
@@ -15,7 +15,7 @@ import {
     createTextField,
 } from '@marva/domain/validation/fields';
 import { sql } from 'kysely';
-import { cursorField, decodeCursor, encodeCursor } from '../http/cursor';
+import { buildListPage, cursorField, decodeCursor } from '../http/cursor';
 import { defineCircleRoute, type Route } from '../http/route';
 import { buildRecordQuery } from './record-store';
 
@@ -25,7 +25,7 @@ export const listCursorSchema = createObjectSchema({
     sortKey: createStringField(),
     id: createIdField(),
 });
-export const limitField = createStringField()
+const limitField = createStringField()
     .test(
         createRule<string>(
             'invalid',
@@ -34,6 +34,16 @@ export const limitField = createStringField()
         ),
     )
     .optional();
+
+export const dateRangeFields = {
+    from: createDateField().optional(),
+    to: createDateField().optional(),
+};
+export const listQueryFields = {
+    ...dateRangeFields,
+    limit: limitField,
+    cursor: cursorField,
+};
 
 export function assertDateRange({
     from,
@@ -51,11 +61,14 @@ export function assertDateRange({
     }
 }
 
-function encodeListCursor(type: RecordType, record: AnyRecord): string {
-    return encodeCursor({
-        sortKey: getSortKey(type, record) ?? '',
+function getListPosition(type: RecordType, record: AnyRecord): object {
+    const listField = getRecordDefinition(type).history?.listField;
+    return {
+        sortKey: listField
+            ? Reflect.get(record, listField)
+            : (getSortKey(type, record) ?? ''),
         id: record.id,
-    });
+    };
 }
 
 /** Defines the list route of `type`: live records, newest first. */
@@ -69,31 +82,36 @@ export function defineListRoute(type: RecordType, path: string): Route {
     const filterFields = Object.fromEntries(
         listFilters.map((field) => [field, createTextField(100).optional()]),
     );
+    const dateKey = history?.listField
+        ? sql<string>`(data->>${sql.lit(history.listField)}) COLLATE "C"`
+        : sql<string>`sort_key`;
+    const sortKey = sql<string>`coalesce(${dateKey}, '')`;
     return defineCircleRoute({
         method: 'GET',
         path,
         permission: readPermission,
         schema: createObjectSchema({
             ...filterFields,
-            from: createDateField().optional(),
-            to: createDateField().optional(),
-            limit: limitField,
-            cursor: cursorField,
+            ...listQueryFields,
         }),
         async handle({ context, input, access, response }) {
             const { from, to, limit, cursor, ...where } = input;
             assertDateRange(input);
             const pageSize = Number(limit ?? MAX_PAGE_SIZE);
-            const sortKey = sql<string>`coalesce(sort_key, '')`;
-            let query = buildRecordQuery(context.db, access, {
-                type,
-                where,
-                ...(history && { from, to }),
-            })
+
+            let query = buildRecordQuery(context.db, access, { type, where })
                 .select('data')
                 .orderBy(sortKey, 'desc')
-                .orderBy('id', 'desc')
-                .limit(pageSize + 1);
+                .orderBy('id', 'desc');
+            // A read rule applies before paging, or the cursor would reveal a record that the member may not read.
+            if (!canRead) query = query.limit(pageSize + 1);
+            const { start, end } = getSortKeyBounds(
+                type,
+                history ? { from, to } : {},
+                access.timezone,
+            );
+            if (start) query = query.where(dateKey, '>=', start);
+            if (end) query = query.where(dateKey, '<', end);
             if (cursor) {
                 const position = decodeCursor(listCursorSchema, cursor);
                 query = query.where(
@@ -107,23 +125,16 @@ export function defineListRoute(type: RecordType, path: string): Route {
             }>`SELECT string_agg(data::text, chr(10)) AS lines FROM ${query} AS page`.execute(
                 context.db,
             );
-            const lines = rows[0]?.lines?.split('\n') ?? [];
-            const lastLine =
-                lines.length > pageSize ? lines[pageSize - 1] : undefined;
-            const nextCursor = lastLine
-                ? encodeListCursor(type, JSON.parse(lastLine) as AnyRecord)
-                : null;
-            const items = lines
-                .slice(0, pageSize)
-                .filter(
-                    (json) =>
-                        !canRead ||
-                        canReadRecord(
-                            access.member,
-                            type,
-                            JSON.parse(json) as AnyRecord,
-                        ),
-                );
+            const lines = (rows[0]?.lines?.split('\n') ?? []).filter(
+                (json) =>
+                    !canRead ||
+                    canRead(access.member, JSON.parse(json) as AnyRecord),
+            );
+            const { items, nextCursor } = buildListPage(
+                lines,
+                pageSize,
+                (json) => getListPosition(type, JSON.parse(json) as AnyRecord),
+            );
             response
                 .type('json')
                 .send(

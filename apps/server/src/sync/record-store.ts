@@ -10,8 +10,9 @@ import {
     type RecordType,
 } from '@marva/domain/sync/records';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../db/database';
-import type { RecordKey, Tables } from '../db/tables';
+import type { Tables } from '../db/tables';
 
 /** The circle that a read addresses. */
 export interface CircleReference {
@@ -69,19 +70,20 @@ export function buildRecordQuery(
     return builder.where(sql<boolean>`NOT is_deleted`);
 }
 
-/** The answer to a query by id, read ahead under the same lock. */
-export interface PrefetchedRead extends RecordKey {
+/** The answer to `query`, read ahead under the same lock. */
+export interface PrefetchedRead {
+    query: RecordQuery;
     rows: StoredRecord[];
 }
 
-/** Selects the `PrefetchedRead` of one record as a JSON value. */
+/** Selects the `PrefetchedRead` of one record, or without `id` of all live records of `type`, as a JSON value. */
 export function buildPrefetchQuery(
     circleId: string,
-    { type, id }: RecordKey,
+    { type, id }: Pick<RecordQuery, 'type' | 'id'>,
 ): RawBuilder<PrefetchedRead> {
-    return sql`json_build_object('type', ${sql.lit(type)}, 'id', ${id}::uuid, 'rows', ARRAY(
-        SELECT json_build_object('record', data, 'isDeleted', is_deleted) FROM records
-        WHERE circle_id = ${circleId} AND type = ${sql.lit(type)} AND id = ${id}
+    return sql`json_build_object('query', ${JSON.stringify({ type, id })}::json, 'rows', ARRAY(
+        SELECT json_build_object('record', data, 'isDeleted', is_deleted)
+        FROM records WHERE circle_id = ${circleId} AND type = ${sql.lit(type)} AND ${id ? sql`id = ${id}` : sql`NOT is_deleted`}
     ))`;
 }
 
@@ -96,7 +98,7 @@ export async function runReader<Result>(
     while (!step.done) {
         const query = step.value;
         const rows: StoredRecord[] =
-            prefetched?.type === query.type && prefetched.id === query.id
+            prefetched && isDeepStrictEqual(prefetched.query, query)
                 ? prefetched.rows
                 : await buildRecordQuery(db, circle, query)
                       .select(['data as record', 'is_deleted as isDeleted'])

@@ -1,3 +1,5 @@
+import { DomainError } from '@marva/domain/errors';
+import { assertPermission, type Permission } from '@marva/domain/permissions';
 import type { MutationOutcome, RecordWrite } from '@marva/domain/sync/mutation';
 import type { RecordReader } from '@marva/domain/sync/reads';
 import { getSortKey } from '@marva/domain/sync/records';
@@ -6,7 +8,11 @@ import { sql, type RawBuilder } from 'kysely';
 import { randomInt } from 'node:crypto';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
-import { createCircleAccessError } from './circle-access';
+import {
+    createCircleAccessError,
+    loadCircleAccess,
+    type CircleAccess,
+} from './circle-access';
 import type { CommitId } from './feed-cursor';
 import { sendPushMessages, storeNotification } from './notification-store';
 import {
@@ -103,6 +109,30 @@ export async function withCircleLock<Result, Row = never>(
     return result;
 }
 
+/** As `withCircleLock`, after checking `permission` again: the member may have been demoted or removed while the request waited. */
+export function withMemberLock<Result>(
+    context: ServerContext,
+    { circleId, member }: CircleAccess,
+    permission: Permission,
+    action: (transaction: CircleTransaction) => Promise<Result>,
+): Promise<Result> {
+    return withCircleLock(context, circleId, async (transaction) => {
+        const access = await loadCircleAccess(
+            transaction.db,
+            circleId,
+            member.id,
+        );
+        assertPermission(access.member.role, permission);
+        return action(transaction);
+    });
+}
+
+/** The rejection handler of a write that has no caller to refuse: there, `no_access` means that the circle was deleted. */
+export function ignoreDeletedCircle(error: unknown): void {
+    if (!(error instanceof DomainError && error.code === 'no_access'))
+        throw error;
+}
+
 /** Stamps and stores `outcome` as the circle's next version. Call it at most once per transaction. */
 export async function storeOutcome(
     context: ServerContext,
@@ -164,7 +194,7 @@ export async function storeOutcome(
     return { version, nonce, rows };
 }
 
-/** The write path of jobs and online-only routes: runs a domain reader under the circle's lock and stores its outcome, if it has one. */
+/** The write path of jobs and online-only routes: runs a domain reader under the circle's lock and stores its outcome. Skips a deleted circle. */
 export async function writeCircle(
     context: ServerContext,
     circleId: string,
@@ -174,7 +204,7 @@ export async function writeCircle(
 ): Promise<void> {
     await withCircleLock(context, circleId, (transaction) =>
         applyReader(context, transaction, createReader),
-    );
+    ).catch(ignoreDeletedCircle);
 }
 
 /** The body of `writeCircle`, for a caller that already holds the lock. */

@@ -40,7 +40,8 @@ export const addPayslipExpense = defineMutation({
         const payslip = yield* requireRecord('payslip', id);
         const { caregiverId, month, totalCost } = payslip;
         const expenseId = getPayslipExpenseId(payslip);
-        if (yield* findRecord('expense', expenseId)) return NO_WRITES;
+        if ((yield* findRecord('expense', expenseId))?.payslipId)
+            return NO_WRITES;
 
         const status = getPayslipStatus(
             payslip,
@@ -78,7 +79,8 @@ export function* updatePayslipExpense(
         'expense',
         getPayslipExpenseId(correction),
     );
-    if (!stored) return [];
+    // Family members read expenses and can choose their ids, so only one that an admin created from a payslip follows it.
+    if (!stored?.record.payslipId) return [];
     if (correction.totalCost === 0)
         return [deleteRecord('expense', stored.record)];
     const record = {

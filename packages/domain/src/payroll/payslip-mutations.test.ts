@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
-import { expenseDeletion } from '../expenses/mutations';
+import { addExpense, expenseDeletion } from '../expenses/mutations';
 import { createPayrollCircle } from '../testing/payroll-circle';
 import { editCaregiver } from './caregiver-mutations';
 import { addPayslipExpense } from './payslip-expense';
 import {
     getMonthToPay,
+    getPayslipExpenseId,
     getPayslipStatus,
     hasWorkTimeChanged,
     listQuarterTotals,
@@ -201,4 +202,62 @@ test('replaceAdjustment appends, replaces or removes one item', () => {
     ]);
     expect(replaceAdjustment([TRAVEL, bonus], TRAVEL)).toEqual([bonus]);
     expect(replaceAdjustment([TRAVEL], bonus)).toEqual([TRAVEL]);
+});
+
+test.each([
+    [['2026-12-14 18:00', '2026-12-15 19:00'], 1],
+    [['2026-12-14 18:00', '2026-12-15 00:00', '2026-12-15 19:00'], 1],
+    [
+        [
+            '2026-12-14 18:00',
+            '2026-12-15 00:00',
+            '2026-12-16 00:00',
+            '2026-12-16 19:00',
+        ],
+        2,
+    ],
+    [
+        [
+            '2026-12-30 00:00',
+            '2026-12-31 00:00',
+            '2027-01-01 00:00',
+            '2027-01-02 00:00',
+        ],
+        2,
+    ],
+])(
+    'consecutive holiday shifts with the bounds %j count as %i days in December',
+    (bounds, expectedDayCount) => {
+        const circle = createMonthlyCircle({
+            premiumUnit: 'day',
+            holidayRate: 400,
+        });
+        bounds
+            .slice(1)
+            .forEach((end, index) =>
+                circle.addApprovedShift(bounds[index], end, 'holiday'),
+            );
+        expect(circle.addDraft('2026-12').gross).toBe(
+            6000 + 400 * expectedDayCount,
+        );
+    },
+);
+
+test('finalizing changes no expense that the admin did not create from a payslip', () => {
+    const circle = createMonthlyCircle();
+    const id = getPayslipExpenseId({
+        caregiverId: circle.caregiverId,
+        month: '2026-12',
+    });
+    circle.applyMutation('family', addExpense, {
+        id,
+        amount: 1,
+        category: 'other',
+        date: '2027-01-01',
+    });
+    circle.addFinal('2026-12');
+    expect(circle.getRecord('expense', id)).toMatchObject({
+        amount: 1,
+        payslipId: null,
+    });
 });

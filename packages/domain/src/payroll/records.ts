@@ -170,6 +170,7 @@ export const payrollRecords = {
         listFilters: ['caregiverId', 'kind', 'state'],
         history: {
             keyType: 'instant',
+            listField: 'start',
             // The leave balance needs every leave record, and a running shift must stay reachable.
             getSortKey: (shift) =>
                 shift.kind === 'leave' || shift.end === null

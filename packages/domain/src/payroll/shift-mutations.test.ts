@@ -6,7 +6,7 @@ import {
     buildShiftInput,
 } from '../testing/payroll-fixtures';
 import { addMinutes } from '../time/zoned-time';
-import { addCaregiver } from './caregiver-mutations';
+import { addCaregiver, editCaregiver } from './caregiver-mutations';
 import { approveShift, approveShifts, rejectShift } from './review-mutations';
 import {
     editShift,
@@ -168,4 +168,21 @@ test('a caregiver cannot approve, delete an approved shift, or write the shifts 
         circle.applyMutation('caregiver', mutation, input),
     );
     expect(outcomes.map(getErrorCode)).toEqual(Array(6).fill('no_access'));
+});
+
+test('a new note on leave retains its dates after a change of the rest day', () => {
+    const circle = createPayrollCircle();
+    const { id } = circle.addShift(
+        '2027-01-03 00:00',
+        '2027-01-05 00:00',
+        'leave',
+    );
+    circle.requireMutation(editCaregiver, {
+        id: circle.caregiverId,
+        restWeekday: 0,
+    });
+    expect(
+        circle.requireMutation(editShift, { id, note: 'Flight home' })
+            .leaveDates,
+    ).toEqual(['2027-01-03', '2027-01-04']);
 });

@@ -150,6 +150,8 @@ export const editShift = defineMutation({
             reviewedBy: null,
             reviewedAt: null,
         };
+        if (isDeepEqual(edited, { ...previous, note: edited.note }))
+            return { writes: [putRecord('shift', shift)] };
         return yield* writeShift(shift, restWeekday, timezone);
     },
 });

@@ -22,6 +22,7 @@ import {
     getMonthInterval,
     MAX_SHIFT_DAYS,
     MINUTES_PER_DAY,
+    type ClosedInterval,
     type DateSpan,
 } from './shift-time';
 
@@ -83,6 +84,22 @@ function toRestDate(date: LocalDate, restWeekday: number): LocalDate {
     );
 }
 
+/** Joins each shift that is shorter than a day with the one that starts at its end, so a split at midnight adds no paid day. */
+function joinConsecutiveShifts(shifts: readonly Shift[]): ClosedInterval[] {
+    const intervals: ClosedInterval[] = [];
+    for (const { start, end } of sortBy(shifts, (shift) => shift.start)) {
+        const previous = intervals.at(-1);
+        if (!end) continue;
+        if (
+            previous?.end === start &&
+            countElapsedMinutes(previous) < MINUTES_PER_DAY
+        )
+            previous.end = end;
+        else intervals.push({ start, end });
+    }
+    return intervals;
+}
+
 /**
  * Counts the approved rest days or holidays that start in `period`, a `YYYY` or `YYYY-MM` prefix.
  * The shifts of one such day are summed and rounded to whole days, at least one.
@@ -101,12 +118,11 @@ export function countPremiumDays(
         timezone: string;
     },
 ): number {
-    const entries = sortBy(
+    const entries = joinConsecutiveShifts(
         shifts.filter((shift) => shift.kind === kind && isApproved(shift)),
-        (shift) => shift.start,
-    ).map(({ start, end }) => ({
-        date: toLocalDate(start, timezone),
-        minutes: countElapsedMinutes({ start, end: end ?? start }),
+    ).map((interval) => ({
+        date: toLocalDate(interval.start, timezone),
+        minutes: countElapsedMinutes(interval),
     }));
     const groups = groupBy(entries, ({ date }) =>
         kind === 'restDay' ? toRestDate(date, restWeekday) : date,

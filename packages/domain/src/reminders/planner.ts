@@ -11,7 +11,7 @@ import { addMinutes, type Instant } from '../time/zoned-time';
 import type { Reminder, ReminderSource } from './reminder';
 
 /** iOS keeps no more pending notifications than this. */
-export const MAX_REMINDER_COUNT = 64;
+const MAX_REMINDER_COUNT = 64;
 const DOSE_HORIZON_DAYS = 14;
 const EVENT_HORIZON_DAYS = 60;
 

@@ -29,6 +29,8 @@ export interface RecordDefinition<Value extends { id: string }> {
         keyType: 'instant' | 'date';
         /** Returns the record's instant or local date; null keeps it cached regardless of age. */
         getSortKey(record: Value): string | null;
+        /** The field by which the list route selects and orders, for a type whose sort key can be null. */
+        listField?: string;
         /** The newest record for each value of this field is cached regardless of age. */
         latestBy?: string;
     };

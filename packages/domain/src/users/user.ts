@@ -16,7 +16,7 @@ import {
 } from '../validation/fields';
 
 export const MAX_NAME_LENGTH = 100;
-export const IDENTITY_PROVIDERS = ['apple', 'google'] as const;
+const IDENTITY_PROVIDERS = ['apple', 'google'] as const;
 export type IdentityProviderName = (typeof IDENTITY_PROVIDERS)[number];
 
 export interface User {
@@ -43,7 +43,7 @@ export const signInSchema = createObjectSchema({
     /** Apple only: exchanged for the refresh token that account deletion revokes. */
     authorizationCode: createOptionalTextField(1024),
     displayName: createOptionalTextField(MAX_NAME_LENGTH),
-    locale: createEnumField(LOCALES).optional(),
+    locale: createEnumField(LOCALES).nullable().optional(),
 });
 export type SignInInput = InferType<typeof signInSchema>;
 

@@ -65,9 +65,10 @@ describe('addVital', () => {
         expect(
             listIssueCodes({ type: 'weight', value1: 150, unit: 'lb' }),
         ).toEqual(['unit:invalid']);
-        expect(
-            listIssueCodes({ type: 'temp', value1: 36.6, unit: 'c' }),
-        ).toEqual([]);
+        for (const unit of ['c', '℃'])
+            expect(
+                listIssueCodes({ type: 'temp', value1: 36.6, unit }),
+            ).toEqual([]);
     });
 
     test('stores the pulse of a pressure as its own reading, once', () => {

@@ -15,7 +15,7 @@ export const VITAL_RANGES: Record<VitalType, ValueRange> = {
     spo2: { min: 50, max: 100 },
     weight: { min: 1, max: 300 },
 };
-export const DIASTOLIC_RANGE: ValueRange = { min: 30, max: 160 };
+const DIASTOLIC_RANGE: ValueRange = { min: 30, max: 160 };
 
 export const VITAL_UNITS: Record<VitalType, string> = {
     bp: 'mmHg',
@@ -115,7 +115,7 @@ export function assertUnit(
     unit: string | null | undefined,
 ): void {
     const normalizeUnit = (text: string): string =>
-        text.replace(/[°\s]/g, '').toLowerCase();
+        text.normalize('NFKC').replace(/[°\s]/g, '').toLowerCase();
     if (unit && normalizeUnit(unit) !== normalizeUnit(VITAL_UNITS[type])) {
         throw createValidationError({
             path: 'unit',

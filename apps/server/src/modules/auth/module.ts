@@ -66,7 +66,7 @@ const signInRoute = definePublicRoute({
                     // The provider's name only fills an empty one: the user may have edited it.
                     display_name: sql`coalesce(nullif(users.display_name, ''), excluded.display_name)`,
                     provider_grant: sql`coalesce(excluded.provider_grant, users.provider_grant)`,
-                    locale: input.locale,
+                    locale: input.locale ?? undefined,
                 }),
             )
             .returning(USER_COLUMNS)

@@ -4,17 +4,14 @@ import {
 } from '@marva/domain/calendar/occurrences';
 import type { CalendarEvent } from '@marva/domain/calendar/records';
 import type { ListPage } from '@marva/domain/sync/records';
-import {
-    createDateField,
-    createObjectSchema,
-} from '@marva/domain/validation/fields';
+import { createObjectSchema } from '@marva/domain/validation/fields';
 import { sql } from 'kysely';
-import { cursorField, decodeCursor, encodeCursor } from '../../http/cursor';
+import { buildListPage, decodeCursor } from '../../http/cursor';
 import { defineCircleRoute } from '../../http/route';
 import {
     assertDateRange,
-    limitField,
     listCursorSchema,
+    listQueryFields,
     MAX_PAGE_SIZE,
 } from '../../sync/list-route';
 import { buildRecordQuery } from '../../sync/record-store';
@@ -24,12 +21,7 @@ export const listEventsRoute = defineCircleRoute({
     method: 'GET',
     path: '/events',
     permission: 'care.read',
-    schema: createObjectSchema({
-        from: createDateField().optional(),
-        to: createDateField().optional(),
-        limit: limitField,
-        cursor: cursorField,
-    }),
+    schema: createObjectSchema(listQueryFields),
     async handle({ context, input, access }): Promise<ListPage<CalendarEvent>> {
         const { from, to, limit, cursor } = input;
         assertDateRange(input);
@@ -57,13 +49,16 @@ export const listEventsRoute = defineCircleRoute({
                     !(from ?? to) ||
                     hasOccurrenceIn(event, input, access.timezone),
             );
-        const page = events.slice(0, Number(limit ?? MAX_PAGE_SIZE));
-        const lastEvent = events.length > page.length ? page.at(-1) : undefined;
+        const page = buildListPage(
+            events,
+            Number(limit ?? MAX_PAGE_SIZE),
+            (event) => ({ sortKey: event.start, id: event.id }),
+        );
         return {
-            items: page.map((event) => convertTimezone(event, access.timezone)),
-            nextCursor: lastEvent
-                ? encodeCursor({ sortKey: lastEvent.start, id: lastEvent.id })
-                : null,
+            ...page,
+            items: page.items.map((event) =>
+                convertTimezone(event, access.timezone),
+            ),
         };
     },
 });

@@ -21,7 +21,7 @@ import type { ServerContext } from '../../context';
 import { defineCircleRoute, definePublicRoute } from '../../http/route';
 import { loadCircleAccess, type CircleAccess } from '../../sync/circle-access';
 import { runReader } from '../../sync/record-store';
-import type { CircleWriteHook } from '../../sync/write-circle';
+import { withMemberLock, type CircleWriteHook } from '../../sync/write-circle';
 
 declare module '../../db/tables' {
     interface Tables {
@@ -72,15 +72,23 @@ export const feedRoutes = [
         ...subscriptionRoute,
         method: 'POST',
         async handle({ context, access }) {
-            await context.db
-                .insertInto('calendar_feeds')
-                .values({
-                    token: randomBytes(TOKEN_BYTE_COUNT).toString('base64url'),
-                    circle_id: access.circleId,
-                    user_id: access.member.id,
-                })
-                .onConflict((conflict) => conflict.doNothing())
-                .execute();
+            await withMemberLock(
+                context,
+                access,
+                subscriptionRoute.permission,
+                ({ db }) =>
+                    db
+                        .insertInto('calendar_feeds')
+                        .values({
+                            token: randomBytes(TOKEN_BYTE_COUNT).toString(
+                                'base64url',
+                            ),
+                            circle_id: access.circleId,
+                            user_id: access.member.id,
+                        })
+                        .onConflict((conflict) => conflict.doNothing())
+                        .execute(),
+            );
             return readSubscription(context, access);
         },
     }),

@@ -12,7 +12,7 @@ import {
 } from '@marva/domain/validation/fields';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
-import { decodeCursor, encodeCursor } from '../../http/cursor';
+import { buildListPage, decodeCursor } from '../../http/cursor';
 import { createChatAccessError } from './chat-access';
 import { requireExpertTopics } from './experts';
 
@@ -40,13 +40,10 @@ function buildPageClause(
 }
 
 function toPage<Chat extends WaitingChat>(chats: Chat[]): ListPage<Chat> {
-    const lastChat = chats.length > PAGE_SIZE && chats[PAGE_SIZE - 1];
-    return {
-        items: chats.slice(0, PAGE_SIZE),
-        nextCursor: lastChat
-            ? encodeCursor({ openedAt: lastChat.openedAt, id: lastChat.id })
-            : null,
-    };
+    return buildListPage(chats, PAGE_SIZE, ({ openedAt, id }) => ({
+        openedAt,
+        id,
+    }));
 }
 
 /** Selects, as `userId` sees them, the sessions in which they take part that satisfy `clause`. */

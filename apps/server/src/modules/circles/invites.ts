@@ -13,6 +13,10 @@ import { emptySchema } from '@marva/domain/validation/fields';
 import { randomInt } from 'node:crypto';
 import type { Database } from '../../db/database';
 import { defineCircleRoute, readIdempotencyKey } from '../../http/route';
+import {
+    withMemberLock,
+    type CircleTransaction,
+} from '../../sync/write-circle';
 
 declare module '../../db/tables' {
     interface Tables {
@@ -81,42 +85,39 @@ export const listInvitesRoute = defineCircleRoute({
     },
 });
 
-/** A circle has one code per role, so a new code retires the previous one. */
+/** A circle has one code per role, so a new code retires the previous one. A repeated `idempotencyKey` returns the same code. */
+async function replaceInvite(
+    { db, circleId, now }: CircleTransaction,
+    role: InviteRole,
+    idempotencyKey: string,
+): Promise<Invite | undefined> {
+    const values = {
+        code: generateInviteCode(),
+        expires_at: addMinutes(now, INVITE_LIFETIME_DAYS * 24 * 60),
+        idempotency_key: idempotencyKey,
+    };
+    await db
+        .insertInto('invites')
+        .values({ circle_id: circleId, role, ...values })
+        .onConflict((conflict) =>
+            conflict
+                .columns(['circle_id', 'role'])
+                .doUpdateSet(values)
+                .where('invites.idempotency_key', '<>', idempotencyKey),
+        )
+        .execute();
+    return (await listInvites(db, circleId)).find(
+        (invite) => invite.role === role,
+    );
+}
+
 export const createInviteRoute = defineCircleRoute({
     method: 'POST',
     path: '/invites',
     permission: 'circle.manage',
     schema: inviteSchema,
-    async handle({
-        context: { db, clock },
-        input: { role },
-        access: { circleId },
-        request,
-    }) {
-        const values = {
-            code: generateInviteCode(),
-            expires_at: addMinutes(
-                clock.getNow(),
-                INVITE_LIFETIME_DAYS * 24 * 60,
-            ),
-            idempotency_key: readIdempotencyKey(request),
-        };
-        await db
-            .insertInto('invites')
-            .values({ circle_id: circleId, role, ...values })
-            .onConflict((conflict) =>
-                conflict
-                    .columns(['circle_id', 'role'])
-                    .doUpdateSet(values)
-                    .where(
-                        'invites.idempotency_key',
-                        '<>',
-                        values.idempotency_key,
-                    ),
-            )
-            .execute();
-        return (await listInvites(db, circleId)).find(
-            (invite) => invite.role === role,
-        );
-    },
+    handle: ({ context, input, access, request }) =>
+        withMemberLock(context, access, 'circle.manage', (transaction) =>
+            replaceInvite(transaction, input.role, readIdempotencyKey(request)),
+        ),
 });

@@ -46,6 +46,8 @@ export async function readUploadedFile(
     request: Request,
     response: Response,
 ): Promise<Buffer> {
+    // multer never settles for a request that was aborted before it started reading.
+    if (request.destroyed) refuseBody();
     await parseMultipartBody(request, response).catch((error: unknown) => {
         if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')
             throw new DomainError(

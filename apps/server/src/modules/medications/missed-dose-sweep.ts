@@ -1,13 +1,18 @@
-import { DomainError } from '@marva/domain/errors';
 import { getDeadline } from '@marva/domain/medications/doses';
 import { markMissedDoses } from '@marva/domain/medications/missed-doses';
 import type { DoseEvent, Medication } from '@marva/domain/medications/records';
 import type { RecordWrite } from '@marva/domain/sync/mutation';
-import type { Instant } from '@marva/domain/time/zoned-time';
-import { sql } from 'kysely';
+import { fromEpochMs, type Instant } from '@marva/domain/time/zoned-time';
+import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../../context';
-import { runReader } from '../../sync/record-store';
+import { processDueRows } from '../../jobs/due-rows';
 import {
+    buildPrefetchQuery,
+    runReader,
+    type PrefetchedRead,
+} from '../../sync/record-store';
+import {
+    ignoreDeletedCircle,
     storeOutcome,
     withCircleLock,
     type CircleTransaction,
@@ -42,24 +47,37 @@ export const scheduleDoseCheck: CircleWriteHook = async (
     `.execute(db);
 };
 
+interface DueCheck {
+    dueAt: string | null;
+    timezone: string;
+    medications: PrefetchedRead;
+}
+
+/** `dueAt` is outdated if another sweep has just checked the circle without a commit; repeating that check changes nothing. */
+function buildCheckQuery(circleId: string): RawBuilder<DueCheck> {
+    return sql`
+        SELECT due_at AS "dueAt", data->>'timezone' AS timezone, ${buildPrefetchQuery(circleId, { type: 'medication' })} AS medications
+        FROM dose_checks JOIN circle_profiles USING (circle_id)
+        WHERE circle_id = ${circleId}
+    `;
+}
+
 async function checkCircle(
     context: ServerContext,
     transaction: CircleTransaction,
+    check: DueCheck | null,
 ): Promise<void> {
     const { db, circleId, now } = transaction;
-    // Read again under the lock: another instance may have completed this check.
-    const { rows } = await sql<{ dueAt: Instant; timezone: string }>`
-        SELECT due_at AS "dueAt", data->>'timezone' AS timezone
-        FROM dose_checks JOIN circle_profiles USING (circle_id)
-        WHERE circle_id = ${circleId} AND due_at <= ${now}
-    `.execute(db);
-    if (!rows[0]) return;
+    // JSON carries a timestamp with the offset of the database session.
+    const dueAt = check?.dueAt && fromEpochMs(Date.parse(check.dueAt));
+    if (!dueAt || dueAt > now) return;
 
-    const circle = { circleId, now, timezone: rows[0].timezone };
+    const circle = { circleId, now, timezone: check.timezone };
     const outcome = await runReader(
         db,
         circle,
-        markMissedDoses(rows[0].dueAt, circle),
+        markMissedDoses(dueAt, circle),
+        check.medications,
     );
     if (outcome.writes.length > 0)
         await storeOutcome(context, transaction, outcome);
@@ -70,36 +88,20 @@ async function checkCircle(
         .execute();
 }
 
-/** Checks every due circle, on at most half of the connection pool. A failed circle stays due and does not stop the others. */
+/** Checks every due circle. A failed circle stays due. */
 export async function sweepMissedDoses(context: ServerContext): Promise<void> {
     const dueRows = await context.db
         .selectFrom('dose_checks')
-        .select('circle_id')
+        .select('circle_id as circleId')
         .where('due_at', '<=', context.clock.getNow())
         .orderBy('due_at')
         .execute();
-    const rowIterator = dueRows.values();
-    const errors: unknown[] = [];
-    const runWorker = async (): Promise<void> => {
-        for (const { circle_id: circleId } of rowIterator) {
-            await withCircleLock(context, circleId, (transaction) =>
-                checkCircle(context, transaction),
-            ).catch((error: unknown) => {
-                const isCircleDeleted =
-                    error instanceof DomainError && error.code === 'no_access';
-                if (!isCircleDeleted) errors.push(error);
-            });
-        }
-    };
-    await Promise.all(
-        Array.from(
-            { length: Math.ceil(context.config.databasePoolSize / 2) },
-            runWorker,
-        ),
+    await processDueRows(context, dueRows, ({ circleId }) =>
+        withCircleLock(
+            context,
+            circleId,
+            (transaction, check) => checkCircle(context, transaction, check),
+            { initialQuery: buildCheckQuery(circleId) },
+        ).catch(ignoreDeletedCircle),
     );
-    if (errors.length > 0)
-        throw new AggregateError(
-            errors,
-            `the missed-dose check failed in ${errors.length} circles`,
-        );
 }

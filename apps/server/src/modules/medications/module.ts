@@ -3,13 +3,12 @@ import { readDoses } from '@marva/domain/medications/doses';
 import { countDaysBetween } from '@marva/domain/time/local-date';
 import { toLocalDate } from '@marva/domain/time/zoned-time';
 import {
-    createDateField,
     createIdField,
     createObjectSchema,
 } from '@marva/domain/validation/fields';
 import type { ServerModule } from '../../context';
 import { defineCircleRoute } from '../../http/route';
-import { assertDateRange } from '../../sync/list-route';
+import { assertDateRange, dateRangeFields } from '../../sync/list-route';
 import { runReader } from '../../sync/record-store';
 import { scheduleDoseCheck, sweepMissedDoses } from './missed-dose-sweep';
 
@@ -20,8 +19,7 @@ const listDosesRoute = defineCircleRoute({
     path: '/dose-events',
     permission: 'care.read',
     schema: createObjectSchema({
-        from: createDateField().optional(),
-        to: createDateField().optional(),
+        ...dateRangeFields,
         medicationId: createIdField().optional(),
     }),
     async handle({ context, input, access }) {

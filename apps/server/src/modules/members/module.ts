@@ -3,14 +3,12 @@ import {
     circleDeletionSchema,
 } from '@marva/domain/members/circle-deletion';
 import { listExposedInviteRoles } from '@marva/domain/members/rules';
-import { assertPermission } from '@marva/domain/permissions';
 import { requireRecord } from '@marva/domain/sync/reads';
 import type { ServerModule } from '../../context';
 import { defineCircleRoute } from '../../http/route';
-import { loadCircleAccess } from '../../sync/circle-access';
 import { runReader } from '../../sync/record-store';
 import { getCircleRoom } from '../../sync/rooms';
-import { withCircleLock } from '../../sync/write-circle';
+import { withMemberLock } from '../../sync/write-circle';
 import { deleteUnreferencedReceipts } from '../expenses/receipt-files';
 import { deleteAccountRoute } from './account-deletion';
 import { revokeDueGrants } from './grant-revocations';
@@ -20,15 +18,14 @@ const deleteCircleRoute = defineCircleRoute({
     path: '',
     permission: 'circle.manage',
     schema: circleDeletionSchema,
-    async handle({ context, input, access: { circleId, member } }) {
-        const version = await withCircleLock(
+    async handle({ context, input, access }) {
+        const { circleId } = access;
+        const version = await withMemberLock(
             context,
-            circleId,
+            access,
+            'circle.manage',
             async (transaction) => {
                 const { db } = transaction;
-                // Read again under the lock: another admin may just have demoted the caller.
-                const access = await loadCircleAccess(db, circleId, member.id);
-                assertPermission(access.member.role, 'circle.manage');
                 const circle = await runReader(
                     db,
                     access,

@@ -13,7 +13,7 @@ import {
 } from '@marva/domain/validation/fields';
 import { sql, type Generated } from 'kysely';
 import type { Database } from '../../db/database';
-import { decodeCursor, encodeCursor } from '../../http/cursor';
+import { buildListPage, decodeCursor } from '../../http/cursor';
 
 declare module '../../db/tables' {
     interface Tables {
@@ -70,13 +70,11 @@ export async function readInbox(
             count: number;
         }>`SELECT count(*) ${readableRows} AND read_at IS NULL`.execute(db),
     ]);
-    const lastItem =
-        rows.length > INBOX_PAGE_SIZE ? rows[INBOX_PAGE_SIZE - 1] : undefined;
     return {
-        items: rows.slice(0, INBOX_PAGE_SIZE),
-        nextCursor: lastItem
-            ? encodeCursor({ createdAt: lastItem.createdAt, id: lastItem.id })
-            : null,
+        ...buildListPage(rows, INBOX_PAGE_SIZE, ({ createdAt, id }) => ({
+            createdAt,
+            id,
+        })),
         unreadCount: counts[0]?.count ?? 0,
     };
 }

@@ -1,6 +1,7 @@
 import { checkDocumentExpiry } from '@marva/domain/payroll/document-expiry';
 import { sql } from 'kysely';
 import type { ServerContext, ServerModule } from '../../context';
+import { processDueRows } from '../../jobs/due-rows';
 import { writeCircle } from '../../sync/write-circle';
 
 async function notifyDocumentExpiry(context: ServerContext): Promise<void> {
@@ -8,11 +9,11 @@ async function notifyDocumentExpiry(context: ServerContext): Promise<void> {
         SELECT circle_id, id FROM caregivers
         WHERE (data->>'documentCheckAt') COLLATE "C" <= ${context.clock.getNow()} AND NOT is_deleted
     `.execute(context.db);
-    for (const row of rows) {
-        await writeCircle(context, row.circle_id, ({ now, timezone }) =>
+    await processDueRows(context, rows, (row) =>
+        writeCircle(context, row.circle_id, ({ now, timezone }) =>
             checkDocumentExpiry(row.id, now, timezone),
-        );
-    }
+        ),
+    );
 }
 
 export const payrollModule: ServerModule = { sweeps: { notifyDocumentExpiry } };

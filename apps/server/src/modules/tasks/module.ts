@@ -12,11 +12,11 @@ import {
 } from '@marva/domain/validation/fields';
 import { sql } from 'kysely';
 import type { ServerModule } from '../../context';
-import { cursorField, decodeCursor, encodeCursor } from '../../http/cursor';
+import { buildListPage, decodeCursor } from '../../http/cursor';
 import { defineCircleRoute } from '../../http/route';
 import {
     assertDateRange,
-    limitField,
+    listQueryFields,
     MAX_PAGE_SIZE,
 } from '../../sync/list-route';
 import { buildRecordQuery, runReader } from '../../sync/record-store';
@@ -38,12 +38,7 @@ const listTasksRoute = defineCircleRoute({
     method: 'GET',
     path: '/task-instances',
     permission: 'care.read',
-    schema: createObjectSchema({
-        from: createDateField().optional(),
-        to: createDateField().optional(),
-        limit: limitField,
-        cursor: cursorField,
-    }),
+    schema: createObjectSchema(listQueryFields),
     async handle({
         context: { db, clock },
         input: { from, to, limit, cursor },
@@ -91,15 +86,11 @@ const listTasksRoute = defineCircleRoute({
         for (const { data } of rows)
             tasksById.set(data.id, data as TaskInstance);
 
-        const tasks = sortBy(tasksById.values(), getListKey, 'desc');
-        const lastTask =
-            tasks.length > pageSize ? tasks[pageSize - 1] : undefined;
-        return {
-            items: tasks.slice(0, pageSize),
-            nextCursor: lastTask
-                ? encodeCursor({ date: lastTask.date, id: lastTask.id })
-                : null,
-        };
+        return buildListPage(
+            sortBy(tasksById.values(), getListKey, 'desc'),
+            pageSize,
+            ({ date, id }) => ({ date, id }),
+        );
     },
 });
 
