@@ -18,7 +18,7 @@ const BOUNDARY_COUNT_PER_FIELD = 2 * FUZZ_SCALE;
 
 const server = setUpTestServer();
 
-/** Lists every field of a schema description, nested ones included, as `contacts[0].phone`. */
+/** Lists every field of a schema description, nested ones included, as `documents[0].kind`. */
 function listFieldPaths({ fields = {}, innerType }, parentPath = '') {
     const children = innerType
         ? [[`${parentPath}[0]`, innerType]]

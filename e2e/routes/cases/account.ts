@@ -1,6 +1,7 @@
 import { TEST_TIMEZONE } from '@marva/server/testing/test-server';
 import { randomUUID } from 'node:crypto';
 import { ADMIN, ANYONE, MEMBERS, NON_EXPERTS, USERS } from '../callers';
+import { onRecordOf } from '../case-builders';
 
 export const accountCases = {
     'GET /health': { allowed: ANYONE },
@@ -52,9 +53,19 @@ export const accountCases = {
     'GET /changes': { allowed: MEMBERS },
     'PATCH /': {
         allowed: ADMIN,
+        buildInput: ({ text }) => ({ allergies: text }),
+    },
+    'POST /contacts': {
+        allowed: ADMIN,
         buildInput: ({ text }) => ({
-            contacts: [{ name: text, phone: '04-000-1234' }],
+            id: randomUUID(),
+            name: text,
+            phone: '04-000-1234',
         }),
+    },
+    'DELETE /contacts/:id': {
+        allowed: ADMIN,
+        buildInput: onRecordOf('POST /contacts'),
     },
     'DELETE /': {
         allowed: ADMIN,

@@ -3,6 +3,7 @@ import { defineRecord } from '../sync/record-definition';
 import type { Instant } from '../time/zoned-time';
 
 export interface Contact {
+    id: string;
     name: string;
     /** Free text, such as "Family doctor". */
     relation: string | null;

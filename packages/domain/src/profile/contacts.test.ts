@@ -1,14 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { parseInput } from '../validation/parse-input';
-import {
-    contactSchema,
-    omitContact,
-    toDialUrl,
-    upsertContact,
-} from './contacts';
+import { contactSchema, toDialUrl } from './contacts';
 
 const parsePhone = (phone) =>
-    parseInput(contactSchema, { name: 'Clinic', phone }).phone;
+    parseInput(contactSchema, { id: randomUUID(), name: 'Clinic', phone })
+        .phone;
 
 test.each([
     ['04-000-0117', 'tel:040000117'],
@@ -35,19 +32,4 @@ test.each([
     40000117,
 ])('%j is refused', (phone) => {
     expect(() => parsePhone(phone)).toThrow(/^phone /);
-});
-
-test('an edit finds its contact after the list has changed', () => {
-    const [first, second, edited] = ['A', 'B', 'C'].map((name) => ({
-        name,
-        relation: null,
-        phone: '101',
-    }));
-    expect(upsertContact([second, first], edited, { ...first })).toEqual([
-        second,
-        edited,
-    ]);
-    expect(upsertContact([second], edited, first)).toEqual([second, edited]);
-    expect(omitContact([second], first)).toEqual([second]);
-    expect(omitContact([first, second, first], first)).toEqual([second, first]);
 });

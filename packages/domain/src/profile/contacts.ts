@@ -1,8 +1,7 @@
-import isDeepEqual from 'fast-deep-equal';
 import type { InferType } from 'yup';
-import type { Contact } from '../circles/records';
 import { MAX_NAME_LENGTH } from '../users/user';
 import {
+    createIdField,
     createObjectSchema,
     createOptionalTextField,
     createRule,
@@ -38,6 +37,7 @@ export function toDialUrl(phone: string): string {
 }
 
 export const contactSchema = createObjectSchema({
+    id: createIdField(),
     name: createTextField(MAX_NAME_LENGTH),
     relation: createOptionalTextField(MAX_NAME_LENGTH),
     phone: createStringField(normalizePhone).test(
@@ -51,25 +51,3 @@ export const contactSchema = createObjectSchema({
     ),
 });
 export type ContactInput = InferType<typeof contactSchema>;
-
-/** Replaces `original` in `contacts`. Appends `contact` if there is no `original` or someone has changed it meanwhile. */
-export function upsertContact(
-    contacts: readonly Contact[],
-    contact: ContactInput,
-    original?: Contact,
-): ContactInput[] {
-    const index = contacts.findIndex((other) => isDeepEqual(other, original));
-    return index < 0
-        ? [...contacts, contact]
-        : contacts.map((other, otherIndex) =>
-              otherIndex === index ? contact : other,
-          );
-}
-
-export function omitContact(
-    contacts: readonly Contact[],
-    contact: Contact,
-): Contact[] {
-    const index = contacts.findIndex((other) => isDeepEqual(other, contact));
-    return contacts.filter((_, otherIndex) => otherIndex !== index);
-}

@@ -1,13 +1,20 @@
 import isDeepEqual from 'fast-deep-equal';
+import type { Circle, Contact } from '../circles/records';
 import { assertBirthYear, circleFields } from '../circles/schemas';
 import { applyPatch } from '../collections';
+import { createValidationError } from '../errors';
 import { applyTimezoneChange } from '../medications/timezone-change';
-import { defineMutation, NO_WRITES, putRecord } from '../sync/mutation';
+import {
+    defineMutation,
+    NO_WRITES,
+    putRecord,
+    type MutationOutcome,
+} from '../sync/mutation';
 import { requireRecord } from '../sync/reads';
 import {
-    createListField,
     createObjectSchema,
     createOptionalTextField,
+    idSchema,
     makeOptional,
 } from '../validation/fields';
 import { contactSchema, MAX_CONTACT_COUNT } from './contacts';
@@ -21,23 +28,15 @@ export const updateProfile = defineMutation({
         makeOptional({
             ...circleFields,
             allergies: createOptionalTextField(2000),
-            /** Replaces the whole list. */
-            contacts: createListField(contactSchema, {
-                max: MAX_CONTACT_COUNT,
-            }),
         }),
     ),
-    *apply({ conditions, allergies, contacts, ...patch }, context) {
+    *apply({ conditions, allergies, ...patch }, context) {
         assertBirthYear(patch.birthYear, context.now);
         const circle = yield* requireRecord('circle', context.circleId);
         const updated = applyPatch(circle, {
             ...patch,
             conditions: conditions === null ? '' : conditions,
             allergies: allergies === null ? '' : allergies,
-            contacts: contacts?.map((contact) => ({
-                ...contact,
-                relation: contact.relation ?? null,
-            })),
         });
         if (isDeepEqual(updated, circle)) return NO_WRITES;
 
@@ -49,4 +48,53 @@ export const updateProfile = defineMutation({
     },
 });
 
-export const profileMutations = [updateProfile];
+function writeContacts(circle: Circle, contacts: Contact[]): MutationOutcome {
+    return isDeepEqual(contacts, circle.contacts)
+        ? NO_WRITES
+        : { writes: [putRecord('circle', { ...circle, contacts })] };
+}
+
+/** Adds a contact, or replaces the one with the same `id`. */
+export const putContact = defineMutation({
+    name: 'contact.put',
+    method: 'POST',
+    path: '/contacts',
+    permission: 'circle.manage',
+    schema: contactSchema,
+    *apply(input, { circleId }) {
+        const circle = yield* requireRecord('circle', circleId);
+        const contactsById = new Map(
+            circle.contacts.map((contact) => [contact.id, contact]),
+        );
+        contactsById.set(input.id, {
+            ...input,
+            relation: input.relation ?? null,
+        });
+        if (contactsById.size > MAX_CONTACT_COUNT) {
+            throw createValidationError({
+                path: 'id',
+                code: 'too_many_items',
+                params: { max: MAX_CONTACT_COUNT },
+                message: `id "${input.id}" would exceed ${MAX_CONTACT_COUNT} contacts`,
+            });
+        }
+        return writeContacts(circle, [...contactsById.values()]);
+    },
+});
+
+export const removeContact = defineMutation({
+    name: 'contact.remove',
+    method: 'DELETE',
+    path: '/contacts/:id',
+    permission: 'circle.manage',
+    schema: idSchema,
+    *apply({ id }, { circleId }) {
+        const circle = yield* requireRecord('circle', circleId);
+        return writeContacts(
+            circle,
+            circle.contacts.filter((contact) => contact.id !== id),
+        );
+    },
+});
+
+export const profileMutations = [updateProfile, putContact, removeContact];

@@ -1,11 +1,11 @@
-import type { Circle, Contact } from '@marva/domain/circles/records';
+import type { Circle } from '@marva/domain/circles/records';
 import { pickChangedFields } from '@marva/domain/collections';
+import { type ContactInput } from '@marva/domain/profile/contacts';
 import {
-    omitContact,
-    upsertContact,
-    type ContactInput,
-} from '@marva/domain/profile/contacts';
-import { updateProfile } from '@marva/domain/profile/mutations';
+    putContact,
+    removeContact,
+    updateProfile,
+} from '@marva/domain/profile/mutations';
 import type { InputOf } from '@marva/domain/sync/mutation';
 import type { ParseKeys } from 'i18next';
 import { getNow } from '../../lib/clock';
@@ -31,23 +31,12 @@ export async function saveProfile(
         await submitMutation(updateProfile, patch);
 }
 
-export function saveContact(
-    { contacts }: Circle,
-    contact: ContactInput,
-    original?: Contact,
-): Promise<void> {
-    return submitMutation(updateProfile, {
-        contacts: upsertContact(contacts, contact, original),
-    });
+export function saveContact(contact: ContactInput): Promise<void> {
+    return submitMutation(putContact, contact);
 }
 
-export function deleteContact(
-    { contacts }: Circle,
-    contact: Contact,
-): Promise<void> {
-    return submitMutation(updateProfile, {
-        contacts: omitContact(contacts, contact),
-    });
+export function deleteContact(id: string): Promise<void> {
+    return submitMutation(removeContact, { id });
 }
 
 export const profileDescriptions = [
@@ -60,7 +49,7 @@ export const profileDescriptions = [
             value !== undefined &&
             joinParts(t(labelKey), String(value ?? t('common.notSet')));
         return {
-            title: t(input.contacts ? 'profile.contacts' : 'profile.title'),
+            title: t('profile.title'),
             lines: [
                 describeField('circles.patientName', input.patientName),
                 describeField('circles.birthYear', input.birthYear),
@@ -70,10 +59,15 @@ export const profileDescriptions = [
                     'circles.timezone',
                     input.timezone && formatTimezone(input.timezone, getNow()),
                 ),
-                ...(input.contacts ?? []).map((contact) =>
-                    formatContact(formatter, contact),
-                ),
             ],
         };
     }),
+    describeMutation(putContact, (contact, { formatter }) => ({
+        title: formatter.t('profile.contacts'),
+        lines: [formatContact(formatter, contact)],
+    })),
+    describeMutation(removeContact, (_input, { formatter }) => ({
+        title: formatter.t('profile.deleteContact'),
+        lines: [],
+    })),
 ];

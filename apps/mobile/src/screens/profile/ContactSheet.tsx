@@ -6,6 +6,7 @@ import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { useEditedRecord } from '../../components/form/use-edited-record';
 import { useEntryForm } from '../../components/form/use-entry-form';
+import { useNewId } from '../../components/form/use-new-id';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { useCircle } from '../../features/circles/queries';
 import { deleteContact, saveContact } from '../../features/profile/mutations';
@@ -15,6 +16,7 @@ import { confirmAction } from '../../stores/feedback-store';
 function ContactForm({ original }: { original?: Contact }): ReactNode {
     const { t } = useTranslation();
     const circle = useCircle();
+    const newId = useNewId();
     const form = useEntryForm({
         defaultValues: {
             name: original?.name ?? '',
@@ -22,8 +24,8 @@ function ContactForm({ original }: { original?: Contact }): ReactNode {
             relation: original?.relation ?? '',
         },
         schema: contactSchema,
-        buildInput: (values) => values,
-        onSubmit: (contact) => saveContact(circle, contact, original),
+        buildInput: (values) => ({ ...values, id: original?.id ?? newId }),
+        onSubmit: saveContact,
     });
     const { control } = form;
     const confirmDeletion = async (contact: Contact): Promise<boolean> => {
@@ -32,7 +34,7 @@ function ContactForm({ original }: { original?: Contact }): ReactNode {
             confirmLabel: t('common.delete'),
             isDestructive: true,
         });
-        if (isConfirmed) await deleteContact(circle, contact);
+        if (isConfirmed) await deleteContact(contact.id);
         return isConfirmed;
     };
     return (
@@ -84,7 +86,7 @@ export function EditContactSheet({
 }: ScreenProps<'EditContact'>): ReactNode {
     const { t } = useTranslation();
     const original = useEditedRecord(
-        useCircle().contacts[Number(params.index)],
+        useCircle().contacts.find(({ id }) => id === params.id),
     );
     return original ? (
         <ContactForm original={original} />

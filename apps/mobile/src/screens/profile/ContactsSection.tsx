@@ -37,9 +37,9 @@ export function ContactsSection(): ReactNode {
     return (
         <Section title={t('profile.contacts')} action={addAction}>
             <ListCard>
-                {contacts.map(({ name, relation, phone }, index) => (
+                {contacts.map(({ id, name, relation, phone }) => (
                     <ListRow
-                        key={index}
+                        key={id}
                         testID='contact-row'
                         leading={
                             <View role='img' aria-label={t('profile.call')}>
@@ -66,9 +66,7 @@ export function ContactsSection(): ReactNode {
                                         name,
                                     })}
                                     onPress={() =>
-                                        openScreen('EditContact', {
-                                            index: String(index),
-                                        })
+                                        openScreen('EditContact', { id })
                                     }
                                 />
                             )

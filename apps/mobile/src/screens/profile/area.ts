@@ -9,7 +9,7 @@ declare module '../../navigation/area' {
         Profile: undefined;
         EditProfile: undefined;
         NewContact: undefined;
-        EditContact: { index: string };
+        EditContact: { id: string };
     }
 }
 
@@ -33,7 +33,7 @@ export const profileArea: Area = {
             isSheet: true,
         },
         EditContact: {
-            path: 'profile/contacts/:index/edit',
+            path: 'profile/contacts/:id/edit',
             component: EditContactSheet,
             access: 'circle.manage',
             isSheet: true,

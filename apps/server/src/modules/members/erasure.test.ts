@@ -1,4 +1,4 @@
-import { updateProfile } from '@marva/domain/profile/mutations';
+import { removeContact } from '@marva/domain/profile/mutations';
 import { readdir } from 'node:fs/promises';
 import { beforeEach, expect, test } from 'vitest';
 import { createDemoCircle } from '../../../../../e2e/support/app-page';
@@ -39,7 +39,11 @@ test("deleting an account leaves its records, and no copy of its name outside th
     );
     requireSuccess(await admin.sendCircleRequest('POST', '/calendar-feed'));
     // The demo has the admin's name as typed text in an emergency contact.
-    requireSuccess(await admin.submitMutation(updateProfile, { contacts: [] }));
+    const { items } = requireSuccess(
+        await admin.sendRequest('GET', '/v1/circles'),
+    );
+    for (const { id } of items[0].contacts)
+        requireSuccess(await admin.submitMutation(removeContact, { id }));
     const personalTables = [
         'calendar_feeds',
         'chat_credits',
