@@ -20,8 +20,19 @@ const REPLY_TEXT: NotificationText = {
     },
 };
 
+const QUESTION_TEXT: NotificationText = {
+    en: { title: 'New message', body: 'Open the console to answer.' },
+    he: { title: 'הודעה חדשה', body: 'שאלה ממתינה למענה.' },
+    ar: { title: 'رسالة جديدة', body: 'هناك سؤال بانتظار الرد.' },
+    ru: { title: 'Новое сообщение', body: 'Вопрос ждёт ответа.' },
+};
+
 export function getThreadPath(sessionId: string): string {
     return `/chat/${sessionId}`;
+}
+
+export function getConsoleThreadPath(sessionId: string): string {
+    return `/console/${sessionId}`;
 }
 
 export function buildReplyNotification(
@@ -34,5 +45,20 @@ export function buildReplyNotification(
         userIds: [askerId],
         path: getThreadPath(sessionId),
         text: REPLY_TEXT,
+    };
+}
+
+/** An unclaimed conversation notifies once and links to the queue; a claimed one notifies on every message. */
+export function buildQuestionNotification(
+    expertIds: string[],
+    { id, sessionId }: ChatMessage,
+    isClaimed: boolean,
+): NotificationRequest {
+    return {
+        category: 'chatReply',
+        deduplicationKey: `chatReply/${sessionId}/${isClaimed ? id : 'queue'}`,
+        userIds: expertIds,
+        path: isClaimed ? getConsoleThreadPath(sessionId) : '/console',
+        text: QUESTION_TEXT,
     };
 }

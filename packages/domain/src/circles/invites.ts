@@ -24,10 +24,25 @@ export const inviteSchema = createObjectSchema({
     role: createEnumField(INVITE_ROLES),
 });
 
+const CYRILLIC_HOMOGLYPHS = 'АВЕКМНРСТУХ';
+const LATIN_HOMOGLYPHS = 'ABEKMHPCTYX';
+
+/** Reads a code from typed `text`, or from a pasted invitation, in which it follows the last colon. */
+function normalizeInviteCode(text: string): string {
+    const normalized = normalizeTypedText(text);
+    return normalized
+        .slice(normalized.lastIndexOf(':') + 1)
+        .replace(/[ -]/g, '')
+        .toUpperCase()
+        .replace(
+            /[А-Я]/g,
+            (letter) =>
+                LATIN_HOMOGLYPHS[CYRILLIC_HOMOGLYPHS.indexOf(letter)] ?? letter,
+        );
+}
+
 export const joinSchema = createObjectSchema({
-    code: createStringField((text) =>
-        normalizeTypedText(text).replace(/[ -]/g, '').toUpperCase(),
-    ).test(
+    code: createStringField(normalizeInviteCode).test(
         createRule<string>(
             'invite_code_length',
             `have ${INVITE_CODE_LENGTH} characters`,

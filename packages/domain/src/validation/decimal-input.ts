@@ -23,6 +23,7 @@ export function parseDecimalInput(
 
     const signed = normalized
         .replace(/^(-?)[₪$€£₽] ?| ?[₪$€£₽%٪]$/, '$1')
+        .replace(/ ?(ש["״]?ח|שקלים|شيكل|шек\.?|nis|ils)$/i, '')
         .replace(/،/g, ',');
     const digits = signed.replace(/^[-+]/, '');
 

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { consumeRateLimit } from '../../http/rate-limit';
 import {
     addMessage,
+    createChat,
     createClaimedChat,
     createExpert,
     postChatAction,
@@ -86,6 +87,28 @@ test('messages reach both participants, and a repeated id is stored, delivered a
             body: 'Open the conversation to read the answer.',
         },
     ]);
+});
+
+test('a question notifies the experts of its topic once, and after a claim only the assigned expert', async () => {
+    const { family } = await server.createCircle();
+    const experts = await Promise.all(
+        ['legal', 'legal', 'medical'].map((topic) =>
+            createExpert(server, [topic]),
+        ),
+    );
+    const sessionId = await createChat(family, 'legal');
+    await addMessage(server, family, sessionId, 'First');
+    await addMessage(server, family, sessionId, 'Second');
+    await postChatAction(experts[0], sessionId, 'claim');
+    await addMessage(server, family, sessionId, 'Third');
+    expect(
+        experts.map(
+            ({ id }) =>
+                server.pushMessages.filter(({ userIds }) =>
+                    userIds.includes(id),
+                ).length,
+        ),
+    ).toEqual([2, 1, 0]);
 });
 
 test('simultaneous messages are numbered without gaps, keep each sender’s order and are paged', async () => {

@@ -1,7 +1,9 @@
 import type { ChatRole } from '@marva/domain/chat/chat-session';
 import type { ChatMessage, NewMessageInput } from '@marva/domain/chat/messages';
 import {
+    buildQuestionNotification,
     buildReplyNotification,
+    getConsoleThreadPath,
     getThreadPath,
 } from '@marva/domain/chat/notifications';
 import type { PatientSummary } from '@marva/domain/chat/summary';
@@ -26,6 +28,7 @@ import {
     type ChatRow,
 } from './chat-access';
 import { announceMessage, announceQueueChange } from './chat-events';
+import { listExpertIds } from './experts';
 
 declare module '../../db/tables' {
     interface Tables {
@@ -133,15 +136,22 @@ export async function sendMessage(
                 input,
                 now,
             );
-            const pushMessages =
+            const notification =
                 role === 'expert'
-                    ? await storeNotification(
-                          transaction,
-                          null,
-                          buildReplyNotification(chat.user_id, newMessage),
-                          now,
-                      )
-                    : [];
+                    ? buildReplyNotification(chat.user_id, newMessage)
+                    : buildQuestionNotification(
+                          chat.expert_id
+                              ? [chat.expert_id]
+                              : await listExpertIds(transaction, chat.topic),
+                          newMessage,
+                          chat.expert_id !== null,
+                      );
+            const pushMessages = await storeNotification(
+                transaction,
+                null,
+                notification,
+                now,
+            );
             return { message: newMessage, delivery: { chat, pushMessages } };
         },
     );
@@ -199,7 +209,8 @@ export async function markMessagesRead(
         if (sequence < chat.message_count) return;
         await sql`
             UPDATE notifications SET read_at = ${clock.getNow()}
-            WHERE user_id = ${userId} AND path = ${getThreadPath(sessionId)} AND read_at IS NULL
+            WHERE user_id = ${userId} AND read_at IS NULL
+                AND path IN (${getThreadPath(sessionId)}, ${getConsoleThreadPath(sessionId)})
         `.execute(transaction);
     });
     io.to(getUserRoom(userId)).emit('chat.changed', { sessionId });
