@@ -68,10 +68,9 @@ test('in Arabic the calendar is right-to-left, its strings are Arabic and the sw
     openApp,
     circle,
 }) => {
-    const page = await openApp(circle.family, '/today', {
-        locale: 'ar',
-        hasTouch: true,
-    });
+    const page = await openApp(circle.family, '/settings', { hasTouch: true });
+    await page.getByRole('radio', { name: 'العربية' }).click();
+    await getButton(page, 'رجوع').click();
     await page.getByText('التقويم', { exact: true }).click();
     await expect(page.getByRole('heading', { name: 'التقويم' })).toBeVisible();
     await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');

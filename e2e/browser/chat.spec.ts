@@ -149,7 +149,11 @@ test('offline, a thread, its unsent messages and its draft survive a restart', a
     await sendText(page, 'First');
     await sendText(page, 'Second');
     await page.getByRole('textbox').fill('Unfinished');
-    await page.reload();
+    await page.goto('/sync');
+    await expect(page.getByRole('main')).toContainText(
+        /Chat message.*First.*Pending sync.*Second.*Pending sync/,
+    );
+    await page.goto(`/chat/${sessionId}`);
     await expect(page.getByText('Earlier answer')).toBeVisible();
     await expect(page.getByText('Waiting to send')).toHaveCount(2);
     await expect(page.getByRole('textbox')).toHaveValue('Unfinished');

@@ -1,4 +1,5 @@
 import { addMinutes } from '@marva/domain/time/zoned-time';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
 
 async function joinWithCode(page, code) {
@@ -25,6 +26,29 @@ test('a new user creates a circle, sees an empty Today and is its admin', async 
     await page.getByRole('tab', { name: 'More' }).click();
     await page.getByRole('button', { name: 'Members' }).click();
     await expect(page.getByText('Admin · You')).toBeVisible();
+});
+
+test('Today offers the first invitation until someone joins', async ({
+    openApp,
+    server,
+}) => {
+    const admin = server.bindToCircle(await server.signIn(), randomUUID());
+    await admin.sendRequest('POST', '/v1/circles', {
+        id: admin.circleId,
+        patientName: 'Rivka Levi',
+        timezone: 'Asia/Jerusalem',
+    });
+    const page = await openApp(admin);
+    await page.getByRole('button', { name: 'Invite someone' }).click();
+    await page.getByRole('button', { name: 'Create invite code' }).click();
+    const code = await page.getByTestId('invite-code').innerText();
+    await page.getByRole('button', { name: 'Close' }).click();
+    await expect(page.getByText('Only you are here so far.')).toBeVisible();
+
+    await (
+        await server.signIn()
+    ).sendRequest('POST', '/v1/circles/join', { code });
+    await expect(page.getByText('Only you are here so far.')).toBeHidden();
 });
 
 test('a code typed in lower case with spaces joins with the role that the admin chose', async ({

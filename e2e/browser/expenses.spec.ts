@@ -125,6 +125,26 @@ test('a photo saved offline uploads after the app is closed and its cache emptie
     });
 });
 
+test('Sync status lists an unsent receipt and opens its expense', async ({
+    openApp,
+    circle,
+}) => {
+    const page = await openApp(circle.family, '/expenses/new');
+    await page.route('**/receipt', (route) => route.abort());
+    await choosePhoto(page);
+    await saveExpense(page, '45');
+    await expect
+        .poll(() => circle.admin.listItems('/expenses'))
+        .toHaveLength(1);
+
+    await page.goto('/sync');
+    const row = page.getByRole('button', { name: /Receipt.*Pending sync/ });
+    await expect(row).toBeVisible();
+    await expect(page.getByText('Everything is saved')).toBeHidden();
+    await row.click();
+    await expect(page.getByLabel('Amount')).toHaveValue(/^45/);
+});
+
 test('a stalled upload shows its progress and does not hold up later writes; a failed one can be retried', async ({
     openApp,
     circle,

@@ -10,6 +10,7 @@ const confirmDialog = (page, name) =>
 
 test('a medication added for 08:00 and 20:00 has two pending doses tomorrow', async ({
     openApp,
+    server,
     circle,
 }) => {
     const page = await openApp(circle.admin, '/today');
@@ -35,6 +36,19 @@ test('a medication added for 08:00 and 20:00 has two pending doses tomorrow', as
     await page.getByTestId('dose-row').first().getByRole('button').click();
     await expect(getTopSheet(page)).toContainText('Tomorrow, 08:00');
     await expect(getButton(page, 'Given')).toHaveCount(0);
+
+    await expect
+        .poll(() => circle.admin.listItems('/medications'))
+        .toHaveLength(1);
+    server.clock.setNow('2027-01-08T05:00:00.000Z');
+    await server.runSweeps();
+    const nextDayPage = await openApp(circle.admin, '/today');
+    await expect(nextDayPage.getByText('Doses · 0 of 2 given')).toBeVisible();
+    expect(
+        await circle.admin.listItems(
+            '/dose-events?from=2027-01-08&to=2027-01-08',
+        ),
+    ).toMatchObject([{ state: 'pending' }, { state: 'pending' }]);
 });
 
 test('an 08:00 dose without action is missed at 09:00 and the family gets a push', async ({

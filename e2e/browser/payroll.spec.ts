@@ -62,6 +62,48 @@ test('160 regular and 8 rest-day hours give gross 6,880, deduction 688, net 6,19
     ]);
 });
 
+test('a live-in caregiver is added with daily rates, invited from the form and linked after joining', async ({
+    openApp,
+    server,
+    circle,
+}) => {
+    await circle.admin.sendCircleRequest(
+        'DELETE',
+        `/members/${circle.caregiver.id}`,
+    );
+    const page = await openApp(circle.admin, '/caregivers');
+    await clickButton(page, 'Add a caregiver');
+    await page.getByRole('radio', { name: 'Monthly' }).click();
+    await page.getByRole('radio', { name: 'Per day' }).click();
+    for (const [name, text] of Object.entries({
+        'Full name': 'Anita',
+        'Monthly salary': '6,250',
+        'Rest-day rate': '420',
+        'Holiday rate': '420',
+        'Leave days per year': '14',
+        'Deductions from pay': '0',
+        'Employer’s social security': '3,6',
+    }))
+        await fillField(page, name, text);
+    await clickButton(page, 'Invite the caregiver');
+    await page.getByRole('button', { name: /^Create .*code$/ }).click();
+    const code = await page.getByTestId('invite-code').innerText();
+    await clickButton(page, 'Close');
+    await clickButton(page, 'Save');
+
+    const user = await server.signIn('Anita Rai');
+    await user.sendRequest('POST', '/v1/circles/join', { code });
+    await clickButton(page, 'Link');
+    await page.getByRole('radio', { name: 'Anita Rai' }).click();
+    await clickButton(page, 'Save');
+    await expect(page.getByText('can’t log hours')).toBeHidden();
+    await expect
+        .poll(() => circle.admin.listItems('/caregivers'))
+        .toMatchObject([
+            { userId: user.id, baseRate: 6250, premiumUnit: 'day' },
+        ]);
+});
+
 test('a logged shift is excluded from the calculator until it is approved', async ({
     openApp,
     circle,
@@ -203,7 +245,10 @@ test('leave skips the rest day, shows a negative balance in red, and prompts for
     const balance = page.getByTestId('leave-balance');
     await expect(balance).toHaveText('2.5');
     await clickButton(page, 'Add leave');
+    await page.getByLabel('First day').fill('2027-01-04');
+    await expect(page.getByLabel('Last day')).toHaveValue('2027-01-04');
     await page.getByLabel('Last day').fill('2027-01-12');
+    await page.getByLabel('First day').fill('2027-01-07');
     await expect(page.getByText('5 days of leave.')).toBeVisible();
     await clickButton(page, 'Save leave');
     await page.getByRole('button', { name: 'Approve: ' }).click();

@@ -1,6 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { SessionContext } from '../features/auth/queries';
 import { ChatConnection } from '../features/chat/ChatConnection';
+import { NotificationRuntime } from '../features/notifications/NotificationRuntime';
 import { AppNavigator } from '../navigation/AppNavigator';
 import { AreasContext } from '../navigation/area';
 import {
@@ -63,6 +64,7 @@ export function ConsoleRoot(): ReactNode {
                 shouldOpenLaunchUrl
             />
             {session && <ChatConnection />}
+            {session && <NotificationRuntime />}
         </AreasContext>
     );
 }

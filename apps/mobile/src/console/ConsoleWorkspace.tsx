@@ -17,6 +17,7 @@ import { CenteredPanel } from './ConsoleFrame';
 import { ConsoleList, LIST_NAMES, type ListName } from './ConsoleList';
 import { ConsoleThread } from './ConsoleThread';
 import { claimChat } from './mutations';
+import { NotificationsOffBanner } from './NotificationsOffBanner';
 import { useAssignedChats, useWaitingChats } from './queries';
 import { WaitingRow } from './WaitingRow';
 
@@ -81,6 +82,7 @@ export function ConsoleWorkspace({
                             value={listName}
                             onChange={(list) => setSelection({ list })}
                         />
+                        <NotificationsOffBanner />
                         {queries[listName].isRefetchError && (
                             <Banner
                                 tone='warning'

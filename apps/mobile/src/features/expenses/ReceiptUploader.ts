@@ -1,4 +1,3 @@
-import { DomainError } from '@marva/domain/errors';
 import { addExpense } from '@marva/domain/expenses/mutations';
 import { countMinutesBetween } from '@marva/domain/time/zoned-time';
 import { useEffect } from 'react';
@@ -14,6 +13,7 @@ import { useSession } from '../auth/queries';
 import { useQueuedMutations, useSyncStatus } from '../sync/queries';
 import {
     deletePendingReceipt,
+    isOrphanError,
     loadPendingReceipts,
     updatePendingReceipt,
     usePendingReceiptStore,
@@ -52,8 +52,7 @@ async function uploadReceipt(
 
 function isExpiredOrphan({ savedAt }: PendingReceipt, error: unknown): boolean {
     return (
-        error instanceof DomainError &&
-        [403, 404].includes(error.status) &&
+        isOrphanError(error) &&
         countMinutesBetween(savedAt, getNow()) > ORPHAN_RETENTION_MINUTES
     );
 }

@@ -1,3 +1,4 @@
+import { DomainError } from '@marva/domain/errors';
 import { fromEpochMs, type Instant } from '@marva/domain/time/zoned-time';
 import { v4 as createUuid } from 'uuid';
 import { create } from 'zustand';
@@ -32,6 +33,11 @@ export interface PendingReceipt {
 export const usePendingReceiptStore = create<{ receipts: PendingReceipt[] }>(
     () => ({ receipts: [] }),
 );
+
+/** True when the receipt's expense does not exist or the user may no longer change it. */
+export function isOrphanError(error: unknown): boolean {
+    return error instanceof DomainError && [403, 404].includes(error.status);
+}
 
 function updateReceipts(
     getReceipts: (receipts: PendingReceipt[]) => PendingReceipt[],

@@ -1,3 +1,4 @@
+import type { Member } from '@marva/domain/circles/records';
 import { sortBy } from '@marva/domain/collections';
 import { calculatePayslip } from '@marva/domain/payroll/calculate-payslip';
 import {
@@ -18,7 +19,7 @@ import {
 import { getMonthStart, type LocalMonth } from '@marva/domain/time/local-date';
 import { useMemo } from 'react';
 import { useFormatter } from '../../i18n/use-formatter';
-import { useCircle } from '../circles/queries';
+import { useCircle, useMembers } from '../circles/queries';
 import {
     useRecord,
     useRecordHistory,
@@ -28,6 +29,14 @@ import {
 } from '../sync/queries';
 
 export type ShiftView = ViewRecord<'shift'>;
+
+/** The unlinked members with the caregiver role, and the member linked to `caregiver`. */
+export function useLinkableMembers(caregiver?: Caregiver): Member[] {
+    return useMembers().filter(
+        ({ id, role, caregiverId }) =>
+            (role === 'caregiver' && !caregiverId) || id === caregiver?.userId,
+    );
+}
 
 function sortCaregivers<Item extends CaregiverProfile>(
     items: readonly Item[],

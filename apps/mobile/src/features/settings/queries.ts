@@ -1,14 +1,54 @@
+import { getThreadPath } from '@marva/domain/chat/notifications';
+import type { Instant } from '@marva/domain/time/zoned-time';
+import type { NotificationTarget } from '../../lib/notifications/types';
 import { useOutboxEntries } from '../chat/queries';
-import { usePendingReceiptStore } from '../expenses/pending-receipts';
+import {
+    isOrphanError,
+    usePendingReceiptStore,
+} from '../expenses/pending-receipts';
 import { useQueuedMutations } from '../sync/queries';
 
-/** Counts the queued writes, refused ones included, and the unsent receipts and chat messages. */
-export function useUnsentCount(): number {
-    const receiptCount = usePendingReceiptStore(
-        ({ receipts }) => receipts.filter((receipt) => !receipt.error).length,
+/** An unsent receipt or chat message; both are sent outside the mutation queue. */
+export interface UnsentItem {
+    id: string;
+    kind: 'receipt' | 'message';
+    text?: string | null;
+    queuedAt: Instant;
+    isRefused: boolean;
+    /** The screen that shows the item. */
+    target: NotificationTarget;
+}
+
+export function useUnsentItems(): UnsentItem[] {
+    const receipts = usePendingReceiptStore((state) => state.receipts)
+        .filter(({ error }) => !isOrphanError(error))
+        .map(({ name, savedAt, error, circleId, expenseId }): UnsentItem => ({
+            id: name,
+            kind: 'receipt',
+            queuedAt: savedAt,
+            isRefused: Boolean(error),
+            target: { circleId, path: `/expenses/${expenseId}/edit` },
+        }));
+    const messages = useOutboxEntries().flatMap(
+        ({ id, queuedAt, error, request: { message } }): UnsentItem | [] =>
+            message
+                ? {
+                      id,
+                      kind: 'message',
+                      text: message.text,
+                      queuedAt,
+                      isRefused: Boolean(error),
+                      target: {
+                          circleId: null,
+                          path: getThreadPath(message.sessionId),
+                      },
+                  }
+                : [],
     );
-    const messageCount = useOutboxEntries().filter(
-        ({ request }) => request.message,
-    ).length;
-    return useQueuedMutations().length + receiptCount + messageCount;
+    return [...receipts, ...messages];
+}
+
+/** Counts the queued writes, receipts and chat messages, refused ones included. */
+export function useUnsentCount(): number {
+    return useQueuedMutations().length + useUnsentItems().length;
 }

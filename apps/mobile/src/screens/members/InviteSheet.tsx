@@ -19,6 +19,7 @@ import { useCircle, useInvites } from '../../features/circles/queries';
 import { stripIsolates } from '../../i18n/bidi';
 import { useFormatter } from '../../i18n/use-formatter';
 import { canShareMessage, shareMessage } from '../../lib/share';
+import type { ScreenProps } from '../../navigation/area';
 import { getServices } from '../../services';
 import { useNow } from '../../stores/clock-store';
 import { confirmAction, showToast } from '../../stores/feedback-store';
@@ -85,11 +86,13 @@ function InviteCard({
     );
 }
 
-export function InviteSheet(): ReactNode {
+export function InviteSheet({ params }: ScreenProps<'Invite'>): ReactNode {
     const { t } = useFormatter();
     const circle = useCircle();
     const now = useNow();
-    const [role, setRole] = useState<InviteRole>('family');
+    const [role, setRole] = useState<InviteRole>(
+        INVITE_ROLES.find((value) => value === params?.role) ?? 'family',
+    );
     const { data: invites, error, refetch } = useInvites();
     const invite = invites?.find((candidate) => candidate.role === role);
     const isValid = invite !== undefined && invite.expiresAt > now;

@@ -1,6 +1,7 @@
 import { CircleExitNotice } from '../../features/members/CircleExitNotice';
 import type { Area } from '../../navigation/area';
 import { DeleteCircleSheet } from './DeleteCircleSheet';
+import { InviteBanner } from './InviteBanner';
 import { InviteSheet } from './InviteSheet';
 import { MemberSheet } from './MemberSheet';
 import { MembersEntry, MembersScreen } from './MembersScreen';
@@ -8,7 +9,7 @@ import { MembersEntry, MembersScreen } from './MembersScreen';
 declare module '../../navigation/area' {
     interface RouteParams {
         Members: undefined;
-        Invite: undefined;
+        Invite: { role?: string } | undefined;
         Member: { userId: string };
         DeleteCircle: { circleId: string };
     }
@@ -40,6 +41,7 @@ export const membersArea: Area = {
             isSheet: true,
         },
     },
+    todayParts: [{ slot: 'section', component: InviteBanner }],
     sessionEffect: CircleExitNotice,
     moreEntries: [
         { group: 'circle', permission: 'care.read', component: MembersEntry },

@@ -3,6 +3,7 @@ import type { Caregiver } from '@marva/domain/payroll/records';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/ui/Banner';
 import { formatDocumentExpiry } from '../../features/payroll/format';
+import { useLinkableMembers } from '../../features/payroll/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { openLaborExpert } from './navigation';
@@ -29,6 +30,29 @@ export function DocumentBanners({
             }}
         />
     ));
+}
+
+export function UnlinkedAccountBanner({
+    caregiver,
+}: {
+    caregiver: Caregiver;
+}): ReactNode {
+    const { t } = useFormatter();
+    const [member] = useLinkableMembers(caregiver);
+    if (caregiver.userId || !member) return null;
+    return (
+        <Banner
+            icon='link-outline'
+            text={t('payroll.caregivers.unlinked', {
+                name: member.displayName,
+            })}
+            action={{
+                label: t('payroll.caregivers.link'),
+                onPress: () =>
+                    openScreen('EditCaregiver', { id: caregiver.id }),
+            }}
+        />
+    );
 }
 
 export function RatesBanner(): ReactNode {

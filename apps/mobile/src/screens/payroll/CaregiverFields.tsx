@@ -57,6 +57,17 @@ export function PayFields({ control }: FieldsProps): ReactNode {
                     { rate: '₪' },
                 )}
             />
+            <ChoiceField
+                control={control}
+                name='premiumUnit'
+                label={t('payroll.fields.premiumUnit')}
+                hint={t('payroll.form.premiumUnitHint')}
+                columnCount={2}
+                choices={PREMIUM_UNITS.map((value) => ({
+                    value,
+                    label: t(`payroll.premiumUnits.${value}`),
+                }))}
+            />
             <FieldPair>
                 {(['restDayRate', 'holidayRate'] as const).map((name) => (
                     <NumberField
@@ -151,17 +162,6 @@ export function OptionalFields({ control }: FieldsProps): ReactNode {
             </Touchable>
             {isExpanded && (
                 <>
-                    <ChoiceField
-                        control={control}
-                        name='premiumUnit'
-                        label={t('payroll.fields.premiumUnit')}
-                        hint={t('payroll.form.premiumUnitHint')}
-                        columnCount={2}
-                        choices={PREMIUM_UNITS.map((value) => ({
-                            value,
-                            label: t(`payroll.premiumUnits.${value}`),
-                        }))}
-                    />
                     <NumberField
                         control={control}
                         name='setAsidePct'

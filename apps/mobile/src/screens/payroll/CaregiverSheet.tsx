@@ -18,12 +18,17 @@ import {
 } from '../../components/form/use-entry-form';
 import { useNewId } from '../../components/form/use-new-id';
 import { MissingRecord } from '../../components/layout/MissingRecord';
-import { useCircle, useMembers } from '../../features/circles/queries';
+import { Button } from '../../components/ui/Button';
+import { useCircle } from '../../features/circles/queries';
 import { saveCaregiver } from '../../features/payroll/mutations';
-import { usePayslips } from '../../features/payroll/queries';
+import {
+    useLinkableMembers,
+    usePayslips,
+} from '../../features/payroll/queries';
 import { submitMutation } from '../../features/sync/mutations';
 import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
+import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
 import { confirmAction } from '../../stores/feedback-store';
 import {
@@ -42,10 +47,7 @@ function IdentityFields({
 }): ReactNode {
     const { t } = useFormatter();
     const { control } = form;
-    const accounts = useMembers().filter(
-        ({ id, role, caregiverId }) =>
-            (role === 'caregiver' && !caregiverId) || id === caregiver?.userId,
-    );
+    const accounts = useLinkableMembers(caregiver);
 
     function fillName(userId: string | null): void {
         const account = accounts.find(({ id }) => id === userId);
@@ -80,6 +82,15 @@ function IdentityFields({
                 ]}
                 onSelect={fillName}
             />
+            {accounts.length === 0 && (
+                <Button
+                    isCompact
+                    variant='outline'
+                    icon='person-add-outline'
+                    label={t('payroll.form.invite')}
+                    onPress={() => openScreen('Invite', { role: 'caregiver' })}
+                />
+            )}
             <ChoiceField
                 control={control}
                 name='origin'

@@ -23,7 +23,7 @@ import {
 import type { ViewRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
-import { DocumentBanners } from './CaregiverBanners';
+import { DocumentBanners, UnlinkedAccountBanner } from './CaregiverBanners';
 
 function CaregiverCard({
     caregiver,
@@ -79,6 +79,7 @@ function CaregiverCard({
                     gap={8}
                     style={{ padding: CARD_PADDING, paddingBottom: 6 }}
                 >
+                    <UnlinkedAccountBanner caregiver={caregiver} />
                     <DocumentBanners caregiver={caregiver} />
                     {reviewMonth && (
                         <Banner

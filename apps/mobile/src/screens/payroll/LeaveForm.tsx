@@ -6,7 +6,7 @@ import {
     toInterval,
 } from '@marva/domain/payroll/shift-time';
 import { countDaysBetween } from '@marva/domain/time/local-date';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FieldPair } from '../../components/form/Field';
 import { PickerField } from '../../components/form/PickerFields';
@@ -45,9 +45,15 @@ export function LeaveForm({
     });
     const { control, getValues, setValue } = form;
     const [from, to] = useWatch({ control, name: ['from', 'to'] });
+    const previousFromRef = useRef(from);
+    const isNew = !shift;
     useEffect(() => {
-        if (getValues('to') < from) setValue('to', from);
-    }, [from, getValues, setValue]);
+        // A new one-day span stays one day long when `from` changes.
+        const isSingleDay =
+            isNew && getValues('to') === previousFromRef.current;
+        if (isSingleDay || getValues('to') < from) setValue('to', from);
+        previousFromRef.current = from;
+    }, [from, isNew, getValues, setValue]);
 
     return (
         <ShiftFormSheet

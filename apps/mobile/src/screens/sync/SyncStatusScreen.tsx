@@ -1,3 +1,4 @@
+import { markDose } from '@marva/domain/medications/dose-mutations';
 import type { ReactNode } from 'react';
 import { SectionList } from 'react-native';
 import { getContentStyle, Screen } from '../../components/layout/Screen';
@@ -9,6 +10,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { MessageCard } from '../../components/ui/MessageCard';
 import { Heading } from '../../components/ui/Section';
 import { Column, Row } from '../../components/ui/Stack';
+import { useUnsentItems } from '../../features/settings/queries';
 import { useMutationSummary } from '../../features/sync/mutation-description';
 import {
     discardMutation,
@@ -24,6 +26,7 @@ import { describeErrorBody } from '../../i18n/error-messages';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useAreas } from '../../navigation/area';
 import { confirmAction } from '../../stores/feedback-store';
+import { UnsentItemList } from './UnsentItemList';
 
 function RefusalActions({ entry }: { entry: QueuedMutation }): ReactNode {
     const { t } = useFormatter();
@@ -69,6 +72,15 @@ function RefusalActions({ entry }: { entry: QueuedMutation }): ReactNode {
     );
 }
 
+/** A Given that loses a conflict is still stored on its dose. */
+function isRetainedMark({ name, input, error }: QueuedMutation): boolean {
+    return (
+        name === markDose.name &&
+        Reflect.get(input, 'state') === 'given' &&
+        error?.code === 'already_marked'
+    );
+}
+
 function MutationCard({ entry }: { entry: QueuedMutation }): ReactNode {
     const formatter = useFormatter();
     const { title, lines, caption } = useMutationSummary(
@@ -92,6 +104,11 @@ function MutationCard({ entry }: { entry: QueuedMutation }): ReactNode {
                     text={describeErrorBody(formatter, entry.error)}
                 />
             )}
+            {isRetainedMark(entry) && (
+                <AppText color='secondary'>
+                    {formatter.t('sync.markRetained')}
+                </AppText>
+            )}
             {entry.error && <RefusalActions entry={entry} />}
         </Card>
     );
@@ -102,6 +119,7 @@ export function SyncStatusScreen(): ReactNode {
     const { t } = useFormatter();
     const { isOffline } = useSyncStatus();
     const queue = useQueuedMutations();
+    const unsentItems = useUnsentItems();
     const sections = [
         {
             key: 'refused',
@@ -144,13 +162,20 @@ export function SyncStatusScreen(): ReactNode {
                     <Heading title={section.title} />
                 )}
                 renderItem={({ item }) => <MutationCard entry={item} />}
+                ListFooterComponent={
+                    unsentItems.length > 0 ? (
+                        <UnsentItemList items={unsentItems} />
+                    ) : null
+                }
                 ListEmptyComponent={
-                    <MessageCard
-                        icon='cloud-done-outline'
-                        tone='success'
-                        title={t('sync.allSaved')}
-                        message={t('sync.allSavedMessage')}
-                    />
+                    unsentItems.length > 0 ? null : (
+                        <MessageCard
+                            icon='cloud-done-outline'
+                            tone='success'
+                            title={t('sync.allSaved')}
+                            message={t('sync.allSavedMessage')}
+                        />
+                    )
                 }
             />
         </Screen>
