@@ -11,6 +11,7 @@ import {
 } from '@marva/server/testing/chat-fixtures';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
+import { openRecordingApp } from '../support/notifications';
 
 const DESKTOP = { width: 1280 };
 
@@ -169,6 +170,28 @@ test('offline, a thread, its unsent messages and its draft survive a restart', a
     await expect(
         page.getByText('Not sent. This conversation has ended.'),
     ).toBeVisible();
+});
+
+test('the console announces a new message, and a tap opens its conversation', async ({
+    openApp,
+    circle,
+    server,
+}) => {
+    const { asker, expert, sessionId } = await createClaimedChat(
+        server,
+        circle.admin,
+    );
+    const { page, listTitles } = await openRecordingApp(
+        openApp,
+        expert,
+        '/console',
+    );
+    await addMessage(server, asker, sessionId, 'How is leave paid?');
+    await expect.poll(listTitles).toEqual(['New message']);
+    await page.evaluate(() =>
+        window.shownNotifications[0].dispatchEvent(new Event('click')),
+    );
+    await expectMessages(page, [/How is leave paid/]);
 });
 
 test('the expert gets only the previewed parts of the summary', async ({

@@ -28,7 +28,7 @@ test('a new user creates a circle, sees an empty Today and is its admin', async 
     await expect(page.getByText('Admin · You')).toBeVisible();
 });
 
-test('Today offers the first invitation until someone joins', async ({
+test('Today offers the first invitation until someone joins by pasting it whole', async ({
     openApp,
     server,
 }) => {
@@ -45,9 +45,10 @@ test('Today offers the first invitation until someone joins', async ({
     await page.getByRole('button', { name: 'Close' }).click();
     await expect(page.getByText('Only you are here so far.')).toBeVisible();
 
-    await (
-        await server.signIn()
-    ).sendRequest('POST', '/v1/circles/join', { code });
+    await joinWithCode(
+        await openApp(await server.signIn()),
+        `Join Rivka Levi’s care circle on Marva.\n${server.url}\nInvite code:\n${code}`,
+    );
     await expect(page.getByText('Only you are here so far.')).toBeHidden();
 });
 
