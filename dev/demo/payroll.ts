@@ -8,7 +8,6 @@ import {
 import type { Adjustment } from '@marva/domain/payroll/records';
 import { approveShifts } from '@marva/domain/payroll/review-mutations';
 import { logShift } from '@marva/domain/payroll/shift-mutations';
-import { toInterval } from '@marva/domain/payroll/shift-time';
 import type { InputOf } from '@marva/domain/sync/mutation';
 import {
     addDays,
@@ -20,6 +19,7 @@ import {
     type LocalDate,
     type LocalTime,
 } from '@marva/domain/time/local-date';
+import { toInstantRange } from '@marva/domain/time/period';
 import { toInstant } from '@marva/domain/time/zoned-time';
 import { DEMO_ACCOUNTS } from '../accounts';
 import type { Demo } from './demo';
@@ -101,7 +101,7 @@ function listShiftInputs({ today, timezone, now }: Demo): ShiftInput[] {
             caregiverId: LIVE_IN_CAREGIVER_ID,
             kind: 'leave',
             note: 'Visiting a friend in Haifa',
-            ...toInterval(
+            ...toInstantRange(
                 { from: firstDate, to: addDays(firstDate, 2) },
                 timezone,
             ),

@@ -33,7 +33,7 @@ import {
     assertValidDuration,
     canDeleteShift,
 } from './shift-rules';
-import { listLeaveDates, suggestShiftKind, toDateSpan } from './shift-time';
+import { listLeaveDates, suggestShiftKind, toPeriod } from './shift-time';
 
 const referenceFields = { id: createIdField(), caregiverId: createIdField() };
 const shiftFields = {
@@ -56,7 +56,7 @@ function* writeShift(
     assertValidDuration(shift, timezone);
     const isLeave = shift.kind === 'leave';
     const leaveDates = isLeave
-        ? listLeaveDates(toDateSpan(shift, timezone), restWeekday)
+        ? listLeaveDates(toPeriod(shift, timezone), restWeekday)
         : [];
     if (isLeave && leaveDates.length === 0) {
         throw createValidationError({

@@ -3,13 +3,13 @@ import { createAccessError, createValidationError } from '../errors';
 import { hasPermission } from '../permissions';
 import { listRecords, type RecordReader } from '../sync/reads';
 import { addDays, countDaysBetween } from '../time/local-date';
+import { type Period } from '../time/period';
 import { canAccessHours, type Shift } from './records';
 import {
     countOverlapMinutes,
     MAX_LEAVE_DAYS,
     MAX_SHIFT_DAYS,
-    toDateSpan,
-    type DateSpan,
+    toPeriod,
 } from './shift-time';
 
 export function assertHoursAccess(actor: Member, caregiverId: string): void {
@@ -30,7 +30,7 @@ export function canDeleteShift(actor: Member, shift: Shift): boolean {
 /** Lists the caregiver's finished work shifts that start within `span`, all leave, and the running shift. */
 export function* listCaregiverShifts(
     caregiverId: string,
-    span: DateSpan,
+    span: Period,
 ): RecordReader<Shift[]> {
     return [
         ...(yield* listRecords('shift', { ...span, where: { caregiverId } })),
@@ -51,7 +51,7 @@ export function assertValidDuration(shift: Shift, timezone: string): void {
         });
     }
     const max = kind === 'leave' ? MAX_LEAVE_DAYS : MAX_SHIFT_DAYS;
-    const { from, to } = toDateSpan(shift, timezone);
+    const { from, to } = toPeriod(shift, timezone);
     if (countDaysBetween(from, to) >= max) {
         throw createValidationError({
             path: 'end',
@@ -66,7 +66,7 @@ export function* assertNoOverlap(
     shift: Shift,
     timezone: string,
 ): RecordReader<void> {
-    const { from, to } = toDateSpan(shift, timezone);
+    const { from, to } = toPeriod(shift, timezone);
     const candidates = yield* listCaregiverShifts(shift.caregiverId, {
         from: addDays(from, -MAX_SHIFT_DAYS),
         to,

@@ -10,9 +10,9 @@ import {
     type LocalDate,
     type LocalMonth,
 } from '../time/local-date';
+import { toInstantRange, type InstantRange, type Period } from '../time/period';
 import {
     fromEpochMs,
-    getDayStart,
     toInstant,
     toLocalDate,
     toLocalDateTime,
@@ -26,17 +26,6 @@ export const MINUTES_PER_DAY = 24 * 60;
 
 export type Interval = Pick<Shift, 'start' | 'end'>;
 
-export interface ClosedInterval {
-    start: Instant;
-    end: Instant;
-}
-
-/** Inclusive local dates. */
-export interface DateSpan {
-    from: LocalDate;
-    to: LocalDate;
-}
-
 /** Seconds are dropped, so that a duration agrees with the displayed times. */
 function toEpochMinute(instant: Instant): number {
     return Math.floor(Date.parse(instant) / MINUTE_MS);
@@ -48,7 +37,7 @@ function toMinuteRange({ start, end }: Interval): [number, number] {
     return [startMinute, end ? toEpochMinute(end) : startMinute + 1];
 }
 
-export function countElapsedMinutes({ start, end }: ClosedInterval): number {
+export function countElapsedMinutes({ start, end }: InstantRange): number {
     return Math.max(0, toEpochMinute(end) - toEpochMinute(start));
 }
 
@@ -61,21 +50,8 @@ export function countOverlapMinutes(first: Interval, second: Interval): number {
     );
 }
 
-export function toInterval(
-    { from, to }: DateSpan,
-    timezone: string,
-): ClosedInterval {
-    return {
-        start: getDayStart(from, timezone),
-        end: getDayStart(addDays(to, 1), timezone),
-    };
-}
-
 /** An interval that ends at midnight does not include the new date. */
-export function toDateSpan(
-    { start, end }: Interval,
-    timezone: string,
-): DateSpan {
+export function toPeriod({ start, end }: Interval, timezone: string): Period {
     return {
         from: toLocalDate(start, timezone),
         to: toLocalDate(
@@ -88,8 +64,8 @@ export function toDateSpan(
 export function getMonthInterval(
     month: LocalMonth,
     timezone: string,
-): ClosedInterval {
-    return toInterval(
+): InstantRange {
+    return toInstantRange(
         { from: getMonthStart(month), to: getMonthEnd(month) },
         timezone,
     );
@@ -97,7 +73,7 @@ export function getMonthInterval(
 
 /** Lists the dates of `span` other than the weekly rest day. */
 export function listLeaveDates(
-    { from, to }: DateSpan,
+    { from, to }: Period,
     restWeekday: number,
 ): LocalDate[] {
     return listDates(from, to).filter(
@@ -118,7 +94,7 @@ export function suggestShiftKind(
     );
     const restMinutes = countOverlapMinutes(
         interval,
-        toInterval({ from: restDate, to: restDate }, timezone),
+        toInstantRange({ from: restDate, to: restDate }, timezone),
     );
     const [startMinute, endMinute] = toMinuteRange(interval);
     return restMinutes > 0 && 2 * restMinutes >= endMinute - startMinute
@@ -131,7 +107,7 @@ export function suggestShiftInterval(
     shifts: readonly Shift[],
     date: LocalDate,
     timezone: string,
-): ClosedInterval {
+): InstantRange {
     const latest = sortBy(shifts, (shift) => shift.start, 'desc').find(
         (shift) => shift.end && shift.kind !== 'leave',
     );

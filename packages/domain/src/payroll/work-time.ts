@@ -8,6 +8,7 @@ import {
     type LocalDate,
     type LocalMonth,
 } from '../time/local-date';
+import { type InstantRange, type Period } from '../time/period';
 import { toLocalDate } from '../time/zoned-time';
 import type {
     PayTerms,
@@ -22,12 +23,10 @@ import {
     getMonthInterval,
     MAX_SHIFT_DAYS,
     MINUTES_PER_DAY,
-    type ClosedInterval,
-    type DateSpan,
 } from './shift-time';
 
 /** The start dates of all work shifts that can affect `month`: a long earlier one, and the rest of a rest day that begins on its last date. */
-export function getShiftWindow(month: LocalMonth): DateSpan {
+export function getShiftWindow(month: LocalMonth): Period {
     return {
         from: addDays(getMonthStart(month), -MAX_SHIFT_DAYS),
         to: addDays(getMonthEnd(month), 2),
@@ -85,8 +84,8 @@ function toRestDate(date: LocalDate, restWeekday: number): LocalDate {
 }
 
 /** Joins each shift that is shorter than a day with the one that starts at its end, so a split at midnight adds no paid day. */
-function joinConsecutiveShifts(shifts: readonly Shift[]): ClosedInterval[] {
-    const intervals: ClosedInterval[] = [];
+function joinConsecutiveShifts(shifts: readonly Shift[]): InstantRange[] {
+    const intervals: InstantRange[] = [];
     for (const { start, end } of sortBy(shifts, (shift) => shift.start)) {
         const previous = intervals.at(-1);
         if (!end) continue;

@@ -5,7 +5,7 @@ import type {
     DoseState,
     MedicationLabel,
 } from '../medications/records';
-import type { Period } from '../vitals/periods';
+import type { Period } from '../time/period';
 
 export const COUNTED_STATES = ['given', 'skipped', 'missed'] as const;
 

@@ -1,10 +1,6 @@
 import { expect, test } from 'vitest';
-import {
-    buildPeriod,
-    countPeriodDays,
-    selectReadings,
-    toInstantRange,
-} from './periods';
+import { buildPeriod, countPeriodDays, toInstantRange } from '../time/period';
+import { selectReadings } from './periods';
 
 test('a period includes its last day', () => {
     const period = buildPeriod('2027-01-07', 30);

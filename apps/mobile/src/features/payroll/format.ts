@@ -3,7 +3,7 @@ import type {
     PayTerms,
     ShiftKind,
 } from '@marva/domain/payroll/records';
-import { toDateSpan, type Interval } from '@marva/domain/payroll/shift-time';
+import { toPeriod, type Interval } from '@marva/domain/payroll/shift-time';
 import type { Formatter } from '../../i18n/formatter';
 
 /** `8 h`, `7 h 30 min` or `45 min`. */
@@ -39,7 +39,7 @@ export function formatShiftDates(
     { timezone, formatDate, formatDateWithWeekday }: Formatter,
     interval: Interval,
 ): string {
-    const { from, to } = toDateSpan(interval, timezone);
+    const { from, to } = toPeriod(interval, timezone);
     return from === to
         ? formatDateWithWeekday(from, 'short')
         : `${formatDate(from, 'short')} – ${formatDate(to, 'short')}`;

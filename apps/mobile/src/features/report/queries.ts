@@ -2,8 +2,8 @@ import { sortBy } from '@marva/domain/collections';
 import type { Locale } from '@marva/domain/locales';
 import type { DoseEvent, Medication } from '@marva/domain/medications/records';
 import { isCurrentMedication } from '@marva/domain/medications/schedule';
+import type { Period } from '@marva/domain/time/period';
 import type { Instant } from '@marva/domain/time/zoned-time';
-import type { Period } from '@marva/domain/vitals/periods';
 import { useNow } from '../../stores/clock-store';
 import {
     useRecordHistory,

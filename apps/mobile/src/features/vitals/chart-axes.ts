@@ -4,11 +4,8 @@ import {
     listDates,
     type LocalDate,
 } from '@marva/domain/time/local-date';
-import {
-    countPeriodDays,
-    YEAR_DAY_COUNT,
-    type Period,
-} from '@marva/domain/vitals/periods';
+import { countPeriodDays, type Period } from '@marva/domain/time/period';
+import { YEAR_DAY_COUNT } from '@marva/domain/vitals/periods';
 import type { VitalType } from '@marva/domain/vitals/records';
 import { VITAL_RANGES } from '@marva/domain/vitals/rules';
 import type { SeriesStatistics } from '@marva/domain/vitals/statistics';

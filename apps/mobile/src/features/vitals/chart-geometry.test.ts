@@ -1,7 +1,8 @@
 import { LOCALES } from '@marva/domain/locales';
 import { addDays } from '@marva/domain/time/local-date';
+import { buildPeriod } from '@marva/domain/time/period';
 import { toInstant } from '@marva/domain/time/zoned-time';
-import { buildPeriod, PERIOD_DAY_COUNTS } from '@marva/domain/vitals/periods';
+import { PERIOD_DAY_COUNTS } from '@marva/domain/vitals/periods';
 import { VITAL_TYPES } from '@marva/domain/vitals/records';
 import { VITAL_RANGES } from '@marva/domain/vitals/rules';
 import fc from 'fast-check';

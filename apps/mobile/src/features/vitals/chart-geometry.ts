@@ -3,12 +3,12 @@ import {
     countDaysBetween,
     type LocalDate,
 } from '@marva/domain/time/local-date';
-import { toInstant, toLocalDate } from '@marva/domain/time/zoned-time';
 import {
     countPeriodDays,
     toInstantRange,
     type Period,
-} from '@marva/domain/vitals/periods';
+} from '@marva/domain/time/period';
+import { toInstant, toLocalDate } from '@marva/domain/time/zoned-time';
 import type { VitalReading, VitalType } from '@marva/domain/vitals/records';
 import {
     calculateStatistics,

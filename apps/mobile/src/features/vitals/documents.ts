@@ -1,12 +1,12 @@
 import type { Circle, Member } from '@marva/domain/circles/records';
 import { sortBy } from '@marva/domain/collections';
+import type { Period } from '@marva/domain/time/period';
 import {
     toInstant,
     toLocalDate,
     toLocalDateTime,
     type Instant,
 } from '@marva/domain/time/zoned-time';
-import type { Period } from '@marva/domain/vitals/periods';
 import type { VitalReading } from '@marva/domain/vitals/records';
 import type { ParseKeys } from 'i18next';
 import type { Formatter } from '../../i18n/formatter';

@@ -1,4 +1,4 @@
-import { buildPeriod } from '@marva/domain/vitals/periods';
+import { buildPeriod } from '@marva/domain/time/period';
 import { expect, test } from 'vitest';
 import { Formatter } from '../../i18n/formatter';
 import { formatPeriod, formatReading } from './format';

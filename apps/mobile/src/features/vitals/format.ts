@@ -1,9 +1,6 @@
 import type { LocalDate } from '@marva/domain/time/local-date';
-import {
-    countPeriodDays,
-    YEAR_DAY_COUNT,
-    type Period,
-} from '@marva/domain/vitals/periods';
+import { countPeriodDays, type Period } from '@marva/domain/time/period';
+import { YEAR_DAY_COUNT } from '@marva/domain/vitals/periods';
 import type { VitalType } from '@marva/domain/vitals/records';
 import { VITAL_DECIMAL_COUNTS } from '@marva/domain/vitals/statistics';
 import { Formatter } from '../../i18n/formatter';

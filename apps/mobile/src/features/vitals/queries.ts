@@ -1,9 +1,6 @@
 import type { Locale } from '@marva/domain/locales';
-import {
-    selectReadings,
-    toInstantRange,
-    type Period,
-} from '@marva/domain/vitals/periods';
+import { toInstantRange, type Period } from '@marva/domain/time/period';
+import { selectReadings } from '@marva/domain/vitals/periods';
 import { VITAL_TYPES, type VitalType } from '@marva/domain/vitals/records';
 import { findLatestReadings } from '@marva/domain/vitals/rules';
 import { useMemo } from 'react';

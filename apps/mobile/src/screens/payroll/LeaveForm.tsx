@@ -2,10 +2,10 @@ import { logShift } from '@marva/domain/payroll/shift-mutations';
 import {
     listLeaveDates,
     MAX_LEAVE_DAYS,
-    toDateSpan,
-    toInterval,
+    toPeriod,
 } from '@marva/domain/payroll/shift-time';
 import { countDaysBetween } from '@marva/domain/time/local-date';
+import { toInstantRange } from '@marva/domain/time/period';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FieldPair } from '../../components/form/Field';
@@ -28,7 +28,7 @@ export function LeaveForm({
     const form = useEntryForm({
         defaultValues: {
             ...(shift
-                ? toDateSpan(shift, timezone)
+                ? toPeriod(shift, timezone)
                 : { from: initialDate, to: initialDate }),
             note: shift?.note ?? '',
         },
@@ -38,7 +38,7 @@ export function LeaveForm({
             caregiverId: profile.id,
             kind: 'leave' as const,
             note,
-            ...toInterval(span, timezone),
+            ...toInstantRange(span, timezone),
         }),
         fieldsByPath: { start: 'from', end: 'to' },
         onSubmit: (input) => saveShift(input, shift),

@@ -4,7 +4,6 @@ import {
     countElapsedMinutes,
     suggestShiftInterval,
     suggestShiftKind,
-    type ClosedInterval,
 } from '@marva/domain/payroll/shift-time';
 import {
     addDays,
@@ -12,6 +11,7 @@ import {
     type LocalDate,
     type LocalTime,
 } from '@marva/domain/time/local-date';
+import { type InstantRange } from '@marva/domain/time/period';
 import { toInstantNear, toLocalDateTime } from '@marva/domain/time/zoned-time';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -41,12 +41,12 @@ export function WorkShiftForm({
     const { t, timezone } = formatter;
     const newId = useNewId();
     const shifts = useShifts(profile.id);
-    const [initial] = useState<ClosedInterval>(() =>
+    const [initial] = useState<InstantRange>(() =>
         shift
             ? { start: shift.start, end: shift.end ?? getNow() }
             : suggestShiftInterval(shifts, initialDate, timezone),
     );
-    const readInterval = ({ start, end }: WallInterval): ClosedInterval => ({
+    const readInterval = ({ start, end }: WallInterval): InstantRange => ({
         start: toInstantNear(start.date, start.time, timezone, initial.start),
         end: toInstantNear(end.date, end.time, timezone, initial.end),
     });

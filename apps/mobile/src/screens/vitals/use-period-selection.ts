@@ -1,8 +1,7 @@
 import { addDays, type LocalDate } from '@marva/domain/time/local-date';
+import { buildPeriod, type Period } from '@marva/domain/time/period';
 import {
-    buildPeriod,
     DEFAULT_PERIOD_DAY_COUNT,
-    type Period,
     type PeriodDayCount,
 } from '@marva/domain/vitals/periods';
 import { useMemo, useState } from 'react';
