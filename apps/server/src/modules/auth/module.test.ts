@@ -22,6 +22,17 @@ function setClockToDay(dayCount) {
 }
 
 describe('sign-in', () => {
+    test('a null locale or displayName retains the stored one', async () => {
+        const claims = { sub: randomUUID() };
+        const profile = { locale: 'he', displayName: 'Noa' };
+        await postSession(claims, profile);
+        const { body } = await postSession(claims, {
+            locale: null,
+            displayName: null,
+        });
+        expect(body.user).toMatchObject(profile);
+    });
+
     test.each([
         ['another issuer', { iss: 'other' }, {}],
         ['another audience', { aud: 'other' }, {}],

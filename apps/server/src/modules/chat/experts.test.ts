@@ -1,3 +1,4 @@
+import { sortBy } from '@marva/domain/collections';
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { startDevServer } from '../../../../../dev/server/dev-server';
@@ -50,8 +51,17 @@ test('the queue holds the expert’s topics, oldest first, without names or text
         },
     ]);
     await expect
-        .poll(() => events)
-        .toEqual(Array(5).fill({ name: 'queue.changed' }));
+        .poll(() => sortBy(events, ({ name }) => name))
+        .toEqual([
+            {
+                name: 'notification.new',
+                payload: {
+                    title: 'New message',
+                    body: 'Open the console to answer.',
+                },
+            },
+            ...Array(5).fill({ name: 'queue.changed' }),
+        ]);
     expect((await postChatAction(expert, legalId, 'claim')).status).toBe(403);
     expect(
         (await postChatAction(expert, closedId, 'claim')).body.error.code,
