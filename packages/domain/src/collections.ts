@@ -22,11 +22,11 @@ export function sortBy<Item>(
     order: 'asc' | 'desc' = 'asc',
 ): Item[] {
     const sign = order === 'asc' ? 1 : -1;
-    return [...items].sort((left, right) => {
-        const leftKey = getKey(left);
-        const rightKey = getKey(right);
-        return leftKey === rightKey ? 0 : leftKey < rightKey ? -sign : sign;
-    });
+    return Array.from(items, (item) => ({ item, key: getKey(item) }))
+        .sort((left, right) =>
+            left.key === right.key ? 0 : left.key < right.key ? -sign : sign,
+        )
+        .map(({ item }) => item);
 }
 
 /** Returns `record` with the members of `patch` that are not undefined. */

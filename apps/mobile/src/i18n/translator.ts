@@ -1,5 +1,4 @@
-// Hermes lacks Intl.PluralRules, without which i18next silently picks wrong plural forms.
-import 'intl-pluralrules';
+import './plural-rules';
 
 import type { Locale } from '@marva/domain/locales';
 import { createInstance, type i18n as I18nInstance } from 'i18next';

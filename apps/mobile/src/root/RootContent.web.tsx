@@ -1,8 +1,11 @@
-import { use, type ReactNode } from 'react';
-import { ConsoleRoot } from '../console/ConsoleRoot';
+import { lazy, Suspense, use, type ReactNode } from 'react';
 import { useExpertProfile } from '../console/queries';
 import { SessionContext } from '../features/auth/queries';
 import { SessionNavigator } from './SessionNavigator';
+
+const ConsoleRoot = lazy(async () => ({
+    default: (await import('../console/ConsoleRoot')).ConsoleRoot,
+}));
 
 const isConsoleLaunch = /^\/console(\/|$)/.test(window.location.pathname);
 
@@ -14,7 +17,9 @@ export function RootContent(): ReactNode {
         session?.circles?.length === 0 ? session.user.id : undefined,
     );
     return isConsoleLaunch || profile?.topics.length ? (
-        <ConsoleRoot />
+        <Suspense>
+            <ConsoleRoot />
+        </Suspense>
     ) : (
         <SessionNavigator />
     );

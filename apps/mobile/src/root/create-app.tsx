@@ -6,12 +6,21 @@ import {
     hideAsync as hideSplashScreen,
     preventAutoHideAsync,
 } from 'expo-splash-screen';
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import {
+    useDeferredValue,
+    useEffect,
+    useState,
+    type ComponentType,
+    type ReactNode,
+} from 'react';
+import { queryClient } from '../api/client';
+import { TIMEZONES_QUERY } from '../components/form/TimezoneField';
 import { ICON_FONTS } from '../components/ui/Icon';
 import { restoreSession } from '../features/auth/session';
 import { setServices, type AppServices } from '../services';
 import { startClock } from '../stores/clock-store';
 import { restoreLocale, useLocaleStore } from '../stores/locale-store';
+import { startMotionTracking } from '../stores/motion-store';
 import { FONTS_BY_LOCALE } from '../styles/typography';
 import { AppProviders } from './AppProviders';
 import { RootContent } from './RootContent';
@@ -38,15 +47,19 @@ export function createApp(services: AppServices): ComponentType {
             void prepareApp().then(() => setIsReady(true));
             return startClock();
         }, []);
+        useEffect(() => startMotionTracking(), []);
         useEffect(() => {
-            if (isReady)
-                void Promise.allSettled([
-                    hideSplashScreen(),
-                    ...Object.values(FONTS_BY_LOCALE).map((fonts) =>
-                        loadFonts(fonts),
-                    ),
-                ]);
+            if (isReady) hideSplashScreen().catch(() => undefined);
         }, [isReady]);
+        // Adding a font invalidates a browser's layout, so the other languages' fonts follow the first screen.
+        const hasRendered = useDeferredValue(isReady);
+        useEffect(() => {
+            if (!hasRendered) return;
+            void queryClient.prefetchQuery(TIMEZONES_QUERY);
+            void Promise.allSettled(
+                Object.values(FONTS_BY_LOCALE).map((fonts) => loadFonts(fonts)),
+            );
+        }, [hasRendered]);
 
         return isReady ? (
             <AppProviders>

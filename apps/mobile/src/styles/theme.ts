@@ -1,9 +1,4 @@
-import {
-    MD3DarkTheme,
-    MD3LightTheme,
-    useTheme,
-    type MD3Theme,
-} from 'react-native-paper';
+import { useTheme, type MD3Theme } from 'react-native-paper';
 
 export type Tone =
     | 'brand'
@@ -34,7 +29,10 @@ export interface Palette {
     backdrop: string;
 }
 
-export interface AppTheme extends MD3Theme {
+export interface AppTheme {
+    dark: boolean;
+    /** Read by Paper's components. */
+    colors: Partial<MD3Theme['colors']>;
     palette: Palette;
     tones: Record<Tone, { color: string; container: string }>;
     brandGradient: readonly [string, string];
@@ -63,18 +61,18 @@ const gradientPalette = {
     gradientHighlight: 'rgba(45, 212, 191, 0.13)',
 };
 
+// Paper's base themes are not imported: its Babel plugin cannot rewrite those imports, so they would bundle every component.
 function buildTheme(
-    base: MD3Theme,
+    isDark: boolean,
     palette: Palette,
     tones: AppTheme['tones'],
 ): AppTheme {
     return {
-        ...base,
+        dark: isDark,
         palette,
         tones,
         brandGradient: ['#0F6E56', '#157A6E'],
         colors: {
-            ...base.colors,
             primary: tones.brand.color,
             onPrimary: palette.onFill,
             primaryContainer: tones.brand.container,
@@ -93,7 +91,7 @@ function buildTheme(
 }
 
 export const lightTheme = buildTheme(
-    MD3LightTheme,
+    false,
     {
         ...gradientPalette,
         page: '#F8FAFC',
@@ -121,7 +119,7 @@ export const lightTheme = buildTheme(
 );
 
 export const darkTheme = buildTheme(
-    MD3DarkTheme,
+    true,
     {
         ...gradientPalette,
         page: '#0B1215',

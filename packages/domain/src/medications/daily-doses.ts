@@ -93,12 +93,15 @@ export function findRecentGivenMark(
     medicationId: string,
     now: Instant,
 ): DoseMark | undefined {
+    const start = addMinutes(now, -EARLY_MARK_MINUTES);
+    const isRecent = ({ actedAt }: DoseMark): boolean => actedAt > start;
     const mark = findLastGivenDose(
-        doseEvents.filter((dose) => dose.medicationId === medicationId),
+        doseEvents.filter(
+            (dose) =>
+                dose.medicationId === medicationId && dose.marks.some(isRecent),
+        ),
     )?.mark;
-    return mark && countMinutesBetween(mark.actedAt, now) < EARLY_MARK_MINUTES
-        ? mark
-        : undefined;
+    return mark && isRecent(mark) ? mark : undefined;
 }
 
 export function countGivenDoses(doses: readonly DoseEvent[]): number {

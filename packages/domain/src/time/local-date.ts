@@ -1,3 +1,5 @@
+import { memoizeByKey } from '../memoize';
+
 /** `YYYY-MM-DD` in the circle's timezone. */
 export type LocalDate = string;
 /** `YYYY-MM`. */
@@ -15,8 +17,12 @@ export function toUtcMidnight(date: LocalDate): Date {
     return new Date(`${date}T00:00:00.000Z`);
 }
 
+const formatUtcDate = memoizeByKey((epochMs: number) =>
+    new Date(epochMs).toISOString().slice(0, 10),
+);
+
 export function fromUtcMidnight(date: Date): LocalDate {
-    return date.toISOString().slice(0, 10);
+    return formatUtcDate(date.getTime());
 }
 
 export function isLocalDate(text: string): boolean {
@@ -44,6 +50,7 @@ export function countDaysBetween(from: LocalDate, to: LocalDate): number {
 
 /** Lists the dates from `from` to `to`, both inclusive. */
 export function listDates(from: LocalDate, to: LocalDate): LocalDate[] {
+    if (from === to) return [from];
     return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) =>
         addDays(from, index),
     );

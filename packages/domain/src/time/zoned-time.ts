@@ -1,4 +1,5 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { memoizeByKey } from '../memoize';
 import {
     DAY_MS,
     MINUTE_MS,
@@ -10,7 +11,6 @@ import {
 export type Instant = string;
 
 const MAX_CACHED_OFFSET_COUNT = 100_000;
-const midnightOffsets = new Map<string, number>();
 
 // The `xxx` token is the only date-fns-tz result that is independent of the host's timezone near a clock change.
 function readOffsetMs(epochMs: number, timezone: string): number {
@@ -20,16 +20,13 @@ function readOffsetMs(epochMs: number, timezone: string): number {
     return (offset.startsWith('-') ? -minuteCount : minuteCount) * MINUTE_MS;
 }
 
+const getCachedOffsetMs = memoizeByKey((key: string) => {
+    const [timezone = '', dayIndex] = key.split('|');
+    return readOffsetMs(Number(dayIndex) * DAY_MS, timezone);
+}, MAX_CACHED_OFFSET_COUNT);
+
 function getMidnightOffsetMs(dayIndex: number, timezone: string): number {
-    const key = `${timezone}|${dayIndex}`;
-    let offsetMs = midnightOffsets.get(key);
-    if (offsetMs === undefined) {
-        if (midnightOffsets.size >= MAX_CACHED_OFFSET_COUNT)
-            midnightOffsets.clear();
-        offsetMs = readOffsetMs(dayIndex * DAY_MS, timezone);
-        midnightOffsets.set(key, offsetMs);
-    }
-    return offsetMs;
+    return getCachedOffsetMs(`${timezone}|${dayIndex}`);
 }
 
 function getOffsetMs(epochMs: number, timezone: string): number {

@@ -10,7 +10,7 @@ import {
     type FieldError,
     type FieldValues,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../i18n/use-formatter';
 import { navigationRef } from '../../navigation/actions';
 import {
     confirmAction,
@@ -68,7 +68,7 @@ export function FormSheet<Values extends FieldValues>({
     children,
     ...sheet
 }: FormSheetProps<Values>): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useFormatter();
     const navigation = useNavigation();
     const { key: routeKey } = useRoute();
     const { isDirty } = useFormState({ control: form.control });

@@ -4,7 +4,7 @@ import {
     type FieldPath,
     type FieldValues,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../i18n/use-formatter';
 import { TimezoneNote } from '../layout/TimezoneNote';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
@@ -37,7 +37,7 @@ export function PickerField<Values extends FieldValues>({
     isClearable,
     ...picker
 }: PickerFieldProps<Values>): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useFormatter();
     const { field, fieldState } = useController({ control, name });
     return (
         <Field
@@ -73,7 +73,7 @@ export function DateTimeField<Values extends FieldValues>({
     timeName,
     ...field
 }: DateTimeFieldProps<Values>): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useFormatter();
     const date = useController({ control, name: dateName });
     const time = useController({ control, name: timeName });
     const error = (date.fieldState.error ?? time.fieldState.error)?.message;

@@ -1,15 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import {
-    describeTimezone,
-    searchTimezones,
-} from '../../features/circles/timezones';
 import { useFormatter } from '../../i18n/use-formatter';
+import { getNow } from '../../lib/clock';
 import { AppText } from '../ui/AppText';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Field, type BoundFieldProps } from './Field';
 import { TextBox } from './TextBox';
+
+/** The timezone list is a separate web bundle, which the app prefetches after its first screen. */
+export const TIMEZONES_QUERY = {
+    queryKey: ['timezones'],
+    queryFn: () => import('../../features/circles/timezones'),
+    staleTime: Infinity,
+    gcTime: Infinity,
+};
 
 /** Holds an IANA timezone name; a tap opens a search. */
 export function TimezoneField<Values extends FieldValues>({
@@ -23,13 +29,21 @@ export function TimezoneField<Values extends FieldValues>({
     /** Null while the search is closed. */
     const [query, setQuery] = useState<string | null>(null);
     const deferredQuery = useDeferredValue(query);
-    const options = useMemo(
-        () =>
-            deferredQuery?.trim()
-                ? searchTimezones(formatter, deferredQuery)
-                : [describeTimezone(formatter, field.value)],
-        [formatter, deferredQuery, field.value],
-    );
+    const { data: timezones } = useQuery(TIMEZONES_QUERY);
+    const timezone: string = field.value;
+    const options = useMemo(() => {
+        if (!timezones)
+            return [
+                {
+                    timezone,
+                    name: formatter.formatTimezone(timezone, getNow()),
+                    location: '',
+                },
+            ];
+        return deferredQuery?.trim()
+            ? timezones.searchTimezones(formatter, deferredQuery)
+            : [timezones.describeTimezone(formatter, timezone)];
+    }, [formatter, timezones, deferredQuery, timezone]);
     return (
         <Field {...fieldProps} error={fieldState.error?.message}>
             {query !== null && (

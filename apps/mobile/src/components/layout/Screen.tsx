@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { use, useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFormatter } from '../../i18n/use-formatter';
 import type { Action } from '../../stores/feedback-store';
 import {
     CARD_SHADOW,
@@ -88,7 +88,7 @@ export function Screen({
     maxWidth = CONTENT_MAX_WIDTH,
     children,
 }: ScreenProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useFormatter();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const navigation = useNavigation();

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
     Animated,
     KeyboardAvoidingView,
@@ -11,10 +10,12 @@ import {
     View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFormatter } from '../../i18n/use-formatter';
 import { useEscapeKey } from '../../lib/escape-key';
 import { useOverlayFocus } from '../../lib/overlay-focus';
 import { useFeedbackStore } from '../../stores/feedback-store';
-import { MOTION_DURATION_MS, RADIUS, useAppTheme } from '../../styles/theme';
+import { useMotionStore } from '../../stores/motion-store';
+import { MOTION_DURATION_MS, RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
 import { useIsWideLayout } from '../../styles/use-wide-layout';
 import { AppText } from '../ui/AppText';
@@ -74,7 +75,7 @@ export function Sheet({
     scrollRef,
     children,
 }: SheetProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useFormatter();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const isWide = useIsWideLayout();
@@ -88,8 +89,7 @@ export function Sheet({
     );
     useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-    // Paper sets the scale to 0 under reduced motion.
-    const duration = MOTION_DURATION_MS * useAppTheme().animation.scale;
+    const duration = useMotionStore().isReduced ? 0 : MOTION_DURATION_MS;
     const [translateY] = useState(
         () => new Animated.Value(duration > 0 ? ENTRY_OFFSET : 0),
     );

@@ -2,8 +2,11 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { CARD_SHADOW, OUTLINE_WIDTH, RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
+import { useDeferredItems } from './DeferredContent';
 
 export const CARD_PADDING = 14;
+/** This many rows fill a phone's screen. */
+const INITIAL_ROW_COUNT = 10;
 
 const useStyles = createThemedStyles(({ palette }) => ({
     card: {
@@ -43,11 +46,17 @@ export function Divider(): ReactNode {
     return <View style={useStyles().divider} />;
 }
 
-/** A card of rows with dividers between them. */
-export function ListCard({ style, children, ...props }: ViewProps): ReactNode {
+/** A card of rows with dividers between them. The rows after `initialRowCount` mount in a background render. */
+export function ListCard({
+    initialRowCount = INITIAL_ROW_COUNT,
+    style,
+    children,
+    ...props
+}: ViewProps & { initialRowCount?: number }): ReactNode {
+    const rows = useDeferredItems(Children.toArray(children), initialRowCount);
     return (
         <View {...props} style={[useStyles().card, style]}>
-            {Children.toArray(children).map((child, index) => (
+            {rows.map((child, index) => (
                 <Fragment key={isValidElement(child) ? child.key : index}>
                     {index > 0 && <Divider />}
                     {child}

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useIsRtl } from '../../stores/locale-store';
 import { resolveColor, useAppTheme, type ColorName } from '../../styles/theme';
 
@@ -23,7 +23,7 @@ interface IconProps {
 }
 
 /** A decorative icon. Those that point along the reading direction are mirrored in Hebrew and Arabic. */
-export function Icon({
+export const Icon = memo(function Icon({
     name,
     size = 20,
     color = 'secondary',
@@ -40,4 +40,4 @@ export function Icon({
     ) : (
         <MaterialCommunityIcons name={name as MaterialIconName} {...props} />
     );
-}
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../i18n/use-formatter';
 import {
     MIN_TOUCH_SIZE,
     RADIUS,
@@ -75,7 +75,7 @@ export function PendingPill(): ReactNode {
     return (
         <Pill
             icon='cloud-upload-outline'
-            label={useTranslation().t('sync.pending')}
+            label={useFormatter().t('sync.pending')}
         />
     );
 }

@@ -8,8 +8,8 @@ import {
 } from '@marva/domain/permissions';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fetchAllItems } from '../../api/client';
+import { useFormatter } from '../../i18n/use-formatter';
 import { refreshAccount } from '../auth/account';
 import { useActiveCircle } from '../sync/active-circle';
 import { useRecords } from '../sync/queries';
@@ -48,7 +48,7 @@ export function getFirstName(name: string): string {
 export function useMemberNames(): (
     userId: string | null | undefined,
 ) => string {
-    const { t } = useTranslation();
+    const { t } = useFormatter();
     const members = useRecords('member');
     return useMemo(() => {
         const names = new Map<string | null | undefined, string>(

@@ -84,7 +84,11 @@ function DaySection({ date }: { date: LocalDate }): ReactNode {
             }}
         >
             {doses.length > 0 ? (
-                <DoseList doses={doses} isReadOnly={date !== today} />
+                <DoseList
+                    key={date}
+                    doses={doses}
+                    isReadOnly={date !== today}
+                />
             ) : (
                 <Card>
                     <AppText color='secondary'>

@@ -204,7 +204,7 @@ function MedicationDetails({
             )}
             <Section title={t('medications.history')}>
                 {pastDoses.length > 0 ? (
-                    <ListCard>
+                    <ListCard initialRowCount={5}>
                         {pastDoses.map((dose) => (
                             <DoseHistoryRow
                                 key={dose.id}

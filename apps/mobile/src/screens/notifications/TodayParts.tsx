@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
@@ -9,6 +8,7 @@ import {
     findEnablingStep,
     useNotificationPermission,
 } from '../../features/notifications/permission';
+import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
@@ -30,7 +30,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
 }));
 
 export function InboxButton(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useFormatter();
     const styles = useStyles();
     const unreadCount = useInbox().data?.pages[0]?.unreadCount ?? 0;
     return (
@@ -60,7 +60,7 @@ export function InboxButton(): ReactNode {
 }
 
 export function RemindersOffBanner(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useFormatter();
     const permission = useNotificationPermission();
     if (!permission || permission === 'granted') return null;
     const enableNotifications = findEnablingStep(permission);

@@ -9,6 +9,10 @@ import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
+import {
+    DeferredContent,
+    useDeferredItems,
+} from '../../components/ui/DeferredContent';
 import { Icon } from '../../components/ui/Icon';
 import { PeriodStepper } from '../../components/ui/PeriodStepper';
 import { Column, Row } from '../../components/ui/Stack';
@@ -19,6 +23,7 @@ import { DayTaskList } from './DayTaskList';
 import { STATE_APPEARANCES } from './task-states';
 
 const CELL_GAP = 4;
+const INITIAL_ROW_COUNT = 10;
 
 const styles = StyleSheet.create({
     column: { flex: 1 },
@@ -62,7 +67,7 @@ const CompletionGrid = memo(function CompletionGrid({
     tasks: Task[];
 }): ReactNode {
     const { t, today, locale, formatWeekday, joinParts } = useFormatter();
-    const rows = groupByRoutine(tasks);
+    const rows = useDeferredItems(groupByRoutine(tasks), INITIAL_ROW_COUNT);
     const renderCells = (
         renderCell: (date: LocalDate) => ReactNode,
     ): ReactNode => (
@@ -132,10 +137,12 @@ export function TaskHistory(): ReactNode {
                     onPrevious={createStepHandler(-1)}
                     onNext={createStepHandler(1)}
                 />
-                <DayTaskList
-                    date={date}
-                    tasks={tasks.filter((task) => task.date === date)}
-                />
+                <DeferredContent>
+                    <DayTaskList
+                        date={date}
+                        tasks={tasks.filter((task) => task.date === date)}
+                    />
+                </DeferredContent>
             </Column>
         </>
     );

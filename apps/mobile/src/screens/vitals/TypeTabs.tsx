@@ -6,7 +6,8 @@ import { AppText } from '../../components/ui/AppText';
 import { Touchable } from '../../components/ui/Touchable';
 import { clampValue } from '../../features/vitals/chart-axes';
 import { useIsRtl } from '../../stores/locale-store';
-import { GUTTER, MIN_TOUCH_SIZE, useAppTheme } from '../../styles/theme';
+import { useMotionStore } from '../../stores/motion-store';
+import { GUTTER, MIN_TOUCH_SIZE } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
 
 /** The tabs cover the bottom padding of the screen's header, so the list scrolls up to their rule. */
@@ -44,7 +45,7 @@ export function TypeTabs({
     const { t } = useTranslation();
     const styles = useStyles();
     const isRtl = useIsRtl();
-    const isAnimated = useAppTheme().animation.scale > 0;
+    const isAnimated = !useMotionStore().isReduced;
     const scrollRef = useRef<ScrollView>(null);
     const [viewportWidth, setViewportWidth] = useState(0);
     const [contentWidth, setContentWidth] = useState(0);
