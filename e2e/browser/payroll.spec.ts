@@ -8,6 +8,7 @@ import {
     createFinalPayslip,
     postRecord,
 } from '@marva/server/testing/payroll-api';
+import { randomUUID } from 'node:crypto';
 import { openPrintedDocument, readVisualOrder } from '../support/documents';
 import { expect, test } from '../support/fixtures';
 
@@ -401,4 +402,50 @@ test('an expiring document is renewed from its banner, and deleting the caregive
     for (const name of ['Edit caregiver', 'Delete caregiver', 'Delete'])
         await clickButton(page, name);
     await expect(page.getByText('No caregivers yet')).toBeVisible();
+});
+
+test('a correction after a raise keeps the rates of its month unless the admin switches them', async ({
+    openApp,
+    circle: { admin },
+}) => {
+    const [caregiverId, payslipId] = [randomUUID(), randomUUID()];
+    await admin.sendCircleRequest('POST', '/caregivers', {
+        id: caregiverId,
+        name: 'Maria Santos',
+        origin: 'foreign',
+        startDate: '2026-01-01',
+        payType: 'monthly',
+        baseRate: 6000,
+        restDayRate: 60,
+        holidayRate: 60,
+        restWeekday: 6,
+        leaveDaysPerYear: 14,
+        employeeDeductPct: 0,
+        employerSsPct: 0,
+    });
+    await admin.sendCircleRequest('POST', '/payslips', {
+        id: payslipId,
+        caregiverId,
+        month: '2026-11',
+    });
+    await admin.sendCircleRequest('POST', `/payslips/${payslipId}/finalize`);
+    await admin.sendCircleRequest('PATCH', `/caregivers/${caregiverId}`, {
+        baseRate: 6500,
+    });
+    const getDraftGross = async () =>
+        (await admin.listItems('/payslips')).find(
+            ({ state }) => state === 'draft',
+        )?.gross;
+
+    const page = await openApp(
+        admin,
+        `/caregivers/${caregiverId}/payroll?month=2026-11`,
+    );
+    await page.getByRole('button', { name: 'Correct payslip' }).click();
+    await expect.poll(getDraftGross).toBe(6000);
+    await expect(
+        page.getByRole('button', { name: 'Finalize payslip' }),
+    ).toBeVisible();
+    await page.getByRole('switch', { name: 'Use today’s rates' }).click();
+    await expect.poll(getDraftGross).toBe(6500);
 });

@@ -67,7 +67,7 @@ function buildWorkLine(
     };
 }
 
-function pickPayTerms(caregiver: Caregiver): PayTerms {
+export function pickPayTerms(caregiver: Caregiver): PayTerms {
     return {
         payType: caregiver.payType,
         baseRate: caregiver.baseRate,

@@ -168,3 +168,11 @@ export function getPayslipExpenseId({
 }: Pick<Payslip, 'caregiverId' | 'month'>): string {
     return deriveId('payslip-expense', caregiverId, month);
 }
+
+/** True when `calculation` has the terms of `final`, the payslip that it corrects. */
+export function matchesFinalTerms(
+    calculation: PayslipCalculation | undefined,
+    final: Payslip | undefined,
+): boolean {
+    return final !== undefined && isDeepEqual(calculation?.terms, final.terms);
+}

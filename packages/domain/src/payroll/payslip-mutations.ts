@@ -96,9 +96,11 @@ export const savePayslip = defineMutation({
             .nullable()
             .optional(),
         basePay: createAmountField({ min: 0 }).nullable().optional(),
+        /** A correction uses the terms of the month's final payslip instead of the caregiver's current ones. */
+        hasFrozenTerms: createBooleanField().optional(),
     }),
     *apply(
-        { id, caregiverId, month, adjustments, basePay },
+        { id, caregiverId, month, adjustments, basePay, hasFrozenTerms },
         { circleId, now, timezone },
     ) {
         const stored = (yield* findStoredRecord('payslip', id))?.record;
@@ -114,8 +116,15 @@ export const savePayslip = defineMutation({
             });
         }
 
+        const { draft, final } = findMonthPayslips(
+            yield* listRecords('payslip', { where: { caregiverId, month } }),
+            month,
+        );
         const calculation = calculatePayslip({
-            caregiver: yield* requireRecord('caregiver', caregiverId),
+            caregiver: {
+                ...(yield* requireRecord('caregiver', caregiverId)),
+                ...(hasFrozenTerms && final?.terms),
+            },
             patientName: (yield* requireRecord('circle', circleId)).patientName,
             shifts: yield* listCaregiverShifts(
                 caregiverId,
@@ -128,10 +137,6 @@ export const savePayslip = defineMutation({
         });
         assertAmounts(calculation);
 
-        const { draft, final } = findMonthPayslips(
-            yield* listRecords('payslip', { where: { caregiverId, month } }),
-            month,
-        );
         const payslip: Payslip = {
             ...calculation,
             id,

@@ -3,6 +3,10 @@ import {
     addCaregiver,
     editCaregiver,
 } from '@marva/domain/payroll/caregiver-mutations';
+import {
+    findMonthPayslips,
+    matchesFinalTerms,
+} from '@marva/domain/payroll/payslip-history';
 import { savePayslip } from '@marva/domain/payroll/payslip-mutations';
 import type {
     Caregiver,
@@ -18,6 +22,8 @@ import { suggestShiftKind } from '@marva/domain/payroll/shift-time';
 import type { InputOf } from '@marva/domain/sync/mutation';
 import { v4 as createUuid } from 'uuid';
 import { getNow } from '../../lib/clock';
+import { requireSession } from '../../stores/session-store';
+import { listViewRecords, selectView } from '../../sync/optimistic-view';
 import { submitMutation } from '../sync/mutations';
 
 export type CaregiverInput = InputOf<typeof addCaregiver>;
@@ -83,14 +89,25 @@ export function endShiftNow(
 
 /** Has the server calculate and store a month with the adjustments of `calculation`. Without `draftId`, the draft is new. */
 export function saveDraft(
-    { caregiverId, month, adjustments, basePay }: PayslipCalculation,
+    calculation: PayslipCalculation,
     draftId: string = createUuid(),
 ): Promise<void> {
+    const { caregiverId, month, adjustments, basePay } = calculation;
+    const { engine, activeCircleId } = requireSession();
+    const payslips = listViewRecords(
+        selectView(engine.store.getState(), activeCircleId ?? ''),
+        'payslip',
+    );
+    const { final } = findMonthPayslips(
+        payslips.filter((payslip) => payslip.caregiverId === caregiverId),
+        month,
+    );
     return submitMutation(savePayslip, {
         id: draftId,
         caregiverId,
         month,
         adjustments,
         basePay,
+        hasFrozenTerms: matchesFinalTerms(calculation, final),
     });
 }

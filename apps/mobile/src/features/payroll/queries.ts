@@ -4,6 +4,7 @@ import { calculatePayslip } from '@marva/domain/payroll/calculate-payslip';
 import {
     findMonthPayslips,
     getPayslipExpenseId,
+    matchesFinalTerms,
     type MonthPayslips,
 } from '@marva/domain/payroll/payslip-history';
 import type {
@@ -99,7 +100,7 @@ export function usePayslips(caregiverId: string): Payslip[] {
     );
 }
 
-/** The month's stored payslips, and its calculation from the current shifts and terms with the draft's adjustments. */
+/** The month's stored payslips, and its calculation from the current shifts with the draft's adjustments and choice of terms. */
 export function usePayrollMonth(
     caregiver: Caregiver,
     month: LocalMonth,
@@ -114,7 +115,10 @@ export function usePayrollMonth(
             draft,
             final,
             calculation: calculatePayslip({
-                caregiver,
+                caregiver: {
+                    ...caregiver,
+                    ...(matchesFinalTerms(draft, final) && final?.terms),
+                },
                 patientName,
                 month,
                 timezone,

@@ -33,6 +33,7 @@ import { openScreen } from '../../navigation/actions';
 import { confirmAction } from '../../stores/feedback-store';
 import { useAppTheme } from '../../styles/theme';
 import { RatesBanner } from './CaregiverBanners';
+import { CorrectionTermsSwitch } from './CorrectionTermsSwitch';
 import { FigureList } from './FigureList';
 import { AwaitingShiftsBanner } from './PayslipBanners';
 
@@ -143,6 +144,7 @@ export function DraftContent({ calculation, draft }: DraftProps): ReactNode {
                     text={t('payroll.payslip.correctionNote')}
                 />
             )}
+            {draft && <CorrectionTermsSwitch draft={draft} />}
             <AwaitingShiftsBanner caregiverId={id} month={month} />
             {isLeavePayMissing(calculation) && (
                 <Banner

@@ -124,7 +124,14 @@ export function SyncStatusScreen(): ReactNode {
         {
             key: 'refused',
             title: t('sync.notSaved'),
-            data: queue.filter((entry) => entry.error),
+            data: queue.filter(
+                (entry) => entry.error && !isRetainedMark(entry),
+            ),
+        },
+        {
+            key: 'retained',
+            title: t('sync.markedTwice'),
+            data: queue.filter(isRetainedMark),
         },
         {
             key: 'pending',
