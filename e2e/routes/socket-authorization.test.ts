@@ -17,7 +17,7 @@ const RECIPIENTS_BY_EVENT = {
     'vital.added': MEMBERS,
     'status.changed': MEMBERS,
     'circle.changed': MEMBERS,
-    'notification.new': MEMBERS,
+    'notification.new': [...MEMBERS, 'expert'],
     'chat.changed': ['family', 'expert'],
     'message.new': ['family', 'expert'],
     'queue.changed': ['expert'],
