@@ -2,11 +2,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { TRANSLATIONS } from '../../apps/mobile/src/i18n/translator';
 import { listPageErrors } from '../support/app-page';
-import {
-    SCREEN_CASES,
-    screenTest,
-    waitUntilRendered,
-} from '../support/screen-cases';
+import { applyDisplay, DISPLAYS, findLayoutFaults } from '../support/displays';
+import { SCREEN_CASES, screenTest } from '../support/screen-cases';
 
 /** A translation key, an unfilled placeholder, an id, an ISO date or a missing value. */
 const RAW_TEXT_PATTERN = new RegExp(
@@ -14,39 +11,19 @@ const RAW_TEXT_PATTERN = new RegExp(
     'g',
 );
 
-/** Runs in the page. Lists the text that lies outside the viewport, except inside a horizontal scroller. */
-function listOverflowingText() {
-    const isInScroller = (element) =>
-        element !== null &&
-        (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
-            isInScroller(element.parentElement));
-    const texts = [];
-    const walker = document.createTreeWalker(
-        document.getElementById('root'),
-        NodeFilter.SHOW_TEXT,
-    );
-    while (walker.nextNode()) {
-        const { parentElement, textContent } = walker.currentNode;
-        const { left, right, width } = parentElement.getBoundingClientRect();
-        if (
-            width > 0 &&
-            (left < -1 || right > innerWidth + 1) &&
-            !parentElement.closest('[inert]') &&
-            !isInScroller(parentElement)
-        )
-            texts.push(textContent);
-    }
-    return texts;
-}
-
 SCREEN_CASES.forEach((screenCase, index) => {
-    // Each screen is audited in both directions; the two languages of a direction alternate.
+    // Each screen is audited in both directions and both colour schemes; the two languages of a direction alternate.
     for (const locale of process.env.AUDIT_LOCALES?.split(',') ??
         (index % 2 ? ['en', 'ar'] : ['ru', 'he'])) {
         screenTest(
-            `${screenCase.name}.${locale} has no overflow, raw text, console error or serious accessibility violation`,
+            `${screenCase.name}.${locale} has no layout fault, raw text, console error or serious accessibility violation`,
             async ({ openScreen }) => {
-                const page = await openScreen(screenCase, { locale });
+                const page = await openScreen(screenCase, {
+                    locale,
+                    colorScheme: ['en', 'he'].includes(locale)
+                        ? 'light'
+                        : 'dark',
+                });
                 const { violations } = await new AxeBuilder({ page })
                     .setLegacyMode()
                     .options({ resultTypes: ['violations'] })
@@ -71,11 +48,16 @@ SCREEN_CASES.forEach((screenCase, index) => {
                     )
                     .toBeNull();
 
-                await page.setViewportSize({ width: 320, height: 640 });
-                await waitUntilRendered(page);
-                expect
-                    .soft(await page.evaluate(listOverflowingText))
-                    .toEqual([]);
+                for (const display of DISPLAYS) {
+                    if (display.colorScheme) continue;
+                    await applyDisplay(page, display);
+                    expect
+                        .soft(
+                            await findLayoutFaults(page, display, locale),
+                            display.name,
+                        )
+                        .toEqual([]);
+                }
                 expect(await listPageErrors(page)).toEqual([]);
             },
         );

@@ -15,7 +15,7 @@ import { TOPIC_STYLES } from '../screens/chat/topics';
 import { confirmAction } from '../stores/feedback-store';
 import { GUTTER } from '../styles/theme';
 import { createThemedStyles } from '../styles/themed-styles';
-import { useIsWideLayout } from '../styles/use-wide-layout';
+import { useIsWideLayout } from '../styles/use-layout';
 import { releaseChat } from './mutations';
 
 const useStyles = createThemedStyles(({ palette }) => ({

@@ -12,7 +12,7 @@ import type { ScreenProps } from '../navigation/area';
 import { ChatRow } from '../screens/chat/ChatRow';
 import { GUTTER } from '../styles/theme';
 import { createThemedStyles } from '../styles/themed-styles';
-import { useIsWideLayout } from '../styles/use-wide-layout';
+import { useIsWideLayout } from '../styles/use-layout';
 import { CenteredPanel } from './ConsoleFrame';
 import { ConsoleList, LIST_NAMES, type ListName } from './ConsoleList';
 import { ConsoleThread } from './ConsoleThread';

@@ -5,7 +5,7 @@ import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsRtl } from '../stores/locale-store';
 import { useAppTheme } from '../styles/theme';
-import { useIsWideLayout } from '../styles/use-wide-layout';
+import { useIsWideLayout } from '../styles/use-layout';
 import {
     deferLaunchUrl,
     navigationRef,

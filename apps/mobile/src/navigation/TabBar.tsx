@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
 import { BrandMark } from '../components/ui/BrandMark';
 import { Icon } from '../components/ui/Icon';
@@ -9,7 +9,7 @@ import { Row } from '../components/ui/Stack';
 import { Touchable } from '../components/ui/Touchable';
 import { CARD_SHADOW, MIN_TOUCH_SIZE, RADIUS } from '../styles/theme';
 import { createThemedStyles } from '../styles/themed-styles';
-import { useIsWideLayout } from '../styles/use-wide-layout';
+import { useIsWideLayout, useTextWidth } from '../styles/use-layout';
 import type { NamedRoute } from './route-table';
 
 const RAISED_POSITION = 2;
@@ -76,7 +76,7 @@ export function TabBar({
     const styles = useStyles();
     const isWide = useIsWideLayout();
     // Below this width, tabs are sized by their labels so that none is cut.
-    const hasEqualTabs = useWindowDimensions().width >= 375;
+    const hasEqualTabs = useTextWidth() >= 375;
     return (
         <View
             role='navigation'
@@ -136,7 +136,7 @@ export function TabBar({
                                 variant={isWide ? 'row' : 'small'}
                                 color={color}
                                 numberOfLines={1}
-                                maxFontSizeMultiplier={1.2}
+                                maxFontScale={1.2}
                             >
                                 {t(tab.labelKey)}
                             </AppText>

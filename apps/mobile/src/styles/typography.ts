@@ -11,6 +11,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_900Black } from '@expo-google-fonts/inter/900Black';
 import type { Locale } from '@marva/domain/locales';
 import { Platform } from 'react-native';
+import { toScalableLength } from '../lib/font-scale';
 
 const FONT_WEIGHTS = [400, 600, 700, 900] as const;
 export type FontWeight = (typeof FONT_WEIGHTS)[number];
@@ -54,6 +55,23 @@ export const TEXT_VARIANTS = {
 >;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+export const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 36;
+
+/** The size of `variant` under the user's text size setting. Text that is already large grows less, as in both systems' own apps. */
+export function getTextMetrics(
+    variant: TextVariant,
+    maxScale: number = MAX_FONT_SCALE,
+): { fontSize: number; lineHeight: number; maxFontSizeMultiplier: number } {
+    const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+    const limit = Math.min(maxScale, MAX_SCALED_FONT_SIZE / fontSize);
+    return {
+        fontSize: toScalableLength(fontSize, limit),
+        lineHeight: toScalableLength(lineHeight, limit),
+        maxFontSizeMultiplier: limit,
+    };
+}
 
 function getFamilyName(locale: Locale, weight: FontWeight): string {
     const names = Object.keys(FONTS_BY_LOCALE[locale]);

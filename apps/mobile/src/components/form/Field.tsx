@@ -4,7 +4,7 @@ import { RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Stack';
+import { Column, Row, StackableRow } from '../ui/Stack';
 import { useInvalidFieldRef } from './error-scrolling';
 
 export interface FieldProps {
@@ -81,5 +81,9 @@ export function Field({
 
 /** Two fields with `isFlexible`, side by side. */
 export function FieldPair({ children }: { children: ReactNode }): ReactNode {
-    return <Row style={{ alignItems: 'flex-start' }}>{children}</Row>;
+    return (
+        <StackableRow style={{ alignItems: 'flex-start' }}>
+            {children}
+        </StackableRow>
+    );
 }

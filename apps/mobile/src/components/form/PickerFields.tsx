@@ -7,7 +7,7 @@ import {
 import { useFormatter } from '../../i18n/use-formatter';
 import { TimezoneNote } from '../layout/TimezoneNote';
 import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Stack';
+import { Row, StackableRow } from '../ui/Stack';
 import { Field, type BoundFieldProps } from './Field';
 import type { PickerInputProps } from './PickerFace';
 import { PickerInput } from './PickerInput';
@@ -84,7 +84,7 @@ export function DateTimeField<Values extends FieldValues>({
     };
     return (
         <Field {...field} error={error}>
-            <Row>
+            <StackableRow>
                 <PickerInput
                     mode='date'
                     label={t('common.dateOf', { label: field.label })}
@@ -99,7 +99,7 @@ export function DateTimeField<Values extends FieldValues>({
                     onChange={(value) => changeValues(date.field.value, value)}
                     isInvalid={Boolean(error)}
                 />
-            </Row>
+            </StackableRow>
             <TimezoneNote />
         </Field>
     );

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
 import { RADIUS, useAppTheme } from '../../styles/theme';
-import { getFontFamily, TEXT_VARIANTS } from '../../styles/typography';
+import { getFontFamily, getTextMetrics } from '../../styles/typography';
 import { useInputStyles } from './Field';
 import { PickerFace, type PickerInputProps } from './PickerFace';
 
@@ -63,7 +63,7 @@ export function PickerInput(props: PickerInputProps): ReactNode {
                     color: palette.text,
                     colorScheme: isDark ? 'dark' : 'light',
                     fontFamily: getFontFamily(locale, 400),
-                    fontSize: TEXT_VARIANTS.input.fontSize,
+                    fontSize: getTextMetrics('input').fontSize,
                 }}
             />
         </View>

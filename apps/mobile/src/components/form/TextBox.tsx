@@ -4,7 +4,11 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { isolateText } from '../../i18n/bidi';
 import { useLocaleStore } from '../../stores/locale-store';
 import { useAppTheme } from '../../styles/theme';
-import { getFontFamily, TEXT_VARIANTS } from '../../styles/typography';
+import {
+    getFontFamily,
+    getTextMetrics,
+    TEXT_VARIANTS,
+} from '../../styles/typography';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { useInputStyles } from './Field';
@@ -50,7 +54,8 @@ export function TextBox({
     const inputStyles = useInputStyles();
     const locale = useLocaleStore((state) => state.locale);
     const [isFocused, setIsFocused] = useState(false);
-    const { fontSize, weight } = TEXT_VARIANTS[isLarge ? 'numeral' : 'input'];
+    const variant = isLarge ? 'numeral' : 'input';
+    const { fontSize, maxFontSizeMultiplier } = getTextMetrics(variant);
     return (
         <View
             style={[
@@ -67,6 +72,7 @@ export function TextBox({
                     props.placeholder && isolateText(props.placeholder, locale)
                 }
                 aria-invalid={isInvalid}
+                maxFontSizeMultiplier={maxFontSizeMultiplier}
                 placeholderTextColor={palette.caption}
                 onFocus={(event) => {
                     setIsFocused(true);
@@ -81,7 +87,10 @@ export function TextBox({
                     props.multiline && styles.multiline,
                     {
                         fontSize,
-                        fontFamily: getFontFamily(locale, weight),
+                        fontFamily: getFontFamily(
+                            locale,
+                            TEXT_VARIANTS[variant].weight,
+                        ),
                         color: palette.text,
                         textAlign: isRtlLocale(locale) ? 'right' : 'left',
                     },

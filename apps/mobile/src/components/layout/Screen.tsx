@@ -16,6 +16,7 @@ import { createThemedStyles } from '../../styles/themed-styles';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
+import { FixedArea } from './FixedArea';
 import { SyncBanners } from './SyncBanners';
 import { TimezoneNote } from './TimezoneNote';
 
@@ -111,7 +112,7 @@ export function Screen({
                 },
             ]}
         >
-            <Column gap={8} style={[columnStyle, styles.header]}>
+            <FixedArea style={[columnStyle, styles.header]}>
                 <Row>
                     {hasBackButton && (
                         <IconButton
@@ -148,7 +149,7 @@ export function Screen({
                     <SyncBanners hasOfflineBanner={syncBanners === 'all'} />
                 )}
                 {toolbar}
-            </Column>
+            </FixedArea>
             <View style={styles.body}>
                 {hasOwnScroll ? (
                     children
@@ -177,9 +178,9 @@ export function Screen({
                 )}
             </View>
             {footer ? (
-                <Column gap={8} style={[columnStyle, styles.footer]}>
+                <FixedArea style={[columnStyle, styles.footer]}>
                     {footer}
-                </Column>
+                </FixedArea>
             ) : null}
         </View>
     );

@@ -7,7 +7,6 @@ import {
     Pressable,
     ScrollView,
     StyleSheet,
-    View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatter } from '../../i18n/use-formatter';
@@ -17,10 +16,11 @@ import { useFeedbackStore } from '../../stores/feedback-store';
 import { useMotionStore } from '../../stores/motion-store';
 import { MOTION_DURATION_MS, RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
-import { useIsWideLayout } from '../../styles/use-wide-layout';
+import { useIsWideLayout } from '../../styles/use-layout';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
+import { FixedArea } from './FixedArea';
 
 export interface SheetProps {
     title: string;
@@ -56,6 +56,8 @@ const useStyles = createThemedStyles(({ palette }) => ({
     },
     wideSheet: { borderRadius: RADIUS.sheet, marginBottom: 24 },
     header: {
+        flexDirection: 'row',
+        alignItems: 'center',
         paddingStart: SHEET_PADDING,
         paddingEnd: 8,
         paddingTop: 14,
@@ -63,7 +65,7 @@ const useStyles = createThemedStyles(({ palette }) => ({
     },
     scroll: { flexGrow: 0 },
     content: { paddingHorizontal: SHEET_PADDING, paddingVertical: 8, gap: 16 },
-    footer: { paddingHorizontal: SHEET_PADDING, paddingTop: 8, gap: 8 },
+    footer: { paddingHorizontal: SHEET_PADDING, paddingTop: 8 },
 }));
 
 /** The frame of a route with `isSheet`: a bottom sheet on a phone, a centred panel on a wide screen. Closing it goes back. */
@@ -132,7 +134,7 @@ export function Sheet({
                     },
                 ]}
             >
-                <Row gap={0} style={styles.header}>
+                <FixedArea gap={0} style={styles.header}>
                     <Column gap={0} isFlexible>
                         <AppText
                             variant='title'
@@ -159,7 +161,7 @@ export function Sheet({
                         label={t('common.close')}
                         onPress={navigation.goBack}
                     />
-                </Row>
+                </FixedArea>
                 <ScrollView
                     ref={scrollRef}
                     tabIndex={0}
@@ -169,7 +171,9 @@ export function Sheet({
                 >
                     {children}
                 </ScrollView>
-                {footer ? <View style={styles.footer}>{footer}</View> : null}
+                {footer ? (
+                    <FixedArea style={styles.footer}>{footer}</FixedArea>
+                ) : null}
             </Animated.View>
         </KeyboardAvoidingView>
     );

@@ -1,5 +1,5 @@
 import { isRtlLocale, type Locale } from '@marva/domain/locales';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { detectDirection } from '../../i18n/bidi';
 import { getStartAlignment } from '../../lib/layout-direction';
@@ -7,48 +7,77 @@ import { useLocaleStore } from '../../stores/locale-store';
 import { resolveColor, useAppTheme, type ColorName } from '../../styles/theme';
 import {
     getFontFamily,
+    getTextMetrics,
+    MAX_FONT_SCALE,
     TEXT_VARIANTS,
     type TextVariant,
 } from '../../styles/typography';
 
-export interface AppTextProps extends TextProps {
+export interface AppTextProps extends Omit<
+    TextProps,
+    'allowFontScaling' | 'maxFontSizeMultiplier'
+> {
     variant?: TextVariant;
     /** Default: `caption` for the caption variant, otherwise `text`. */
     color?: ColorName;
     isCentered?: boolean;
     /** Text that a user typed: it reads in its own direction, and is aligned with the layout. */
     isUserText?: boolean;
+    /** Limits the user's text size setting; 1 ignores it. Default: `MaxFontScaleContext`. */
+    maxFontScale?: number;
 }
 
-const textStyles = new Map<string, TextStyle>();
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
-function getTextStyle(
+interface TextAppearance {
+    style: TextStyle;
+    maxFontSizeMultiplier: number;
+}
+
+const appearanceCache = new Map<string, TextAppearance>();
+
+function getAppearance(
     locale: Locale,
     variant: TextVariant,
     color: string,
     isCentered: boolean,
+    maxFontScale: number,
     direction?: 'rtl' | 'ltr',
-): TextStyle {
-    const key = [locale, variant, color, isCentered, direction].join();
-    let style = textStyles.get(key);
-    if (!style) {
-        const { weight, ...metrics } = TEXT_VARIANTS[variant];
+): TextAppearance {
+    const key = [
+        locale,
+        variant,
+        color,
+        isCentered,
+        maxFontScale,
+        direction,
+    ].join();
+    let appearance = appearanceCache.get(key);
+    if (!appearance) {
+        const { maxFontSizeMultiplier, ...metrics } = getTextMetrics(
+            variant,
+            maxFontScale,
+        );
         const isRtl = isRtlLocale(locale);
-        style = StyleSheet.create({
-            text: {
+        const { style } = StyleSheet.create<{ style: TextStyle }>({
+            style: {
                 ...metrics,
                 color,
                 flexShrink: 1,
                 minWidth: 0,
                 maxWidth: '100%',
-                fontFamily: getFontFamily(locale, weight),
+                fontFamily: getFontFamily(
+                    locale,
+                    TEXT_VARIANTS[variant].weight,
+                ),
                 textAlign: isCentered ? 'center' : getStartAlignment(isRtl),
                 writingDirection: direction ?? (isRtl ? 'rtl' : 'ltr'),
             },
-        }).text;
-        textStyles.set(key, style);
+        });
+        appearance = { style, maxFontSizeMultiplier };
+        appearanceCache.set(key, appearance);
     }
-    return style;
+    return appearance;
 }
 
 export function AppText({
@@ -56,28 +85,25 @@ export function AppText({
     color = variant === 'caption' ? 'caption' : 'text',
     isCentered = false,
     isUserText,
+    maxFontScale,
     style,
     ...props
 }: AppTextProps): ReactNode {
-    const locale = useLocaleStore((state) => state.locale);
-    const theme = useAppTheme();
-    const direction =
+    const appearance = getAppearance(
+        useLocaleStore((state) => state.locale),
+        variant,
+        resolveColor(useAppTheme(), color),
+        isCentered,
+        maxFontScale ?? use(MaxFontScaleContext),
         isUserText && typeof props.children === 'string'
             ? detectDirection(props.children)
-            : undefined;
+            : undefined,
+    );
     return (
         <Text
             {...props}
-            style={[
-                getTextStyle(
-                    locale,
-                    variant,
-                    resolveColor(theme, color),
-                    isCentered,
-                    direction,
-                ),
-                style,
-            ]}
+            maxFontSizeMultiplier={appearance.maxFontSizeMultiplier}
+            style={[appearance.style, style]}
         />
     );
 }

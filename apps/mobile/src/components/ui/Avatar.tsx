@@ -41,7 +41,7 @@ export function Avatar({
             <AppText
                 variant={size > 32 ? 'section' : 'pill'}
                 color='onFill'
-                allowFontScaling={false}
+                maxFontScale={1}
                 isCentered
             >
                 {characters[0]?.toUpperCase()}

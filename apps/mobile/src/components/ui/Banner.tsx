@@ -7,6 +7,7 @@ import {
     useAppTheme,
     type Tone,
 } from '../../styles/theme';
+import { useIsStackedLayout } from '../../styles/use-layout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -36,6 +37,8 @@ const styles = StyleSheet.create({
         alignItems: 'flex-end',
         justifyContent: 'center',
     },
+    stackedBanner: { flexWrap: 'wrap', rowGap: 0 },
+    stackedAction: { width: '100%', maxWidth: '100%' },
 });
 
 export function Banner({
@@ -47,11 +50,13 @@ export function Banner({
     action,
 }: BannerProps): ReactNode {
     const { color, container } = useAppTheme().tones[tone];
+    const isStacked = useIsStackedLayout();
     return (
         <View
             role={tone === 'danger' ? 'alert' : 'status'}
             style={[
                 styles.banner,
+                isStacked && styles.stackedBanner,
                 { backgroundColor: container, borderColor: `${color}40` },
             ]}
         >
@@ -60,7 +65,10 @@ export function Banner({
                 {text}
             </AppText>
             {action && (
-                <Touchable onPress={action.onPress} style={styles.action}>
+                <Touchable
+                    onPress={action.onPress}
+                    style={[styles.action, isStacked && styles.stackedAction]}
+                >
                     <AppText variant='pill' color={tone}>
                         {action.label}
                     </AppText>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
+import { useIsStackedLayout } from '../../styles/use-layout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -21,7 +22,7 @@ export interface ChoiceGroupProps<Value> {
     selectedValues: readonly Value[];
     onSelect(value: Value): unknown;
     isMultiple?: boolean;
-    /** Lays the choices out as equal tiles with the icon above. Default: wrapping chips. */
+    /** Lays the choices out as equal tiles with the icon above. Default, and with enlarged text: wrapping chips. */
     columnCount?: number;
 }
 
@@ -30,6 +31,7 @@ const CELL_PADDING = 4;
 const useStyles = createThemedStyles(({ palette, tones }) => ({
     group: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
     cell: { padding: CELL_PADDING, maxWidth: '100%' },
+    growingCell: { flexGrow: 1 },
     chip: {
         flexGrow: 1,
         flexDirection: 'row',
@@ -63,9 +65,11 @@ export function ChoiceGroup<Value>({
     selectedValues,
     onSelect,
     isMultiple,
-    columnCount,
+    columnCount: preferredColumnCount,
 }: ChoiceGroupProps<Value>): ReactNode {
     const styles = useStyles();
+    const isStacked = useIsStackedLayout();
+    const columnCount = isStacked ? undefined : preferredColumnCount;
     return (
         <View
             role={isMultiple ? 'group' : 'radiogroup'}
@@ -80,6 +84,7 @@ export function ChoiceGroup<Value>({
                         key={String(choice.value)}
                         style={[
                             styles.cell,
+                            isStacked && styles.growingCell,
                             columnCount
                                 ? {
                                       width: `${Math.floor(10000 / columnCount) / 100}%`,

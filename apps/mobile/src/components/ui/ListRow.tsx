@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName, Tone } from '../../styles/theme';
+import { useIsNarrowLayout, useIsStackedLayout } from '../../styles/use-layout';
 import { AppText } from './AppText';
 import { CARD_PADDING } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -11,6 +12,7 @@ interface ListRowProps {
     title: string;
     titleColor?: ColorName;
     subtitle?: string | null;
+    /** Omitted where the text needs its width. */
     icon?: IconName;
     tone?: Tone;
     /** Replaces the icon tile. */
@@ -41,6 +43,14 @@ const styles = StyleSheet.create({
         paddingEnd: CARD_PADDING,
         alignItems: 'flex-end',
     },
+    // A trailing icon or avatar stays on the line; anything wider wraps under the text.
+    stackedRow: { flexWrap: 'wrap', paddingVertical: 8 },
+    stackedMain: { flexBasis: '78%', paddingVertical: 4 },
+    stackedTrailing: {
+        maxWidth: '100%',
+        paddingStart: CARD_PADDING,
+        alignItems: 'flex-start',
+    },
 });
 
 export function ListRow({
@@ -56,16 +66,25 @@ export function ListRow({
     testID,
 }: ListRowProps): ReactNode {
     const Main = onPress ? Touchable : View;
+    const isStacked = useIsStackedLayout();
+    const hasIconSpace = !(useIsNarrowLayout() && trailing) && !isStacked;
     return (
-        <View style={styles.row} testID={testID}>
+        <View
+            style={[styles.row, isStacked && styles.stackedRow]}
+            testID={testID}
+        >
             <Main
                 {...(onPress && { onPress })}
                 style={[
                     styles.main,
                     Boolean(trailing) && styles.mainBeforeTrailing,
+                    isStacked && styles.stackedMain,
                 ]}
             >
-                {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+                {leading ??
+                    (icon && hasIconSpace && (
+                        <IconTile icon={icon} tone={tone} />
+                    ))}
                 <View style={styles.lines}>
                     <AppText variant='row' color={titleColor} isUserText>
                         {title}
@@ -79,7 +98,16 @@ export function ListRow({
                     <Icon name='chevron-forward' size={18} />
                 )}
             </Main>
-            {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+            {trailing ? (
+                <View
+                    style={[
+                        styles.trailing,
+                        isStacked && styles.stackedTrailing,
+                    ]}
+                >
+                    {trailing}
+                </View>
+            ) : null}
         </View>
     );
 }

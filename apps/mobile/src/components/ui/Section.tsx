@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Action } from '../../stores/feedback-store';
 import { MIN_TOUCH_SIZE } from '../../styles/theme';
+import { useIsStackedLayout } from '../../styles/use-layout';
 import { AppText } from './AppText';
 import { Column } from './Stack';
 import { Touchable } from './Touchable';
@@ -22,6 +23,8 @@ const styles = StyleSheet.create({
         alignItems: 'flex-end',
         justifyContent: 'center',
     },
+    stackedHeading: { flexWrap: 'wrap', rowGap: 0 },
+    stackedAction: { maxWidth: '100%' },
     section: { marginTop: -6 },
 });
 
@@ -31,13 +34,17 @@ interface HeadingProps {
 }
 
 export function Heading({ title, action }: HeadingProps): ReactNode {
+    const isStacked = useIsStackedLayout();
     return (
-        <View style={styles.heading}>
+        <View style={[styles.heading, isStacked && styles.stackedHeading]}>
             <AppText variant='section' role='heading' aria-level={2}>
                 {title}
             </AppText>
             {action && (
-                <Touchable onPress={action.onPress} style={styles.action}>
+                <Touchable
+                    onPress={action.onPress}
+                    style={[styles.action, isStacked && styles.stackedAction]}
+                >
                     <AppText variant='label' color='brand'>
                         {action.label}
                     </AppText>

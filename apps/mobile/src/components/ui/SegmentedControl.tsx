@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CARD_SHADOW, MIN_TOUCH_SIZE, RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
+import { useIsStackedLayout } from '../../styles/use-layout';
 import { AppText } from './AppText';
 import type { Choice } from './ChoiceGroup';
 import { Touchable } from './Touchable';
@@ -23,9 +24,11 @@ const useStyles = createThemedStyles(({ palette }) => ({
     segment: {
         flexGrow: 1,
         flexShrink: 1,
+        minWidth: MIN_TOUCH_SIZE,
         minHeight: MIN_TOUCH_SIZE,
         padding: 3,
     },
+    wrappingTrack: { flexWrap: 'wrap' },
     equalSegment: { flexBasis: 0 },
     face: {
         flexGrow: 1,
@@ -43,8 +46,12 @@ export function SegmentedControl<Value>({
     onChange,
 }: SegmentedControlProps<Value>): ReactNode {
     const styles = useStyles();
+    const isStacked = useIsStackedLayout();
     return (
-        <View role='tablist' style={styles.track}>
+        <View
+            role='tablist'
+            style={[styles.track, isStacked && styles.wrappingTrack]}
+        >
             {choices.map((choice) => {
                 const isSelected = choice.value === value;
                 return (
@@ -55,7 +62,9 @@ export function SegmentedControl<Value>({
                         onPress={() => onChange(choice.value)}
                         style={[
                             styles.segment,
-                            choices.length === 2 && styles.equalSegment,
+                            choices.length === 2 &&
+                                !isStacked &&
+                                styles.equalSegment,
                         ]}
                     >
                         <View

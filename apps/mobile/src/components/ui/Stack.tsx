@@ -1,5 +1,6 @@
-import type { ReactNode, Ref } from 'react';
+import { Children, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useIsStackedLayout } from '../../styles/use-layout';
 
 interface StackProps extends ViewProps {
     ref?: Ref<View>;
@@ -12,6 +13,7 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center' },
     flexible: { flex: 1 },
     wrapping: { flexWrap: 'wrap' },
+    stacked: { alignItems: 'stretch' },
 });
 
 export function Column({
@@ -46,5 +48,23 @@ export function Row({
                 style,
             ]}
         />
+    );
+}
+
+/** A row whose children each get a line of their own when the text is enlarged. */
+export function StackableRow({
+    gap = 8,
+    style,
+    children,
+    ...props
+}: StackProps): ReactNode {
+    return useIsStackedLayout() ? (
+        <Column {...props} gap={gap} style={[style, styles.stacked]}>
+            {Children.map(children, (child) => child && <Row>{child}</Row>)}
+        </Column>
+    ) : (
+        <Row {...props} gap={gap} style={style}>
+            {children}
+        </Row>
     );
 }

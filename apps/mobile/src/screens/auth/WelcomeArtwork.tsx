@@ -87,7 +87,7 @@ export function WelcomeArtwork(): ReactNode {
                 {FEATURES.map(({ name, icon, tone, position }) => (
                     <Row key={name} gap={6} style={[styles.chip, position]}>
                         <Icon name={icon} size={16} color={tone} />
-                        <AppText variant='pill' allowFontScaling={false}>
+                        <AppText variant='pill' maxFontScale={1}>
                             {t(`auth.features.${name}`)}
                         </AppText>
                     </Row>

@@ -6,7 +6,7 @@ import { AppText } from '../../components/ui/AppText';
 import { LanguagePicker } from '../../components/ui/LanguagePicker';
 import { Column } from '../../components/ui/Stack';
 import { changeLocale, useLocaleStore } from '../../stores/locale-store';
-import { useIsWideLayout } from '../../styles/use-wide-layout';
+import { useIsWideLayout } from '../../styles/use-layout';
 import { SignInPanel } from './SignInPanel';
 import { WelcomeArtwork } from './WelcomeArtwork';
 

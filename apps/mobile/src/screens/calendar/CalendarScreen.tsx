@@ -17,7 +17,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
 import { CONTENT_MAX_WIDTH } from '../../styles/theme';
-import { useIsWideLayout } from '../../styles/use-wide-layout';
+import { useIsWideLayout } from '../../styles/use-layout';
 import { AgendaView } from './AgendaView';
 import { useAssigneeFilterLabels } from './CalendarOptionsSheet';
 import { MonthView } from './MonthView';

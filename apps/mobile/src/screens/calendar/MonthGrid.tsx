@@ -197,7 +197,7 @@ function DayCell({
                               : 'section'
                     }
                     color={color}
-                    maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    maxFontScale={MAX_FONT_SCALE}
                     isCentered
                 >
                     {getMonthDay(day.date)}
@@ -229,7 +229,7 @@ export function MonthGrid({
                         key={index}
                         variant='caption'
                         numberOfLines={1}
-                        maxFontSizeMultiplier={MAX_FONT_SCALE}
+                        maxFontScale={MAX_FONT_SCALE}
                         isCentered
                         style={styles.weekday}
                     >

@@ -26,7 +26,7 @@ import {
 } from '../../features/calendar/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useIsRtl } from '../../stores/locale-store';
-import { useIsWideLayout } from '../../styles/use-wide-layout';
+import { useIsWideLayout } from '../../styles/use-layout';
 import { DayHeading, EmptyDay, HistoryNotice } from './DayParts';
 import { EventRow } from './EventRow';
 import { MonthGrid } from './MonthGrid';

@@ -14,7 +14,7 @@ import type {
 import { findOpenInterruption } from '@marva/domain/medications/schedule';
 import { toLocalDate } from '@marva/domain/time/zoned-time';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { CARD_PADDING } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
@@ -29,9 +29,6 @@ import { useNow } from '../../stores/clock-store';
 import type { Tone } from '../../styles/theme';
 import { DOSE_STATE_STYLES } from './dose-styles';
 import { MarkButtons } from './MarkButtons';
-
-/** Below this width, divided by the font scale, the name and the dose text need the icon's space. */
-const ICON_MIN_WINDOW_WIDTH = 360;
 
 const styles = StyleSheet.create({
     footer: { paddingHorizontal: CARD_PADDING, paddingBottom: 12 },
@@ -159,17 +156,12 @@ export function DoseRow({
 }: DoseRowProps): ReactNode {
     const { t, joinParts, formatTime, formatDateTime } = useFormatter();
     const getMemberName = useMemberNames();
-    const { width, fontScale } = useWindowDimensions();
     const hasSlotTime =
         !isInSheet && dose.state !== 'pending' && dose.time !== null;
     return (
         <View testID={isInSheet ? undefined : 'dose-row'}>
             <ListRow
-                icon={
-                    width / fontScale >= ICON_MIN_WINDOW_WIDTH
-                        ? 'pill'
-                        : undefined
-                }
+                icon='pill'
                 tone={useDoseTone(dose)}
                 title={dose.name}
                 subtitle={joinParts(

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/ui/Button';
-import { Row } from '../../components/ui/Stack';
+import { StackableRow } from '../../components/ui/Stack';
 import type { Dose } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
@@ -21,7 +21,7 @@ export function MarkButtons({
     const { t, joinParts, formatTimestamp } = useFormatter();
     const { confirmEarlyMark, submitMark } = useMarkDose(dose);
     return (
-        <Row
+        <StackableRow
             role='group'
             aria-label={joinParts(dose.name, formatTimestamp(dose.scheduledAt))}
             style={{ alignItems: 'stretch' }}
@@ -48,6 +48,6 @@ export function MarkButtons({
                     }}
                 />
             ))}
-        </Row>
+        </StackableRow>
     );
 }

@@ -48,7 +48,7 @@ export function InboxButton(): ReactNode {
                     <AppText
                         variant='small'
                         color='onFill'
-                        allowFontScaling={false}
+                        maxFontScale={1}
                         isCentered
                     >
                         {Math.min(unreadCount, MAX_BADGE_COUNT)}

@@ -13,7 +13,7 @@ import { formatPeriod } from '../../features/vitals/format';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useIsRtl } from '../../stores/locale-store';
 import { useAppTheme } from '../../styles/theme';
-import { useIsWideLayout } from '../../styles/use-wide-layout';
+import { useIsWideLayout } from '../../styles/use-layout';
 import { HistoryBanner } from './HistoryBanner';
 import { PeriodTabs } from './PeriodTabs';
 import { StatisticsTable } from './StatisticsTable';

@@ -61,7 +61,7 @@ function AxisLabel({
         <View style={[styles.labelBox, style]}>
             <AppText
                 variant='caption'
-                allowFontScaling={false}
+                maxFontScale={1}
                 numberOfLines={1}
                 style={styles.label}
             >

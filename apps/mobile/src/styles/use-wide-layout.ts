@@ -1,6 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-import { WIDE_LAYOUT_MIN_WIDTH } from './theme';
-
-export function useIsWideLayout(): boolean {
-    return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
-}
