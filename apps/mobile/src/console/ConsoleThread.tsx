@@ -6,7 +6,7 @@ import { IconTile } from '../components/ui/IconTile';
 import { MessageCard } from '../components/ui/MessageCard';
 import { Column, Row } from '../components/ui/Stack';
 import { useChatThread } from '../features/chat/queries';
-import { isAccessRefusal } from '../features/chat/use-stored-query';
+import { isAccessRefusal } from '../features/sync/use-stored-query';
 import { LANGUAGE_NAMES } from '../i18n/translator';
 import { useFormatter } from '../i18n/use-formatter';
 import { confirmAndCloseChat } from '../screens/chat/confirm-close';

@@ -18,7 +18,7 @@ import {
     CHAT_LIST_QUERY_KEY,
     refreshQueries,
 } from '../features/chat/chat-cache';
-import { POLL_INTERVAL_MS } from '../features/chat/use-stored-query';
+import { POLL_INTERVAL_MS } from '../features/sync/use-stored-query';
 
 const QUEUE_PATH = '/v1/expert/queue';
 

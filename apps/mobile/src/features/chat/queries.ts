@@ -12,6 +12,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { fetchAllItems, queryClient, sendRequest } from '../../api/client';
 import { useSession } from '../auth/queries';
+import { deleteStoredCopies } from '../sync/stored-copies';
+import { useStoredQuery } from '../sync/use-stored-query';
 import {
     CHAT_LIST_QUERY_KEY,
     CREDIT_QUERY_KEY,
@@ -21,8 +23,6 @@ import {
     type ChatThread,
 } from './chat-cache';
 import type { OutboxEntry } from './chat-outbox';
-import { deleteStoredCopies } from './chat-storage';
-import { useStoredQuery } from './use-stored-query';
 import { getUserOutbox } from './user-outbox';
 
 const MAX_STORED_MESSAGE_COUNT = 200;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useSession } from '../auth/queries';
-import { readStoredCopy, writeStoredCopy } from './chat-storage';
+import { readStoredCopy, writeStoredCopy } from '../sync/stored-copies';
 
 /** The unsent text of a conversation; it survives leaving the screen and restarting the app. */
 export function useDraft(sessionId: string): [string, (text: string) => void] {

@@ -11,6 +11,7 @@ import { ConnectionError, REQUEST_TIMEOUT_MS } from '../../api/http-client';
 import { getNow } from '../../lib/clock';
 import { useSessionStore } from '../../stores/session-store';
 import { addSessionEndListener } from '../auth/session';
+import { deleteStoredCopies } from '../sync/stored-copies';
 import {
     CREDIT_QUERY_KEY,
     invalidateChat,
@@ -18,7 +19,6 @@ import {
     THREAD_QUERY_NAME,
 } from './chat-cache';
 import { ChatOutbox, type OutboxRequest } from './chat-outbox';
-import { deleteStoredCopies } from './chat-storage';
 
 const outboxesByUserId = new Map<string, ChatOutbox>();
 
@@ -81,8 +81,6 @@ export function getUserOutbox(userId: string): ChatOutbox {
     outboxesByUserId.set(userId, outbox);
     return outbox;
 }
-
-addSessionEndListener(({ userId }) => deleteStoredCopies(userId));
 
 // A purchase was paid for, so it is retained in every case.
 addSessionEndListener(async ({ userId, shouldDiscardUnsent }) => {

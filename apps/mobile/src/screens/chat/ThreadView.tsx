@@ -12,7 +12,7 @@ import { Column } from '../../components/ui/Stack';
 import type { ChatThread } from '../../features/chat/chat-cache';
 import { useOutboxEntries } from '../../features/chat/queries';
 import { useReadReceipt } from '../../features/chat/use-read-receipt';
-import { isAccessRefusal } from '../../features/chat/use-stored-query';
+import { isAccessRefusal } from '../../features/sync/use-stored-query';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { Action } from '../../stores/feedback-store';
 import { createThemedStyles } from '../../styles/themed-styles';

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useSessionStore } from '../../stores/session-store';
 import { listKeys } from '../../sync/storage';
+import { addSessionEndListener } from '../auth/session';
 
 // Disposable copies for reading offline. A failed read or write costs only the copy, so neither is reported.
 
 function getKeyPrefix(userId: string): string {
-    return `marva/chat/v1/${userId}/`;
+    return `marva/copies/v1/${userId}/`;
 }
 
 export function readStoredCopy<Value>(
@@ -43,3 +44,5 @@ export async function deleteStoredCopies(
     );
     await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
 }
+
+addSessionEndListener(({ userId }) => deleteStoredCopies(userId));

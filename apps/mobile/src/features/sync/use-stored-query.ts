@@ -4,7 +4,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queryClient } from '../../api/client';
 import { useSession } from '../auth/queries';
-import { readStoredCopy, writeStoredCopy } from './chat-storage';
+import { readStoredCopy, writeStoredCopy } from './stored-copies';
 
 /** Covers an operator's changes, which emit no event, and events lost between server instances. */
 export const POLL_INTERVAL_MS = 30_000;
