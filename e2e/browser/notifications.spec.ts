@@ -61,7 +61,7 @@ test('a notification is shown once, on start or over the socket, and opening the
     ).toBeVisible();
 });
 
-test('a tap on a notification switches to its circle and opens its task', async ({
+test('a tap on a notification asks about an unsaved form, switches to its circle and opens its task', async ({
     openApp,
     circle,
     server,
@@ -76,8 +76,9 @@ test('a tap on a notification switches to its circle and opens its task', async 
     const { page, listTitles } = await openRecordingApp(
         openApp,
         circle.caregiver,
-        '/today',
+        '/today/status',
     );
+    await page.getByRole('textbox').fill('Slept well');
     await other.admin.submitMutation(addTask, {
         id: randomUUID(),
         title: 'Buy gloves',
@@ -85,9 +86,15 @@ test('a tap on a notification switches to its circle and opens its task', async 
     });
     await expect.poll(listTitles).toHaveLength(1);
 
-    await page.evaluate(() =>
-        window.shownNotifications[0].dispatchEvent(new Event('click')),
-    );
+    const tapNotification = () =>
+        page.evaluate(() =>
+            window.shownNotifications[0].dispatchEvent(new Event('click')),
+        );
+    await tapNotification();
+    await page.getByRole('button', { name: 'Keep editing' }).click();
+    await expect(page.getByRole('textbox')).toHaveValue('Slept well');
+    await tapNotification();
+    await page.getByRole('button', { name: 'Discard' }).click();
     await expect(
         page.getByRole('dialog', { name: 'Buy gloves' }),
     ).toContainText('Moshe Katz');

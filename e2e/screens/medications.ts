@@ -1,5 +1,8 @@
 import { markDose } from '@marva/domain/medications/dose-mutations';
+import { setMedicationStatus } from '@marva/domain/medications/mutations';
 import { createMedication } from '@marva/server/testing/medications';
+
+const LONG_NAME = 'Levodopa with Carbidopa and Entacapone';
 
 const buildMedicationPath =
     (name, suffix = '') =>
@@ -17,6 +20,36 @@ const buildDosePath =
         return `/doses/${dose.date}/${dose.id}${buildSuffix(dose)}`;
     };
 
+const buildButtonClick =
+    (labelKey) =>
+    ({ page, t }) =>
+        page
+            .getByRole('button', { name: t(labelKey), exact: true })
+            .last()
+            .click();
+
+async function createInactiveMedications({ circle: { admin } }) {
+    for (const [status, fields] of Object.entries({
+        paused: {
+            name: LONG_NAME,
+            doseText:
+                '100/25/200 mg, half an hour before food, with a full glass of water',
+            times: ['07:00', '11:00', '15:00', '19:00', '23:00'],
+            endDate: '2027-03-31',
+        },
+        stopped: {},
+    })) {
+        const { medicationId } = await createMedication(admin, {
+            ...fields,
+            changedAt: undefined,
+        });
+        await admin.submitMutation(setMedicationStatus, {
+            id: medicationId,
+            status,
+        });
+    }
+}
+
 export const screens = [
     { name: 'list', path: '/medications' },
     {
@@ -25,15 +58,29 @@ export const screens = [
         isEmpty: true,
         role: 'professional',
     },
+    {
+        name: 'list-inactive',
+        path: '/medications',
+        isEmpty: true,
+        setUp: createInactiveMedications,
+    },
+    {
+        name: 'pause-all',
+        path: '/medications',
+        interact: buildButtonClick('medications.pauseAll'),
+    },
+    {
+        name: 'detail-paused',
+        path: buildMedicationPath(LONG_NAME),
+        isEmpty: true,
+        setUp: createInactiveMedications,
+    },
     { name: 'detail', path: buildMedicationPath('Metformin') },
     { name: 'new', path: '/medications/new' },
     {
         name: 'edit',
         path: buildMedicationPath('Vitamin D', '/edit'),
-        interact: ({ page, t }) =>
-            page
-                .getByRole('button', { name: t('medications.form.addTime') })
-                .click(),
+        interact: buildButtonClick('medications.form.addTime'),
     },
     {
         name: 'give-now',
@@ -41,6 +88,12 @@ export const screens = [
         role: 'caregiver',
     },
     { name: 'dose-due', path: buildDosePath('Metformin'), role: 'caregiver' },
+    {
+        name: 'dose-early',
+        path: buildDosePath('Atorvastatin'),
+        interact: buildButtonClick('medications.states.given'),
+    },
+    { name: 'dose-give', path: buildDosePath('Metformin', () => '/give') },
     {
         name: 'dose-skip',
         path: buildDosePath('Metformin', () => '/skip'),

@@ -3,6 +3,7 @@ import { createMedication } from '@marva/server/testing/medications';
 export const screens = [
     { name: 'admin', path: '/today' },
     { name: 'empty', path: '/today', isEmpty: true },
+    { name: 'status-note', path: '/today/status' },
     { name: 'yesterday', path: '/today?date=2027-01-06', role: 'professional' },
     {
         name: 'offline',

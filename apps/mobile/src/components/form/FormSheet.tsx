@@ -1,8 +1,4 @@
-import {
-    useNavigation,
-    usePreventRemove,
-    useRoute,
-} from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { createContext, useEffect, useRef, type ReactNode } from 'react';
 import {
     get,
@@ -12,6 +8,7 @@ import {
 } from 'react-hook-form';
 import { useFormatter } from '../../i18n/use-formatter';
 import { navigationRef } from '../../navigation/actions';
+import { useDiscardGuard } from '../../navigation/discard-guard';
 import {
     confirmAction,
     dismissActionToast,
@@ -77,18 +74,18 @@ export function FormSheet<Values extends FieldValues>({
     const isFinishedRef = useRef(false);
     useEffect(dismissActionToast, []);
 
-    usePreventRemove(isDirty, async ({ data }) => {
-        const shouldClose =
+    useDiscardGuard(
+        isDirty,
+        async () =>
             isFinishedRef.current ||
-            (await confirmAction({
+            confirmAction({
                 title: t('common.discardTitle'),
                 message: t('common.discardMessage'),
                 confirmLabel: t('common.discard'),
                 cancelLabel: t('common.keepEditing'),
                 isDestructive: true,
-            }));
-        if (shouldClose) navigation.dispatch(data.action);
-    });
+            }),
+    );
 
     const closeSheet = (): void => {
         // Saving may have replaced the navigator, as when it opens another circle.

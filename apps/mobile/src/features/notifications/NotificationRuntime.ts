@@ -16,7 +16,11 @@ import { addSessionEndListener } from '../auth/session';
 import { syncInBackground } from './background-sync';
 import { runDeviceTask } from './device-tasks';
 import { refreshInbox, showNewAlerts, useInbox } from './inbox';
-import { setPendingTarget, useTargetNavigation } from './open-target';
+import {
+    clearPendingTarget,
+    openTarget,
+    useTargetNavigation,
+} from './open-target';
 import { refreshPermission, useNotificationPermission } from './permission';
 import { startReminderPlanning } from './reminders';
 
@@ -25,7 +29,7 @@ const DEVICE_TOKEN_KEY = 'marva/device-token';
 defineBackgroundTask(syncInBackground);
 
 addSessionEndListener(async () => {
-    setPendingTarget(null);
+    clearPendingTarget();
     await Promise.all([
         runDeviceTask(notificationCenter.clearNotifications),
         setBackgroundTaskEnabled(false),
@@ -77,7 +81,7 @@ export function NotificationRuntime(): null {
             ),
         );
     }, []);
-    useEffect(() => notificationCenter.subscribeToTaps(setPendingTarget), []);
+    useEffect(() => notificationCenter.subscribeToTaps(openTarget), []);
     useEffect(() => {
         socket.on('notification.new', refreshInbox);
         return () => void socket.off('notification.new', refreshInbox);

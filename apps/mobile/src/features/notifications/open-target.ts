@@ -2,7 +2,9 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { NotificationTarget } from '../../lib/notifications/types';
 import { navigationRef, openPath } from '../../navigation/actions';
+import { runDiscardGuards } from '../../navigation/discard-guard';
 import { showErrorToast } from '../../stores/feedback-store';
+import { useSessionStore } from '../../stores/session-store';
 import { useSession } from '../auth/queries';
 import { selectCircle } from '../circles/mutations';
 import { useOptionalCircle } from '../sync/active-circle';
@@ -12,9 +14,17 @@ const useTargetStore = create<{ target: NotificationTarget | null }>(() => ({
     target: null,
 }));
 
-/** Sets what `useTargetNavigation` opens next. */
-export function setPendingTarget(target: NotificationTarget | null): void {
-    useTargetStore.setState({ target });
+export function clearPendingTarget(): void {
+    useTargetStore.setState({ target: null });
+}
+
+/** Passes `target` to `useTargetNavigation`. A switch of circles closes every form, so it asks first if one has unsaved input. */
+export async function openTarget(target: NotificationTarget): Promise<void> {
+    const isCircleSwitch =
+        target.circleId &&
+        target.circleId !== useSessionStore.getState().session?.activeCircleId;
+    if (!isCircleSwitch || (await runDiscardGuards()))
+        useTargetStore.setState({ target });
 }
 
 /** Switches to the circle of the pending target, waits for that circle's navigator and opens the path. */
@@ -29,18 +39,18 @@ export function useTargetNavigation(): void {
         if (circleId && circleId !== activeCircleId) {
             if (circles.some(({ id }) => id === circleId))
                 selectCircle(circleId).catch(showErrorToast);
-            else setPendingTarget(null);
+            else clearPendingTarget();
             return undefined;
         }
         if (!isCircleLoaded) return undefined;
 
-        const openTarget = (): void => {
-            setPendingTarget(null);
+        const navigateToTarget = (): void => {
+            clearPendingTarget();
             openPath(path);
             if (inboxId) void markAsRead({ id: inboxId });
         };
         return navigationRef.isReady()
-            ? openTarget()
-            : navigationRef.addListener('ready', openTarget);
+            ? navigateToTarget()
+            : navigationRef.addListener('ready', navigateToTarget);
     }, [target, circles, activeCircleId, isCircleLoaded]);
 }

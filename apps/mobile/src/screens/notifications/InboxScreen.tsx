@@ -15,7 +15,7 @@ import {
 import { UnreadDot } from '../../components/ui/UnreadDot';
 import { useSession } from '../../features/auth/queries';
 import { markAsRead, useInbox } from '../../features/notifications/inbox';
-import { setPendingTarget } from '../../features/notifications/open-target';
+import { openTarget } from '../../features/notifications/open-target';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import type { Tone } from '../../styles/theme';
@@ -61,7 +61,7 @@ function InboxRow({
                 isNew ? <UnreadDot label={t('notifications.unread')} /> : null
             }
             onPress={() =>
-                setPendingTarget({
+                openTarget({
                     circleId: item.circleId,
                     path: item.path,
                     inboxId: item.readAt ? undefined : item.id,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ListCard } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { PendingPill, Pill } from '../../components/ui/Pill';
-import { setPendingTarget } from '../../features/notifications/open-target';
+import { openTarget } from '../../features/notifications/open-target';
 import type { UnsentItem } from '../../features/settings/queries';
 import { useOptionalCircle } from '../../features/sync/active-circle';
 import { useFormatter } from '../../i18n/use-formatter';
@@ -24,9 +24,7 @@ export function UnsentItemList({ items }: { items: UnsentItem[] }): ReactNode {
                     icon={KINDS[kind].icon}
                     title={t(KINDS[kind].titleKey)}
                     subtitle={joinParts(formatDateTime(queuedAt), text)}
-                    onPress={
-                        canOpen ? () => setPendingTarget(target) : undefined
-                    }
+                    onPress={canOpen ? () => openTarget(target) : undefined}
                 >
                     {isRefused ? (
                         <Pill
