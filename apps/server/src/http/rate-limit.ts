@@ -1,6 +1,10 @@
 import { DomainError } from '@marva/domain/errors';
 import { sql } from 'kysely';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import {
+    RateLimiterMemory,
+    RateLimiterPostgres,
+    RateLimiterRes,
+} from 'rate-limiter-flexible';
 import type { ServerContext } from '../context';
 
 export interface RateLimit {
@@ -8,6 +12,19 @@ export interface RateLimit {
     maxCount: number;
     windowSeconds: number;
 }
+
+/** The window is short, so a queue of more than `maxCount` writes waits about a minute at most before it continues. */
+export const CIRCLE_WRITE_LIMIT: RateLimit = {
+    name: 'circle-write',
+    maxCount: 3000,
+    windowSeconds: 60,
+};
+
+/** Counts in this process, so a write needs no query for it. Each instance allows the full limit. */
+const circleWriteLimiter = new RateLimiterMemory({
+    points: CIRCLE_WRITE_LIMIT.maxCount,
+    duration: CIRCLE_WRITE_LIMIT.windowSeconds,
+});
 
 function createLimiter(
     { pool }: ServerContext,
@@ -25,14 +42,13 @@ function createLimiter(
     });
 }
 
-/** Counts one attempt for `key`, or throws `rate_limited`. The counters are in PostgreSQL, so all instances share them. */
-export async function consumeRateLimit(
-    context: ServerContext,
+async function consumePoint(
+    limiter: RateLimiterMemory | RateLimiterPostgres,
     limit: RateLimit,
     key: string,
 ): Promise<void> {
     try {
-        await createLimiter(context, limit).consume(key);
+        await limiter.consume(key);
     } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
         throw new DomainError(
@@ -44,6 +60,24 @@ export async function consumeRateLimit(
             },
         );
     }
+}
+
+/** Counts one attempt for `key`, or throws `rate_limited`. The counters are in PostgreSQL, so all instances share them. */
+export function consumeRateLimit(
+    context: ServerContext,
+    limit: RateLimit,
+    key: string,
+): Promise<void> {
+    return consumePoint(createLimiter(context, limit), limit, key);
+}
+
+/** Counts one write of `userId` to any circle, or throws `rate_limited`. */
+export function consumeCircleWrite(userId: string): Promise<void> {
+    return consumePoint(circleWriteLimiter, CIRCLE_WRITE_LIMIT, userId);
+}
+
+export async function refundCircleWrite(userId: string): Promise<void> {
+    await circleWriteLimiter.reward(userId);
 }
 
 /** Runs `action` under `limit`, counting only the attempts that throw. */

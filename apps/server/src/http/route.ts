@@ -16,6 +16,7 @@ import {
     loadCircleAccess,
     type CircleAccess,
 } from '../sync/circle-access';
+import { consumeCircleWrite, refundCircleWrite } from './rate-limit';
 import {
     assertSessionExists,
     authenticateToken,
@@ -90,8 +91,8 @@ function readBearerToken(request: Request): string | undefined {
 }
 
 /**
- * Authenticates a request to a circle without a query of its own: `action` must pass `sessionId` to its access query.
- * When `action` is refused, a revoked session takes precedence as `unauthenticated`.
+ * Authenticates a request to a circle, and rate-limits a write, without a query of its own: `action` must pass `sessionId`
+ * to its access query. When the request is refused, a revoked session takes precedence as `unauthenticated`.
  */
 export async function withCircleCaller<Result>(
     context: ServerContext,
@@ -103,15 +104,23 @@ export async function withCircleCaller<Result>(
     }) => Promise<Result>,
 ): Promise<Result> {
     const session = await verifyToken(context, readBearerToken(request));
+    const isWrite = request.method !== 'GET' && request.method !== 'HEAD';
     try {
+        if (isWrite) await consumeCircleWrite(session.userId);
         return await action({
             circleId: readCircleId(request),
             userId: session.userId,
             sessionId: session.id,
         });
     } catch (error) {
-        if (error instanceof DomainError)
-            await assertSessionExists(context, session);
+        if (!(error instanceof DomainError)) throw error;
+        await assertSessionExists(context, session).catch(
+            async (sessionError: unknown) => {
+                // A revoked token must not exhaust the limit of the user's other sessions.
+                if (isWrite) await refundCircleWrite(session.userId);
+                throw sessionError;
+            },
+        );
         throw error;
     }
 }
