@@ -32,7 +32,10 @@ import { CLOCK_TOLERANCE_MINUTES } from '../validation/time-rules';
 import { isMarkable } from './daily-doses';
 import { buildDose, getDeadline, getDoseId, isCancelled } from './doses';
 import { applyMarks, assertActedAt, listActiveMarks } from './marks';
-import { buildMarkNotification } from './notifications';
+import {
+    buildMarkedNotification,
+    buildMarkNotification,
+} from './notifications';
 import {
     MARK_STATES,
     type DoseEvent,
@@ -130,11 +133,7 @@ function appendMark(
     const deadline = getDeadline(dose.scheduledAt);
     const label = getLabel(medication, actedAt < deadline ? actedAt : deadline);
     return applyMarks(
-        {
-            ...dose,
-            name: dose.actedAt ? dose.name : label.name,
-            isAlerted: false,
-        },
+        { ...dose, name: dose.actedAt ? dose.name : label.name },
         [
             ...dose.marks.map((mark) =>
                 mark.actedBy === actor.id && mark.retractedAt === null
@@ -205,12 +204,15 @@ export const markDose = defineMutation({
             );
         }
 
+        const notification = yield* buildMarkNotification(
+            dose,
+            input.state,
+            context,
+        );
         const marked = appendMark(medication, dose, input, context);
         return {
             writes: [putRecord('doseEvent', marked)],
-            notifications: [
-                yield* buildMarkNotification(dose, input.state, context),
-            ],
+            notifications: notification ? [notification] : [],
             error,
         };
     },
@@ -263,9 +265,7 @@ export const giveAsNeededDose = defineMutation({
                     ),
                 ),
             ],
-            notifications: [
-                yield* buildMarkNotification(dose, 'given', context),
-            ],
+            notifications: [buildMarkedNotification(dose, 'given', context)],
         };
     },
 });

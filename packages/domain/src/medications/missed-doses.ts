@@ -9,7 +9,11 @@ import {
     type Instant,
 } from '../time/zoned-time';
 import { getDeadline, listDoses, MISSED_AFTER_MINUTES } from './doses';
-import { buildMissedNotifications } from './notifications';
+import {
+    buildMissedNotifications,
+    buildPartialCorrections,
+    isAwaitingCorrection,
+} from './notifications';
 import { getMedicationStatus } from './schedule';
 
 export interface MissedDoseOutcome extends MutationOutcome {
@@ -17,7 +21,7 @@ export interface MissedDoseOutcome extends MutationOutcome {
     nextCheckAt: Instant | null;
 }
 
-/** Stores as missed the unmarked doses whose deadline passed between `since` (at most 90 days ago) and `now`. */
+/** Stores as missed the unmarked doses whose deadline passed between `since` (at most 90 days ago) and `now`, and completes the corrections of earlier alerts. */
 export function* markMissedDoses(
     since: Instant,
     { now, timezone }: { now: Instant; timezone: string },
@@ -65,13 +69,21 @@ export function* markMissedDoses(
     const nextDoseAt =
         doses.find(({ state }) => state === 'pending')?.scheduledAt ??
         (hasSchedule ? getDayStart(addDays(today, 1), timezone) : null);
+    const correctedDoses = doseEvents
+        .filter(isAwaitingCorrection)
+        .map((dose) => ({ ...dose, isAlerted: false }));
     return {
-        writes: missedDoses.map((dose) => putRecord('doseEvent', dose)),
-        notifications: buildMissedNotifications(
-            missedDoses.filter(({ isAlerted }) => isAlerted),
-            now,
-            timezone,
+        writes: [...missedDoses, ...correctedDoses].map((dose) =>
+            putRecord('doseEvent', dose),
         ),
+        notifications: [
+            ...buildPartialCorrections(doseEvents, timezone),
+            ...buildMissedNotifications(
+                missedDoses.filter(({ isAlerted }) => isAlerted),
+                now,
+                timezone,
+            ),
+        ],
         nextCheckAt: nextDoseAt && getDeadline(nextDoseAt),
     };
 }

@@ -82,31 +82,54 @@ export function buildMarkedText(
           };
 }
 
-export function buildCorrectionText(
-    state: MarkState,
-    time: LocalTime,
-    hasOtherMissedDose: boolean,
-): NotificationText {
-    const { en, he, ar, ru } = buildMarkedText(state, time);
-    const buildBody = (body: string, suffix: string): string =>
-        hasOtherMissedDose ? `${body} ${suffix}` : body;
+export function buildCorrectionText({
+    time,
+    state,
+    doseCount,
+    hasOtherMissedDose,
+}: {
+    time: LocalTime;
+    /** Named only when `doseCount` is 1. */
+    state: MarkState;
+    doseCount: number;
+    hasOtherMissedDose?: boolean;
+}): NotificationText {
+    const marked = buildMarkedText(state, time);
+    const { en, he, ar, ru } =
+        doseCount === 1
+            ? {
+                  en: { ...marked.en, title: 'Correction: dose recorded' },
+                  he: { ...marked.he, title: 'תיקון: המנה נרשמה' },
+                  ar: { ...marked.ar, title: 'تصحيح: سُجِّلت الجرعة' },
+                  ru: { ...marked.ru, title: 'Уточнение: приём отмечен' },
+              }
+            : {
+                  en: {
+                      title: 'Correction: doses recorded',
+                      body: `${doseCount} doses for ${time} are now recorded.`,
+                  },
+                  he: {
+                      title: 'תיקון: נרשמו מנות',
+                      body: `נרשמו ${doseCount} מנות של ${time}.`,
+                  },
+                  ar: {
+                      title: 'تصحيح: سُجِّلت جرعات',
+                      body: `سُجِّلت ${doseCount} من جرعات الساعة ${time}.`,
+                  },
+                  ru: {
+                      title: 'Уточнение: лекарства отмечены',
+                      body: `Приём в ${time}, отмечено лекарств: ${doseCount}.`,
+                  },
+              };
+    const appendWarning = (text: typeof en, warning: string): typeof en =>
+        hasOtherMissedDose
+            ? { ...text, body: `${text.body} ${warning}` }
+            : text;
     return {
-        en: {
-            title: 'Correction: dose recorded',
-            body: buildBody(en.body, 'Another is still not recorded.'),
-        },
-        he: {
-            title: 'תיקון: המנה נרשמה',
-            body: buildBody(he.body, 'מנה אחרת עדיין לא נרשמה.'),
-        },
-        ar: {
-            title: 'تصحيح: سُجِّلت الجرعة',
-            body: buildBody(ar.body, 'هناك جرعة أخرى لم تُسجَّل بعد.'),
-        },
-        ru: {
-            title: 'Уточнение: приём отмечен',
-            body: buildBody(ru.body, 'Другое лекарство пока не отмечено.'),
-        },
+        en: appendWarning(en, 'Another is still not recorded.'),
+        he: appendWarning(he, 'מנה אחרת עדיין לא נרשמה.'),
+        ar: appendWarning(ar, 'هناك جرعة أخرى لم تُسجَّل بعد.'),
+        ru: appendWarning(ru, 'Другое лекарство пока не отмечено.'),
     };
 }
 
@@ -114,19 +137,19 @@ export function buildDuplicateText(time: LocalTime): NotificationText {
     return {
         en: {
             title: 'A dose may have been given twice',
-            body: `Two people recorded the same ${time} dose as given. Check with them now.`,
+            body: `Two people recorded the same ${time} dose as given. Check every dose of that time with them now.`,
         },
         he: {
             title: 'ייתכן שמנה ניתנה פעמיים',
-            body: `שני אנשים רשמו שנתנו את אותה מנה של ${time}. יש לברר איתם עכשיו.`,
+            body: `שני אנשים רשמו שנתנו את אותה מנה של ${time}. יש לברר איתם עכשיו לגבי כל המנות של אותה שעה.`,
         },
         ar: {
             title: 'ربما أُعطيت جرعة مرتين',
-            body: `سجّل شخصان إعطاء جرعة الساعة ${time} نفسها. يُرجى التحقق منهما الآن.`,
+            body: `سجّل شخصان إعطاء جرعة الساعة ${time} نفسها. يُرجى مراجعة كل جرعات هذا الموعد معهما الآن.`,
         },
         ru: {
             title: 'Возможно, лекарство дали дважды',
-            body: `Два человека отметили один и тот же приём в ${time}. Свяжитесь с ними сейчас.`,
+            body: `Два человека отметили один и тот же приём в ${time}. Срочно сверьте с ними все лекарства этого приёма.`,
         },
     };
 }
@@ -135,22 +158,23 @@ export function buildReminderText(
     time: LocalTime,
     doseCount: number,
 ): NotificationText {
+    const isSingle = doseCount === 1;
     return {
         en: {
             title: 'Time for medication',
-            body: `Doses due at ${time}: ${doseCount}. Check Marva before giving.`,
+            body: `${isSingle ? '1 dose is' : `${doseCount} doses are`} due at ${time}. Check Marva before giving.`,
         },
         he: {
             title: 'הגיע זמן התרופות',
-            body: `מנות לשעה ${time}: ${doseCount}. יש לבדוק במרווה לפני המתן.`,
+            body: `${isSingle ? 'מנה אחת' : `${doseCount} מנות`} לשעה ${time}. יש לבדוק במרווה לפני שנותנים.`,
         },
         ar: {
             title: 'حان وقت الدواء',
-            body: `جرعات الساعة ${time}: ${doseCount}. يُرجى التحقق في مارفا قبل الإعطاء.`,
+            body: `موعد الساعة ${time}، عدد الجرعات: ${doseCount}. يُرجى التحقق في مارفا قبل الإعطاء.`,
         },
         ru: {
             title: 'Пора дать лекарства',
-            body: `Лекарств на ${time}: ${doseCount}. Сначала проверьте отметки в Марве.`,
+            body: `Приём в ${time}, лекарств: ${doseCount}. Сначала проверьте отметки в Марве.`,
         },
     };
 }

@@ -4,7 +4,13 @@ import type { NotificationRequest } from '../notifications/notification';
 import type { Role } from '../permissions';
 import type { MutationContext } from '../sync/mutation';
 import { listRecords, type RecordReader } from '../sync/reads';
-import { addMinutes, toLocalDateTime, type Instant } from '../time/zoned-time';
+import { MINUTE_MS } from '../time/local-date';
+import {
+    addMinutes,
+    toLocalDate,
+    toLocalDateTime,
+    type Instant,
+} from '../time/zoned-time';
 import { listGivenMarks } from './marks';
 import {
     buildCorrectionText,
@@ -18,6 +24,17 @@ import type { DoseEvent, MarkState } from './records';
 const RECIPIENT_ROLES: readonly Role[] = ['admin', 'family'];
 const SEPARATE_ALERT_MAX_AGE_MINUTES = 24 * 60;
 
+function getRequestFields(
+    scheduledAt: Instant,
+    timezone: string,
+): Pick<NotificationRequest, 'category' | 'roles' | 'path'> {
+    return {
+        category: 'missedDose',
+        roles: RECIPIENT_ROLES,
+        path: `/today?date=${toLocalDate(scheduledAt, timezone)}`,
+    };
+}
+
 /** Builds one alert per scheduled time of `doses`, which are in time order. After downtime, those older than 24 hours share one. */
 export function buildMissedNotifications(
     doses: readonly DoseEvent[],
@@ -30,13 +47,11 @@ export function buildMissedNotifications(
         scheduledAt < cutoff ? earliest : scheduledAt,
     );
     return [...groups].map(([scheduledAt, group]) => {
-        const { date, time } = toLocalDateTime(scheduledAt, timezone);
+        const { time } = toLocalDateTime(scheduledAt, timezone);
         return {
-            category: 'missedDose',
+            ...getRequestFields(scheduledAt, timezone),
             // The mark count distinguishes a dose that is missed again after an undo.
             deduplicationKey: `dose.missed:${deriveId(scheduledAt, ...group.map(({ id, marks }) => `${id}:${marks.length}`))}`,
-            roles: RECIPIENT_ROLES,
-            path: `/today?date=${date}`,
             text:
                 scheduledAt < cutoff
                     ? EARLIER_MISSED_TEXT
@@ -45,48 +60,100 @@ export function buildMissedNotifications(
     });
 }
 
-/** Builds the notification for a new mark with `state`; `dose` does not include that mark. Doses of one time share a notification. */
+/** True for a dose that was marked after its missed-dose alert, until the next sweep. */
+export function isAwaitingCorrection(dose: DoseEvent): boolean {
+    return dose.isAlerted && dose.actedAt !== null;
+}
+
+/** Builds one correction per scheduled time at which some of the alerted `doseEvents` are marked and others are still missed. */
+export function buildPartialCorrections(
+    doseEvents: readonly DoseEvent[],
+    timezone: string,
+): NotificationRequest[] {
+    const groups = groupBy(
+        doseEvents.filter(({ isAlerted }) => isAlerted),
+        ({ scheduledAt }) => scheduledAt,
+    );
+    return [...groups].flatMap(([scheduledAt, group]) => {
+        const [dose, ...others] = group.filter(isAwaitingCorrection);
+        if (!dose?.actedBy || !group.some(({ state }) => state === 'missed'))
+            return [];
+        return {
+            ...getRequestFields(scheduledAt, timezone),
+            actorId: others.every(({ actedBy }) => actedBy === dose.actedBy)
+                ? dose.actedBy
+                : undefined,
+            deduplicationKey: `dose.partlyCorrected:${scheduledAt}`,
+            text: buildCorrectionText({
+                time: toLocalDateTime(scheduledAt, timezone).time,
+                state: listGivenMarks(dose).length > 0 ? 'given' : 'skipped',
+                doseCount: others.length + 1,
+                hasOtherMissedDose: true,
+            }),
+        };
+    });
+}
+
+/**
+ * Builds the notification for a new mark with `state`; `dose` does not include that mark. Doses of one time share a
+ * notification of each kind. Returns null while another alerted dose of that time is unmarked: the last mark or
+ * `buildPartialCorrections` then covers this one.
+ */
 export function* buildMarkNotification(
     dose: DoseEvent,
     state: MarkState,
-    { actor, timezone, mutationId }: MutationContext,
-): RecordReader<NotificationRequest> {
+    { actor, now, timezone, mutationId }: MutationContext,
+): RecordReader<NotificationRequest | null> {
     const { id, scheduledAt } = dose;
     const { date, time } = toLocalDateTime(scheduledAt, timezone);
-    const request = {
-        roles: RECIPIENT_ROLES,
-        actorId: actor.id,
-        path: `/today?date=${date}`,
-    };
-    const groupKey = `${scheduledAt}:${state}:${dose.marks.length}`;
+    const request = getRequestFields(scheduledAt, timezone);
 
     if (listGivenMarks(dose).length > 0) {
+        // Only the marks of one synchronization share an alert: the family may already have read an earlier one.
+        const arrivalMinute = Math.floor(Date.parse(now) / MINUTE_MS);
         return {
-            category: 'missedDose',
-            deduplicationKey: `dose.duplicate:${mutationId}`,
-            roles: RECIPIENT_ROLES,
-            path: `/doses/${date}/${id}`,
+            ...request,
+            deduplicationKey: `dose.duplicate:${scheduledAt}:${actor.id}:${arrivalMinute}`,
             text: buildDuplicateText(time),
         };
     }
-    if (!dose.isAlerted) {
-        return {
-            ...request,
-            category: 'doseMarked',
-            deduplicationKey: `dose.marked:${groupKey}`,
-            text: buildMarkedText(state, time),
-        };
-    }
+    if (!dose.isAlerted)
+        return buildMarkedNotification(dose, state, { actor, timezone });
+
     const alertedDoses = yield* listRecords('doseEvent', {
         from: date,
         to: date,
         where: { scheduledAt, isAlerted: true },
     });
-    const hasOtherMissedDose = alertedDoses.some((other) => other.id !== id);
+    if (alertedDoses.some((other) => other.id !== id && !other.actedAt))
+        return null;
     return {
         ...request,
-        category: 'missedDose',
-        deduplicationKey: `dose.corrected:${groupKey}:${hasOtherMissedDose}`,
-        text: buildCorrectionText(state, time, hasOtherMissedDose),
+        actorId: actor.id,
+        deduplicationKey: `dose.corrected:${mutationId}`,
+        text: buildCorrectionText({
+            time,
+            state,
+            doseCount: alertedDoses.length,
+        }),
+    };
+}
+
+export function buildMarkedNotification(
+    { scheduledAt, marks }: DoseEvent,
+    state: MarkState,
+    { actor, timezone }: Pick<MutationContext, 'actor' | 'timezone'>,
+): NotificationRequest {
+    // A mark that reverses an announced state is announced too.
+    const reversalCount = marks.filter((mark) => mark.state !== state).length;
+    return {
+        ...getRequestFields(scheduledAt, timezone),
+        category: 'doseMarked',
+        actorId: actor.id,
+        deduplicationKey: `dose.marked:${scheduledAt}:${state}:${reversalCount}`,
+        text: buildMarkedText(
+            state,
+            toLocalDateTime(scheduledAt, timezone).time,
+        ),
     };
 }

@@ -97,7 +97,7 @@ export interface DoseEvent extends MedicationLabel {
     /** In order of precedence, including retracted marks. */
     marks: DoseMark[];
     movedBy: string | null;
-    /** A missed-dose alert was sent and no correction has followed. */
+    /** A missed-dose alert was sent. The first sweep after a mark resets this. */
     isAlerted: boolean;
 }
 

@@ -37,7 +37,9 @@ test('a dose given at 07:55 is left out of the 08:00 reminder', () => {
     const circle = createSharedTimeCircle(2, ['08:00']);
     circle.setClock('07:55');
     circle.markDose('family');
-    expect(circle.listReminders()[0].text.en.body).toContain('08:00: 1.');
+    expect(circle.listReminders()[0].text.en.body).toContain(
+        '1 dose is due at 08:00',
+    );
     circle.markDose('family', {
         medicationId: circle.listRecords('medication')[1].id,
     });

@@ -89,9 +89,13 @@ test('a dose that someone else gave early is left out', () => {
             time: '08:00',
             state: 'given',
         });
-    expect(planCircles([circle])[0].text.en.body).toContain('08:00: 2');
+    expect(planCircles([circle])[0].text.en.body).toContain(
+        '2 doses are due at 08:00',
+    );
     giveDose(medicationIds[0]);
-    expect(planCircles([circle])[0].text.en.body).toContain('08:00: 1');
+    expect(planCircles([circle])[0].text.en.body).toContain(
+        '1 dose is due at 08:00',
+    );
     giveDose(medicationIds[1]);
     expect(listTimesToday(circle)).toEqual([]);
 });

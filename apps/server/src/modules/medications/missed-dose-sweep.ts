@@ -1,5 +1,6 @@
 import { getDeadline } from '@marva/domain/medications/doses';
 import { markMissedDoses } from '@marva/domain/medications/missed-doses';
+import { isAwaitingCorrection } from '@marva/domain/medications/notifications';
 import type { DoseEvent, Medication } from '@marva/domain/medications/records';
 import type { RecordWrite } from '@marva/domain/sync/mutation';
 import { fromEpochMs, type Instant } from '@marva/domain/time/zoned-time';
@@ -26,12 +27,14 @@ declare module '../../db/tables' {
     }
 }
 
-/** Lists the earliest instant, if any, from which `write` can cause a missed dose. */
+/** Lists the earliest instant, if any, from which `write` can cause a missed dose or a correction. */
 function listCheckTimes({ type, record }: RecordWrite): Instant[] {
     if (type === 'medication') return [(record as Medication).changedAt];
     if (type !== 'doseEvent') return [];
-    const { state, scheduledAt } = record as DoseEvent;
-    return state === 'pending' ? [getDeadline(scheduledAt)] : [];
+    const dose = record as DoseEvent;
+    return dose.state === 'pending' || isAwaitingCorrection(dose)
+        ? [getDeadline(dose.scheduledAt)]
+        : [];
 }
 
 export const scheduleDoseCheck: CircleWriteHook = async (

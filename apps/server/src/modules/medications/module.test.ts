@@ -131,6 +131,74 @@ describe('POST /dose-events/mark', () => {
     });
 });
 
+describe('late marks of four doses of one time', () => {
+    const DUPLICATE_TITLE = 'A dose may have been given twice';
+    let slots;
+
+    async function markGiven(member, markedSlots) {
+        for (const slot of markedSlots)
+            await member.submitMutation(markDose, {
+                ...slot,
+                state: 'given',
+                recordedAt: '2027-01-07T08:05+02:00',
+            });
+    }
+
+    function listCorrectionBodies() {
+        return server.pushMessages
+            .filter(({ title }) => title.startsWith('Correction'))
+            .map(({ body }) => body);
+    }
+
+    beforeEach(async () => {
+        slots = [];
+        for (let index = 0; index < 4; index++)
+            slots.push(await createMedication(circle.admin));
+        await runSweepAt('2027-01-07T10:00');
+    });
+
+    test.each([1, 3])(
+        'a sync with %i conflicts sends one notification of each kind',
+        async (conflictCount) => {
+            await markGiven(circle.admin, slots.slice(0, conflictCount));
+            await markGiven(circle.caregiver, slots);
+            await runSweepAt('2027-01-07T10:01');
+            expect(listPushTitles(circle.family)).toEqual([
+                'Missed dose',
+                DUPLICATE_TITLE,
+                'Correction: doses recorded',
+            ]);
+            expect(listCorrectionBodies()).toEqual([
+                '4 doses for 08:00 are now recorded.',
+            ]);
+        },
+    );
+
+    test('the next sweep corrects the marked doses once, and says that another is still not recorded', async () => {
+        await markGiven(circle.caregiver, slots.slice(0, 3));
+        await runSweepAt('2027-01-07T10:01');
+        await runSweepAt('2027-01-07T10:02');
+        await markGiven(circle.caregiver, slots.slice(3));
+        await runSweepAt('2027-01-07T10:03');
+        expect(listCorrectionBodies()).toEqual([
+            '3 doses for 08:00 are now recorded. Another is still not recorded.',
+            'A dose for 08:00 was recorded as given.',
+        ]);
+    });
+
+    test('a second Given that arrives later, or from another member, has an alert of its own', async () => {
+        await markGiven(circle.admin, slots);
+        server.pushMessages.length = 0;
+        await markGiven(circle.caregiver, slots.slice(0, 2));
+        await markGiven(circle.family, slots.slice(2, 3));
+        await runSweepAt('2027-01-07T10:01');
+        await markGiven(circle.caregiver, slots.slice(3));
+        expect(listPushTitles(circle.admin)).toEqual(
+            Array(3).fill(DUPLICATE_TITLE),
+        );
+    });
+});
+
 describe('the missed-dose sweep', () => {
     test('alerts admin and family once at 09:00, also when two instances run it', async () => {
         await createMedication(circle.admin);
@@ -176,24 +244,6 @@ describe('the missed-dose sweep', () => {
         expect(listPushTitles(circle.family)).toEqual([
             'Missed dose',
             'Correction: dose recorded',
-        ]);
-    });
-
-    test('a correction says that another dose of that time is still not recorded', async () => {
-        const slots = [
-            await createMedication(circle.admin),
-            await createMedication(circle.admin),
-            await createMedication(circle.admin),
-        ];
-        await runSweepAt('2027-01-07T10:00');
-        for (const slot of slots)
-            await circle.caregiver.submitMutation(markDose, {
-                ...slot,
-                state: 'given',
-            });
-        expect(server.pushMessages.slice(1).map(({ body }) => body)).toEqual([
-            'A dose for 08:00 was recorded as given. Another is still not recorded.',
-            'A dose for 08:00 was recorded as given.',
         ]);
     });
 
