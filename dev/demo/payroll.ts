@@ -5,7 +5,6 @@ import {
     finalizePayslip,
     savePayslip,
 } from '@marva/domain/payroll/payslip-mutations';
-import type { Adjustment } from '@marva/domain/payroll/records';
 import { approveShifts } from '@marva/domain/payroll/review-mutations';
 import { logShift } from '@marva/domain/payroll/shift-mutations';
 import type { InputOf } from '@marva/domain/sync/mutation';
@@ -28,8 +27,9 @@ export const LIVE_IN_CAREGIVER_ID = deriveId('demo-caregiver', 'live-in');
 export const HOURLY_CAREGIVER_ID = deriveId('demo-caregiver', 'hourly');
 
 type ShiftInput = InputOf<typeof logShift>;
+type AdjustmentInputs = InputOf<typeof savePayslip>['adjustments'];
 
-const ADJUSTMENTS: Adjustment[] = [
+const ADJUSTMENTS: AdjustmentInputs = [
     { label: 'Bus pass', amount: 225, kind: 'addition' },
     { label: 'Health insurance', amount: 140, kind: 'deduction' },
     { label: 'Weekly pocket money', amount: 400, kind: 'advance' },
@@ -61,10 +61,8 @@ async function seedCaregivers({
         priorLeaveDays: 4,
         setAsidePct: 12,
         holidaysPerYear: 9,
-        documents: [
-            { kind: 'permit', expiryDate: addDays(today, 400) },
-            { kind: 'visa', expiryDate: addDays(today, 45) },
-        ],
+        permitExpiryDate: addDays(today, 400),
+        visaExpiryDate: addDays(today, 45),
         payslipLocale: 'en',
     });
     await submitMutation('admin', addCaregiver, {
@@ -124,7 +122,7 @@ function listShiftInputs({ today, timezone, now }: Demo): ShiftInput[] {
 async function seedFinalPayslip(
     { submitMutation, today, timezone }: Demo,
     caregiverId: string,
-    adjustments: Adjustment[],
+    adjustments: AdjustmentInputs,
 ): Promise<void> {
     const month = addMonths(getMonth(today), -2);
     const id = deriveId(caregiverId, month);

@@ -73,6 +73,7 @@ test('expenses are totalled by category, payer and currency, and can be edited, 
     ]);
     await page.getByRole('button', { name: 'Back' }).click();
     await expect(page).toHaveURL('/more');
+    await expect(page.getByText('₪1,270.50 this month')).toBeVisible();
 });
 
 test('an expense entered at 22:30 UTC on 31 January is dated 1 February, also in New York', async ({

@@ -8,7 +8,6 @@ import {
     createFinalPayslip,
     postRecord,
 } from '@marva/server/testing/payroll-api';
-import { randomUUID } from 'node:crypto';
 import { openPrintedDocument, readVisualOrder } from '../support/documents';
 import { expect, test } from '../support/fixtures';
 
@@ -388,7 +387,7 @@ test('an expiring document is renewed from its banner, and deleting the caregive
     circle,
 }) => {
     const id = await createCaregiver(circle, {
-        documents: [{ kind: 'visa', expiryDate: '2027-02-01' }],
+        visaExpiryDate: '2027-02-01',
     });
     const page = await openApp(circle.admin, `/caregivers/${id}`);
     await expect(page.getByText('Visa expires on 1 February.')).toBeVisible();
@@ -404,31 +403,67 @@ test('an expiring document is renewed from its banner, and deleting the caregive
     await expect(page.getByText('No caregivers yet')).toBeVisible();
 });
 
+test('a document renewed offline and another renewed on a second device both stay renewed', async ({
+    openApp,
+    circle,
+}) => {
+    const id = await createCaregiver(circle, {
+        permitExpiryDate: '2027-01-20',
+        visaExpiryDate: '2027-02-01',
+    });
+    const path = `/caregivers/${id}/edit?section=documents`;
+    const offlinePage = await openApp(circle.admin, path);
+    await offlinePage
+        .getByLabel('Visa valid until', { exact: true })
+        .fill('2028-02-01');
+    await offlinePage.context().setOffline(true);
+    await clickButton(offlinePage, 'Save');
+
+    const page = await openApp(circle.admin, path);
+    await page
+        .getByLabel('Work permit valid until', { exact: true })
+        .fill('2029-01-20');
+    await clickButton(page, 'Save');
+    const listCaregivers = () => circle.admin.listItems('/caregivers');
+    await expect
+        .poll(listCaregivers)
+        .toMatchObject([
+            { permitExpiryDate: '2029-01-20', visaExpiryDate: '2027-02-01' },
+        ]);
+
+    await offlinePage.context().setOffline(false);
+    await expect
+        .poll(listCaregivers)
+        .toMatchObject([
+            { permitExpiryDate: '2029-01-20', visaExpiryDate: '2028-02-01' },
+        ]);
+});
+
+test('a long-serving caregiver added today is offered this month, which asks for the leave taken so far', async ({
+    openApp,
+    circle,
+}) => {
+    await createCaregiver(circle, { startDate: '2024-02-01' });
+    const page = await openApp(circle.admin, '/caregivers');
+    await clickButton(page, 'Payslip · January');
+    await expect(getFigure(page, 'leaveBalance')).toHaveText(/end36$/);
+    await clickButton(page, 'Enter days');
+    await fillField(page, 'Leave days taken before Marva', '30');
+    await clickButton(page, 'Save');
+    await expect(getFigure(page, 'leaveBalance')).toHaveText(/end6$/);
+    await expect(page.getByText('Was any leave taken')).toBeHidden();
+});
+
 test('a correction after a raise keeps the rates of its month unless the admin switches them', async ({
     openApp,
-    circle: { admin },
+    circle,
 }) => {
-    const [caregiverId, payslipId] = [randomUUID(), randomUUID()];
-    await admin.sendCircleRequest('POST', '/caregivers', {
-        id: caregiverId,
-        name: 'Maria Santos',
-        origin: 'foreign',
-        startDate: '2026-01-01',
+    const { admin } = circle;
+    const caregiverId = await createCaregiver(circle, {
         payType: 'monthly',
         baseRate: 6000,
-        restDayRate: 60,
-        holidayRate: 60,
-        restWeekday: 6,
-        leaveDaysPerYear: 14,
-        employeeDeductPct: 0,
-        employerSsPct: 0,
     });
-    await admin.sendCircleRequest('POST', '/payslips', {
-        id: payslipId,
-        caregiverId,
-        month: '2026-11',
-    });
-    await admin.sendCircleRequest('POST', `/payslips/${payslipId}/finalize`);
+    await createFinalPayslip(circle, caregiverId, '2026-11');
     await admin.sendCircleRequest('PATCH', `/caregivers/${caregiverId}`, {
         baseRate: 6500,
     });
@@ -443,6 +478,11 @@ test('a correction after a raise keeps the rates of its month unless the admin s
     );
     await page.getByRole('button', { name: 'Correct payslip' }).click();
     await expect.poll(getDraftGross).toBe(6000);
+    await page.getByRole('button', { name: 'Monthly salary' }).click();
+    await expect(page.getByLabel('Salary for this month')).toHaveValue('6000');
+    await clickButton(page, 'Save');
+    await expect(page.getByLabel('Salary for this month')).toBeHidden();
+    expect(await getDraftGross()).toBe(6000);
     await expect(
         page.getByRole('button', { name: 'Finalize payslip' }),
     ).toBeVisible();

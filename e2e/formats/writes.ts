@@ -177,7 +177,7 @@ async function writeMoney(session) {
     await submitWrite('caregiver.edit', {
         id: caregiverId,
         baseRate: 35.01,
-        documents: [{ kind: 'visa', expiryDate: addDays(date, 30) }],
+        visaExpiryDate: addDays(date, 30),
     });
     await submitWrite('caregiver.delete', {
         id: await addRecord(session, 'caregiver.add', buildCaregiverInput()),

@@ -22,6 +22,13 @@ export const screens = [
             page.getByRole('button', { name: t('expenses.currency') }).click(),
     },
     { name: 'edit', path: createPathBuilder('edit') },
+    {
+        name: 'edit-payslip',
+        async path(member) {
+            const expenses = await member.listItems('/expenses');
+            return `/expenses/${expenses.find((expense) => expense.payslipId).id}/edit`;
+        },
+    },
     { name: 'receipt', path: createPathBuilder('receipt') },
     { name: 'export', path: '/expenses/export' },
 ];

@@ -5,6 +5,7 @@ import {
 import {
     createApprovedShifts,
     createCaregiver,
+    createFinalPayslip,
     postRecord,
 } from '@marva/server/testing/payroll-api';
 import {
@@ -21,6 +22,23 @@ const createHourlyCaregiver = ({ circle }) =>
 export const screens = [
     { name: 'caregivers', path: '/caregivers' },
     { name: 'caregivers-empty', path: '/caregivers', isEmpty: true },
+    {
+        name: 'caregivers-long',
+        path: '/caregivers',
+        isEmpty: true,
+        async setUp({ circle }) {
+            await createCaregiver(circle, {
+                name: 'Maria Concepcion Dela Cruz Villanueva',
+                userId: null,
+                insuranceExpiryDate: '2027-01-01',
+            });
+            await createCaregiver(circle, {
+                name: 'Anita Rai',
+                userId: null,
+                active: false,
+            });
+        },
+    },
     { name: 'caregiver-new', path: '/caregivers/new' },
     {
         name: 'caregiver-options',
@@ -34,8 +52,16 @@ export const screens = [
                 .scrollIntoViewIfNeeded();
         },
     },
+    {
+        name: 'caregiver-documents',
+        path: `${LIVE_IN_PATH}/edit?section=documents`,
+    },
     { name: 'checklist', path: `${LIVE_IN_PATH}/checklist` },
     { name: 'hours-review', path: LIVE_IN_PATH },
+    {
+        name: 'hours-empty',
+        path: '/hours?month=2026-09',
+    },
     {
         name: 'hours-running',
         path: '/hours',
@@ -55,13 +81,36 @@ export const screens = [
         role: 'caregiver',
         isEmpty: true,
     },
+    { name: 'shift-new', path: '/hours/new', role: 'caregiver' },
     {
-        name: 'shift',
+        name: 'shift-edit',
+        path: LIVE_IN_PATH,
+        interact: ({ page }) =>
+            page.getByTestId('shift-row').getByRole('button').first().click(),
+    },
+    {
+        name: 'shift-approved',
         path: `${HOURLY_PATH}?month=2026-12`,
         interact: ({ page }) =>
             page.getByTestId('shift-row').getByRole('button').first().click(),
     },
     { name: 'leave', path: `${LIVE_IN_PATH}?tab=leave` },
+    {
+        name: 'leave-overdrawn',
+        path: `${HOURLY_PATH}?tab=leave`,
+        isEmpty: true,
+        async setUp({ circle }) {
+            await createApprovedShifts(circle, [
+                buildShiftInput(
+                    await createHourlyCaregiver({ circle }),
+                    '2026-12-20 00:00',
+                    '2027-01-06 00:00',
+                    'leave',
+                ),
+            ]);
+        },
+    },
+    { name: 'leave-prior', path: `${LIVE_IN_PATH}/edit?section=leave` },
     { name: 'leave-new', path: '/hours/new?kind=leave', role: 'caregiver' },
     { name: 'payslips', path: `${LIVE_IN_PATH}?tab=payslips` },
     {
@@ -93,6 +142,32 @@ export const screens = [
     },
     { name: 'payslip-monthly', path: `${LIVE_IN_PATH}/payroll` },
     { name: 'payslip-final', path: `${LIVE_IN_PATH}/payroll?month=2026-11` },
+    {
+        name: 'payslip-correction',
+        path: `${HOURLY_PATH}/payroll?month=2026-12`,
+        isEmpty: true,
+        async setUp({ circle }) {
+            const caregiverId = await createHourlyCaregiver({ circle });
+            await createApprovedShifts(
+                circle,
+                buildDecemberShiftInputs(caregiverId).slice(0, 3),
+            );
+            await createFinalPayslip(circle, caregiverId, '2026-12', [
+                { label: 'Bus pass', amount: 225, kind: 'addition' },
+            ]);
+            await circle.admin.sendCircleRequest(
+                'PATCH',
+                `/caregivers/${caregiverId}`,
+                { baseRate: 42 },
+            );
+        },
+        async interact({ page, t }) {
+            await page
+                .getByRole('button', { name: t('payroll.payslip.correct') })
+                .click();
+            await page.getByRole('switch').waitFor();
+        },
+    },
     {
         name: 'payslip-share',
         path: `${HOURLY_PATH}/payroll?month=2026-11`,

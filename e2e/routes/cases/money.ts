@@ -47,7 +47,7 @@ export const moneyCases = {
                 id: randomUUID(),
                 name: text,
                 userId: userIds.caregiver,
-                documents: [{ kind: 'visa', expiryDate: '2027-02-01' }],
+                visaExpiryDate: '2027-02-01',
             }),
     },
     'PATCH /caregivers/:id': {

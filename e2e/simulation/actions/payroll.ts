@@ -61,9 +61,7 @@ export const actions = [
                 { baseRate: random.pickInteger(30, 60) },
                 { userId: random.pickItem([null, ...deviceUserIds]) },
                 {
-                    documents: [
-                        { kind: 'visa', expiryDate: addDays(today, 61) },
-                    ],
+                    visaExpiryDate: addDays(today, 61),
                 },
             ]),
         }),
@@ -117,8 +115,9 @@ export const actions = [
             id: createId(),
             caregiverId: id,
             month: getMonth(today),
-            adjustments: [
+            changedAdjustments: [
                 {
+                    id: createId(),
                     label: 'Travel',
                     amount: random.pickInteger(1, 300),
                     kind: 'addition',

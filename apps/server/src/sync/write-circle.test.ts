@@ -69,7 +69,7 @@ test.each([
 test('the deletion of a due circle does not fail a sweep', async () => {
     const circle = await server.createCircle();
     await createCaregiver(circle, {
-        documents: [{ kind: 'visa', expiryDate: '2027-01-15' }],
+        visaExpiryDate: '2027-01-15',
     });
     await expect(
         runConcurrently(circle.id, deleteCircle, server.runSweeps),

@@ -4,6 +4,7 @@ import { createPayrollCircle } from '../testing/payroll-circle';
 import { buildCaregiverInput } from '../testing/payroll-fixtures';
 import {
     addCaregiver,
+    buildCaregiverPatch,
     deleteCaregiver,
     editCaregiver,
 } from './caregiver-mutations';
@@ -39,7 +40,7 @@ test.each([
     ['endDate', '2025-12-31'],
     ['baseRate', 0],
     ['employeeDeductPct', 100.5],
-    ['documents', Array(2).fill({ kind: 'visa', expiryDate: '2027-05-01' })],
+    ['visaExpiryDate', '2027-02-30'],
 ])('an invalid %s is refused under its path', (path, value) => {
     const circle = createPayrollCircle();
     expect(() =>
@@ -48,6 +49,51 @@ test.each([
             [path]: value,
         }),
     ).toThrow(`${path} must`);
+});
+
+/** Applies `edits` as forms that were all opened on the same version of the caregiver. */
+function applyConcurrentEdits(circle, edits) {
+    const original = circle.getRecord('caregiver', circle.caregiverId);
+    return edits.map((edit) =>
+        circle.applyMutation(
+            'admin',
+            editCaregiver,
+            buildCaregiverPatch(original, { ...original, ...edit }),
+        ),
+    );
+}
+
+test.each([
+    [{ visaExpiryDate: '2028-02-01' }, { permitExpiryDate: '2029-03-01' }],
+    [{ insuranceExpiryDate: null }, { visaExpiryDate: '2028-02-01' }],
+    [{ restDayRate: 65 }, { holidayRate: 90 }],
+])('the concurrent edits %o and %o both apply', (first, second) => {
+    const circle = createPayrollCircle({
+        visaExpiryDate: '2027-02-01',
+        insuranceExpiryDate: '2027-05-01',
+    });
+    applyConcurrentEdits(circle, [first, second]);
+    expect(circle.getRecord('caregiver', circle.caregiverId)).toMatchObject({
+        ...first,
+        ...second,
+    });
+});
+
+test('an hourly rate is refused after a concurrent change to daily rates', () => {
+    const circle = createPayrollCircle();
+    const dailyRates = {
+        premiumUnit: 'day',
+        restDayRate: 420,
+        holidayRate: 430,
+    };
+    const outcomes = applyConcurrentEdits(circle, [
+        dailyRates,
+        { restDayRate: 65 },
+    ]);
+    expect(outcomes[1].error.code).toBe('premium_unit_changed');
+    expect(circle.getRecord('caregiver', circle.caregiverId)).toMatchObject(
+        dailyRates,
+    );
 });
 
 test('deleting a caregiver deletes the shifts, drafts and link', () => {

@@ -1,6 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import { assertMemberReference } from '../circles/membership';
-import { applyPatch } from '../collections';
+import { applyPatch, pickChangedFields } from '../collections';
 import { createConflictError, createValidationError } from '../errors';
 import { LOCALES } from '../locales';
 import { createAmountField } from '../money';
@@ -10,6 +10,7 @@ import {
     deleteRecord,
     NO_WRITES,
     putRecord,
+    type InputOf,
     type MutationOutcome,
     type RecordWrite,
 } from '../sync/mutation';
@@ -26,17 +27,16 @@ import {
     createDateField,
     createEnumField,
     createIdField,
-    createListField,
     createNumberField,
     createObjectSchema,
     createTextField,
     createWeekdayField,
     makeOptional,
 } from '../validation/fields';
+import { listRenewableDocuments } from './document-expiry';
 import { unlinkCaregiverAccount } from './member-removal';
 import {
     CAREGIVER_ORIGINS,
-    DOCUMENT_KINDS,
     PAY_TYPES,
     PREMIUM_UNITS,
     type Caregiver,
@@ -44,6 +44,7 @@ import {
 } from './records';
 
 const premiumRateField = createAmountField({ min: 0 });
+const optionalDateField = createDateField().nullable().optional();
 const percentField = createNumberField({ min: 0, max: 100, decimalCount: 2 });
 
 const caregiverFields = {
@@ -60,7 +61,7 @@ const caregiverFields = {
     employeeDeductPct: percentField,
     employerSsPct: percentField,
     active: createBooleanField().optional(),
-    endDate: createDateField().nullable().optional(),
+    endDate: optionalDateField,
     priorLeaveDays: createNumberField({ min: 0, max: 9999, decimalCount: 2 })
         .nullable()
         .optional(),
@@ -69,13 +70,9 @@ const caregiverFields = {
     holidaysPerYear: createNumberField({ min: 0, max: 366 })
         .nullable()
         .optional(),
-    documents: createListField(
-        createObjectSchema({
-            kind: createEnumField(DOCUMENT_KINDS),
-            expiryDate: createDateField(),
-        }),
-        { max: DOCUMENT_KINDS.length },
-    ).optional(),
+    permitExpiryDate: optionalDateField,
+    visaExpiryDate: optionalDateField,
+    insuranceExpiryDate: optionalDateField,
     payslipLocale: createEnumField(LOCALES).nullable().optional(),
 };
 
@@ -89,19 +86,12 @@ function toProfile({
     return { id, circleId, name, restWeekday, active };
 }
 
-function assertConsistent({ startDate, endDate, documents }: Caregiver): void {
+function assertEmploymentPeriod({ startDate, endDate }: Caregiver): void {
     if (endDate && endDate < startDate) {
         throw createValidationError({
             path: 'endDate',
             code: 'end_before_start',
             message: `endDate must not be before startDate (${startDate}), received ${endDate}`,
-        });
-    }
-    if (new Set(documents.map(({ kind }) => kind)).size < documents.length) {
-        throw createValidationError({
-            path: 'documents',
-            code: 'invalid',
-            message: 'documents must have at most one item of each kind',
         });
     }
 }
@@ -120,12 +110,13 @@ function* writeCaregiver(
     now: Instant,
     previous?: Caregiver,
 ): RecordReader<MutationOutcome> {
-    assertConsistent(caregiver);
-    const { id, userId, documents } = caregiver;
+    assertEmploymentPeriod(caregiver);
+    const { id, userId } = caregiver;
     const writes = [
         putRecord('caregiver', {
             ...caregiver,
-            documentCheckAt: documents.length > 0 ? now : null,
+            documentCheckAt:
+                listRenewableDocuments(caregiver).length > 0 ? now : null,
         }),
         putRecord('caregiverProfile', toProfile(caregiver)),
     ];
@@ -158,9 +149,12 @@ export const addCaregiver = defineMutation({
             premiumUnit: input.premiumUnit ?? 'hour',
             setAsidePct: input.setAsidePct ?? null,
             holidaysPerYear: input.holidaysPerYear ?? null,
-            documents: input.documents ?? [],
+            permitExpiryDate: input.permitExpiryDate ?? null,
+            visaExpiryDate: input.visaExpiryDate ?? null,
+            insuranceExpiryDate: input.insuranceExpiryDate ?? null,
             payslipLocale: input.payslipLocale ?? null,
             documentCheckAt: null,
+            createdAt: now,
         };
         return yield* writeCaregiver(caregiver, now);
     },
@@ -174,15 +168,44 @@ export const editCaregiver = defineMutation({
     schema: createObjectSchema({
         id: createIdField(),
         ...makeOptional(caregiverFields),
+        /** The unit in which `restDayRate` or `holidayRate` was entered. */
+        expectedPremiumUnit: caregiverFields.premiumUnit,
     }),
-    *apply(patch, { now }) {
+    *apply({ expectedPremiumUnit, ...patch }, { now }) {
         const previous = yield* requireRecord('caregiver', patch.id);
+        if (
+            expectedPremiumUnit &&
+            expectedPremiumUnit !== previous.premiumUnit
+        ) {
+            throw createConflictError(
+                'premium_unit_changed',
+                `premiumUnit is "${previous.premiumUnit}", but expectedPremiumUnit is "${expectedPremiumUnit}"`,
+            );
+        }
         const caregiver = applyPatch(previous, patch);
         return isDeepEqual(caregiver, previous)
             ? NO_WRITES
             : yield* writeCaregiver(caregiver, now, previous);
     },
 });
+
+export type CaregiverInput = InputOf<typeof addCaregiver>;
+
+/** Returns the fields of `original` that `input` changes. No rate can be applied under a unit other than its own. */
+export function buildCaregiverPatch(
+    original: Caregiver,
+    input: CaregiverInput,
+): InputOf<typeof editCaregiver> {
+    const { id, restDayRate, holidayRate } = input;
+    const patch = {
+        ...pickChangedFields(original, input, [['payType', 'baseRate']]),
+        id,
+    };
+    if (patch.premiumUnit) return { ...patch, restDayRate, holidayRate };
+    return 'restDayRate' in patch || 'holidayRate' in patch
+        ? { ...patch, expectedPremiumUnit: original.premiumUnit }
+        : patch;
+}
 
 const { remove } = defineDeletionMutations({
     type: 'caregiver',

@@ -7,7 +7,11 @@ import { NO_WRITES, putRecord, type MutationOutcome } from '../sync/mutation';
 import { findRecord, type RecordReader } from '../sync/reads';
 import { addDays, countDaysBetween, type LocalDate } from '../time/local-date';
 import { toInstant, toLocalDate, type Instant } from '../time/zoned-time';
-import type { Caregiver, CaregiverDocument } from './records';
+import {
+    DOCUMENT_KINDS,
+    type Caregiver,
+    type CaregiverDocument,
+} from './records';
 
 const FIRST_NOTICE_DAYS = 60;
 const LAST_NOTICE_DAYS = 14;
@@ -19,28 +23,30 @@ const EXPIRY_TEXT: NotificationText = {
         body: 'Open Marva to see which one to renew.',
     },
     he: {
-        title: 'תוקף של מסמך העסקה עומד לפוג',
+        title: 'מסמך של המטפל/ת עומד לפוג',
         body: 'במרווה אפשר לראות מה צריך לחדש.',
     },
     ar: {
-        title: 'وثيقة توظيف تنتهي صلاحيتها قريبًا',
-        body: 'التفاصيل عمّا يلزم تجديده في مارفا.',
+        title: 'وثيقة لمقدّم/ة الرعاية تنتهي صلاحيتها قريبًا',
+        body: 'يمكن معرفة ما يلزم تجديده في مارفا.',
     },
     ru: {
-        title: 'Скоро истекает документ сиделки',
+        title: 'Скоро истекает срок документа сиделки',
         body: 'Откройте Марву и посмотрите, что продлить.',
     },
 };
 
 /** A document that outlasts the employment needs no renewal. */
-function listRenewableDocuments({
-    active,
-    endDate,
-    documents,
-}: Caregiver): CaregiverDocument[] {
-    return documents.filter(
-        ({ expiryDate }) => active && (!endDate || expiryDate < endDate),
-    );
+export function listRenewableDocuments(
+    caregiver: Caregiver,
+): CaregiverDocument[] {
+    const { active, endDate } = caregiver;
+    return DOCUMENT_KINDS.flatMap((kind) => {
+        const expiryDate = caregiver[`${kind}ExpiryDate`];
+        return active && expiryDate && (!endDate || expiryDate < endDate)
+            ? [{ kind, expiryDate }]
+            : [];
+    });
 }
 
 /** Lists the documents that have expired or are within the first notice period, earliest first. */

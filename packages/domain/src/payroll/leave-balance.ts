@@ -1,5 +1,6 @@
 import { scaleAmount, sumAmounts } from '../money';
 import { addDays, type LocalDate } from '../time/local-date';
+import { toLocalDate } from '../time/zoned-time';
 import type { Caregiver, Shift } from './records';
 import { isApproved } from './work-time';
 
@@ -21,6 +22,18 @@ function countCompletedMonths(startDate: LocalDate, date: LocalDate): number {
         toMonthIndex(date) -
             toMonthIndex(startDate) -
             Number(isLastMonthPartial),
+    );
+}
+
+/** True when leave had accrued before the caregiver was added, and the days taken until then have not been entered. */
+export function isPriorLeaveUnknown(
+    { startDate, createdAt, leaveDaysPerYear, priorLeaveDays }: Caregiver,
+    timezone: string,
+): boolean {
+    return (
+        priorLeaveDays === null &&
+        leaveDaysPerYear > 0 &&
+        countCompletedMonths(startDate, toLocalDate(createdAt, timezone)) > 0
     );
 }
 

@@ -8,6 +8,7 @@ import {
     type LocalDate,
     type LocalMonth,
 } from '../time/local-date';
+import { toLocalDate } from '../time/zoned-time';
 import type {
     Adjustment,
     Caregiver,
@@ -15,7 +16,7 @@ import type {
     PayslipCalculation,
     Shift,
 } from './records';
-import { calculateWorkTime } from './work-time';
+import { calculateWorkTime, listMonthShifts } from './work-time';
 
 // Every `payslips` parameter holds the payslips of one caregiver.
 
@@ -66,16 +67,35 @@ export function getPayslipStatus(
         : 'superseded';
 }
 
-/** Returns last month until its payslip is final, then the current one, within the months of employment. */
+/**
+ * Returns last month until its payslip is final, then the current one, within the months of employment.
+ * For a caregiver who was added this month, last month counts only once work or a payslip is recorded before this one.
+ */
 export function getMonthToPay(
-    { startDate, endDate }: Caregiver,
-    payslips: readonly Payslip[],
-    today: LocalDate,
+    { startDate, endDate, createdAt }: Caregiver,
+    {
+        payslips,
+        shifts,
+        today,
+        timezone,
+    }: {
+        payslips: readonly Payslip[];
+        shifts: readonly Shift[];
+        today: LocalDate;
+        timezone: string;
+    },
 ): LocalMonth {
     const lastMonth = addMonths(getMonth(today), -1);
-    const month = findMonthPayslips(payslips, lastMonth).final
-        ? getMonth(today)
-        : lastMonth;
+    const isLastMonthRecorded =
+        getMonth(toLocalDate(createdAt, timezone)) <= lastMonth ||
+        payslips.some((payslip) => payslip.month <= lastMonth) ||
+        listMonthShifts(shifts, lastMonth, timezone).some(
+            ({ kind, state }) => kind !== 'leave' && state !== 'rejected',
+        );
+    const month =
+        isLastMonthRecorded && !findMonthPayslips(payslips, lastMonth).final
+            ? lastMonth
+            : getMonth(today);
     if (month < getMonth(startDate)) return getMonth(startDate);
     return endDate && getMonth(endDate) < month ? getMonth(endDate) : month;
 }
@@ -109,33 +129,16 @@ export function listRepeatableAdjustments(
         addMonths(calculation.month, -1),
     );
     return ((final ?? draft)?.adjustments ?? []).filter(
-        ({ kind, amount, label, isLeavePay }) =>
+        ({ id, kind, amount, label, isLeavePay }) =>
             !isLeavePay &&
             kind !== 'advance' &&
             amount > 0 &&
             !calculation.adjustments.some(
                 (existing) =>
-                    existing.kind === kind && existing.label === label,
+                    existing.id === id ||
+                    (existing.kind === kind && existing.label === label),
             ),
     );
-}
-
-/** Puts `next` in the place of `previous`, or at the end if that is absent. Without `next`, removes `previous`. */
-export function replaceAdjustment(
-    adjustments: readonly Adjustment[],
-    previous?: Adjustment,
-    next?: Adjustment,
-): Adjustment[] {
-    const result = [...adjustments];
-    const index = result.findIndex((adjustment) =>
-        isDeepEqual(adjustment, previous),
-    );
-    result.splice(
-        index < 0 ? result.length : index,
-        1,
-        ...(next ? [next] : []),
-    );
-    return result;
 }
 
 /** Totals the effective payslips by calendar quarter, newest first. */

@@ -1,5 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import { createConflictError, createValidationError } from '../errors';
+import { deriveId } from '../ids';
 import { createAmountField, MAX_AMOUNT, MIN_AMOUNT } from '../money';
 import { defineDeletionMutations } from '../sync/deletion-mutations';
 import {
@@ -17,13 +18,13 @@ import {
     createMonthField,
     createObjectSchema,
     createTextField,
-    idSchema,
 } from '../validation/fields';
 import { calculatePayslip, isAddition } from './calculate-payslip';
 import { updatePayslipExpense } from './payslip-expense';
-import { findMonthPayslips } from './payslip-history';
+import { findMonthPayslips, matchesFinalTerms } from './payslip-history';
 import {
     ADJUSTMENT_KINDS,
+    type Adjustment,
     type Payslip,
     type PayslipCalculation,
 } from './records';
@@ -32,12 +33,38 @@ import { getShiftWindow } from './work-time';
 
 const MAX_ADJUSTMENT_COUNT = 30;
 
-export const adjustmentSchema = createObjectSchema({
+const adjustmentFields = {
+    id: createIdField(),
     label: createTextField(100),
     amount: createAmountField({ min: -MAX_AMOUNT }),
     kind: createEnumField(ADJUSTMENT_KINDS),
     isLeavePay: createBooleanField().optional(),
-});
+};
+export const adjustmentSchema = createObjectSchema(adjustmentFields);
+
+const basePayField = createAmountField({ min: 0 }).nullable().optional();
+export const basePaySchema = createObjectSchema({ basePay: basePayField });
+
+/** Replaces each of `adjustments` that has the id of one of `changedAdjustments`, and appends the others. */
+function mergeAdjustments(
+    adjustments: Adjustment[],
+    changedAdjustments: Adjustment[] = [],
+    removedId?: string,
+): Adjustment[] {
+    const adjustmentsById = new Map(
+        [...adjustments, ...changedAdjustments].map((item) => [item.id, item]),
+    );
+    if (removedId) adjustmentsById.delete(removedId);
+    if (adjustmentsById.size > MAX_ADJUSTMENT_COUNT) {
+        throw createValidationError({
+            path: 'changedAdjustments',
+            code: 'too_many_adjustments',
+            params: { max: MAX_ADJUSTMENT_COUNT },
+            message: `changedAdjustments must leave at most ${MAX_ADJUSTMENT_COUNT} adjustments, received ${adjustmentsById.size}`,
+        });
+    }
+    return [...adjustmentsById.values()];
+}
 
 function assertDraft({ id, state }: Payslip): void {
     if (state === 'final') {
@@ -79,7 +106,10 @@ function assertAmounts({
     }
 }
 
-/** Calculates a month and stores it as that month's one draft. */
+/**
+ * Calculates a month and stores it as that month's one draft. An omitted field retains the draft's value, so concurrent
+ * edits to different fields or adjustments both apply. A new correction starts with the final payslip's adjustments and `basePay`.
+ */
 export const savePayslip = defineMutation({
     name: 'payslip.save',
     method: 'POST',
@@ -90,17 +120,26 @@ export const savePayslip = defineMutation({
         id: createIdField(),
         caregiverId: createIdField(),
         month: createMonthField(),
-        adjustments: createListField(adjustmentSchema, {
-            max: MAX_ADJUSTMENT_COUNT,
-        })
+        /** Replaces every adjustment. */
+        adjustments: createListField(
+            createObjectSchema({
+                ...adjustmentFields,
+                id: createIdField().optional(),
+            }),
+            { max: MAX_ADJUSTMENT_COUNT },
+        )
             .nullable()
             .optional(),
-        basePay: createAmountField({ min: 0 }).nullable().optional(),
+        changedAdjustments: createListField(adjustmentSchema, {
+            max: MAX_ADJUSTMENT_COUNT,
+        }).optional(),
+        removedAdjustmentId: createIdField().optional(),
+        basePay: basePayField,
         /** A correction uses the terms of the month's final payslip instead of the caregiver's current ones. */
         hasFrozenTerms: createBooleanField().optional(),
     }),
     *apply(
-        { id, caregiverId, month, adjustments, basePay, hasFrozenTerms },
+        { id, caregiverId, month, ...changes },
         { circleId, now, timezone },
     ) {
         const stored = (yield* findStoredRecord('payslip', id))?.record;
@@ -120,6 +159,12 @@ export const savePayslip = defineMutation({
             yield* listRecords('payslip', { where: { caregiverId, month } }),
             month,
         );
+        const previous = draft ?? final;
+        const {
+            adjustments = previous?.adjustments,
+            basePay = previous?.basePay,
+            hasFrozenTerms = matchesFinalTerms(draft, final),
+        } = changes;
         const calculation = calculatePayslip({
             caregiver: {
                 ...(yield* requireRecord('caregiver', caregiverId)),
@@ -132,7 +177,14 @@ export const savePayslip = defineMutation({
             ),
             month,
             timezone,
-            adjustments,
+            adjustments: mergeAdjustments(
+                (adjustments ?? []).map((adjustment, index) => ({
+                    ...adjustment,
+                    id: adjustment.id ?? deriveId(id, String(index)),
+                })),
+                changes.changedAdjustments,
+                changes.removedAdjustmentId,
+            ),
             basePay,
         });
         assertAmounts(calculation);
@@ -162,9 +214,24 @@ export const finalizePayslip = defineMutation({
     path: '/payslips/:id/finalize',
     permission: 'payroll.manage',
     isOnlineOnly: true,
-    schema: idSchema,
-    *apply({ id }, { actor, now }) {
+    schema: createObjectSchema({
+        id: createIdField(),
+        /** The amount that the admin confirmed. */
+        expectedAmountDue: createAmountField({
+            min: -MAX_AMOUNT * MAX_ADJUSTMENT_COUNT,
+        }).optional(),
+    }),
+    *apply({ id, expectedAmountDue }, { actor, now }) {
         const payslip = yield* requireRecord('payslip', id);
+        if (
+            expectedAmountDue !== undefined &&
+            expectedAmountDue !== payslip.amountDue
+        ) {
+            throw createConflictError(
+                'payslip_changed',
+                `amountDue of payslip "${id}" is ${payslip.amountDue}, but expectedAmountDue is ${expectedAmountDue}`,
+            );
+        }
         if (payslip.state === 'final') return NO_WRITES;
         return {
             writes: [

@@ -27,6 +27,9 @@ export interface CaregiverDocument {
     expiryDate: LocalDate;
 }
 
+/** One field per document, so that edits to different documents both apply. */
+export type ExpiryDates = Record<`${DocumentKind}ExpiryDate`, LocalDate | null>;
+
 export interface PayTerms {
     payType: (typeof PAY_TYPES)[number];
     /** Per hour or per month, by `payType`. */
@@ -51,7 +54,7 @@ export interface CaregiverProfile {
     active: boolean;
 }
 
-export interface Caregiver extends CaregiverProfile, PayTerms {
+export interface Caregiver extends CaregiverProfile, PayTerms, ExpiryDates {
     origin: CaregiverOrigin;
     userId: string | null;
     startDate: LocalDate;
@@ -60,10 +63,10 @@ export interface Caregiver extends CaregiverProfile, PayTerms {
     /** Leave taken before the first leave record. */
     priorLeaveDays: number | null;
     holidaysPerYear: number | null;
-    documents: CaregiverDocument[];
     payslipLocale: Locale | null;
-    /** When the expiry sweep next examines `documents`. */
+    /** When the expiry sweep next examines the expiry dates. */
     documentCheckAt: Instant | null;
+    createdAt: Instant;
 }
 
 export interface Shift {
@@ -87,6 +90,8 @@ export interface Shift {
 }
 
 export interface Adjustment {
+    /** Unique within a payslip. */
+    id: string;
     label: string;
     amount: Amount;
     kind: AdjustmentKind;

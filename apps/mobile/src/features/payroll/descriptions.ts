@@ -3,6 +3,7 @@ import {
     addCaregiver,
     deleteCaregiver,
     editCaregiver,
+    type CaregiverInput,
 } from '@marva/domain/payroll/caregiver-mutations';
 import type { Shift } from '@marva/domain/payroll/records';
 import {
@@ -23,12 +24,7 @@ import {
     type DescriptionContext,
     type MutationSummary,
 } from '../sync/mutation-description';
-import {
-    formatDocumentExpiry,
-    formatShiftDates,
-    formatShiftTimes,
-} from './format';
-import type { CaregiverInput } from './mutations';
+import { formatShiftDates, formatShiftTimes } from './format';
 
 type Summarizer<Input> = (
     input: Partial<Input>,
@@ -46,6 +42,13 @@ const NUMBER_FIELDS = [
     'setAsidePct',
     'holidaysPerYear',
 ] as const;
+const DATE_FIELDS = [
+    'startDate',
+    'endDate',
+    'permitExpiryDate',
+    'visaExpiryDate',
+    'insuranceExpiryDate',
+] as const;
 
 function createCaregiverSummarizer(
     titleKey: ParseKeys,
@@ -54,7 +57,7 @@ function createCaregiverSummarizer(
         const { t, joinParts, formatDate, formatNumber, formatWeekday } =
             formatter;
         function describeField<
-            Name extends Exclude<keyof CaregiverInput, 'id' | 'documents'>,
+            Name extends Exclude<keyof CaregiverInput, 'id'>,
         >(
             name: Name,
             formatValue: (
@@ -88,8 +91,7 @@ function createCaregiverSummarizer(
                     describeField(name, formatNumber),
                 ),
                 describeField('restWeekday', formatWeekday),
-                describeField('startDate', formatDate),
-                describeField('endDate', formatDate),
+                ...DATE_FIELDS.map((name) => describeField(name, formatDate)),
                 describeField(
                     'userId',
                     (userId) => findRecord('member', userId)?.displayName,
@@ -104,9 +106,6 @@ function createCaregiverSummarizer(
                             ? 'payroll.fields.active'
                             : 'payroll.caregivers.inactive',
                     ),
-                ...(input.documents ?? []).map((item) =>
-                    formatDocumentExpiry(formatter, item),
-                ),
             ],
         };
     };

@@ -45,7 +45,7 @@ export function formatShiftDates(
         : `${formatDate(from, 'short')} – ${formatDate(to, 'short')}`;
 }
 
-/** `08:00–16:00` or `Started: 08:00`; undefined for leave. */
+/** `08:00–16:00` or `Since 08:00`; undefined for leave. */
 export function formatShiftTimes(
     { t, formatTime, formatTimeRange }: Formatter,
     { start, end, kind }: Interval & { kind?: ShiftKind },

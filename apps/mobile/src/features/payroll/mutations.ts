@@ -1,18 +1,12 @@
 import { pickChangedFields } from '@marva/domain/collections';
 import {
     addCaregiver,
+    buildCaregiverPatch,
     editCaregiver,
+    type CaregiverInput,
 } from '@marva/domain/payroll/caregiver-mutations';
-import {
-    findMonthPayslips,
-    matchesFinalTerms,
-} from '@marva/domain/payroll/payslip-history';
 import { savePayslip } from '@marva/domain/payroll/payslip-mutations';
-import type {
-    Caregiver,
-    PayslipCalculation,
-    Shift,
-} from '@marva/domain/payroll/records';
+import type { Caregiver, Shift } from '@marva/domain/payroll/records';
 import {
     editShift,
     logShift,
@@ -22,23 +16,19 @@ import { suggestShiftKind } from '@marva/domain/payroll/shift-time';
 import type { InputOf } from '@marva/domain/sync/mutation';
 import { v4 as createUuid } from 'uuid';
 import { getNow } from '../../lib/clock';
-import { requireSession } from '../../stores/session-store';
-import { listViewRecords, selectView } from '../../sync/optimistic-view';
 import { submitMutation } from '../sync/mutations';
 
-export type CaregiverInput = InputOf<typeof addCaregiver>;
+type DraftInput = InputOf<typeof savePayslip>;
+type DraftMonth = Pick<DraftInput, 'caregiverId' | 'month'>;
 
 /** Adds a caregiver, or sends the fields of `original` that `input` changes. */
 export function saveCaregiver(
     input: CaregiverInput,
     original?: Caregiver,
 ): Promise<void> {
-    if (!original) return submitMutation(addCaregiver, input);
-    const patch = pickChangedFields(original, input, [
-        ['payType', 'baseRate'],
-        ['premiumUnit', 'restDayRate', 'holidayRate'],
-    ]);
-    return submitMutation(editCaregiver, { ...patch, id: original.id });
+    return original
+        ? submitMutation(editCaregiver, buildCaregiverPatch(original, input))
+        : submitMutation(addCaregiver, input);
 }
 
 /** Sends the fields of `original` that `input` changes. */
@@ -87,27 +77,15 @@ export function endShiftNow(
     });
 }
 
-/** Has the server calculate and store a month with the adjustments of `calculation`. Without `draftId`, the draft is new. */
+/** Has the server apply `changes` to a month's draft and recalculate it. Without `id` the draft is new, and a correction starts with the terms of its month. */
 export function saveDraft(
-    calculation: PayslipCalculation,
-    draftId: string = createUuid(),
+    { id, caregiverId, month }: DraftMonth & { id?: string },
+    changes?: Omit<DraftInput, keyof DraftMonth | 'id' | 'adjustments'>,
 ): Promise<void> {
-    const { caregiverId, month, adjustments, basePay } = calculation;
-    const { engine, activeCircleId } = requireSession();
-    const payslips = listViewRecords(
-        selectView(engine.store.getState(), activeCircleId ?? ''),
-        'payslip',
-    );
-    const { final } = findMonthPayslips(
-        payslips.filter((payslip) => payslip.caregiverId === caregiverId),
-        month,
-    );
     return submitMutation(savePayslip, {
-        id: draftId,
+        ...(id ? { id } : { id: createUuid(), hasFrozenTerms: true }),
         caregiverId,
         month,
-        adjustments,
-        basePay,
-        hasFrozenTerms: matchesFinalTerms(calculation, final),
+        ...changes,
     });
 }

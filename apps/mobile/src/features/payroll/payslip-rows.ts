@@ -21,7 +21,7 @@ export interface PayslipRow {
     value: string;
     isTotal?: boolean;
     isOverdrawn?: boolean;
-    adjustmentIndex?: number;
+    adjustmentId?: string;
 }
 
 /** Users choose `unpaid` in place of typing a negative addition, since a phone's decimal keypad has no minus sign. */
@@ -111,18 +111,18 @@ export function buildPayslipRows(
         value: formatMoney(amount),
     });
     const listAdjustmentRows = (isInGross: boolean): PayslipRow[] =>
-        adjustments.flatMap((adjustment, adjustmentIndex) => {
+        adjustments.flatMap((adjustment) => {
             if (isAddition(adjustment) !== isInGross) return [];
-            const { label, amount } = adjustment;
+            const { id, label, amount } = adjustment;
             const typeName = t(
                 `payroll.adjustments.types.${getAdjustmentType(adjustment)}`,
             );
             return {
-                name: `adjustment-${adjustmentIndex}`,
+                name: `adjustment-${id}`,
                 label,
                 detail: typeName === label ? undefined : typeName,
                 value: formatMoney(isInGross ? amount : -amount),
-                adjustmentIndex,
+                adjustmentId: id,
             };
         });
 

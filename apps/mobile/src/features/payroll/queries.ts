@@ -3,6 +3,7 @@ import { sortBy } from '@marva/domain/collections';
 import { calculatePayslip } from '@marva/domain/payroll/calculate-payslip';
 import {
     findMonthPayslips,
+    getMonthToPay,
     getPayslipExpenseId,
     matchesFinalTerms,
     type MonthPayslips,
@@ -98,6 +99,16 @@ export function usePayslips(caregiverId: string): Payslip[] {
             ),
         [payslips, caregiverId],
     );
+}
+
+export function useMonthToPay(caregiver: Caregiver): LocalMonth {
+    const { today, timezone } = useFormatter();
+    return getMonthToPay(caregiver, {
+        payslips: usePayslips(caregiver.id),
+        shifts: useShifts(caregiver.id),
+        today,
+        timezone,
+    });
 }
 
 /** The month's stored payslips, and its calculation from the current shifts with the draft's adjustments and choice of terms. */

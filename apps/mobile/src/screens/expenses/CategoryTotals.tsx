@@ -11,7 +11,8 @@ const styles = StyleSheet.create({
     bar: { borderRadius: RADIUS.pill, overflow: 'hidden', marginBottom: 4 },
     segment: { height: 12, flexBasis: 4 },
     dot: { width: 10, height: 10, borderRadius: RADIUS.pill },
-    category: { flex: 1 },
+    legendRow: { justifyContent: 'flex-end', rowGap: 0 },
+    category: { flexGrow: 1 },
 });
 
 /** One currency's total, with its categories as a bar and a legend. */
@@ -46,11 +47,18 @@ export function CategoryTotals({
                 ))}
             </Row>
             {subtotals.map((subtotal) => (
-                <Row key={subtotal.key} testID='category-total'>
-                    <View style={[styles.dot, subtotal.fill]} />
-                    <AppText style={styles.category}>
-                        {t(`expenses.categories.${subtotal.key}`)}
-                    </AppText>
+                <Row
+                    key={subtotal.key}
+                    testID='category-total'
+                    isWrapping
+                    style={styles.legendRow}
+                >
+                    <Row style={styles.category}>
+                        <View style={[styles.dot, subtotal.fill]} />
+                        <AppText>
+                            {t(`expenses.categories.${subtotal.key}`)}
+                        </AppText>
+                    </Row>
                     <AppText variant='label'>
                         {formatMoney(subtotal.amount, currency)}
                     </AppText>

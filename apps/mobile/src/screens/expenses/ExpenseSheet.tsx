@@ -31,7 +31,7 @@ import {
 } from '../../features/expenses/mutations';
 import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
-import { goBack, openPath, openScreen } from '../../navigation/actions';
+import { goBack, openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
 import { CATEGORY_STYLES } from './category-styles';
 import { AMOUNT_INPUT_HEIGHT, CurrencyButton } from './CurrencyButton';
@@ -46,6 +46,7 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
     const canOpenPayslip = usePermission('payroll.manage');
     const newId = useNewId();
     const id = expense?.id ?? newId;
+    const payslipId = expense?.payslipId;
     const [photoEncoding, setPhotoEncoding] = useState<Promise<void>>();
     const form = useEntryForm({
         defaultValues: {
@@ -97,7 +98,7 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
                 });
             }}
         >
-            {expense?.payslipId ? (
+            {payslipId ? (
                 <Banner
                     text={t('expenses.fromPayslip')}
                     action={
@@ -105,9 +106,7 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
                             ? {
                                   label: t('expenses.openPayslip'),
                                   onPress: () =>
-                                      openPath(
-                                          `/payslips/${expense.payslipId}`,
-                                      ),
+                                      openScreen('Payslip', { id: payslipId }),
                               }
                             : undefined
                     }

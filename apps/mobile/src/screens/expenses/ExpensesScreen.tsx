@@ -1,6 +1,6 @@
 import { calculateTotals } from '@marva/domain/expenses/totals';
 import {
-    addMonths,
+    getMonth,
     getMonthEnd,
     getMonthStart,
 } from '@marva/domain/time/local-date';
@@ -15,7 +15,6 @@ import {
     LoadingCard,
     MessageCard,
 } from '../../components/ui/MessageCard';
-import { PeriodStepper } from '../../components/ui/PeriodStepper';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Column } from '../../components/ui/Stack';
 import { useCircle } from '../../features/circles/queries';
@@ -26,10 +25,11 @@ import {
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
+import { useMonthParam } from '../payroll/month-param';
+import { MonthStepper } from '../payroll/MonthStepper';
 import { CategoryTotals } from './CategoryTotals';
 import { ExpenseRow } from './ExpenseRow';
 import { PayerTotals } from './PayerTotals';
-import { useMonthParam } from './use-month-param';
 
 const VIEWS = ['all', 'payers'] as const;
 
@@ -40,20 +40,31 @@ const styles = StyleSheet.create({
 });
 
 export function ExpensesEntry(): ReactNode {
-    const { t } = useFormatter();
+    const { t, today, joinParts, formatMoney } = useFormatter();
+    const month = getMonth(today);
+    const { expenses } = useExpenses(getMonthStart(month), getMonthEnd(month));
+    const total = joinParts(
+        ...calculateTotals(expenses).map(({ amount, currency }) =>
+            formatMoney(amount, currency),
+        ),
+    );
     return (
         <ListRow
             icon='wallet-outline'
             tone='warning'
             title={t('expenses.title')}
-            subtitle={t('expenses.entryHint')}
+            subtitle={
+                expenses.length > 0
+                    ? t('expenses.monthTotal', { total })
+                    : t('expenses.entryHint')
+            }
             onPress={() => openScreen('Expenses')}
         />
     );
 }
 
 export function ExpensesScreen({ params }: ScreenProps<'Expenses'>): ReactNode {
-    const { t, today, formatMonth } = useFormatter();
+    const { t, today } = useFormatter();
     const month = useMonthParam(params);
     const lastMonth = useLastExpenseMonth(today);
     const [view, setView] = useState<(typeof VIEWS)[number]>('all');
@@ -70,18 +81,16 @@ export function ExpensesScreen({ params }: ScreenProps<'Expenses'>): ReactNode {
         label: t('expenses.add'),
         onPress: () => openScreen('NewExpense'),
     };
-    const stepMonth = (monthCount: number): void =>
-        openScreen('Expenses', { month: addMonths(month, monthCount) });
 
     const header = (
         <Column style={styles.header}>
             <Card style={styles.monthCard}>
-                <PeriodStepper
-                    title={formatMonth(month)}
-                    previousLabel={t('expenses.previousMonth')}
-                    nextLabel={t('expenses.nextMonth')}
-                    onPrevious={() => stepMonth(-1)}
-                    onNext={month < lastMonth ? () => stepMonth(1) : undefined}
+                <MonthStepper
+                    month={month}
+                    lastMonth={lastMonth}
+                    onChange={(value) =>
+                        openScreen('Expenses', { month: value })
+                    }
                 />
                 {totals.length > 0 && (
                     <Column gap={16} style={styles.totals}>

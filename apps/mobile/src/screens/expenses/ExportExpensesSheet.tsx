@@ -12,7 +12,7 @@ import { useExpenses } from '../../features/expenses/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { shareTextFile } from '../../lib/share';
 import type { ScreenProps } from '../../navigation/area';
-import { useMonthParam } from './use-month-param';
+import { useMonthParam } from '../payroll/month-param';
 
 const PERIOD_NAMES = ['month', 'year', 'all'] as const;
 

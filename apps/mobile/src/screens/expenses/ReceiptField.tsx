@@ -7,7 +7,7 @@ import { ListCard } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
-import { Row } from '../../components/ui/Stack';
+import { StackableRow } from '../../components/ui/Stack';
 import type { ReceiptChange } from '../../features/expenses/mutations';
 import { updatePendingReceipt } from '../../features/expenses/pending-receipts';
 import {
@@ -113,7 +113,7 @@ export function ReceiptField({
                     />
                 </ListCard>
             ) : (
-                <Row>
+                <StackableRow>
                     <Button
                         isCompact
                         isFlexible
@@ -130,7 +130,7 @@ export function ReceiptField({
                         label={t('expenses.library')}
                         onPress={() => addPhoto('library')}
                     />
-                </Row>
+                </StackableRow>
             )}
             {(pickerStatus === 'denied' || pickerStatus === 'unreadable') && (
                 <Banner

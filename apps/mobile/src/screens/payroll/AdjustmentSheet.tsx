@@ -1,7 +1,5 @@
-import { replaceAdjustment } from '@marva/domain/payroll/payslip-history';
 import { adjustmentSchema } from '@marva/domain/payroll/payslip-mutations';
-import type { Adjustment } from '@marva/domain/payroll/records';
-import { useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '../../components/form/ChoiceFields';
 import { FormSheet } from '../../components/form/FormSheet';
@@ -10,7 +8,9 @@ import {
     TextField,
     toNumberText,
 } from '../../components/form/TextField';
+import { useEditedRecord } from '../../components/form/use-edited-record';
 import { useEntryForm } from '../../components/form/use-entry-form';
+import { useNewId } from '../../components/form/use-new-id';
 import { saveDraft } from '../../features/payroll/mutations';
 import {
     ADJUSTMENT_TYPES,
@@ -30,32 +30,21 @@ function AdjustmentForm({
 }: DraftFormProps & ScreenProps<'PayslipAdjustment'>): ReactNode {
     const { t } = useFormatter();
     const { draft, calculation } = usePayrollMonth(caregiver, month);
-    const [original] = useState(calculation.adjustments[Number(params.index)]);
+    const original = useEditedRecord(
+        draft?.adjustments.find(({ id }) => id === params.adjustmentId),
+    );
+    const newId = useNewId();
+    const id = original?.id ?? newId;
     const isLeavePay = original?.isLeavePay ?? params.preset === 'leavePay';
 
-    // A failed save may have reached the server, so a retry starts from the same list.
-    const baseListRef = useRef<Adjustment[]>(undefined);
-    function saveAdjustment(adjustment?: Adjustment): Promise<void> {
-        baseListRef.current ??= calculation.adjustments;
-        return saveDraft(
-            {
-                ...calculation,
-                adjustments: replaceAdjustment(
-                    baseListRef.current,
-                    original,
-                    adjustment,
-                ),
-            },
-            draft?.id,
-        );
-    }
     async function deleteAdjustment(): Promise<boolean> {
         const isConfirmed = await confirmAction({
             title: t('payroll.adjustments.deleteTitle'),
             confirmLabel: t('common.delete'),
             isDestructive: true,
         });
-        if (isConfirmed) await saveAdjustment();
+        if (isConfirmed)
+            await saveDraft(draft ?? calculation, { removedAdjustmentId: id });
         return isConfirmed;
     }
 
@@ -69,6 +58,7 @@ function AdjustmentForm({
         },
         schema: adjustmentSchema,
         buildInput: ({ type, label }, { readNumber }) => ({
+            id,
             kind: type === 'unpaid' ? 'addition' : type,
             amount:
                 type === 'unpaid'
@@ -78,7 +68,10 @@ function AdjustmentForm({
             ...(isLeavePay && type === 'addition' && { isLeavePay }),
         }),
         fieldsByPath: { adjustments: 'amount', month: 'amount' },
-        onSubmit: saveAdjustment,
+        onSubmit: (adjustment) =>
+            saveDraft(draft ?? calculation, {
+                changedAdjustments: [adjustment],
+            }),
     });
     const { control } = form;
     const type = useWatch({ control, name: 'type' });

@@ -2,14 +2,13 @@ import {
     buildBaseLine,
     countMonthDays,
 } from '@marva/domain/payroll/calculate-payslip';
-import { savePayslip } from '@marva/domain/payroll/payslip-mutations';
+import { basePaySchema } from '@marva/domain/payroll/payslip-mutations';
 import type { ReactNode } from 'react';
 import { FormSheet } from '../../components/form/FormSheet';
 import { NumberField, toNumberText } from '../../components/form/TextField';
 import { useEntryForm } from '../../components/form/use-entry-form';
-import { useNewId } from '../../components/form/use-new-id';
+import { saveDraft } from '../../features/payroll/mutations';
 import { usePayrollMonth } from '../../features/payroll/queries';
-import { submitMutation } from '../../features/sync/mutations';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ScreenProps } from '../../navigation/area';
 import { DraftSheet, type DraftFormProps } from './DraftSheet';
@@ -20,23 +19,23 @@ function BasePayForm({
     subtitle,
 }: DraftFormProps): ReactNode {
     const { t, formatMoney } = useFormatter();
-    const newId = useNewId();
     const { draft, calculation } = usePayrollMonth(caregiver, month);
-    const suggestion = buildBaseLine(caregiver, month);
+    const suggestion = buildBaseLine(
+        { ...caregiver, ...calculation.terms },
+        month,
+    );
     const form = useEntryForm({
         defaultValues: {
             basePay: toNumberText(calculation.basePay ?? suggestion.amount),
         },
-        schema: savePayslip.schema,
+        schema: basePaySchema,
         buildInput(_values, { readOptionalNumber }) {
             const basePay = readOptionalNumber('basePay');
             return {
-                ...calculation,
-                id: draft?.id ?? newId,
                 basePay: basePay === suggestion.amount ? null : basePay,
             };
         },
-        onSubmit: (input) => submitMutation(savePayslip, input),
+        onSubmit: (changes) => saveDraft(draft ?? calculation, changes),
     });
     return (
         <FormSheet

@@ -1,4 +1,5 @@
 import { listExpiringDocuments } from '@marva/domain/payroll/document-expiry';
+import { isPriorLeaveUnknown } from '@marva/domain/payroll/leave-balance';
 import type { Caregiver } from '@marva/domain/payroll/records';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/ui/Banner';
@@ -50,6 +51,29 @@ export function UnlinkedAccountBanner({
                 label: t('payroll.caregivers.link'),
                 onPress: () =>
                     openScreen('EditCaregiver', { id: caregiver.id }),
+            }}
+        />
+    );
+}
+
+export function PriorLeaveBanner({
+    caregiver,
+}: {
+    caregiver: Caregiver;
+}): ReactNode {
+    const { t, timezone } = useFormatter();
+    if (!isPriorLeaveUnknown(caregiver, timezone)) return null;
+    return (
+        <Banner
+            icon='sunny-outline'
+            text={t('payroll.leave.priorQuestion')}
+            action={{
+                label: t('payroll.leave.enterPrior'),
+                onPress: () =>
+                    openScreen('EditCaregiver', {
+                        id: caregiver.id,
+                        section: 'leave',
+                    }),
             }}
         />
     );

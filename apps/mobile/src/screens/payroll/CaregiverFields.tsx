@@ -112,11 +112,9 @@ export function DocumentFields({ control }: FieldsProps): ReactNode {
         <PickerField
             key={kind}
             control={control}
-            name={kind}
+            name={`${kind}ExpiryDate`}
             mode='date'
-            label={t('payroll.documents.validUntil', {
-                document: t(`payroll.documents.${kind}`),
-            })}
+            label={t(`payroll.fields.${kind}ExpiryDate`)}
             hint={
                 kind === DOCUMENT_KINDS.at(-1)
                     ? t('payroll.documents.noticeHint')
@@ -126,6 +124,18 @@ export function DocumentFields({ control }: FieldsProps): ReactNode {
             isClearable
         />
     ));
+}
+
+export function PriorLeaveField({ control }: FieldsProps): ReactNode {
+    const { t } = useFormatter();
+    return (
+        <NumberField
+            control={control}
+            name='priorLeaveDays'
+            label={t('payroll.fields.priorLeaveDays')}
+            hint={t('payroll.form.priorLeaveDaysHint')}
+        />
+    );
 }
 
 /** Collapsed at first; expands when one of its fields is refused. */
@@ -174,11 +184,7 @@ export function OptionalFields({ control }: FieldsProps): ReactNode {
                         name='holidaysPerYear'
                         label={t('payroll.fields.holidaysPerYear')}
                     />
-                    <NumberField
-                        control={control}
-                        name='priorLeaveDays'
-                        label={t('payroll.fields.priorLeaveDays')}
-                    />
+                    <PriorLeaveField control={control} />
                     <DocumentFields control={control} />
                     <PickerField
                         control={control}

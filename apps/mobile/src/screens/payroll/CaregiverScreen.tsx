@@ -1,4 +1,3 @@
-import { getMonth } from '@marva/domain/time/local-date';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { useEditedRecord } from '../../components/form/use-edited-record';
@@ -14,7 +13,7 @@ import type { ScreenProps } from '../../navigation/area';
 import { DocumentBanners } from './CaregiverBanners';
 import { HoursList } from './HoursList';
 import { LeaveTab } from './LeaveTab';
-import { parseMonth } from './navigation';
+import { useMonthParam } from './month-param';
 import { PayslipsTab } from './PayslipsTab';
 
 const TABS = ['hours', 'leave', 'payslips'] as const;
@@ -23,7 +22,8 @@ export function CaregiverScreen({
     params,
 }: ScreenProps<'Caregiver'>): ReactNode {
     const formatter = useFormatter();
-    const { t, today } = formatter;
+    const { t } = formatter;
+    const month = useMonthParam(params);
     const caregiver = useRecord('caregiver', params.id);
     const isDeleted = useEditedRecord(caregiver) !== undefined && !caregiver;
     useFocusEffect(
@@ -66,9 +66,9 @@ export function CaregiverScreen({
                 <HoursList
                     profile={caregiver}
                     header={<DocumentBanners caregiver={caregiver} />}
-                    month={parseMonth(params.month) ?? getMonth(today)}
-                    onMonthChange={(month) =>
-                        openScreen('Caregiver', { ...params, month })
+                    month={month}
+                    onMonthChange={(value) =>
+                        openScreen('Caregiver', { ...params, month: value })
                     }
                 />
             )}

@@ -36,7 +36,22 @@ import {
     toCaregiverValues,
     type CaregiverValues,
 } from './caregiver-form-values';
-import { DocumentFields, OptionalFields, PayFields } from './CaregiverFields';
+import {
+    DocumentFields,
+    OptionalFields,
+    PayFields,
+    PriorLeaveField,
+} from './CaregiverFields';
+
+/** The parts of the form that a banner opens on their own. */
+const SECTIONS = [
+    {
+        name: 'documents',
+        titleKey: 'payroll.documents.title',
+        Fields: DocumentFields,
+    },
+    { name: 'leave', titleKey: 'payroll.tabs.leave', Fields: PriorLeaveField },
+] as const;
 
 function IdentityFields({
     form,
@@ -121,10 +136,10 @@ function IdentityFields({
 
 function CaregiverForm({
     caregiver,
-    isDocumentsOnly,
+    section,
 }: {
     caregiver?: Caregiver;
-    isDocumentsOnly?: boolean;
+    section?: (typeof SECTIONS)[number];
 }): ReactNode {
     const { t, today, joinParts } = useFormatter();
     const newId = useNewId();
@@ -156,14 +171,14 @@ function CaregiverForm({
         return isConfirmed;
     }
 
-    if (isDocumentsOnly) {
+    if (section) {
         return (
             <FormSheet
                 form={form}
-                title={t('payroll.documents.title')}
+                title={t(section.titleKey)}
                 subtitle={subtitle}
             >
-                <DocumentFields control={form.control} />
+                <section.Fields control={form.control} />
             </FormSheet>
         );
     }
@@ -203,7 +218,7 @@ export function EditCaregiverSheet({
     return caregiver ? (
         <CaregiverForm
             caregiver={caregiver}
-            isDocumentsOnly={params.section === 'documents'}
+            section={SECTIONS.find(({ name }) => name === params.section)}
         />
     ) : (
         <MissingRecord title={t('payroll.caregivers.title')} isSheet />

@@ -1,5 +1,4 @@
 import { sortBy } from '@marva/domain/collections';
-import { getMonthToPay } from '@marva/domain/payroll/payslip-history';
 import { isAwaitingApproval } from '@marva/domain/payroll/work-time';
 import { getMonth } from '@marva/domain/time/local-date';
 import { toLocalDate } from '@marva/domain/time/zoned-time';
@@ -17,7 +16,7 @@ import { useCircle } from '../../features/circles/queries';
 import { formatBaseRate } from '../../features/payroll/format';
 import {
     useCaregivers,
-    usePayslips,
+    useMonthToPay,
     useShifts,
 } from '../../features/payroll/queries';
 import type { ViewRecord } from '../../features/sync/queries';
@@ -31,7 +30,7 @@ function CaregiverCard({
     caregiver: ViewRecord<'caregiver'>;
 }): ReactNode {
     const formatter = useFormatter();
-    const { t, today, timezone, joinParts } = formatter;
+    const { t, timezone, joinParts } = formatter;
     const { id, name, active } = caregiver;
     const shifts = useShifts(id);
     const awaitingShifts = sortBy(
@@ -41,7 +40,7 @@ function CaregiverCard({
     const reviewMonth =
         awaitingShifts[0] &&
         getMonth(toLocalDate(awaitingShifts[0].start, timezone));
-    const month = getMonthToPay(caregiver, usePayslips(id), today);
+    const month = useMonthToPay(caregiver);
     return (
         <ListCard testID='caregiver-card'>
             <ListRow

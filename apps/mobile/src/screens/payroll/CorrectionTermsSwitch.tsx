@@ -27,12 +27,7 @@ export function CorrectionTermsSwitch({
                 hint={t('payroll.payslip.useCurrentRatesHint')}
                 value={!matchesFinalTerms(draft, final)}
                 onChange={(isCurrent) =>
-                    saveDraft(
-                        isCurrent
-                            ? currentDraft
-                            : { ...draft, terms: final.terms },
-                        draft.id,
-                    )
+                    saveDraft(draft, { hasFrozenTerms: !isCurrent })
                 }
             />
         </Card>

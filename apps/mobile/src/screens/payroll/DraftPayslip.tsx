@@ -1,41 +1,33 @@
 import { isLeavePayMissing } from '@marva/domain/payroll/calculate-payslip';
-import {
-    isPayslipCurrent,
-    listRepeatableAdjustments,
-} from '@marva/domain/payroll/payslip-history';
+import { isPayslipCurrent } from '@marva/domain/payroll/payslip-history';
 import {
     deletePayslipDraft,
     finalizePayslip,
 } from '@marva/domain/payroll/payslip-mutations';
 import type {
-    Adjustment,
+    Caregiver,
     Payslip,
     PayslipCalculation,
 } from '@marva/domain/payroll/records';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
-import { ListCard } from '../../components/ui/Card';
-import { IconButton } from '../../components/ui/IconButton';
-import { ListRow } from '../../components/ui/ListRow';
-import { Section } from '../../components/ui/Section';
 import { saveDraft } from '../../features/payroll/mutations';
 import {
     buildPayslipRows,
-    getAdjustmentType,
     type PayslipRow,
 } from '../../features/payroll/payslip-rows';
-import { usePayslips } from '../../features/payroll/queries';
 import { submitMutation } from '../../features/sync/mutations';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { confirmAction } from '../../stores/feedback-store';
 import { useAppTheme } from '../../styles/theme';
-import { RatesBanner } from './CaregiverBanners';
+import { PriorLeaveBanner, RatesBanner } from './CaregiverBanners';
 import { CorrectionTermsSwitch } from './CorrectionTermsSwitch';
 import { FigureList } from './FigureList';
 import { AwaitingShiftsBanner } from './PayslipBanners';
+import { RepeatableAdjustments } from './RepeatableAdjustments';
 
 interface DraftProps {
     calculation: PayslipCalculation;
@@ -43,69 +35,11 @@ interface DraftProps {
     draft?: Payslip;
 }
 
-function RepeatableAdjustments({ calculation, draft }: DraftProps): ReactNode {
-    const { t, joinParts, formatMoney } = useFormatter();
-    const adjustments = listRepeatableAdjustments(
-        usePayslips(calculation.caregiverId),
-        calculation,
-    );
-    // Each save sends the whole list, so a second one must wait for the result of the first.
-    const [isSaving, setIsSaving] = useState(false);
-    if (adjustments.length === 0) return null;
-
-    async function addAdjustments(items: Adjustment[]): Promise<void> {
-        if (isSaving) return;
-        setIsSaving(true);
-        await saveDraft(
-            {
-                ...calculation,
-                adjustments: [...calculation.adjustments, ...items],
-            },
-            draft?.id,
-        ).finally(() => setIsSaving(false));
-    }
-    return (
-        <Section
-            title={t('payroll.adjustments.lastMonth')}
-            action={
-                adjustments.length > 1
-                    ? {
-                          label: t('payroll.adjustments.addAll'),
-                          onPress: () => addAdjustments(adjustments),
-                      }
-                    : undefined
-            }
-        >
-            <ListCard>
-                {adjustments.map((adjustment, index) => (
-                    <ListRow
-                        key={index}
-                        title={adjustment.label}
-                        subtitle={joinParts(
-                            t(
-                                `payroll.adjustments.types.${getAdjustmentType(adjustment)}`,
-                            ),
-                            formatMoney(adjustment.amount),
-                        )}
-                        trailing={
-                            <IconButton
-                                icon='add'
-                                color='brand'
-                                label={t('payroll.adjustments.addAgain', {
-                                    label: adjustment.label,
-                                })}
-                                disabled={isSaving}
-                                onPress={() => addAdjustments([adjustment])}
-                            />
-                        }
-                    />
-                ))}
-            </ListCard>
-        </Section>
-    );
-}
-
-export function DraftContent({ calculation, draft }: DraftProps): ReactNode {
+export function DraftContent({
+    caregiver,
+    calculation,
+    draft,
+}: DraftProps & { caregiver: Caregiver }): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
     const { tones, palette } = useAppTheme();
@@ -114,16 +48,16 @@ export function DraftContent({ calculation, draft }: DraftProps): ReactNode {
 
     function getEditHandler({
         name,
-        adjustmentIndex,
+        adjustmentId,
     }: PayslipRow): (() => void) | undefined {
         if (name === 'base')
             return () => openScreen('PayslipBasePay', { id, month });
-        if (adjustmentIndex === undefined) return undefined;
+        if (!adjustmentId) return undefined;
         return () =>
             openScreen('PayslipAdjustment', {
                 id,
                 month,
-                index: String(adjustmentIndex),
+                adjustmentId,
             });
     }
     async function deleteDraft(payslip: Payslip): Promise<void> {
@@ -180,10 +114,11 @@ export function DraftContent({ calculation, draft }: DraftProps): ReactNode {
                     backgroundColor: palette.page,
                 }}
             />
-            <RepeatableAdjustments calculation={calculation} draft={draft} />
+            <RepeatableAdjustments payslip={draft ?? calculation} />
             <FigureList rows={rows.employer} />
             <RatesBanner />
             <FigureList rows={rows.leave} />
+            <PriorLeaveBanner caregiver={caregiver} />
             {draft && (
                 <Button
                     variant='text'
@@ -202,15 +137,19 @@ export function DraftFooter({ calculation, draft }: DraftProps): ReactNode {
     const { t, formatMoney } = useFormatter();
     const isSaved = draft !== undefined && isPayslipCurrent(draft, calculation);
 
-    async function finalizeDraft(payslip: Payslip): Promise<void> {
+    async function finalizeDraft({ id, amountDue }: Payslip): Promise<void> {
         const isConfirmed = await confirmAction({
             title: t('payroll.payslip.finalizeTitle'),
             message: t('payroll.payslip.finalizeMessage', {
-                amount: formatMoney(payslip.amountDue),
+                amount: formatMoney(amountDue),
             }),
             confirmLabel: t('payroll.payslip.finalizeConfirm'),
         });
-        if (isConfirmed) await submitMutation(finalizePayslip, payslip);
+        if (isConfirmed)
+            await submitMutation(finalizePayslip, {
+                id,
+                expectedAmountDue: amountDue,
+            });
     }
 
     return (
@@ -239,7 +178,7 @@ export function DraftFooter({ calculation, draft }: DraftProps): ReactNode {
                 onPress={() =>
                     isSaved
                         ? finalizeDraft(draft)
-                        : saveDraft(calculation, draft?.id)
+                        : saveDraft(draft ?? calculation)
                 }
             />
         </>

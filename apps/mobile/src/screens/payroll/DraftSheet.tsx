@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
-import { parseMonth } from './navigation';
+import { parseMonth } from './month-param';
 
 export interface DraftFormProps {
     caregiver: Caregiver;

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { CARD_PADDING, ListCard } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
-import { Column } from '../../components/ui/Stack';
+import { Column, Row } from '../../components/ui/Stack';
 import { Touchable } from '../../components/ui/Touchable';
 import type { PayslipRow } from '../../features/payroll/payslip-rows';
 import { MIN_TOUCH_SIZE } from '../../styles/theme';
+import { useIsStackedLayout } from '../../styles/use-layout';
 
 interface FigureListProps {
     rows: PayslipRow[];
@@ -23,6 +24,8 @@ const styles = StyleSheet.create({
         paddingHorizontal: CARD_PADDING,
         paddingVertical: 8,
     },
+    stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+    value: { justifyContent: 'flex-end' },
 });
 
 /** A card of labelled figures, each with its arithmetic. */
@@ -30,6 +33,7 @@ export function FigureList({
     rows,
     getEditHandler,
 }: FigureListProps): ReactNode {
+    const isStacked = useIsStackedLayout();
     return (
         <ListCard>
             {rows.map((row) => {
@@ -39,10 +43,10 @@ export function FigureList({
                     <Container
                         key={row.name}
                         testID={`figure-${row.name}`}
-                        style={styles.row}
+                        style={[styles.row, isStacked && styles.stackedRow]}
                         {...(onPress && { onPress })}
                     >
-                        <Column gap={0} isFlexible>
+                        <Column gap={0} isFlexible={!isStacked}>
                             <AppText
                                 variant={row.isTotal ? 'section' : 'body'}
                                 isUserText
@@ -55,19 +59,21 @@ export function FigureList({
                                 </AppText>
                             ) : null}
                         </Column>
-                        {onPress && (
-                            <Icon
-                                name='create-outline'
-                                size={16}
-                                color='brand'
-                            />
-                        )}
-                        <AppText
-                            variant={row.isTotal ? 'section' : 'body'}
-                            color={row.isOverdrawn ? 'danger' : 'text'}
-                        >
-                            {row.value}
-                        </AppText>
+                        <Row style={styles.value}>
+                            {onPress && (
+                                <Icon
+                                    name='create-outline'
+                                    size={16}
+                                    color='brand'
+                                />
+                            )}
+                            <AppText
+                                variant={row.isTotal ? 'section' : 'body'}
+                                color={row.isOverdrawn ? 'danger' : 'text'}
+                            >
+                                {row.value}
+                            </AppText>
+                        </Row>
                     </Container>
                 );
             })}

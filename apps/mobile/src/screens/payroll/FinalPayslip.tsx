@@ -3,7 +3,7 @@ import type { Payslip } from '@marva/domain/payroll/records';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
-import { Row } from '../../components/ui/Stack';
+import { StackableRow } from '../../components/ui/Stack';
 import { useMemberNames } from '../../features/circles/queries';
 import { saveDraft } from '../../features/payroll/mutations';
 import { buildPayslipRows } from '../../features/payroll/payslip-rows';
@@ -93,7 +93,7 @@ export function FinalFooter({
     const { id, caregiverId, caregiverName, month } = payslip;
 
     async function openCorrection(): Promise<void> {
-        if (!hasCorrection) await saveDraft(payslip);
+        if (!hasCorrection) await saveDraft({ caregiverId, month });
         openScreen('Payroll', { id: caregiverId, month });
     }
     async function addExpense(): Promise<void> {
@@ -114,7 +114,7 @@ export function FinalFooter({
     }
 
     return (
-        <Row style={{ alignItems: 'stretch' }}>
+        <StackableRow style={{ alignItems: 'stretch' }}>
             <Button
                 variant='outline'
                 isFlexible
@@ -128,6 +128,6 @@ export function FinalFooter({
                     onPress={addExpense}
                 />
             )}
-        </Row>
+        </StackableRow>
     );
 }

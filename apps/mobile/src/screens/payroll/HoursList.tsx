@@ -1,19 +1,9 @@
-import {
-    WORK_KINDS,
-    type CaregiverProfile,
-    type Shift,
-} from '@marva/domain/payroll/records';
-import { approveShifts } from '@marva/domain/payroll/review-mutations';
-import {
-    isAwaitingApproval,
-    listMonthShifts,
-    sumMonthMinutes,
-} from '@marva/domain/payroll/work-time';
+import type { CaregiverProfile } from '@marva/domain/payroll/records';
+import { listMonthShifts } from '@marva/domain/payroll/work-time';
 import type { LocalMonth } from '@marva/domain/time/local-date';
 import { useMemo, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { getContentStyle } from '../../components/layout/Screen';
-import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card, CardSegment } from '../../components/ui/Card';
 import {
@@ -21,14 +11,12 @@ import {
     LoadingCard,
     MessageCard,
 } from '../../components/ui/MessageCard';
-import { Column, Row } from '../../components/ui/Stack';
-import { usePermission } from '../../features/circles/queries';
-import { formatDuration } from '../../features/payroll/format';
+import { Column, StackableRow } from '../../components/ui/Stack';
 import { useShiftHistory, useShifts } from '../../features/payroll/queries';
-import { submitMutation } from '../../features/sync/mutations';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { MonthStepper } from './MonthStepper';
+import { MonthTotals } from './MonthTotals';
 import { ChangedHoursBanner } from './PayslipBanners';
 import { ShiftClock } from './ShiftClock';
 import { ShiftRow } from './ShiftRow';
@@ -38,63 +26,6 @@ interface HoursListProps {
     header: ReactNode;
     month: LocalMonth;
     onMonthChange(month: LocalMonth): void;
-}
-
-/** The month's time that is approved or awaits approval. */
-function MonthTotals({
-    shifts,
-    month,
-}: {
-    shifts: Shift[];
-    month: LocalMonth;
-}): ReactNode {
-    const formatter = useFormatter();
-    const { t, timezone } = formatter;
-    const minutes = sumMonthMinutes(
-        shifts.filter((shift) => shift.state !== 'rejected'),
-        month,
-        timezone,
-    );
-    const awaitingShifts = shifts.filter(isAwaitingApproval);
-    const count = awaitingShifts.length;
-    const canReview = usePermission('payroll.manage');
-    return (
-        <>
-            <Row testID='month-totals' style={{ alignItems: 'flex-start' }}>
-                {WORK_KINDS.map((kind) => (
-                    <Column key={kind} gap={0} isFlexible>
-                        <AppText variant='caption' isCentered>
-                            {t(`payroll.kinds.${kind}`)}
-                        </AppText>
-                        <AppText
-                            variant='section'
-                            color={minutes[kind] > 0 ? 'text' : 'caption'}
-                            isCentered
-                        >
-                            {formatDuration(formatter, minutes[kind])}
-                        </AppText>
-                    </Column>
-                ))}
-            </Row>
-            {count > 0 &&
-                (canReview ? (
-                    <Button
-                        isCompact
-                        icon='checkmark-done'
-                        label={t('payroll.hours.approveAll', { total: count })}
-                        onPress={() =>
-                            submitMutation(approveShifts, {
-                                shifts: awaitingShifts,
-                            })
-                        }
-                    />
-                ) : (
-                    <AppText variant='caption' color='warning' isCentered>
-                        {t('payroll.hours.awaiting', { count })}
-                    </AppText>
-                ))}
-        </>
-    );
 }
 
 /** One caregiver's shifts of a month, under the clock and the month's totals. */
@@ -128,7 +59,7 @@ export function HoursList({
                             runningShift={runningShift}
                         />
                     )}
-                    <Row style={{ alignItems: 'stretch' }}>
+                    <StackableRow style={{ alignItems: 'stretch' }}>
                         <Button
                             variant='outline'
                             isCompact
@@ -153,7 +84,7 @@ export function HoursList({
                                 })
                             }
                         />
-                    </Row>
+                    </StackableRow>
                     <Card style={{ paddingTop: 4, gap: 8 }}>
                         <MonthStepper month={month} onChange={onMonthChange} />
                         {isComplete && (

@@ -1,5 +1,4 @@
 import { isAwaitingApproval } from '@marva/domain/payroll/work-time';
-import { getMonth } from '@marva/domain/time/local-date';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
@@ -15,7 +14,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
 import { HoursList } from './HoursList';
-import { parseMonth } from './navigation';
+import { useMonthParam } from './month-param';
 
 export function HoursEntry(): ReactNode {
     const { t } = useFormatter();
@@ -36,7 +35,8 @@ export function HoursEntry(): ReactNode {
 }
 
 export function HoursScreen({ params }: ScreenProps<'Hours'>): ReactNode {
-    const { t, today } = useFormatter();
+    const { t } = useFormatter();
+    const month = useMonthParam(params);
     const isAdmin = usePermission('payroll.manage');
     const profiles = useCaregiverProfiles();
     const profile = useCaregiverProfile(params?.caregiverId) ?? profiles[0];
@@ -89,9 +89,9 @@ export function HoursScreen({ params }: ScreenProps<'Hours'>): ReactNode {
                         />
                     )
                 }
-                month={parseMonth(params?.month) ?? getMonth(today)}
-                onMonthChange={(month) =>
-                    openScreen('Hours', { ...params, month })
+                month={month}
+                onMonthChange={(value) =>
+                    openScreen('Hours', { ...params, month: value })
                 }
             />
         </Screen>

@@ -9,6 +9,7 @@ import { Section } from '../../components/ui/Section';
 import { useHolidayCount, useShifts } from '../../features/payroll/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
+import { PriorLeaveBanner } from './CaregiverBanners';
 import { FigureList } from './FigureList';
 import { ShiftRow } from './ShiftRow';
 
@@ -79,6 +80,7 @@ export function LeaveTab({ caregiver }: { caregiver: Caregiver }): ReactNode {
                     )}
                 </AppText>
             </Card>
+            <PriorLeaveBanner caregiver={caregiver} />
             <FigureList
                 rows={[
                     {

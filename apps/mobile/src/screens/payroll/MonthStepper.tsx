@@ -6,6 +6,7 @@ import type { ColorName } from '../../styles/theme';
 
 interface MonthStepperProps {
     month: LocalMonth;
+    lastMonth?: LocalMonth;
     /** Follows the month's name. */
     suffix?: string;
     color?: ColorName;
@@ -14,6 +15,7 @@ interface MonthStepperProps {
 
 export function MonthStepper({
     month,
+    lastMonth,
     suffix,
     color,
     onChange,
@@ -26,7 +28,11 @@ export function MonthStepper({
             previousLabel={t('payroll.previousMonth')}
             nextLabel={t('payroll.nextMonth')}
             onPrevious={() => onChange(addMonths(month, -1))}
-            onNext={() => onChange(addMonths(month, 1))}
+            onNext={
+                lastMonth && month >= lastMonth
+                    ? undefined
+                    : () => onChange(addMonths(month, 1))
+            }
         />
     );
 }

@@ -1,13 +1,11 @@
-import {
-    getMonthToPay,
-    getPayslipStatus,
-} from '@marva/domain/payroll/payslip-history';
+import { getPayslipStatus } from '@marva/domain/payroll/payslip-history';
 import type { Caregiver } from '@marva/domain/payroll/records';
 import type { LocalMonth } from '@marva/domain/time/local-date';
 import { useState, type ReactNode } from 'react';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { ErrorCard, LoadingCard } from '../../components/ui/MessageCard';
 import {
+    useMonthToPay,
     usePayrollMonth,
     usePayslips,
     useShiftHistory,
@@ -17,7 +15,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import type { ScreenProps } from '../../navigation/area';
 import { DraftContent, DraftFooter } from './DraftPayslip';
 import { FinalContent, FinalFooter } from './FinalPayslip';
-import { parseMonth } from './navigation';
+import { parseMonth } from './month-param';
 import { PayslipFrame } from './PayslipFrame';
 
 interface MonthPayslipProps {
@@ -33,11 +31,8 @@ function MonthPayslip({
     month: chosenMonth,
     payslipId,
 }: MonthPayslipProps): ReactNode {
-    const { today } = useFormatter();
     const payslips = usePayslips(caregiver.id);
-    const [defaultMonth] = useState(() =>
-        getMonthToPay(caregiver, payslips, today),
-    );
+    const [defaultMonth] = useState(useMonthToPay(caregiver));
     const month = chosenMonth ?? defaultMonth;
     const { draft, final, calculation } = usePayrollMonth(caregiver, month);
     const { isLoading, error, retry } = useShiftHistory(caregiver.id, month);
@@ -88,7 +83,11 @@ function MonthPayslip({
                 error && <ErrorCard error={error} onRetry={retry} />
             )}
             {!isIncomplete && (
-                <DraftContent calculation={calculation} draft={draft} />
+                <DraftContent
+                    caregiver={caregiver}
+                    calculation={calculation}
+                    draft={draft}
+                />
             )}
         </PayslipFrame>
     );

@@ -1,5 +1,4 @@
 import {
-    getMonthToPay,
     getPayslipStatus,
     listQuarterTotals,
     sumSetAside,
@@ -14,7 +13,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { MessageCard } from '../../components/ui/MessageCard';
 import { Pill } from '../../components/ui/Pill';
 import { Section } from '../../components/ui/Section';
-import { usePayslips } from '../../features/payroll/queries';
+import { useMonthToPay, usePayslips } from '../../features/payroll/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { FigureList } from './FigureList';
@@ -31,16 +30,17 @@ export function PayslipsTab({
 }: {
     caregiver: Caregiver;
 }): ReactNode {
-    const { t, today, joinParts, formatMoney, formatMonth, formatMonthName } =
+    const { t, joinParts, formatMoney, formatMonth, formatMonthName } =
         useFormatter();
     const payslips = usePayslips(caregiver.id);
+    const monthToPay = useMonthToPay(caregiver);
     const [chosenYear, setChosenYear] = useState<string>();
     const calculateAction = {
         label: t('payroll.payslip.calculate'),
         onPress: () =>
             openScreen('Payroll', {
                 id: caregiver.id,
-                month: getMonthToPay(caregiver, payslips, today),
+                month: monthToPay,
             }),
     };
     const years = [...new Set(payslips.map(({ month }) => month.slice(0, 4)))];

@@ -9,7 +9,7 @@ import { Field } from '../../components/form/Field';
 import { AppDialog } from '../../components/ui/AppDialog';
 import { Button } from '../../components/ui/Button';
 import { LanguagePicker } from '../../components/ui/LanguagePicker';
-import { Row } from '../../components/ui/Stack';
+import { StackableRow } from '../../components/ui/Stack';
 import { renderPayslipDocument } from '../../features/payroll/payslip-document';
 import { submitMutation } from '../../features/sync/mutations';
 import { Formatter } from '../../i18n/formatter';
@@ -57,7 +57,7 @@ export function SharePayslipDialog({
                     onChange={setPayslipLocale}
                 />
             </Field>
-            <Row>
+            <StackableRow>
                 <Button
                     variant='outline'
                     isCompact
@@ -71,7 +71,7 @@ export function SharePayslipDialog({
                     label={t('common.share')}
                     onPress={sharePayslip}
                 />
-            </Row>
+            </StackableRow>
         </AppDialog>
     );
 }

@@ -1,11 +1,16 @@
 import type { CaregiverProfile, Shift } from '@marva/domain/payroll/records';
 import { countElapsedMinutes } from '@marva/domain/payroll/shift-time';
+import { toLocalDate } from '@marva/domain/time/zoned-time';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { BrandCard } from '../../components/ui/BrandCard';
 import { Button } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Stack';
-import { formatDuration } from '../../features/payroll/format';
+import {
+    formatDuration,
+    formatShiftDates,
+    formatShiftTimes,
+} from '../../features/payroll/format';
 import { endShiftNow, startShiftNow } from '../../features/payroll/mutations';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useNow } from '../../stores/clock-store';
@@ -39,11 +44,10 @@ export function ShiftClock({
                     <AppText variant='caption' color='onGradient'>
                         {runningShift
                             ? joinParts(
-                                  t('payroll.hours.since', {
-                                      time: formatter.formatTimestamp(
-                                          runningShift.start,
-                                      ),
-                                  }),
+                                  toLocalDate(runningShift.start, timezone) !==
+                                      today &&
+                                      formatShiftDates(formatter, runningShift),
+                                  formatShiftTimes(formatter, runningShift),
                                   formatDuration(
                                       formatter,
                                       countElapsedMinutes({

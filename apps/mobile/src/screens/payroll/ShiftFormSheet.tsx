@@ -9,7 +9,7 @@ import type { EntryForm } from '../../components/form/use-entry-form';
 import { useCircle, useCurrentMember } from '../../features/circles/queries';
 import { deleteWithUndo } from '../../features/sync/mutations';
 import { useFormatter } from '../../i18n/use-formatter';
-import { ShiftStatus } from './ShiftRow';
+import { ShiftReview } from './ShiftReview';
 
 export interface ShiftFormProps {
     profile: CaregiverProfile;
@@ -60,7 +60,7 @@ export function ShiftFormSheet<Values extends FieldValues>({
                 }
             }
         >
-            {shift && <ShiftStatus id={shift.id} />}
+            {shift && <ShiftReview id={shift.id} />}
             {children}
         </FormSheet>
     );

@@ -7,16 +7,16 @@ import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ScreenProps } from '../../navigation/area';
 import { LeaveForm } from './LeaveForm';
-import { parseMonth } from './navigation';
+import { useMonthParam } from './month-param';
 import { WorkShiftForm } from './WorkShiftForm';
 
 export function NewShiftSheet({ params }: ScreenProps<'NewShift'>): ReactNode {
     const { t, today } = useFormatter();
+    const month = useMonthParam(params);
     const profile = useEditedRecord(useCaregiverProfile(params?.caregiverId));
     if (!profile)
         return <MissingRecord title={t('payroll.tabs.hours')} isSheet />;
 
-    const month = parseMonth(params?.month) ?? getMonth(today);
     const Form = params?.kind === 'leave' ? LeaveForm : WorkShiftForm;
     return (
         <Form

@@ -21,7 +21,7 @@ declare module '../../navigation/area' {
         PayslipAdjustment: {
             id: string;
             month: string;
-            index?: string;
+            adjustmentId?: string;
             preset?: string;
         };
         PayslipBasePay: { id: string; month: string };

@@ -1,12 +1,8 @@
-import {
-    DOCUMENT_KINDS,
-    type Caregiver,
-    type DocumentKind,
-} from '@marva/domain/payroll/records';
+import type { CaregiverInput } from '@marva/domain/payroll/caregiver-mutations';
+import type { Caregiver, ExpiryDates } from '@marva/domain/payroll/records';
 import type { LocalDate } from '@marva/domain/time/local-date';
 import { toNumberText } from '../../components/form/TextField';
 import type { NumberReader } from '../../components/form/use-entry-form';
-import type { CaregiverInput } from '../../features/payroll/mutations';
 
 const REQUIRED_NUMBERS = [
     'baseRate',
@@ -38,7 +34,7 @@ export type CaregiverValues = Pick<
     | 'active'
 > &
     Record<NumberName, string> &
-    Record<DocumentKind, LocalDate | null>;
+    ExpiryDates;
 
 function mapNames<Name extends string, Value>(
     names: readonly Name[],
@@ -67,12 +63,9 @@ export function toCaregiverValues(
         ...mapNames([...REQUIRED_NUMBERS, ...OPTIONAL_NUMBERS], (name) =>
             toNumberText(caregiver?.[name]),
         ),
-        ...mapNames(
-            DOCUMENT_KINDS,
-            (kind) =>
-                caregiver?.documents.find((item) => item.kind === kind)
-                    ?.expiryDate ?? null,
-        ),
+        permitExpiryDate: caregiver?.permitExpiryDate ?? null,
+        visaExpiryDate: caregiver?.visaExpiryDate ?? null,
+        insuranceExpiryDate: caregiver?.insuranceExpiryDate ?? null,
     };
 }
 
@@ -86,9 +79,5 @@ export function toCaregiverInput(
         ...mapNames(REQUIRED_NUMBERS, reader.readNumber),
         ...mapNames(OPTIONAL_NUMBERS, reader.readOptionalNumber),
         id,
-        documents: DOCUMENT_KINDS.flatMap((kind) => {
-            const expiryDate = values[kind];
-            return expiryDate ? [{ kind, expiryDate }] : [];
-        }),
     };
 }

@@ -137,7 +137,7 @@ describe('confidentiality', () => {
             const caregiverId = await createCaregiver(circle, {
                 userId: member.id,
                 baseRate: 43.21,
-                documents: [{ kind: 'visa', expiryDate: '2027-01-15' }],
+                visaExpiryDate: '2027-01-15',
             });
             const shift = buildShiftInput(
                 caregiverId,
@@ -241,7 +241,7 @@ describe('confidentiality', () => {
 });
 
 describe('document expiry', () => {
-    const documents = [{ kind: 'permit', expiryDate: '2027-06-01' }];
+    const visaExpiryDate = '2027-06-01';
     async function countNotices({ admin }, date) {
         server.clock.setNow(`${date}T10:00:00.000Z`);
         await server.runSweeps();
@@ -253,7 +253,7 @@ describe('document expiry', () => {
 
     test('the admin is notified once 60 days ahead and once 14 days ahead', async () => {
         const circle = await server.createCircle();
-        await createCaregiver(circle, { documents });
+        await createCaregiver(circle, { visaExpiryDate });
         const counts = [];
         for (const date of [
             '04-01',
@@ -273,17 +273,17 @@ describe('document expiry', () => {
         ['employment that ends first', { endDate: '2027-05-31' }, 0],
     ])('the notice count after %s', async (_name, terms, expected) => {
         const circle = await server.createCircle();
-        await createCaregiver(circle, { documents, ...terms });
+        await createCaregiver(circle, { visaExpiryDate, ...terms });
         expect(await countNotices(circle, '2027-05-25')).toBe(expected);
     });
 
     test('an unrelated edit does not repeat a notice; a new expiry date gets its own', async () => {
         const circle = await server.createCircle();
-        const path = `/caregivers/${await createCaregiver(circle, { documents: [{ kind: 'visa', expiryDate: '2027-02-01' }] })}`;
+        const path = `/caregivers/${await createCaregiver(circle, { visaExpiryDate: '2027-02-01' })}`;
         expect(await countNotices(circle, '2027-01-08')).toBe(1);
         await circle.admin.sendCircleRequest('PATCH', path, { baseRate: 41 });
         expect(await countNotices(circle, '2027-01-09')).toBe(1);
-        await circle.admin.sendCircleRequest('PATCH', path, { documents });
+        await circle.admin.sendCircleRequest('PATCH', path, { visaExpiryDate });
         expect(await countNotices(circle, '2027-01-25')).toBe(1);
         expect(await countNotices(circle, '2027-04-02')).toBe(2);
     });

@@ -1,0 +1,124 @@
+import type { Shift } from '@marva/domain/payroll/records';
+import {
+    approveShift,
+    rejectShift,
+} from '@marva/domain/payroll/review-mutations';
+import type { ReactNode } from 'react';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { Pill } from '../../components/ui/Pill';
+import { Column, Row, StackableRow } from '../../components/ui/Stack';
+import { useMemberNames, usePermission } from '../../features/circles/queries';
+import { formatShiftDates } from '../../features/payroll/format';
+import { submitMutation } from '../../features/sync/mutations';
+import { useRecord } from '../../features/sync/queries';
+import { useFormatter } from '../../i18n/use-formatter';
+
+const STATE_PILLS = {
+    running: { icon: 'play', tone: 'brand' },
+    logged: { icon: 'time-outline', tone: 'warning' },
+    approved: { icon: 'checkmark', tone: 'success' },
+    rejected: { icon: 'close', tone: 'danger' },
+} as const;
+
+export function StatePill({ shift }: { shift: Shift }): ReactNode {
+    const state = shift.end ? shift.state : 'running';
+    return (
+        <Pill
+            {...STATE_PILLS[state]}
+            label={useFormatter().t(`payroll.states.${state}`)}
+        />
+    );
+}
+
+const REVIEW_ACTIONS = [
+    {
+        name: 'reject',
+        mutation: rejectShift,
+        state: 'rejected',
+        icon: 'close',
+        color: 'danger',
+    },
+    {
+        name: 'approve',
+        mutation: approveShift,
+        state: 'approved',
+        icon: 'checkmark',
+        color: 'success',
+    },
+] as const;
+
+export function ReviewIconButtons({ shift }: { shift: Shift }): ReactNode {
+    const formatter = useFormatter();
+    return (
+        <Row>
+            {REVIEW_ACTIONS.map(({ name, mutation, icon, color }) => (
+                <IconButton
+                    key={name}
+                    icon={icon}
+                    color={color}
+                    label={`${formatter.t(`payroll.hours.${name}`)}: ${formatShiftDates(formatter, shift)}`}
+                    onPress={() => submitMutation(mutation, shift)}
+                />
+            ))}
+        </Row>
+    );
+}
+
+/** The current state of the shift with `id`, who logged and reviewed it, and the admin's review buttons. */
+export function ShiftReview({ id }: { id: string }): ReactNode {
+    const { t, joinParts, formatDateTime } = useFormatter();
+    const getMemberName = useMemberNames();
+    const canReview = usePermission('payroll.manage');
+    const shift = useRecord('shift', id);
+    if (!shift) return null;
+    return (
+        <Column gap={8}>
+            <Column gap={2} style={{ alignItems: 'flex-start' }}>
+                <StatePill shift={shift} />
+                <AppText variant='caption'>
+                    {joinParts(
+                        t('payroll.shift.loggedBy', {
+                            name: getMemberName(shift.loggedBy),
+                        }),
+                        formatDateTime(shift.loggedAt),
+                    )}
+                </AppText>
+                {shift.reviewedAt && (
+                    <>
+                        <AppText variant='caption'>
+                            {joinParts(
+                                t('payroll.shift.reviewedBy', {
+                                    name: getMemberName(shift.reviewedBy),
+                                }),
+                                formatDateTime(shift.reviewedAt),
+                            )}
+                        </AppText>
+                        <AppText variant='caption' color='warning'>
+                            {t('payroll.shift.reviewAgain')}
+                        </AppText>
+                    </>
+                )}
+            </Column>
+            {canReview && shift.end && (
+                <StackableRow>
+                    {REVIEW_ACTIONS.filter(
+                        ({ state }) => state !== shift.state,
+                    ).map(({ name, mutation, icon, color }) => (
+                        <Button
+                            key={name}
+                            variant='outline'
+                            isCompact
+                            isFlexible
+                            icon={icon}
+                            tone={color}
+                            label={t(`payroll.hours.${name}`)}
+                            onPress={() => submitMutation(mutation, shift)}
+                        />
+                    ))}
+                </StackableRow>
+            )}
+        </Column>
+    );
+}
