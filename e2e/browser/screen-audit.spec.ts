@@ -11,6 +11,26 @@ const RAW_TEXT_PATTERN = new RegExp(
     'g',
 );
 
+/** What a keyboard leaves of a small phone's window. */
+const KEYBOARD_DISPLAY = { width: 360, height: 340 };
+
+/** The last text field and the last button, which saves or sends, stay in view. */
+async function expectUsableWithKeyboard(page) {
+    const input = page
+        .locator(
+            ':is(input:not([type=date], [type=time], [type=file]), textarea):not([inert] *):visible',
+        )
+        .last();
+    if ((await input.count()) === 0) return;
+    await applyDisplay(page, { ...KEYBOARD_DISPLAY, height: 640 });
+    await input.focus();
+    await applyDisplay(page, KEYBOARD_DISPLAY);
+    await expect(input).toBeInViewport({ ratio: 0.6 });
+    await expect(
+        page.locator('[role=button]:not([inert] *):visible').last(),
+    ).toBeInViewport({ ratio: 0.9 });
+}
+
 SCREEN_CASES.forEach((screenCase, index) => {
     // Each screen is audited in both directions and both colour schemes; the two languages of a direction alternate.
     for (const locale of process.env.AUDIT_LOCALES?.split(',') ??
@@ -58,6 +78,7 @@ SCREEN_CASES.forEach((screenCase, index) => {
                         )
                         .toEqual([]);
                 }
+                await expectUsableWithKeyboard(page);
                 expect(await listPageErrors(page)).toEqual([]);
             },
         );

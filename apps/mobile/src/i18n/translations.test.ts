@@ -2,6 +2,7 @@ import { LOCALES } from '@marva/domain/locales';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
+import { detectDirection } from './bidi';
 import { TRANSLATIONS } from './translator';
 
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
@@ -98,6 +99,20 @@ describe.each(LOCALES)('%s', (locale) => {
         ).toEqual([]);
     });
 });
+
+// Android ignores `writingDirection` and takes a paragraph's direction from its first letter.
+test.each(['he', 'ar'])(
+    'no text in %s starts with a Latin letter',
+    (locale) => {
+        expect(
+            flattenTexts(TRANSLATIONS[locale]).filter(
+                ([, text]) =>
+                    SCRIPT_PATTERNS[locale].test(text) &&
+                    detectDirection(text.replace(/\{\{.*?\}\}/g, '')) === 'ltr',
+            ),
+        ).toEqual([]);
+    },
+);
 
 test('every error and validation code in the domain and the server has a translation', () => {
     const source =

@@ -3,11 +3,13 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useIsRtl } from '../stores/locale-store';
 import { useAppTheme } from '../styles/theme';
 import { useIsWideLayout } from '../styles/use-layout';
 import {
     deferLaunchUrl,
+    navigateTo,
     navigationRef,
     openDeferredPath,
     setMountedRouteTable,
@@ -38,7 +40,19 @@ function TabNavigator({ routes }: { routes: NamedRoute[] }): ReactNode {
                 headerShown: false,
                 tabBarPosition: useIsWideLayout() ? 'left' : 'bottom',
             }}
-            tabBar={(props) => <TabBar {...props} routes={routes} />}
+            tabBar={({ state, navigation }) => (
+                <TabBar
+                    routes={routes}
+                    selectedName={state.routeNames[state.index]}
+                    onSelect={(name) =>
+                        navigation.navigate(
+                            name,
+                            state.routes.find((route) => route.name === name)
+                                ?.params,
+                        )
+                    }
+                />
+            )}
         >
             {routes.map((route) => (
                 <Tabs.Screen key={route.name} name={route.name}>
@@ -46,6 +60,23 @@ function TabNavigator({ routes }: { routes: NamedRoute[] }): ReactNode {
                 </Tabs.Screen>
             ))}
         </Tabs.Navigator>
+    );
+}
+
+/** In a wide window, the side rail stays beside a pushed screen. */
+function PushedRoute({
+    route,
+    tabRoutes,
+}: {
+    route: NamedRoute;
+    tabRoutes: NamedRoute[];
+}): ReactNode {
+    const hasRail = useIsWideLayout() && !route.isSheet && tabRoutes.length > 0;
+    return (
+        <View style={{ flex: 1, flexDirection: 'row' }}>
+            {hasRail && <TabBar routes={tabRoutes} onSelect={navigateTo} />}
+            <GuardedRoute definition={route} />
+        </View>
     );
 }
 
@@ -112,7 +143,12 @@ export function AppNavigator({
                         name={route.name}
                         options={route.isSheet ? SHEET_OPTIONS : undefined}
                     >
-                        {() => <GuardedRoute definition={route} />}
+                        {() => (
+                            <PushedRoute
+                                route={route}
+                                tabRoutes={table.tabRoutes}
+                            />
+                        )}
                     </Stack.Screen>
                 ))}
             </Stack.Navigator>

@@ -1,7 +1,9 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InertView } from '../components/layout/InertView';
 import { AppText } from '../components/ui/AppText';
 import { BrandMark } from '../components/ui/BrandMark';
 import { Icon } from '../components/ui/Icon';
@@ -65,25 +67,36 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
     selectedRailTab: { backgroundColor: tones.brand.container },
 }));
 
+interface TabBarProps {
+    routes: NamedRoute[];
+    /** Absent beside a pushed screen. */
+    selectedName?: string;
+    onSelect(name: string): void;
+}
+
 /** A bottom bar with a raised middle tab, or a side rail on a wide screen. */
 export function TabBar({
-    state,
-    navigation,
-    insets,
     routes,
-}: BottomTabBarProps & { routes: NamedRoute[] }): ReactNode {
+    selectedName,
+    onSelect,
+}: TabBarProps): ReactNode {
+    const insets = useSafeAreaInsets();
     const { t } = useTranslation();
     const styles = useStyles();
     const isWide = useIsWideLayout();
     // Below this width, tabs are sized by their labels so that none is cut.
     const hasEqualTabs = useTextWidth() >= 375;
     return (
-        <View
+        <InertView
+            isInert={!useIsFocused()}
             role='navigation'
             style={[
                 isWide ? styles.rail : styles.bar,
                 { paddingBottom: insets.bottom },
-                isWide && { paddingTop: insets.top + 12 },
+                isWide && {
+                    paddingTop: insets.top + 12,
+                    paddingStart: Math.max(insets.left, insets.right, 12),
+                },
             ]}
         >
             {isWide && (
@@ -96,9 +109,9 @@ export function TabBar({
                 role='tablist'
                 style={isWide ? styles.railTabs : styles.barTabs}
             >
-                {routes.map(({ name, tab }, index) => {
+                {routes.map(({ name, tab }) => {
                     if (!tab) return null;
-                    const isSelected = state.index === index;
+                    const isSelected = name === selectedName;
                     const isRaised =
                         !isWide && tab.position === RAISED_POSITION;
                     const color = isSelected ? 'brand' : 'caption';
@@ -107,12 +120,7 @@ export function TabBar({
                             key={name}
                             role='tab'
                             aria-selected={isSelected}
-                            onPress={() =>
-                                navigation.navigate(
-                                    name,
-                                    state.routes[index]?.params,
-                                )
-                            }
+                            onPress={() => onSelect(name)}
                             style={
                                 isWide
                                     ? [
@@ -144,6 +152,6 @@ export function TabBar({
                     );
                 })}
             </View>
-        </View>
+        </InertView>
     );
 }

@@ -17,7 +17,7 @@ export function setMountedRouteTable(table: RouteTable): void {
     mountedTable = table;
 }
 
-function navigateTo(name: string, params: object | undefined): void {
+export function navigateTo(name: string, params?: object): void {
     if (mountedTable?.tabRoutes.some((route) => route.name === name)) {
         navigationRef.navigate(
             TABS_ROUTE_NAME,

@@ -18,6 +18,7 @@ import { Formatter } from '../i18n/formatter';
 import { getI18n } from '../i18n/translator';
 import { FormatterContext } from '../i18n/use-formatter';
 import { getDeviceTimezone } from '../lib/clock';
+import { KeyboardFrame } from '../lib/keyboard/KeyboardFrame';
 import { getDirectionProps } from '../lib/layout-direction';
 import { useClockStore } from '../stores/clock-store';
 import { useIsRtl, useLocaleStore } from '../stores/locale-store';
@@ -63,10 +64,12 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
             >
                 <SafeAreaProvider>
                     <DataProviders>
-                        <PaperProvider theme={theme}>
-                            <StatusBar style='auto' />
-                            <FeedbackHost>{children}</FeedbackHost>
-                        </PaperProvider>
+                        <KeyboardFrame>
+                            <PaperProvider theme={theme}>
+                                <StatusBar style='auto' />
+                                <FeedbackHost>{children}</FeedbackHost>
+                            </PaperProvider>
+                        </KeyboardFrame>
                     </DataProviders>
                 </SafeAreaProvider>
             </View>

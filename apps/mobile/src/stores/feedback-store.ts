@@ -23,12 +23,15 @@ interface FeedbackState {
     confirmation:
         (Confirmation & { resolve(isConfirmed: boolean): void }) | null;
     openDialogCount: number;
+    /** The focused screen has a floating button or a footer, which a toast must not cover. */
+    hasBottomControls: boolean;
 }
 
 export const useFeedbackStore = create<FeedbackState>(() => ({
     toast: null,
     confirmation: null,
     openDialogCount: 0,
+    hasBottomControls: false,
 }));
 
 let toastCount = 0;

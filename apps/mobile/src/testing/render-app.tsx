@@ -25,11 +25,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
     jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock(
-    'react-native-safe-area-context',
-    () =>
-        jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
+jest.mock('react-native-safe-area-context', () => ({
+    ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
+    useSafeAreaInsets: () => mockInsets,
+}));
 jest.mock('@react-native-google-signin/google-signin', () => ({
     GoogleSignin: {
         configure: jest.fn(),
@@ -59,6 +58,9 @@ jest.mock('expo-secure-store', () => {
         deleteItemAsync: async (key) => void items.delete(key),
     };
 });
+
+const mockInsets = { top: 47, bottom: 34, left: 0, right: 0 };
+export { mockInsets as SAFE_AREA_INSETS };
 
 configure({ asyncUtilTimeout: 30_000 });
 

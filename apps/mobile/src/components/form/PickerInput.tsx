@@ -1,10 +1,12 @@
 import DateTimePicker, {
     DateTimePickerAndroid,
+    type AndroidNativeProps,
 } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
+import { useSession } from '../../features/auth/queries';
 import { LANGUAGE_TAGS } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/use-formatter';
 import { AppDialog } from '../ui/AppDialog';
@@ -21,6 +23,7 @@ export function PickerInput(props: PickerInputProps): ReactNode {
     const { mode, label, value, onChange, isInvalid } = props;
     const { t, locale, today, formatDate } = useFormatter();
     const styles = useInputStyles();
+    const { weekStart } = useSession().user;
     const [draft, setDraft] = useState<Date | null>(null);
     const commitValue = (date: Date): void =>
         onChange(format(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'));
@@ -37,6 +40,8 @@ export function PickerInput(props: PickerInputProps): ReactNode {
                 mode,
                 value: date,
                 is24Hour: true,
+                firstDayOfWeek:
+                    weekStart as AndroidNativeProps['firstDayOfWeek'],
                 onValueChange: (_event, selected) => commitValue(selected),
             });
         else setDraft(date);
@@ -66,6 +71,8 @@ export function PickerInput(props: PickerInputProps): ReactNode {
                         display='spinner'
                         locale={LANGUAGE_TAGS[mode === 'time' ? 'en' : locale]}
                         value={draft}
+                        // The native view has a fixed width, which can exceed the dialog's content.
+                        style={{ alignSelf: 'center' }}
                         onValueChange={(_event, selected) => setDraft(selected)}
                     />
                     <Button

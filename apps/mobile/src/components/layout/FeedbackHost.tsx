@@ -8,16 +8,18 @@ import { RADIUS } from '../../styles/theme';
 import { AppDialog } from '../ui/AppDialog';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
+import { FixedArea } from './FixedArea';
 import { InertView } from './InertView';
 
 const SHORT_TOAST_DURATION_MS = 3_500;
 const LONG_TOAST_DURATION_MS = 8_000;
 
 const styles = StyleSheet.create({
-    // Above the tab bar and the floating button.
-    toastWrapper: { bottom: 150, alignItems: 'center' },
+    aboveTabBar: { bottom: 72, alignItems: 'center' },
+    aboveControls: { bottom: 140, alignItems: 'center' },
     toast: { width: '92%', maxWidth: 480, borderRadius: RADIUS.button },
+    toastContent: { flexDirection: 'row', alignItems: 'center' },
     toastText: { flex: 1 },
     toastAction: { marginVertical: -12, marginEnd: -8 },
 });
@@ -29,6 +31,9 @@ function dismissToast(): void {
 function CurrentToast(): ReactNode {
     const formatter = useFormatter();
     const toast = useFeedbackStore((state) => state.toast);
+    const hasBottomControls = useFeedbackStore(
+        (state) => state.hasBottomControls,
+    );
     if (!toast) return null;
     const { action } = toast;
     return (
@@ -41,11 +46,13 @@ function CurrentToast(): ReactNode {
                     : SHORT_TOAST_DURATION_MS
             }
             onDismiss={dismissToast}
-            wrapperStyle={styles.toastWrapper}
+            wrapperStyle={
+                hasBottomControls ? styles.aboveControls : styles.aboveTabBar
+            }
             style={styles.toast}
             testID='toast'
         >
-            <Row>
+            <FixedArea style={styles.toastContent}>
                 <AppText color='page' style={styles.toastText}>
                     {'text' in toast
                         ? toast.text
@@ -63,7 +70,7 @@ function CurrentToast(): ReactNode {
                         }}
                     />
                 )}
-            </Row>
+            </FixedArea>
         </Snackbar>
     );
 }

@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
-/** Fills its parent. While `isInert`, a browser's keyboard focus and screen readers skip its content. */
+/** While `isInert`, a browser's keyboard focus and screen readers skip the content. By default it fills its parent. */
 export function InertView({
     isInert,
-    children,
-}: {
-    isInert: boolean;
-    children: ReactNode;
-}): ReactNode {
+    style = { flex: 1 },
+    ...props
+}: ViewProps & { isInert: boolean }): ReactNode {
     return (
         <View
-            style={{ flex: 1 }}
+            {...props}
+            style={style}
             aria-hidden={isInert}
             {...(Platform.OS === 'web' && { inert: isInert })}
-        >
-            {children}
-        </View>
+        />
     );
 }

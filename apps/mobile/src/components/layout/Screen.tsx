@@ -1,10 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { use, useEffect, type ReactNode } from 'react';
+import {
+    useFocusEffect,
+    useNavigation,
+    useRoute,
+} from '@react-navigation/native';
+import { use, useCallback, useEffect, type ReactNode } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatter } from '../../i18n/use-formatter';
-import type { Action } from '../../stores/feedback-store';
+import { useFeedbackStore, type Action } from '../../stores/feedback-store';
 import {
     CARD_SHADOW,
     CONTENT_MAX_WIDTH,
@@ -99,6 +103,13 @@ export function Screen({
         !isTab && navigation.getState()?.routes[0]?.key !== routeKey;
     const columnStyle = [styles.column, { maxWidth }];
     useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+    const hasBottomControls = Boolean(footer || addAction);
+    useFocusEffect(
+        useCallback(
+            () => useFeedbackStore.setState({ hasBottomControls }),
+            [hasBottomControls],
+        ),
+    );
 
     return (
         <View

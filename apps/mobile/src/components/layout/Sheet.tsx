@@ -1,16 +1,23 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import {
+    useEffect,
+    useRef,
+    useState,
+    type ReactNode,
+    type RefObject,
+} from 'react';
 import {
     Animated,
-    KeyboardAvoidingView,
     Platform,
     Pressable,
     ScrollView,
     StyleSheet,
+    View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useEscapeKey } from '../../lib/escape-key';
+import { revealFocusedInput } from '../../lib/keyboard/focused-input';
 import { useOverlayFocus } from '../../lib/overlay-focus';
 import { useFeedbackStore } from '../../stores/feedback-store';
 import { useMotionStore } from '../../stores/motion-store';
@@ -30,7 +37,7 @@ export interface SheetProps {
     actions?: ReactNode;
     /** Stays above the keyboard while the content scrolls. */
     footer?: ReactNode;
-    scrollRef?: Ref<ScrollView>;
+    scrollRef?: RefObject<ScrollView | null>;
     children: ReactNode;
 }
 
@@ -74,7 +81,7 @@ export function Sheet({
     subtitle,
     actions,
     footer,
-    scrollRef,
+    scrollRef: externalScrollRef,
     children,
 }: SheetProps): ReactNode {
     const { t } = useFormatter();
@@ -83,6 +90,8 @@ export function Sheet({
     const isWide = useIsWideLayout();
     const navigation = useNavigation();
     const focusRef = useOverlayFocus();
+    const ownScrollRef = useRef<ScrollView>(null);
+    const scrollRef = externalScrollRef ?? ownScrollRef;
     const hasOpenDialog = useFeedbackStore(
         (state) => state.openDialogCount > 0,
     );
@@ -106,12 +115,11 @@ export function Sheet({
     );
 
     return (
-        <KeyboardAvoidingView
-            behavior='padding'
+        <View
             style={[
                 styles.backdrop,
                 isWide && styles.wideBackdrop,
-                { paddingTop: insets.top + 24 },
+                { paddingTop: insets.top + 12 },
             ]}
         >
             <Pressable
@@ -129,7 +137,7 @@ export function Sheet({
                     styles.sheet,
                     isWide && styles.wideSheet,
                     {
-                        paddingBottom: Math.max(insets.bottom, 16),
+                        paddingBottom: Math.max(insets.bottom + 8, 16),
                         transform: [{ translateY }],
                     },
                 ]}
@@ -164,6 +172,10 @@ export function Sheet({
                 </FixedArea>
                 <ScrollView
                     ref={scrollRef}
+                    onLayout={() =>
+                        scrollRef.current &&
+                        revealFocusedInput(scrollRef.current)
+                    }
                     tabIndex={0}
                     style={styles.scroll}
                     contentContainerStyle={styles.content}
@@ -175,6 +187,6 @@ export function Sheet({
                     <FixedArea style={styles.footer}>{footer}</FixedArea>
                 ) : null}
             </Animated.View>
-        </KeyboardAvoidingView>
+        </View>
     );
 }
