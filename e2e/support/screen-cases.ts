@@ -30,7 +30,7 @@ export const SCREEN_CASES = readdirSync(SCREENS_DIRECTORY).flatMap((fileName) =>
 export async function waitUntilRendered(page) {
     await page.locator('[role=heading]:not([inert] *)').first().waitFor();
     await page
-        .locator('[role=progressbar]:not([aria-valuenow]):visible')
+        .locator('[role=progressbar]:not([aria-valuenow], [inert] *):visible')
         .first()
         .waitFor({ state: 'hidden' });
     await page.evaluate(async () => {
