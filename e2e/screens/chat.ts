@@ -5,14 +5,20 @@ import {
     addMessage,
     createChat,
     createClaimedChat,
+    postChatAction,
 } from '@marva/server/testing/chat-fixtures';
 import { randomUUID } from 'node:crypto';
 
 const OPEN_CHAT_ID = deriveId('demo-chat', 'labor');
 const CLOSED_CHAT_ID = deriveId('demo-chat', 'nursing');
 
+async function getLatestChatId(member) {
+    return (await member.sendRequest('GET', '/v1/chat-sessions')).body.items[0]
+        .id;
+}
+
 async function getLatestThreadPath(member) {
-    return `/chat/${(await member.sendRequest('GET', '/v1/chat-sessions')).body.items[0].id}`;
+    return `/chat/${await getLatestChatId(member)}`;
 }
 
 export const screens = [
@@ -76,6 +82,37 @@ export const screens = [
         isEmpty: true,
         path: getLatestThreadPath,
         setUp: ({ member }) => createChat(member, 'medical'),
+    },
+    {
+        name: 'thread-unsent',
+        isEmpty: true,
+        path: getLatestThreadPath,
+        setUp: ({ member }) => createChat(member, 'legal'),
+        async interact({ page, t, member }) {
+            await page.context().setOffline(true);
+            await page
+                .getByRole('textbox')
+                .fill('Can two of us share a power of attorney?');
+            await postChatAction(
+                member,
+                await getLatestChatId(member),
+                'close',
+            );
+            await page.getByRole('button', { name: t('chat.send') }).click();
+            await page.context().setOffline(false);
+            await page.getByRole('textbox').waitFor({ state: 'hidden' });
+            await page
+                .getByRole('button', { name: t('common.copy') })
+                .waitFor();
+        },
+    },
+    {
+        name: 'thread-menu',
+        isEmpty: true,
+        path: getLatestThreadPath,
+        setUp: ({ member }) => createChat(member),
+        interact: ({ page, t }) =>
+            page.getByRole('button', { name: t('chat.options') }).click(),
     },
     { name: 'thread-closed', path: `/chat/${CLOSED_CHAT_ID}` },
     { name: 'summary', path: `/chat/${OPEN_CHAT_ID}/summary` },

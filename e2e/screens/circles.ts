@@ -1,15 +1,34 @@
 import { markDose } from '@marva/domain/medications/dose-mutations';
 import { createMedication } from '@marva/server/testing/medications';
+import { randomUUID } from 'node:crypto';
 
 export const screens = [
-    { name: 'welcome', role: 'signedOut', path: '/' },
     { name: 'picker-empty', role: 'newUser', path: '/circles' },
     { name: 'picker', path: '/circles' },
     { name: 'create', role: 'newUser', path: '/circles/new' },
-    { name: 'join', role: 'newUser', path: '/circles/join' },
+    {
+        name: 'join',
+        role: 'newUser',
+        path: '/circles/join',
+        interact: ({ page }) => page.getByRole('textbox').fill('K7MW 4QXD'),
+    },
+    {
+        name: 'not-on-device',
+        role: 'newUser',
+        path: '/circles/new',
+        async interact({ page, t }) {
+            await page.route('**/changes*', (route) => route.abort());
+            await page.getByLabel(t('circles.patientName')).fill('Rivka Levi');
+            await page
+                .getByRole('button', { name: t('circles.create') })
+                .click();
+            await page.getByText(t('circles.notOnDevice')).waitFor();
+        },
+    },
     { name: 'more-admin', path: '/more' },
     { name: 'more-professional', role: 'professional', path: '/more' },
     { name: 'no-access', role: 'professional', path: '/members/invite' },
+    { name: 'not-found', path: `/members/${randomUUID()}/edit` },
     { name: 'sync-empty', path: '/sync' },
     {
         name: 'sync-conflict',

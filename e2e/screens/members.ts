@@ -1,11 +1,38 @@
+import { TEST_NOW } from '@marva/server/testing/test-server';
+
 export const screens = [
     { name: 'list', path: '/members' },
     { name: 'invite', path: '/members/invite', isEmpty: true },
     {
+        name: 'invite-expired',
+        path: '/members/invite?role=caregiver',
+        isEmpty: true,
+        setUp: ({ circle, server }) =>
+            server.context.db
+                .updateTable('invites')
+                .set({ expires_at: TEST_NOW })
+                .where('circle_id', '=', circle.id)
+                .execute(),
+    },
+    {
         name: 'role',
         path: '/members',
-        interact: ({ page }) =>
-            page.getByRole('button', { name: 'Yossi Levi' }).click(),
+        async interact({ page, t }) {
+            await page.getByRole('button', { name: 'Yossi Levi' }).click();
+            await page
+                .getByRole('radio', { name: t('circles.roles.professional') })
+                .click();
+        },
+    },
+    {
+        name: 'remove',
+        path: '/members',
+        async interact({ page, t }) {
+            await page.getByRole('button', { name: 'Yossi Levi' }).click();
+            await page
+                .getByRole('button', { name: t('members.remove') })
+                .click();
+        },
     },
     {
         name: 'leave',

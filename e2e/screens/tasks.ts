@@ -1,3 +1,6 @@
+import { addTask } from '@marva/domain/tasks/mutations';
+import { randomUUID } from 'node:crypto';
+
 async function findTaskPath(member, isMatch) {
     const { id, date } = (await member.listItems('/task-instances')).find(
         isMatch,
@@ -11,6 +14,37 @@ export const screens = [
     { name: 'history', path: '/tasks?view=history', role: 'professional' },
     { name: 'empty', path: '/tasks', isEmpty: true },
     {
+        name: 'long-offline',
+        path: '/tasks',
+        isEmpty: true,
+        async setUp({ member, circle }) {
+            for (const [title, date, assigneeId] of [
+                [
+                    'Ask the physiotherapist whether the anticoagulant changes the exercises',
+                    '2027-01-05',
+                    null,
+                ],
+                [
+                    'Записаться к гастроэнтерологу',
+                    '2027-01-07',
+                    circle.family.id,
+                ],
+                ['לחדש את המרשמים בקופת החולים', '2027-01-07', member.id],
+            ])
+                await member.submitMutation(addTask, {
+                    id: randomUUID(),
+                    title,
+                    date,
+                    assigneeId,
+                });
+        },
+        async interact({ page, t }) {
+            await page.context().setOffline(true);
+            await page.getByRole('checkbox').last().click();
+            await page.getByText(t('sync.pending')).waitFor();
+        },
+    },
+    {
         name: 'open-task',
         path: (member) => findTaskPath(member, (task) => !task.assigneeId),
     },
@@ -20,6 +54,12 @@ export const screens = [
             findTaskPath(member, (task) => task.state === 'skipped'),
     },
     { name: 'new-task', path: '/tasks/new' },
+    {
+        name: 'edit-one-day',
+        path: async (member) =>
+            `${await findTaskPath(member, (task) => task.templateId && task.state === 'open')}/edit`,
+    },
+    { name: 'new-routine', path: '/tasks/routines/new', isEmpty: true },
     {
         name: 'edit-routine',
         async path(member) {

@@ -23,7 +23,8 @@ export const accountCases = {
         allowed: USERS,
         buildInput: ({ text }) => ({
             displayName: text,
-            mutedNotifications: ['memberJoined'],
+            muteCategories: ['memberJoined'],
+            unmuteCategories: ['note'],
         }),
     },
     'DELETE /v1/me': { allowed: USERS, isUnrepeatable: true },

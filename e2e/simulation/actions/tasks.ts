@@ -46,7 +46,10 @@ export const actions = [
                     includesToday: random.pickBoolean(0.5),
                     ...random.pickItem([
                         { title: `Routine ${random.pickInteger(1, 999)}` },
-                        { repeatDays: [random.pickInteger(0, 6)] },
+                        {
+                            repeatDays: [random.pickInteger(0, 6)],
+                            previousRepeatDays: template.repeatDays,
+                        },
                         { active: !template.active },
                     ]),
                 }

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { FixedArea } from '../components/layout/FixedArea';
 import { AppText } from '../components/ui/AppText';
 import { BrandMark } from '../components/ui/BrandMark';
 import { Column, Row } from '../components/ui/Stack';
 import { GUTTER } from '../styles/theme';
 import { createThemedStyles } from '../styles/themed-styles';
+import { useIsNarrowLayout } from '../styles/use-layout';
 
 const useStyles = createThemedStyles(({ palette }) => ({
     header: {
@@ -40,27 +42,32 @@ export function ConsoleFrame({
     children,
 }: ConsoleFrameProps): ReactNode {
     const styles = useStyles();
+    const hasMarkSpace = !(useIsNarrowLayout() && actions);
     const navigation = useNavigation();
     const title = useTranslation().t('chat.console.title');
     useEffect(() => navigation.setOptions({ title }), [navigation, title]);
     return (
         <Column gap={0} isFlexible>
-            <Row role='banner' style={styles.header}>
-                <Row gap={12} isFlexible>
-                    <Column>
-                        <BrandMark size={40} />
-                    </Column>
-                    <Column gap={0} isFlexible>
-                        <AppText variant='title' role='heading'>
-                            {title}
-                        </AppText>
-                        <AppText variant='caption' numberOfLines={2}>
-                            {subtitle}
-                        </AppText>
-                    </Column>
+            <FixedArea role='banner' style={styles.header}>
+                <Row>
+                    <Row gap={12} isFlexible>
+                        {hasMarkSpace && (
+                            <Column>
+                                <BrandMark size={40} />
+                            </Column>
+                        )}
+                        <Column gap={0} isFlexible>
+                            <AppText variant='title' role='heading'>
+                                {title}
+                            </AppText>
+                            <AppText variant='caption' numberOfLines={2}>
+                                {subtitle}
+                            </AppText>
+                        </Column>
+                    </Row>
+                    {actions}
                 </Row>
-                {actions}
-            </Row>
+            </FixedArea>
             <Column role='main' gap={0} isFlexible>
                 {children}
             </Column>

@@ -7,7 +7,7 @@ import {
 } from '../components/ui/MessageCard';
 import { useSession } from '../features/auth/queries';
 import { useFormatter } from '../i18n/use-formatter';
-import { openPath } from '../navigation/actions';
+import { openScreen } from '../navigation/actions';
 import type { ScreenProps } from '../navigation/area';
 import { AccountCode } from '../screens/chat/AccountCode';
 import { SignOutDialog } from '../screens/settings/SignOutDialog';
@@ -31,7 +31,7 @@ export function ConsoleScreen({ params }: ScreenProps<'Console'>): ReactNode {
                     <IconButton
                         icon='settings-outline'
                         label={t('common.settings')}
-                        onPress={() => openPath('/settings')}
+                        onPress={() => openScreen('Settings')}
                     />
                     <IconButton
                         icon='log-out-outline'

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { FixedArea } from '../components/layout/FixedArea';
 import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
@@ -52,58 +53,60 @@ export function ConsoleThread({
 
     return (
         <Column gap={0} isFlexible>
-            <Row isWrapping style={styles.header}>
-                <Row gap={12} style={styles.heading}>
-                    {isWide ? (
-                        <IconTile
-                            size={44}
-                            {...(chat
-                                ? TOPIC_STYLES[chat.topic]
-                                : { icon: 'chatbubbles-outline' })}
-                        />
-                    ) : (
-                        <IconButton
-                            icon='chevron-back'
-                            label={t('common.back')}
-                            onPress={onLeave}
-                        />
-                    )}
-                    {chat && (
-                        <Column gap={0} isFlexible>
-                            <AppText
-                                variant='title'
-                                role='heading'
-                                aria-level={2}
-                            >
-                                {t(`chat.topics.${chat.topic}`)}
-                            </AppText>
-                            <AppText variant='caption'>
-                                {joinParts(
-                                    chat.askerName,
-                                    LANGUAGE_NAMES[chat.locale],
-                                    formatDateTime(chat.openedAt),
-                                )}
-                            </AppText>
-                        </Column>
+            <FixedArea style={styles.header}>
+                <Row isWrapping>
+                    <Row gap={12} style={styles.heading}>
+                        {isWide ? (
+                            <IconTile
+                                size={44}
+                                {...(chat
+                                    ? TOPIC_STYLES[chat.topic]
+                                    : { icon: 'chatbubbles-outline' })}
+                            />
+                        ) : (
+                            <IconButton
+                                icon='chevron-back'
+                                label={t('common.back')}
+                                onPress={onLeave}
+                            />
+                        )}
+                        {chat && (
+                            <Column gap={0} isFlexible>
+                                <AppText
+                                    variant='title'
+                                    role='heading'
+                                    aria-level={2}
+                                >
+                                    {t(`chat.topics.${chat.topic}`)}
+                                </AppText>
+                                <AppText variant='caption'>
+                                    {joinParts(
+                                        chat.askerName,
+                                        LANGUAGE_NAMES[chat.locale],
+                                        formatDateTime(chat.openedAt),
+                                    )}
+                                </AppText>
+                            </Column>
+                        )}
+                    </Row>
+                    {chat?.state === 'open' && (
+                        <Row isWrapping style={styles.actions}>
+                            <Button
+                                isCompact
+                                variant='outline'
+                                label={t('chat.console.release')}
+                                onPress={confirmAndRelease}
+                            />
+                            <Button
+                                isCompact
+                                variant='outline'
+                                label={t('chat.close')}
+                                onPress={() => confirmAndCloseChat(t, chat)}
+                            />
+                        </Row>
                     )}
                 </Row>
-                {chat?.state === 'open' && (
-                    <Row isWrapping style={styles.actions}>
-                        <Button
-                            isCompact
-                            variant='outline'
-                            label={t('chat.console.release')}
-                            onPress={confirmAndRelease}
-                        />
-                        <Button
-                            isCompact
-                            variant='outline'
-                            label={t('chat.close')}
-                            onPress={() => confirmAndCloseChat(t, chat)}
-                        />
-                    </Row>
-                )}
-            </Row>
+            </FixedArea>
             <ThreadView sessionId={sessionId} query={query}>
                 {query.data?.messages.length === 0 && (
                     <MessageCard

@@ -2,6 +2,7 @@ import { countUnreadMessages } from '@marva/domain/chat/chat-session';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { FixedArea } from '../components/layout/FixedArea';
 import { Banner } from '../components/ui/Banner';
 import { MessageCard } from '../components/ui/MessageCard';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
@@ -69,7 +70,7 @@ export function ConsoleWorkspace({
                     isFlexible={!isWide}
                     style={isWide && styles.sidebar}
                 >
-                    <Column style={styles.toolbar}>
+                    <FixedArea style={styles.toolbar}>
                         <SegmentedControl
                             choices={LIST_NAMES.map((name) => ({
                                 value: name,
@@ -104,7 +105,7 @@ export function ConsoleWorkspace({
                                 }}
                             />
                         )}
-                    </Column>
+                    </FixedArea>
                     {listName === 'queue' ? (
                         <ConsoleList
                             name={listName}

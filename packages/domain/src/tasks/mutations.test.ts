@@ -84,6 +84,26 @@ describe('routines', () => {
         ).toEqual(['2027-01-11', '2027-01-13']);
     });
 
+    test('concurrent edits of different weekdays both survive, unless no weekday would remain', () => {
+        const previousRepeatDays = [1, 3];
+        const mergeEdits = (...edits) => {
+            const { circle, templateId: id } = createRoutine({
+                repeatDays: previousRepeatDays,
+            });
+            for (const repeatDays of edits)
+                circle.applyMutation('family', editTemplate, {
+                    id,
+                    repeatDays,
+                    previousRepeatDays,
+                });
+            return circle.getRecord('taskTemplate', id).repeatDays;
+        };
+        expect(mergeEdits([1, 3, 5], [0, 1, 3])).toEqual([0, 1, 3, 5]);
+        expect(mergeEdits([3], [1, 3, 5])).toEqual([3, 5]);
+        expect(mergeEdits([1, 3, 5], [3], [3])).toEqual([3, 5]);
+        expect(() => mergeEdits([1], [3])).toThrow('repeatDays must keep');
+    });
+
     test.each([
         ['02:30', '2027-03-26'],
         ['01:30', '2027-10-31'],

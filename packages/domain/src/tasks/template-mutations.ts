@@ -38,6 +38,29 @@ function normalizeWeekdays(weekdays: number[]): number[] {
     return [...new Set(weekdays)].sort();
 }
 
+/** Applies to `current` only the weekdays in which `edited` differs from `previous`, so concurrent edits of other weekdays survive. */
+function mergeWeekdays(
+    current: number[],
+    edited: number[],
+    previous = current,
+): number[] {
+    const merged = normalizeWeekdays([
+        ...current.filter(
+            (weekday) =>
+                edited.includes(weekday) || !previous.includes(weekday),
+        ),
+        ...edited.filter((weekday) => !previous.includes(weekday)),
+    ]);
+    if (merged.length === 0) {
+        throw createValidationError({
+            path: 'repeatDays',
+            code: 'no_days_left',
+            message: `repeatDays must keep one of the template's current weekdays: ${current.join(', ')}`,
+        });
+    }
+    return merged;
+}
+
 /** Applies `patch` to every day from `effectiveFrom` on. Returns `template` itself if no day changes. */
 export function reviseTemplate(
     template: TaskTemplate,
@@ -130,10 +153,22 @@ export const editTemplate = defineMutation({
     schema: createObjectSchema({
         id: createIdField(),
         ...makeOptional(templateFields),
+        /** The weekdays that the editor saw. Default: the current ones, so `repeatDays` replaces them. */
+        previousRepeatDays: templateFields.repeatDays.optional(),
         /** Also changes today's instance, unless it is marked. */
         includesToday: createBooleanField().optional(),
     }),
-    *apply({ id, includesToday, repeatDays, active, ...details }, context) {
+    *apply(
+        {
+            id,
+            includesToday,
+            repeatDays,
+            previousRepeatDays,
+            active,
+            ...details
+        },
+        context,
+    ) {
         const template = yield* requireRecord('taskTemplate', id);
         // The day of arrival, not of typing: a queued edit must not rewrite days that others have already seen.
         const today = toLocalDate(context.now, context.timezone);
@@ -142,7 +177,13 @@ export const editTemplate = defineMutation({
             {
                 ...details,
                 active,
-                repeatDays: repeatDays && normalizeWeekdays(repeatDays),
+                repeatDays:
+                    repeatDays &&
+                    mergeWeekdays(
+                        template.repeatDays,
+                        repeatDays,
+                        previousRepeatDays,
+                    ),
             },
             addDays(today, includesToday ? 0 : 1),
         );

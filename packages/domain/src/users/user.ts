@@ -47,15 +47,19 @@ export const signInSchema = createObjectSchema({
 });
 export type SignInInput = InferType<typeof signInSchema>;
 
+const categoriesField = createListField(
+    createEnumField(NOTIFICATION_CATEGORIES),
+    { max: NOTIFICATION_CATEGORIES.length },
+);
+
 export const userPatchSchema = createObjectSchema(
     makeOptional({
         displayName: createTextField(MAX_NAME_LENGTH),
         locale: createEnumField(LOCALES),
         weekStart: createWeekdayField(),
-        mutedNotifications: createListField(
-            createEnumField(NOTIFICATION_CATEGORIES),
-            { max: NOTIFICATION_CATEGORIES.length },
-        ),
+        // Only the named categories change, so a device with an outdated list reverts nothing.
+        muteCategories: categoriesField,
+        unmuteCategories: categoriesField,
     }),
 );
 export type UserPatch = InferType<typeof userPatchSchema>;

@@ -1,4 +1,5 @@
 import type { NotificationCategory } from '@marva/domain/notifications/notification';
+import type { UserPatch } from '@marva/domain/users/user';
 import { useMutation } from '@tanstack/react-query';
 import { showErrorToast } from '../../stores/feedback-store';
 import { updateUser } from '../auth/account';
@@ -14,18 +15,34 @@ export function useMutedCategories(): {
 } {
     const { user } = useSession();
     const { mutate, isPending, variables } = useMutation({
-        mutationFn: (mutedNotifications: NotificationCategory[]) =>
-            updateUser({ mutedNotifications }),
+        mutationFn: ({
+            patch,
+        }: {
+            patch: UserPatch;
+            mutedCategories: NotificationCategory[];
+        }) => updateUser(patch),
         onError: showErrorToast,
     });
-    const mutedCategories = isPending ? variables : user.mutedNotifications;
+    const mutedCategories = isPending
+        ? variables.mutedCategories
+        : user.mutedNotifications;
     return {
         mutedCategories,
         setCategoryEnabled(category, isEnabled) {
             const others = mutedCategories.filter(
                 (other) => other !== category,
             );
-            mutate(isEnabled ? others : [...others, category]);
+            mutate(
+                isEnabled
+                    ? {
+                          patch: { unmuteCategories: [category] },
+                          mutedCategories: others,
+                      }
+                    : {
+                          patch: { muteCategories: [category] },
+                          mutedCategories: [...others, category],
+                      },
+            );
         },
     };
 }

@@ -83,6 +83,7 @@ export function editRoutine(
         ...pickChangedFields(original, fields),
         ...(currentRevision && pickChangedFields(currentRevision, fields)),
         id: original.id,
+        previousRepeatDays: original.repeatDays,
         includesToday: today !== undefined,
     });
 }

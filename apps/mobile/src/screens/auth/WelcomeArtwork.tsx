@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/ui/AppText';
 import { BrandMark } from '../../components/ui/BrandMark';
@@ -9,33 +9,38 @@ import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Stack';
 import { CARD_SHADOW, RADIUS, useAppTheme } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
+import { useIsWideLayout } from '../../styles/use-layout';
 
 const FEATURES = [
     {
         name: 'medications',
         icon: 'pill',
         tone: 'warning',
-        position: { top: 34, start: 12 },
+        position: { top: 22, start: 20 },
     },
     {
         name: 'vitals',
         icon: 'pulse',
         tone: 'brand',
-        position: { top: 62, end: 12 },
+        position: { top: 46, end: 16 },
     },
     {
         name: 'calendar',
         icon: 'calendar-outline',
         tone: 'blue',
-        position: { bottom: 48, start: 16 },
+        position: { bottom: 46, start: 20 },
     },
     {
         name: 'caregivers',
         icon: 'people-outline',
         tone: 'violet',
-        position: { bottom: 22, end: 20 },
+        position: { bottom: 20, end: 24 },
     },
 ] as const;
+
+/** A shorter window shows only the mark, which leaves room for the sign-in buttons. */
+const MIN_SCENE_WINDOW_HEIGHT = 760;
+const MIN_ENLARGED_SCENE_WINDOW_WIDTH = 1100;
 
 const useStyles = createThemedStyles(({ palette, tones }) => ({
     backdrop: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
@@ -46,6 +51,8 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
         alignItems: 'center',
         justifyContent: 'center',
     },
+    enlargedScene: { transform: [{ scale: 1.4 }] },
+    mark: { padding: 24 },
     ring: {
         width: 224,
         height: 224,
@@ -72,6 +79,8 @@ export function WelcomeArtwork(): ReactNode {
     const { t } = useTranslation();
     const { tones } = useAppTheme();
     const styles = useStyles();
+    const { width, height } = useWindowDimensions();
+    const hasScene = useIsWideLayout() || height >= MIN_SCENE_WINDOW_HEIGHT;
     return (
         <LinearGradient
             aria-hidden
@@ -80,19 +89,31 @@ export function WelcomeArtwork(): ReactNode {
             end={[1, 1]}
             style={[styles.backdrop, { paddingTop: useSafeAreaInsets().top }]}
         >
-            <View style={styles.scene}>
-                <View style={styles.ring}>
-                    <BrandMark size={100} />
+            {hasScene ? (
+                <View
+                    style={[
+                        styles.scene,
+                        width >= MIN_ENLARGED_SCENE_WINDOW_WIDTH &&
+                            styles.enlargedScene,
+                    ]}
+                >
+                    <View style={styles.ring}>
+                        <BrandMark size={100} />
+                    </View>
+                    {FEATURES.map(({ name, icon, tone, position }) => (
+                        <Row key={name} gap={6} style={[styles.chip, position]}>
+                            <Icon name={icon} size={16} color={tone} />
+                            <AppText variant='pill' maxFontScale={1}>
+                                {t(`auth.features.${name}`)}
+                            </AppText>
+                        </Row>
+                    ))}
                 </View>
-                {FEATURES.map(({ name, icon, tone, position }) => (
-                    <Row key={name} gap={6} style={[styles.chip, position]}>
-                        <Icon name={icon} size={16} color={tone} />
-                        <AppText variant='pill' maxFontScale={1}>
-                            {t(`auth.features.${name}`)}
-                        </AppText>
-                    </Row>
-                ))}
-            </View>
+            ) : (
+                <View style={styles.mark}>
+                    <BrandMark size={72} />
+                </View>
+            )}
         </LinearGradient>
     );
 }

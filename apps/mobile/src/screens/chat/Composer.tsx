@@ -12,12 +12,17 @@ import { useMessageInputProps } from '../../lib/message-input';
 import { showErrorToast, type Action } from '../../stores/feedback-store';
 import { RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
+import { getTextMetrics } from '../../styles/typography';
 
 const CONTROL_HEIGHT = 48;
 
 const useStyles = createThemedStyles(({ tones }) => ({
     row: { alignItems: 'flex-end' },
-    input: { minHeight: CONTROL_HEIGHT - 2, maxHeight: 134, lineHeight: 22 },
+    input: {
+        minHeight: CONTROL_HEIGHT - 2,
+        maxHeight: 134,
+        lineHeight: getTextMetrics('input').lineHeight,
+    },
     attachButton: { height: CONTROL_HEIGHT, marginHorizontal: -8 },
     sendButton: {
         width: CONTROL_HEIGHT,

@@ -4,7 +4,7 @@ import { Banner } from '../../components/ui/Banner';
 import { BrandCard } from '../../components/ui/BrandCard';
 import { Button } from '../../components/ui/Button';
 import { MessageCard } from '../../components/ui/MessageCard';
-import { Column, Row } from '../../components/ui/Stack';
+import { Column, StackableRow } from '../../components/ui/Stack';
 import type { OutboxEntry } from '../../features/chat/chat-outbox';
 import {
     discardOutboxEntry,
@@ -66,7 +66,7 @@ export function CreditBalance({
     return (
         <>
             <BrandCard testID='chat-credit'>
-                <Row gap={12}>
+                <StackableRow gap={12}>
                     <Column gap={0} isFlexible>
                         <AppText variant='caption' color='onGradient'>
                             {t('chat.creditLabel')}
@@ -84,7 +84,7 @@ export function CreditBalance({
                         onPress={() => openScreen('ChatPurchase')}
                         style={{ borderWidth: 0 }}
                     />
-                </Row>
+                </StackableRow>
             </BrandCard>
             {purchaseEntries.map((entry) => (
                 <UnreportedPurchase key={entry.id} entry={entry} />

@@ -1,6 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/layout/Screen';
 import { AppDialog } from '../../components/ui/AppDialog';
 import { AppText } from '../../components/ui/AppText';
@@ -60,7 +58,6 @@ export function ThreadScreen({
 }: ScreenProps<'ChatThread'>): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
-    const insets = useSafeAreaInsets();
     const query = useChatThread(sessionId);
     const chat = query.data?.chat;
     const hasUnsentMessage = useOutboxEntries().some(
@@ -77,53 +74,47 @@ export function ThreadScreen({
             : [];
 
     return (
-        <KeyboardAvoidingView
-            behavior='padding'
-            keyboardVerticalOffset={-insets.bottom}
-            style={{ flex: 1 }}
+        <Screen
+            title={t(chat ? `chat.topics.${chat.topic}` : 'chat.title')}
+            subtitle={chat && describeCounterpart(formatter, chat)}
+            actions={
+                chat?.state === 'open' && (
+                    <ThreadMenu
+                        actions={[
+                            ...attachActions,
+                            {
+                                label: t('chat.close'),
+                                onPress: () => confirmAndCloseChat(t, chat),
+                            },
+                        ]}
+                    />
+                )
+            }
+            toolbar={<EmergencyBanner />}
+            hasOwnScroll
         >
-            <Screen
-                title={t(chat ? `chat.topics.${chat.topic}` : 'chat.title')}
-                subtitle={chat && describeCounterpart(formatter, chat)}
-                actions={
-                    chat?.state === 'open' && (
-                        <ThreadMenu
-                            actions={[
-                                ...attachActions,
-                                {
-                                    label: t('chat.close'),
-                                    onPress: () => confirmAndCloseChat(t, chat),
-                                },
-                            ]}
-                        />
-                    )
-                }
-                toolbar={<EmergencyBanner />}
-                hasOwnScroll
+            <ThreadView
+                key={sessionId}
+                sessionId={sessionId}
+                query={query}
+                attachAction={attachActions[0]}
             >
-                <ThreadView
-                    key={sessionId}
-                    sessionId={sessionId}
-                    query={query}
-                    attachAction={attachActions[0]}
-                >
-                    {chat &&
-                        !hasUnsentMessage &&
-                        (query.data?.messages.length === 0 ? (
-                            <MessageCard
-                                {...TOPIC_STYLES[chat.topic]}
-                                title={t('chat.emptyThreadTitle')}
-                                message={t('chat.emptyThreadMessage')}
-                            />
-                        ) : (
-                            !chat.expertName && (
-                                <AppText variant='caption' isCentered>
-                                    {t('chat.queuedNote')}
-                                </AppText>
-                            )
-                        ))}
-                </ThreadView>
-            </Screen>
-        </KeyboardAvoidingView>
+                {chat &&
+                    !hasUnsentMessage &&
+                    (query.data?.messages.length === 0 ? (
+                        <MessageCard
+                            {...TOPIC_STYLES[chat.topic]}
+                            title={t('chat.emptyThreadTitle')}
+                            message={t('chat.emptyThreadMessage')}
+                        />
+                    ) : (
+                        !chat.expertName && (
+                            <AppText variant='caption' isCentered>
+                                {t('chat.queuedNote')}
+                            </AppText>
+                        )
+                    ))}
+            </ThreadView>
+        </Screen>
     );
 }

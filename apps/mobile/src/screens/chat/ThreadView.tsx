@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { FixedArea } from '../../components/layout/FixedArea';
 import { getContentStyle } from '../../components/layout/Screen';
 import { Banner } from '../../components/ui/Banner';
 import {
@@ -85,7 +86,7 @@ export function ThreadView({
                 {closedAt ? <DraftBubble sessionId={sessionId} /> : children}
             </MessageList>
             <View style={styles.footer}>
-                <View style={styles.footerContent}>
+                <FixedArea style={styles.footerContent}>
                     {closedAt ? (
                         <Banner
                             tone='neutral'
@@ -103,7 +104,7 @@ export function ThreadView({
                             attachAction={attachAction}
                         />
                     )}
-                </View>
+                </FixedArea>
             </View>
         </Column>
     );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getContentStyle } from '../../components/layout/Screen';
+import { AppText } from '../../components/ui/AppText';
 import { MessageCard } from '../../components/ui/MessageCard';
 import { Column } from '../../components/ui/Stack';
 import { selectCircle } from '../../features/circles/mutations';
@@ -17,6 +18,9 @@ export function CircleLoading(): ReactNode {
             isFlexible
             style={[getContentStyle(), { justifyContent: 'center' }]}
         >
+            <AppText variant='title' color='brand' role='heading' isCentered>
+                {t('common.appName')}
+            </AppText>
             {isOffline ? (
                 <MessageCard
                     icon='cloud-offline-outline'

@@ -15,7 +15,7 @@ import { Pill } from '../../components/ui/Pill';
 import { useSession } from '../../features/auth/queries';
 import { selectCircle } from '../../features/circles/mutations';
 import { useCircleListRefresh } from '../../features/circles/queries';
-import { goBack, openPath, openScreen } from '../../navigation/actions';
+import { goBack, openScreen } from '../../navigation/actions';
 import { ChatEntry } from '../chat/ChatEntry';
 
 export function CirclesScreen(): ReactNode {
@@ -31,7 +31,7 @@ export function CirclesScreen(): ReactNode {
                     <IconButton
                         icon='settings-outline'
                         label={t('common.settings')}
-                        onPress={() => openPath('/settings')}
+                        onPress={() => openScreen('Settings')}
                     />
                 )
             }
@@ -82,6 +82,7 @@ export function CirclesScreen(): ReactNode {
                 </ListCard>
             )}
             <Button
+                variant={circles?.length ? 'outline' : 'filled'}
                 icon='add'
                 label={t('circles.create')}
                 onPress={() => openScreen('CircleForm')}

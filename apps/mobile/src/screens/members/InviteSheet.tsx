@@ -3,7 +3,6 @@ import {
     type Invite,
     type InviteRole,
 } from '@marva/domain/circles/invites';
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { Field } from '../../components/form/Field';
 import { Sheet } from '../../components/layout/Sheet';
@@ -12,8 +11,9 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
+import { copyText } from '../../components/ui/copy-text';
 import { ErrorCard, LoadingCard } from '../../components/ui/MessageCard';
-import { Column, Row } from '../../components/ui/Stack';
+import { Column, StackableRow } from '../../components/ui/Stack';
 import { createInvite } from '../../features/circles/mutations';
 import { useCircle, useInvites } from '../../features/circles/queries';
 import { stripIsolates } from '../../i18n/bidi';
@@ -22,7 +22,7 @@ import { canShareMessage, shareMessage } from '../../lib/share';
 import type { ScreenProps } from '../../navigation/area';
 import { getServices } from '../../services';
 import { useNow } from '../../stores/clock-store';
-import { confirmAction, showToast } from '../../stores/feedback-store';
+import { confirmAction } from '../../stores/feedback-store';
 import { buildRoleChoices } from './role-choices';
 
 function InviteCard({
@@ -50,17 +50,13 @@ function InviteCard({
                     })}
                 </AppText>
             </Column>
-            <Row>
+            <StackableRow>
                 <Button
                     isCompact
                     isFlexible
                     icon='copy-outline'
                     label={t('common.copy')}
-                    onPress={() =>
-                        setStringAsync(code).then(() =>
-                            showToast(t('common.copied')),
-                        )
-                    }
+                    onPress={() => copyText(t, code)}
                 />
                 {canShareMessage() && (
                     <Button
@@ -81,7 +77,7 @@ function InviteCard({
                         }
                     />
                 )}
-            </Row>
+            </StackableRow>
         </Card>
     );
 }

@@ -6,7 +6,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Section } from '../../components/ui/Section';
 import { useCurrentMember } from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
-import { openPath } from '../../navigation/actions';
+import { openScreen } from '../../navigation/actions';
 import { useAreas, type MoreGroup } from '../../navigation/area';
 
 export function MoreScreen(): ReactNode {
@@ -27,7 +27,7 @@ export function MoreScreen(): ReactNode {
                 <IconButton
                     icon='settings-outline'
                     label={t('common.settings')}
-                    onPress={() => openPath('/settings')}
+                    onPress={() => openScreen('Settings')}
                 />
             }
         >

@@ -6,7 +6,7 @@ import { Avatar } from '../../components/ui/Avatar';
 import { CARD_PADDING } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { PendingPill } from '../../components/ui/Pill';
-import { Column, Row } from '../../components/ui/Stack';
+import { Column, Row, StackableRow } from '../../components/ui/Stack';
 import { Touchable } from '../../components/ui/Touchable';
 import { UnreadDot } from '../../components/ui/UnreadDot';
 import { useMemberNames } from '../../features/circles/queries';
@@ -14,6 +14,7 @@ import { formatReading } from '../../features/vitals/format';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
+import { useIsStackedLayout } from '../../styles/use-layout';
 import { TASK_ICON } from '../tasks/task-states';
 import { VITAL_ICONS } from '../vitals/vital-types';
 import { NoteText } from './NoteText';
@@ -124,6 +125,7 @@ export const ActivityRow = memo(function ActivityRow({
         useMemberNames()(entry.byUser),
     );
     const note = entry.kind === 'note' ? entry.note : undefined;
+    const isStacked = useIsStackedLayout();
     const Container = note ? Touchable : View;
     return (
         <Container
@@ -133,9 +135,9 @@ export const ActivityRow = memo(function ActivityRow({
             style={styles.row}
             testID='activity-row'
         >
-            {leading}
+            {!isStacked && leading}
             <Column gap={4} isFlexible style={styles.lines}>
-                <Row style={styles.summary}>
+                <StackableRow gap={isStacked ? 0 : 8} style={styles.summary}>
                     <Column gap={1} isFlexible>
                         {lines.map(({ title, comment }, index) => (
                             <View key={index}>
@@ -163,7 +165,7 @@ export const ActivityRow = memo(function ActivityRow({
                             {formatter.formatTime(entry.occurredAt)}
                         </AppText>
                     </Row>
-                </Row>
+                </StackableRow>
                 {note && <NoteText note={note} numberOfLines={8} />}
                 {lines.some(({ record }) => record.isPending) && (
                     <PendingPill />

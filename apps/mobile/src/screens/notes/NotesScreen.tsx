@@ -69,7 +69,7 @@ export function NotesScreen({ params }: ScreenProps<'Notes'>): ReactNode {
                 tone='brand'
                 icon='time-outline'
                 text={t('notes.unseenSince', {
-                    total: unseenCount,
+                    count: unseenCount,
                     time: formatTimestamp(seenAt),
                 })}
             />

@@ -11,7 +11,7 @@ import { updateUser } from '../../features/auth/account';
 import { useSession } from '../../features/auth/queries';
 import { useUnsentCount } from '../../features/settings/queries';
 import { useFormatter } from '../../i18n/use-formatter';
-import { openPath, openScreen } from '../../navigation/actions';
+import { openScreen } from '../../navigation/actions';
 import { changeLocale } from '../../stores/locale-store';
 import { SignOutDialog } from './SignOutDialog';
 
@@ -30,7 +30,8 @@ function WeekStartField(): ReactNode {
                 columnCount={3}
                 choices={WEEK_STARTS.map((value) => ({
                     value,
-                    label: formatWeekday(value),
+                    label: formatWeekday(value, 'short'),
+                    accessibilityLabel: formatWeekday(value),
                 }))}
                 selectedValues={[unconfirmedValue ?? user.weekStart]}
                 onSelect={(weekStart) => {
@@ -71,7 +72,7 @@ export function SettingsScreen(): ReactNode {
                     tone='warning'
                     title={t('settings.notifications')}
                     subtitle={t('settings.notificationsHint')}
-                    onPress={() => openPath('/settings/notifications')}
+                    onPress={() => openScreen('NotificationSettings')}
                 />
                 <ListRow
                     icon='sync-outline'

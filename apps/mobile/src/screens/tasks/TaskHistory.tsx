@@ -95,6 +95,7 @@ const CompletionGrid = memo(function CompletionGrid({
                     <AppText
                         variant='small'
                         color={date === today ? 'brand' : 'caption'}
+                        maxFontScale={1.3}
                         isCentered
                     >
                         {`${formatWeekday(getWeekday(date), isRtlLocale(locale) ? 'narrow' : 'short')}\n${Number(date.slice(8))}`}

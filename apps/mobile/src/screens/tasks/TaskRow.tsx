@@ -24,6 +24,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
+import { useIsStackedLayout } from '../../styles/use-layout';
 import { STATE_APPEARANCES } from './task-states';
 
 interface TaskRowProps {
@@ -43,6 +44,7 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
         alignItems: 'center',
         justifyContent: 'center',
     },
+    narrowCheckArea: { width: 50 },
     check: {
         width: 26,
         height: 26,
@@ -65,7 +67,8 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
         alignItems: 'flex-start',
         justifyContent: 'center',
     },
-    trailing: {
+    fullWidthLines: { flexBasis: '100%' },
+    status: {
         minHeight: MIN_TOUCH_SIZE,
         maxWidth: '100%',
         justifyContent: 'center',
@@ -86,6 +89,10 @@ function TaskCheckbox({
     const { t } = useFormatter();
     const styles = useStyles();
     const member = useCurrentMember();
+    const areaStyle = [
+        styles.checkArea,
+        useIsStackedLayout() && styles.narrowCheckArea,
+    ];
     const { state } = task;
     const toggleTask = (): Promise<void> | void => {
         if (state === 'open') return markTask(task, { state: 'done' });
@@ -117,7 +124,7 @@ function TaskCheckbox({
             aria-checked={state === 'skipped' ? 'mixed' : state === 'done'}
             aria-label={task.title}
             onPress={toggleTask}
-            style={styles.checkArea}
+            style={areaStyle}
         >
             {face}
         </Touchable>
@@ -126,7 +133,7 @@ function TaskCheckbox({
             accessible
             role='img'
             aria-label={t(`tasks.states.${state}`)}
-            style={styles.checkArea}
+            style={areaStyle}
         >
             {face}
         </View>
@@ -143,9 +150,17 @@ function TaskStatus({
     const { t, joinParts } = useFormatter();
     const getMemberName = useMemberNames();
     const isUnassigned = useIsUnassigned(task);
-    if (task.isPending) return <PendingPill />;
+    const styles = useStyles();
+    const isStacked = useIsStackedLayout();
+    if (task.isPending)
+        return (
+            <View style={styles.status}>
+                <PendingPill />
+            </View>
+        );
     if (task.state !== 'open') return null;
-    if (!isUnassigned) return <Avatar name={getMemberName(task.assigneeId)} />;
+    if (!isUnassigned)
+        return !isStacked && <Avatar name={getMemberName(task.assigneeId)} />;
     return (
         canMark && (
             <Pill
@@ -169,6 +184,7 @@ export const TaskRow = memo(function TaskRow({
     const styles = useStyles();
     const getMemberName = useMemberNames();
     const canMark = usePermission('care.mark') && !isReadOnly;
+    const isStacked = useIsStackedLayout();
     const Lines = isReadOnly ? View : Touchable;
     const isOtherDay = task.date !== listDate;
     const subtitle = task.doneAt
@@ -188,7 +204,7 @@ export const TaskRow = memo(function TaskRow({
             <Row gap={0} isFlexible isWrapping style={styles.content}>
                 <Lines
                     {...(!isReadOnly && { onPress: () => openTask(task) })}
-                    style={styles.lines}
+                    style={[styles.lines, isStacked && styles.fullWidthLines]}
                 >
                     <AppText
                         variant='row'
@@ -218,9 +234,7 @@ export const TaskRow = memo(function TaskRow({
                         </AppText>
                     ) : null}
                 </Lines>
-                <View style={styles.trailing}>
-                    <TaskStatus task={task} canMark={canMark} />
-                </View>
+                <TaskStatus task={task} canMark={canMark} />
             </Row>
         </Row>
     );

@@ -1,12 +1,8 @@
 import { taskDescriptions } from '../../features/tasks/descriptions';
 import type { Area } from '../../navigation/area';
 import { TodayTasksSection } from './DayTaskList';
-import {
-    EditRoutineSheet,
-    EditTaskSheet,
-    NewRoutineSheet,
-    NewTaskSheet,
-} from './TaskFormSheets';
+import { EditRoutineSheet, NewRoutineSheet } from './RoutineFormSheets';
+import { EditTaskSheet, NewTaskSheet } from './TaskFormSheets';
 import { TaskSheet } from './TaskSheet';
 import { TasksMoreRow, TasksScreen } from './TasksScreen';
 

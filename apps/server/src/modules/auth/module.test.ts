@@ -139,3 +139,21 @@ test('a new display name reaches the other members through the feed', async () =
         },
     ]);
 });
+
+test('concurrent changes of different notification categories all survive', async () => {
+    const user = await server.signIn();
+    await user.sendRequest('PATCH', '/v1/me', {
+        muteCategories: ['note', 'note'],
+    });
+    await Promise.all(
+        [
+            { muteCategories: ['memberJoined'] },
+            { muteCategories: ['assignment'] },
+            { unmuteCategories: ['note'] },
+            { locale: 'he' },
+        ].map((patch) => user.sendRequest('PATCH', '/v1/me', patch)),
+    );
+    expect(
+        (await user.sendRequest('GET', '/v1/me')).body.mutedNotifications,
+    ).toEqual(['assignment', 'memberJoined']);
+});

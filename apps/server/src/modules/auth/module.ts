@@ -112,7 +112,13 @@ const updateUserRoute = defineUserRoute({
     path: '/v1/me',
     schema: userPatchSchema,
     async handle({ context, input, session: { userId } }): Promise<User> {
-        const { displayName, locale, weekStart, mutedNotifications } = input;
+        const {
+            displayName,
+            locale,
+            weekStart,
+            muteCategories = [],
+            unmuteCategories = [],
+        } = input;
         if (Object.keys(input).length > 0) {
             await context.db
                 .updateTable('users')
@@ -120,7 +126,10 @@ const updateUserRoute = defineUserRoute({
                     display_name: displayName,
                     locale,
                     week_start: weekStart,
-                    muted_notifications: mutedNotifications,
+                    muted_notifications: sql`ARRAY(
+                        SELECT unnest(muted_notifications || ${muteCategories}::text[])
+                        EXCEPT SELECT unnest(${unmuteCategories}::text[]) ORDER BY 1
+                    )`,
                 })
                 .where('id', '=', userId)
                 .execute();

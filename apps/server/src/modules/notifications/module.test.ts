@@ -83,7 +83,7 @@ test('a muted category is neither stored nor pushed', async () => {
     const { admin, family, caregiver, professional } =
         await server.createCircle();
     await family.sendRequest('PATCH', '/v1/me', {
-        mutedNotifications: ['note'],
+        muteCategories: ['note'],
     });
     server.pushMessages.length = 0;
     await writeNote(caregiver);
