@@ -89,7 +89,7 @@ test('a caregiver’s Given shows on a family member’s device within 5 seconds
 
     await getButton(page, 'Given').first().dblclick();
     await expect(familyPage.getByTestId('dose-row').first()).toContainText(
-        /Maria at 12:0\d.*Given/,
+        /Given.*Maria at 12:0\d/,
         { timeout: 5000 },
     );
     await expect(familyPage.getByTestId('status-card')).toContainText(
@@ -118,11 +118,42 @@ test('an offline Given that loses names the winner and stays on the dose', async
 
     await circle.admin.submitMutation(markDose, { ...slot, state: 'skipped' });
     await page.context().setOffline(false);
-    await expect(page.getByText('Already marked by Dana Levi')).toBeVisible();
+    const banner = page.getByText(
+        'Already marked by Dana Levi. Your “Given” is saved too.',
+    );
+    await expect(banner).toBeVisible();
+    await expect(getButton(page, 'Undo')).toHaveCount(0);
+    await page.reload();
+    await expect(banner).toBeVisible();
+    await expect(page.getByText('not saved')).toHaveCount(0);
     await expect(page.getByTestId('dose-row')).toContainText(
         /Skipped · Dana.*Given · Maria/,
     );
     await expect(getButton(page, 'Given')).toHaveCount(0);
+
+    await getButton(page, 'Review').click();
+    await getButton(page, 'Got it').click();
+    await expect(page.getByText('Everything is saved')).toBeVisible();
+    await expect(banner).toHaveCount(0);
+});
+
+test('Today keeps its scroll position during the day and returns to the top on a new day', async ({
+    openApp,
+    circle,
+}) => {
+    await createMedication(circle.admin, {
+        times: ['07:00', '08:00', '09:00', '10:00', '11:00', '12:00', '16:00'],
+    });
+    const page = await openApp(circle.caregiver, '/today', { height: 500 });
+    const statusCard = page.getByTestId('status-card');
+    await page.getByTestId('dose-row').last().scrollIntoViewIfNeeded();
+    await page.clock.fastForward('01:05:00');
+    await expect(page.getByText('Missed', { exact: true })).toHaveCount(6);
+    await expect(statusCard).not.toBeInViewport();
+
+    await page.clock.fastForward('12:00:00');
+    await expect(page.getByText('Friday, 8 January')).toBeVisible();
+    await expect(statusCard).toBeInViewport({ ratio: 1 });
 });
 
 test('Today rolls over offline and keeps last night’s unresolved dose', async ({
@@ -254,7 +285,7 @@ test('an edit says what applies today; pausing and stopping apply at once', asyn
     );
 });
 
-test('a second entry of a medication is flagged and can be deleted', async ({
+test('a second entry of a medication is flagged and deleted, and a form dismisses the Undo toast', async ({
     openApp,
     circle,
 }) => {
@@ -269,6 +300,12 @@ test('a second entry of a medication is flagged and can be deleted', async ({
     await getButton(page, 'Delete medication').click();
     await expect(page).toHaveURL('/medications');
     await expect(page.getByTestId('medication-row')).toHaveCount(1);
+
+    await expect(getButton(page.getByTestId('toast'), 'Undo')).toBeVisible();
+    await getButton(page, 'Add medication').click();
+    await expect(page.getByLabel('Medication name')).toBeVisible();
+    // The timeout is shorter than the toast's own duration.
+    await expect(page.getByTestId('toast')).toHaveCount(0, { timeout: 1000 });
 });
 
 test('Give now shows who gave the last dose and the count in 24 hours', async ({

@@ -1,23 +1,21 @@
 import { markDose } from '@marva/domain/medications/dose-mutations';
-import { addMedication } from '@marva/domain/medications/mutations';
 import { addNote } from '@marva/domain/notes/mutations';
 import { addTask } from '@marva/domain/tasks/mutations';
+import { createMedication } from '@marva/server/testing/medications';
 import { requireSuccess } from '@marva/server/testing/test-server';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
 import { advanceClock, openRecordingApp } from '../support/notifications';
 
-async function addRamipril(member, times) {
-    const id = randomUUID();
-    requireSuccess(
-        await member.submitMutation(addMedication, {
-            id,
-            name: 'Ramipril',
-            doseText: '5 mg',
-            times,
+async function joinOtherCircle(server, member) {
+    const other = await server.createCircle({ patientName: 'Moshe Katz' });
+    const invite = requireSuccess(
+        await other.admin.sendCircleRequest('POST', '/invites', {
+            role: 'caregiver',
         }),
     );
-    return id;
+    await member.sendRequest('POST', '/v1/circles/join', invite);
+    return other;
 }
 
 test('a notification is shown once, on start or over the socket, and opening the inbox clears the badge', async ({
@@ -66,13 +64,7 @@ test('a tap on a notification asks about an unsaved form, switches to its circle
     circle,
     server,
 }) => {
-    const other = await server.createCircle({ patientName: 'Moshe Katz' });
-    const invite = requireSuccess(
-        await other.admin.sendCircleRequest('POST', '/invites', {
-            role: 'caregiver',
-        }),
-    );
-    await circle.caregiver.sendRequest('POST', '/v1/circles/join', invite);
+    const other = await joinOtherCircle(server, circle.caregiver);
     const { page, listTitles } = await openRecordingApp(
         openApp,
         circle.caregiver,
@@ -107,15 +99,57 @@ test('a tap on a notification asks about an unsaved form, switches to its circle
         .toBe(0);
 });
 
+test('the inbox is readable after a restart without a connection, except for a circle that was left, and is deleted at sign-out', async ({
+    openApp,
+    circle,
+    server,
+}) => {
+    const { caregiver } = circle;
+    const other = await joinOtherCircle(server, caregiver);
+    for (const { admin } of [circle, other])
+        await admin.submitMutation(addNote, {
+            id: randomUUID(),
+            text: 'Soup is in the fridge',
+        });
+    const page = await openApp(caregiver, '/notifications');
+    const rows = page.getByTestId('inbox-row');
+    const readStoredInbox = () =>
+        page.evaluate(
+            (key) => localStorage.getItem(key),
+            `marva/copies/v1/${caregiver.id}/notifications`,
+        );
+    await expect(rows).toHaveCount(2);
+
+    await page.route('**/v1/**', (route) => route.abort());
+    await page.reload();
+    await expect(rows).toContainText(['Moshe Katz', 'Rivka Levi']);
+    await expect(page.getByText('Couldn’t load')).toHaveCount(0);
+
+    await page.route('**/v1/notifications*', (route) => route.abort());
+    await page.unroute('**/v1/**');
+    requireSuccess(
+        await other.admin.sendCircleRequest(
+            'DELETE',
+            `/members/${caregiver.id}`,
+        ),
+    );
+    await page.reload();
+    await expect(rows).toHaveCount(1);
+    await expect.poll(readStoredInbox).not.toContain(other.id);
+    expect(await readStoredInbox()).toContain(circle.id);
+
+    await caregiver.sendRequest('DELETE', '/v1/auth/sessions/current');
+    await page.reload();
+    await expect.poll(readStoredInbox).toBeNull();
+});
+
 test('a dose is announced at its time and 30 minutes later, unless it is marked or the user has signed out', async ({
     openApp,
     circle,
 }) => {
-    const medicationId = await addRamipril(circle.admin, [
-        '12:10',
-        '13:00',
-        '14:00',
-    ]);
+    const { medicationId } = await createMedication(circle.admin, {
+        times: ['12:10', '13:00', '14:00'],
+    });
     const { page, listTitles } = await openRecordingApp(
         openApp,
         circle.caregiver,
@@ -153,7 +187,7 @@ test('a family member turns dose reminders on, sends a test and mutes a category
     openApp,
     circle,
 }) => {
-    await addRamipril(circle.admin, ['12:10']);
+    await createMedication(circle.admin, { times: ['12:10'] });
     const { page, listTitles } = await openRecordingApp(
         openApp,
         circle.family,
@@ -196,7 +230,7 @@ test('without permission, Today says that reminders are off and still lists the 
     openApp,
     circle,
 }) => {
-    await addRamipril(circle.admin, ['12:10']);
+    await createMedication(circle.admin, { times: ['12:10'] });
     const page = await openApp(circle.caregiver, '/today', {
         permissions: undefined,
     });

@@ -106,8 +106,10 @@ test('of three queued writes, a 422 is listed under "Not saved", a 409 names the
     });
     await page.context().setOffline(false);
     await expect.poll(() => statuses).toEqual([422, 409, 200]);
-    await expect(page.getByText('Already marked by Dana Levi')).toBeVisible();
-    await page.getByRole('button', { name: 'Review' }).click();
+    await expect(page.getByRole('main')).toContainText(
+        /1 change was not saved.*Already marked by Dana Levi/,
+    );
+    await page.getByRole('button', { name: 'Review' }).first().click();
     await expect(page.getByRole('main')).toContainText(
         /Not saved.*71 bpm.*This time is in the future/,
     );

@@ -1,8 +1,35 @@
 import { createMedication } from '@marva/server/testing/medications';
 
+const MEDICATIONS = [
+    ['Aspirin', '100 mg'],
+    ['Bisoprolol', '2.5 mg'],
+    ['Metformin', '500 mg, with food'],
+    ['Furosemide', '20 mg', '13:00'],
+    ['Potassium', '600 mg', '13:00'],
+];
+
+/** Taps the action of three doses at `time`; two more are due at 13:00. */
+const buildGroupCase = (time) => ({
+    path: '/today',
+    role: 'caregiver',
+    isEmpty: true,
+    async setUp({ circle }) {
+        for (const [name, doseText, ownTime = time] of MEDICATIONS)
+            await createMedication(circle.admin, {
+                name,
+                doseText,
+                times: [ownTime],
+            });
+    },
+    interact: ({ page }) =>
+        page.getByTestId('dose-group').getByRole('button').first().click(),
+});
+
 export const screens = [
     { name: 'admin', path: '/today' },
     { name: 'empty', path: '/today', isEmpty: true },
+    { name: 'group-given', ...buildGroupCase('12:00') },
+    { name: 'group-missed', ...buildGroupCase('08:00') },
     { name: 'status-note', path: '/today/status' },
     { name: 'yesterday', path: '/today?date=2027-01-06', role: 'professional' },
     {

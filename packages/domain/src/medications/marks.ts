@@ -6,6 +6,7 @@ import { assertNotFuture } from '../validation/time-rules';
 import type { DoseEvent, DoseMark, DoseState } from './records';
 
 export const UNDO_WINDOW_HOURS = 12;
+const QUICK_UNDO_MINUTES = 10;
 /** Exceeds the longest local day, so any of today's doses can be marked. */
 const MAX_EARLY_MINUTES = 26 * 60;
 
@@ -53,6 +54,20 @@ export function canUndoMark(
         isWithinUndoWindow(mark, now) &&
         isOwnerOrPermitted(member, mark.actedBy, 'care.undoAny')
     );
+}
+
+/** Returns the mark that `userId` may undo without a confirmation: their own recent one, unless another member marked `dose` too. */
+export function findQuickUndoMark(
+    dose: DoseEvent,
+    userId: string,
+    now: Instant,
+): DoseMark | undefined {
+    const [mark, otherMark] = listActiveMarks(dose);
+    return !otherMark &&
+        mark?.actedBy === userId &&
+        now < addMinutes(mark.recordedAt, QUICK_UNDO_MINUTES)
+        ? mark
+        : undefined;
 }
 
 /** Refuses a time of giving that is after `deviceNow`, or more than 26 hours before `scheduledAt`. */

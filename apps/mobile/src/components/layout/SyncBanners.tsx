@@ -1,17 +1,35 @@
 import type { ReactNode } from 'react';
-import { useSyncStatus } from '../../features/sync/queries';
+import { useQueuedMutations, useSyncStatus } from '../../features/sync/queries';
+import {
+    isRefusedMutation,
+    isRetainedMark,
+} from '../../features/sync/queue-status';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { Banner } from '../ui/Banner';
 
-/** Says that the device is offline, and that the server refused writes. */
+/** Says that the device is offline, that the server refused writes, and that another member marked a dose first. */
 export function SyncBanners({
     hasOfflineBanner,
 }: {
     hasOfflineBanner: boolean;
 }): ReactNode {
     const { t, formatTimestamp } = useFormatter();
-    const { isOffline, outdatedSince, refusedCount } = useSyncStatus();
+    const { isOffline, outdatedSince } = useSyncStatus();
+    const queue = useQueuedMutations();
+    const refusedCount = queue.filter(isRefusedMutation).length;
+    const winnerNames = new Set(
+        queue
+            .filter(isRetainedMark)
+            .map(
+                ({ error }) =>
+                    error?.details.actorName || t('common.formerMember'),
+            ),
+    );
+    const reviewAction = {
+        label: t('sync.review'),
+        onPress: () => openScreen('SyncStatus'),
+    };
     return (
         <>
             {hasOfflineBanner && isOffline && (
@@ -31,10 +49,17 @@ export function SyncBanners({
                 <Banner
                     tone='danger'
                     text={t('sync.refusedCount', { count: refusedCount })}
-                    action={{
-                        label: t('sync.review'),
-                        onPress: () => openScreen('SyncStatus'),
-                    }}
+                    action={reviewAction}
+                />
+            )}
+            {winnerNames.size > 0 && (
+                <Banner
+                    tone='warning'
+                    icon='warning-outline'
+                    text={t('sync.alreadyMarked', {
+                        names: [...winnerNames].join(t('common.listSeparator')),
+                    })}
+                    action={reviewAction}
                 />
             )}
         </>

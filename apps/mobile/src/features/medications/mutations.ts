@@ -8,7 +8,6 @@ import {
     correctDoseTime,
     undoDoseMark,
 } from '@marva/domain/medications/mark-mutations';
-import { listActiveMarks } from '@marva/domain/medications/marks';
 import {
     addMedication,
     editMedication,
@@ -21,19 +20,13 @@ import type {
 } from '@marva/domain/medications/records';
 import { findOpenInterruption } from '@marva/domain/medications/schedule';
 import type { InputOf } from '@marva/domain/sync/mutation';
-import { getLiveRecord } from '@marva/domain/sync/record-tables';
 import { getNow } from '../../lib/clock';
 import { playLightHaptic } from '../../lib/haptics';
-import { requireSession } from '../../stores/session-store';
-import { selectView } from '../../sync/optimistic-view';
 import { deleteWithUndo, submitMutation } from '../sync/mutations';
 import type { Dose, Medication } from './queries';
 
 export type MedicationInput = InputOf<typeof addMedication>;
-export type MarkDetails = Pick<
-    InputOf<typeof markDose>,
-    'state' | 'actedAt' | 'note'
->;
+type MarkDetails = Pick<InputOf<typeof markDose>, 'state' | 'actedAt' | 'note'>;
 
 /** Adds a medication, or edits the fields of `original` that `input` changes. */
 export function saveMedication(
@@ -87,11 +80,10 @@ export function getMarkReference(
     return { medicationId, date, markId: mark.id, retractedAt: getNow() };
 }
 
-/** Resolves to the user's own mark of `dose`. */
 export async function saveDoseMark(
     dose: Dose,
     details: MarkDetails,
-): Promise<DoseMark | undefined> {
+): Promise<void> {
     await submitMutation(markDose, {
         ...details,
         ...getDoseSlot(dose),
@@ -99,17 +91,6 @@ export async function saveDoseMark(
         recordedAt: getNow(),
     });
     playLightHaptic();
-    const { engine, activeCircleId } = requireSession();
-    const state = engine.store.getState();
-    const marked = getLiveRecord(
-        selectView(state, activeCircleId ?? ''),
-        'doseEvent',
-        dose.id,
-    );
-    return (
-        marked &&
-        listActiveMarks(marked).find(({ actedBy }) => actedBy === state.userId)
-    );
 }
 
 export async function saveAsNeededDose(

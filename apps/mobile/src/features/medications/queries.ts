@@ -4,6 +4,7 @@ import {
     findLastGivenDose,
     type GivenDose,
 } from '@marva/domain/medications/daily-doses';
+import type { DoseContext } from '@marva/domain/medications/dose-warnings';
 import { listDoses } from '@marva/domain/medications/doses';
 import { addDays, type LocalDate } from '@marva/domain/time/local-date';
 import { isSupportedDate } from '@marva/domain/validation/fields';
@@ -48,6 +49,14 @@ export function useMedications(): Medication[] {
     );
 }
 
+export function useDoseContext(): DoseContext {
+    return {
+        medications: useRecords('medication'),
+        doseEvents: useRecords('doseEvent'),
+        now: useNow(),
+    };
+}
+
 /** The doses of the inclusive date range, in time order. */
 export function useDoses(
     from: LocalDate,
@@ -55,9 +64,7 @@ export function useDoses(
     medicationId?: string,
 ): Dose[] {
     const { timezone } = useFormatter();
-    const now = useNow();
-    const medications = useRecords('medication');
-    const doseEvents = useRecords('doseEvent');
+    const { medications, doseEvents, now } = useDoseContext();
     return useMemo(
         () =>
             listDoses(

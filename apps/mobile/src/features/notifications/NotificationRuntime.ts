@@ -11,11 +11,12 @@ import {
 } from '../../lib/notifications/background-task';
 import { notificationCenter } from '../../lib/notifications/notification-center';
 import { showErrorToast } from '../../stores/feedback-store';
+import { useLocaleStore } from '../../stores/locale-store';
 import { useSession } from '../auth/queries';
 import { addSessionEndListener } from '../auth/session';
 import { syncInBackground } from './background-sync';
 import { runDeviceTask } from './device-tasks';
-import { refreshInbox, showNewAlerts, useInbox } from './inbox';
+import { refreshInbox, showNewAlerts, useStoredInboxItems } from './inbox';
 import {
     clearPendingTarget,
     openTarget,
@@ -53,7 +54,7 @@ export function NotificationRuntime(): null {
     const { t } = useTranslation();
     const { user, socket, engine } = useSession();
     const isGranted = useNotificationPermission() === 'granted';
-    const latestItems = useInbox().data?.pages[0]?.items;
+    const latestItems = useStoredInboxItems();
     useQuery({
         queryKey: ['device-registration'],
         queryFn: registerDevice,
@@ -82,6 +83,7 @@ export function NotificationRuntime(): null {
         );
     }, []);
     useEffect(() => notificationCenter.subscribeToTaps(openTarget), []);
+    useEffect(() => useLocaleStore.subscribe(refreshInbox), []);
     useEffect(() => {
         socket.on('notification.new', refreshInbox);
         return () => void socket.off('notification.new', refreshInbox);

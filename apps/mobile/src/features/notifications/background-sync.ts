@@ -1,4 +1,4 @@
-import { restoreLocale, useLocaleStore } from '../../stores/locale-store';
+import { restoreLocale } from '../../stores/locale-store';
 import { useSessionStore } from '../../stores/session-store';
 import { restoreSession } from '../auth/session';
 import { fetchInboxPage, showNewAlerts } from './inbox';
@@ -26,9 +26,7 @@ export async function syncInBackground(): Promise<void> {
     const userId = session.user.id;
     // Each half runs to its end although the other fails, since the system suspends the app on return.
     const results = await Promise.allSettled([
-        fetchInboxPage(useLocaleStore.getState().locale).then(({ items }) =>
-            showNewAlerts(userId, items),
-        ),
+        fetchInboxPage().then(({ items }) => showNewAlerts(userId, items)),
         session.engine.resumeSync().then(() => replanReminders(userId)),
     ]);
     for (const result of results)

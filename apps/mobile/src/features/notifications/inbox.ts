@@ -1,4 +1,4 @@
-import type { Locale } from '@marva/domain/locales';
+import type { CircleSummary } from '@marva/domain/circles/records';
 import {
     selectAlerts,
     type InboxItem,
@@ -12,10 +12,13 @@ import {
     type InfiniteData,
     type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { queryClient, sendRequest } from '../../api/client';
 import { getNow } from '../../lib/clock';
 import { notificationCenter } from '../../lib/notifications/notification-center';
 import { useLocaleStore } from '../../stores/locale-store';
+import { useSession } from '../auth/queries';
+import { useQueryPersistence } from '../sync/use-stored-query';
 import { runUserTask } from './device-tasks';
 
 const INBOX_QUERY_KEY = ['notifications'];
@@ -23,25 +26,66 @@ const INBOX_QUERY_KEY = ['notifications'];
 const POLL_INTERVAL_MS = 2 * MINUTE_MS;
 const MAX_SHOWN_ID_COUNT = 200;
 
+type InboxData = InfiniteData<InboxPage>;
+
 export function fetchInboxPage(
-    locale: Locale,
     cursor: string | null = null,
 ): Promise<InboxPage> {
     return sendRequest({
         path: '/v1/notifications',
-        params: { locale, cursor },
+        params: { locale: useLocaleStore.getState().locale, cursor },
     });
 }
 
-export function useInbox(): UseInfiniteQueryResult<InfiniteData<InboxPage>> {
-    const locale = useLocaleStore((state) => state.locale);
+/** Removes the items of circles that the user has left since `page` was fetched. */
+function filterPage(page: InboxPage, circles: CircleSummary[]): InboxPage {
+    const isReadable = ({ circleId }: InboxItem): boolean =>
+        !circleId || circles.some(({ id }) => id === circleId);
+    return {
+        ...page,
+        items: page.items.filter(isReadable),
+        unreadCount:
+            page.unreadCount -
+            page.items.filter((item) => !item.readAt && !isReadable(item))
+                .length,
+    };
+}
+
+function selectFirstPage({ pages }: InboxData): InboxData {
+    return { pages: pages.slice(0, 1), pageParams: [null] };
+}
+
+export function useInbox(): UseInfiniteQueryResult<InboxData> {
+    const { circles } = useSession();
     return useInfiniteQuery({
-        queryKey: [...INBOX_QUERY_KEY, locale],
-        queryFn: ({ pageParam }) => fetchInboxPage(locale, pageParam),
+        queryKey: INBOX_QUERY_KEY,
+        queryFn: ({ pageParam }) => fetchInboxPage(pageParam),
         initialPageParam: null as string | null,
         getNextPageParam: (page) => page.nextCursor,
         refetchInterval: POLL_INTERVAL_MS,
+        select: useCallback(
+            (data: InboxData) =>
+                circles
+                    ? {
+                          ...data,
+                          pages: data.pages.map((page) =>
+                              filterPage(page, circles),
+                          ),
+                      }
+                    : data,
+            [circles],
+        ),
     });
+}
+
+/** Returns the items of the inbox's first page and keeps that page on the device. One mounted caller is enough. */
+export function useStoredInboxItems(): InboxItem[] | undefined {
+    const query = useInbox();
+    useQueryPersistence(query, {
+        queryKey: INBOX_QUERY_KEY,
+        selectStoredValue: selectFirstPage,
+    });
+    return query.data?.pages[0]?.items;
 }
 
 export async function refreshInbox(): Promise<void> {

@@ -26,8 +26,6 @@ export interface SyncStatus {
     isCurrent: boolean;
     /** The time of the last completed pull; null while `isCurrent`. */
     outdatedSince: Instant | null;
-    pendingCount: number;
-    refusedCount: number;
 }
 
 export interface HistoryStatus {
@@ -112,8 +110,7 @@ export function useRecordHistory(
 export function useSyncStatus(): SyncStatus {
     const circleId = useCircleId();
     return useSyncState(
-        useShallow(({ connection, currentCircleIds, caches, queue }) => {
-            const refusedCount = queue.filter((entry) => entry.error).length;
+        useShallow(({ connection, currentCircleIds, caches }) => {
             const isCurrent = currentCircleIds.includes(circleId);
             return {
                 isOffline: connection !== 'online',
@@ -121,8 +118,6 @@ export function useSyncStatus(): SyncStatus {
                 outdatedSince: isCurrent
                     ? null
                     : (caches[circleId]?.pulledAt ?? null),
-                pendingCount: queue.length - refusedCount,
-                refusedCount,
             };
         }),
     );

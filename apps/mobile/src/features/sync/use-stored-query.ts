@@ -21,21 +21,17 @@ export function isAccessRefusal(error: unknown): boolean {
     return error instanceof DomainError && [403, 422].includes(error.status);
 }
 
-/** A polled query whose last result is stored on the device, and shown, with `dataUpdatedAt` 0, until a fetch succeeds. */
-export function useStoredQuery<Value>({
-    queryKey,
-    fetchValue,
-    selectStoredValue,
-}: StoredQueryOptions<Value>): UseQueryResult<Value> {
+/** Stores the result of the query with `queryKey` on the device, and restores it, with `dataUpdatedAt` 0, until a fetch succeeds. */
+export function useQueryPersistence<Value>(
+    { data, error }: { data: Value | undefined; error: Error | null },
+    {
+        queryKey,
+        selectStoredValue,
+    }: Omit<StoredQueryOptions<Value>, 'fetchValue'>,
+): void {
     const userId = useSession().user.id;
     const name = queryKey.join('/');
-    const query = useQuery({
-        queryKey,
-        queryFn: fetchValue,
-        refetchInterval: useIsFocused() && POLL_INTERVAL_MS,
-    });
-    const { data } = query;
-    const isRefused = isAccessRefusal(query.error);
+    const isRefused = isAccessRefusal(error);
 
     useEffect(() => {
         if (isRefused) return writeStoredCopy(userId, name, null);
@@ -59,5 +55,17 @@ export function useStoredQuery<Value>({
             isCancelled = true;
         };
     }, [userId, name, data, isRefused, selectStoredValue]);
+}
+
+/** A query that is polled while its screen is focused, and is readable offline. */
+export function useStoredQuery<Value>(
+    options: StoredQueryOptions<Value>,
+): UseQueryResult<Value> {
+    const query = useQuery({
+        queryKey: options.queryKey,
+        queryFn: options.fetchValue,
+        refetchInterval: useIsFocused() && POLL_INTERVAL_MS,
+    });
+    useQueryPersistence(query, options);
     return query;
 }

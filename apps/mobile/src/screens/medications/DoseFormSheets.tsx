@@ -22,6 +22,7 @@ import { useCircle } from '../../features/circles/queries';
 import {
     getDoseSlot,
     getMarkReference,
+    saveDoseMark,
     saveDoseMove,
     saveDoseTime,
 } from '../../features/medications/mutations';
@@ -34,7 +35,6 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { getNow } from '../../lib/clock';
 import type { ScreenProps } from '../../navigation/area';
 import { DoseRow } from './DoseRow';
-import { useMarkDose } from './use-mark-dose';
 
 /** Follows the dose, and falls back to its first state if it is cancelled while the form is open. */
 function useFormDose(params: DoseParams): Dose | undefined {
@@ -105,7 +105,7 @@ function MarkForm({
             actedAt: 'time',
             ...(!isGiven && { date: 'note', time: 'note' }),
         },
-        onSubmit: useMarkDose(dose).submitMark,
+        onSubmit: (input) => saveDoseMark(dose, input),
     });
     return (
         <DoseFormSheet

@@ -1,129 +1,45 @@
-import {
-    findRecentGivenMark,
-    isEarly,
-} from '@marva/domain/medications/daily-doses';
-import {
-    getEffectiveState,
-    listActiveMarks,
-    listGivenMarks,
-} from '@marva/domain/medications/marks';
-import type {
-    DoseMark,
-    MedicationLabel,
-} from '@marva/domain/medications/records';
-import { findOpenInterruption } from '@marva/domain/medications/schedule';
-import { toLocalDate } from '@marva/domain/time/zoned-time';
-import { Fragment, type ReactNode } from 'react';
+import { findDoseWarnings } from '@marva/domain/medications/dose-warnings';
+import { findQuickUndoMark } from '@marva/domain/medications/marks';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
 import { CARD_PADDING } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
-import { PendingPill, Pill } from '../../components/ui/Pill';
-import { Column } from '../../components/ui/Stack';
-import { useMemberNames } from '../../features/circles/queries';
-import type { Dose } from '../../features/medications/queries';
-import { useRecord, useRecords } from '../../features/sync/queries';
+import { PendingPill } from '../../components/ui/Pill';
+import { Column, Row, StackableRow } from '../../components/ui/Stack';
+import {
+    useCurrentMember,
+    useMemberNames,
+} from '../../features/circles/queries';
+import { undoMark } from '../../features/medications/mutations';
+import { useDoseContext, type Dose } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
-import { openScreen } from '../../navigation/actions';
 import { useNow } from '../../stores/clock-store';
-import type { Tone } from '../../styles/theme';
-import { DOSE_STATE_STYLES } from './dose-styles';
+import { MIN_TOUCH_SIZE } from '../../styles/theme';
+import { DosePill, MarkLines, openDose, useDoseTone } from './DoseParts';
 import { MarkButtons } from './MarkButtons';
+import { StableHeight } from './StableHeight';
 
 const styles = StyleSheet.create({
     footer: { paddingHorizontal: CARD_PADDING, paddingBottom: 12 },
+    summary: { minHeight: MIN_TOUCH_SIZE, rowGap: 0, alignContent: 'center' },
+    markLines: { flexShrink: 1 },
 });
 
-function openDose({ date, id }: Dose): void {
-    openScreen('Dose', { date, id });
-}
-
-function useDoseTone(dose: Dose): Tone {
-    const now = useNow();
-    const state = getEffectiveState(dose);
-    if (listGivenMarks(dose).length > 1) return 'danger';
-    return state === 'pending' && isEarly(dose, now)
-        ? 'neutral'
-        : DOSE_STATE_STYLES[state].tone;
-}
-
-function DosePill({ dose }: { dose: Dose }): ReactNode {
+function WarningLines({ dose }: { dose: Dose }): ReactNode {
     const { t, formatTime } = useFormatter();
-    const tone = useDoseTone(dose);
-    const state = getEffectiveState(dose);
-    const givenCount = listGivenMarks(dose).length;
-    if (givenCount > 1)
-        return (
-            <Pill
-                tone={tone}
-                icon='warning-outline'
-                label={t('medications.dose.givenRepeatedly', { givenCount })}
-            />
-        );
-    return (
-        <Pill
-            tone={tone}
-            icon={DOSE_STATE_STYLES[state].icon}
-            label={
-                state === 'pending'
-                    ? formatTime(dose.scheduledAt)
-                    : t(`medications.states.${state}`)
-            }
-        />
+    const getMemberName = useMemberNames();
+    const { interruption, changedDoseText, recentMark } = findDoseWarnings(
+        dose,
+        useDoseContext(),
     );
-}
-
-/** Who marked the dose and when, one line per mark. */
-function MarkLines({ dose }: { dose: Dose }): ReactNode {
-    const { t, timezone, joinParts, formatTime, formatDateTime } =
-        useFormatter();
-    const getMemberName = useMemberNames();
-    const marks = listActiveMarks(dose);
-    const formatActor = ({ actedBy, actedAt }: DoseMark): string =>
-        toLocalDate(actedAt, timezone) ===
-        toLocalDate(dose.scheduledAt, timezone)
-            ? t('medications.dose.markedBy', {
-                  name: getMemberName(actedBy),
-                  time: formatTime(actedAt),
-              })
-            : joinParts(getMemberName(actedBy), formatDateTime(actedAt));
-    return marks.map((mark) => (
-        <Fragment key={mark.id}>
-            <AppText variant='caption'>
-                {joinParts(
-                    marks.length > 1 && t(`medications.states.${mark.state}`),
-                    formatActor(mark),
-                    mark.doseText !== dose.doseText && mark.doseText,
-                )}
-            </AppText>
-            {mark.note ? (
-                <AppText variant='caption' numberOfLines={2} isUserText>
-                    {mark.note}
-                </AppText>
-            ) : null}
-        </Fragment>
-    ));
-}
-
-/** What to know before giving an unmarked dose. */
-function DoseWarnings({ dose }: { dose: Dose }): ReactNode {
-    const { t, formatTime } = useFormatter();
-    const getMemberName = useMemberNames();
-    const now = useNow();
-    const medication = useRecord('medication', dose.medicationId);
-    const doseEvents = useRecords('doseEvent');
-    if (!medication || isEarly(dose, now)) return null;
-
-    const interruption = findOpenInterruption(medication);
-    const recentMark = findRecentGivenMark(doseEvents, medication.id, now);
     const warnings = [
         dose.state === 'missed' && t('medications.dose.missedHint'),
         interruption &&
             t(`medications.dose.interrupted.${interruption.status}`),
-        medication.doseText !== dose.doseText &&
-            t('medications.dose.changedSince', {
-                doseText: medication.doseText,
-            }),
+        changedDoseText &&
+            t('medications.dose.changedSince', { doseText: changedDoseText }),
         recentMark &&
             t('medications.lastGiven', {
                 time: formatTime(recentMark.actedAt),
@@ -142,24 +58,59 @@ function DoseWarnings({ dose }: { dose: Dose }): ReactNode {
     );
 }
 
+/** Replaces `MarkButtons`. No control takes the position of Given, so a second tap there does nothing. */
+function MarkSummary({ dose }: { dose: Dose }): ReactNode {
+    const { t } = useFormatter();
+    const mark = findQuickUndoMark(dose, useCurrentMember().id, useNow());
+    return (
+        <StackableRow role='group' aria-label={dose.name}>
+            <Row isFlexible isWrapping style={styles.summary}>
+                <View style={styles.markLines}>
+                    <MarkLines dose={dose} />
+                </View>
+                {dose.isPending && <PendingPill />}
+            </Row>
+            {mark && (
+                <Button
+                    variant='text'
+                    label={t('common.undo')}
+                    accessibilityHint={dose.name}
+                    onPress={() => undoMark(dose, mark)}
+                />
+            )}
+        </StackableRow>
+    );
+}
+
 interface DoseRowProps {
     dose: Dose;
-    hasButtons?: boolean;
+    /** Shows Given and Skipped, and after a mark its summary in their place. */
+    hasFooter?: boolean;
+    /** The row follows a `DoseGroupHeader`. */
+    isInGroup?: boolean;
     /** Names the day and does not open the dose. */
     isInSheet?: boolean;
 }
 
 export function DoseRow({
     dose,
-    hasButtons,
+    hasFooter = false,
+    isInGroup,
     isInSheet,
 }: DoseRowProps): ReactNode {
     const { t, joinParts, formatTime, formatDateTime } = useFormatter();
     const getMemberName = useMemberNames();
+    const hasSummary = hasFooter && dose.actedAt !== null;
     const hasSlotTime =
-        !isInSheet && dose.state !== 'pending' && dose.time !== null;
+        !isInSheet &&
+        !hasSummary &&
+        dose.state !== 'pending' &&
+        dose.time !== null;
     return (
-        <View testID={isInSheet ? undefined : 'dose-row'}>
+        <StableHeight
+            isLocked={hasSummary}
+            testID={isInSheet ? undefined : 'dose-row'}
+        >
             <ListRow
                 icon='pill'
                 tone={useDoseTone(dose)}
@@ -176,7 +127,7 @@ export function DoseRow({
                         {formatDateTime(dose.scheduledAt)}
                     </AppText>
                 ) : (
-                    <MarkLines dose={dose} />
+                    !hasSummary && <MarkLines dose={dose} />
                 )}
                 {dose.movedBy ? (
                     <AppText variant='caption'>
@@ -188,40 +139,22 @@ export function DoseRow({
                         )}
                     </AppText>
                 ) : null}
-                {dose.isPending && <PendingPill />}
+                {dose.isPending && !hasSummary && <PendingPill />}
             </ListRow>
-            {!dose.actedAt && <DoseWarnings dose={dose} />}
-            {hasButtons && (
-                <View style={styles.footer}>
-                    <MarkButtons dose={dose} isCompact />
+            {!dose.actedAt && <WarningLines dose={dose} />}
+            {hasFooter && (
+                <View style={styles.footer} aria-live='polite'>
+                    {hasSummary ? (
+                        <MarkSummary dose={dose} />
+                    ) : (
+                        <MarkButtons
+                            dose={dose}
+                            isCompact
+                            isSecondary={isInGroup}
+                        />
+                    )}
                 </View>
             )}
-        </View>
-    );
-}
-
-/** A dose in the history of one medication. It repeats the name and the dose text only where they differ from `currentLabel`. */
-export function DoseHistoryRow({
-    dose,
-    currentLabel,
-}: {
-    dose: Dose;
-    currentLabel: MedicationLabel;
-}): ReactNode {
-    const { joinParts, formatDateTime } = useFormatter();
-    return (
-        <ListRow
-            testID='dose-history-row'
-            title={formatDateTime(dose.scheduledAt)}
-            subtitle={joinParts(
-                dose.name !== currentLabel.name && dose.name,
-                dose.doseText !== currentLabel.doseText && dose.doseText,
-            )}
-            trailing={<DosePill dose={dose} />}
-            onPress={() => openDose(dose)}
-        >
-            <MarkLines dose={dose} />
-            {dose.isPending && <PendingPill />}
-        </ListRow>
+        </StableHeight>
     );
 }

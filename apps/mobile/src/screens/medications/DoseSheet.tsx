@@ -10,7 +10,7 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card, ListCard } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
-import { Column, Row } from '../../components/ui/Stack';
+import { Column, StackableRow } from '../../components/ui/Stack';
 import {
     useCircle,
     useCurrentMember,
@@ -24,10 +24,10 @@ import { goBack, openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
 import { useNow } from '../../stores/clock-store';
 import { confirmAction } from '../../stores/feedback-store';
+import { confirmEarlyMark } from './confirm-early-mark';
 import { DoseRow } from './DoseRow';
 import { MarkButtons } from './MarkButtons';
 import { OutdatedDosesBanner } from './OutdatedDosesBanner';
-import { useMarkDose } from './use-mark-dose';
 
 function MarkCard({ dose, mark }: { dose: Dose; mark: DoseMark }): ReactNode {
     const { t, joinParts, formatTimestamp } = useFormatter();
@@ -98,7 +98,7 @@ function MarkCard({ dose, mark }: { dose: Dose; mark: DoseMark }): ReactNode {
                 )}
             </Column>
             {canUndo && canMark && (
-                <Row style={{ alignItems: 'stretch' }}>
+                <StackableRow style={{ alignItems: 'stretch' }}>
                     {mark.state === 'given' && (
                         <Button
                             label={t('medications.dose.changeTime')}
@@ -121,30 +121,15 @@ function MarkCard({ dose, mark }: { dose: Dose; mark: DoseMark }): ReactNode {
                         isFlexible
                         onPress={confirmUndo}
                     />
-                </Row>
+                </StackableRow>
             )}
         </Card>
     );
 }
 
-function GivenEarlierRow({ dose }: { dose: Dose }): ReactNode {
-    const { t } = useFormatter();
-    const { confirmEarlyMark } = useMarkDose(dose);
-    return (
-        <ListRow
-            icon='checkmark-done'
-            tone='success'
-            title={t('medications.dose.givenEarlier')}
-            onPress={async () =>
-                (await confirmEarlyMark()) &&
-                openScreen('GiveDose', { date: dose.date, id: dose.id })
-            }
-        />
-    );
-}
-
 export function DoseSheet({ params }: ScreenProps<'Dose'>): ReactNode {
-    const { t, today, timezone } = useFormatter();
+    const formatter = useFormatter();
+    const { t, today, timezone } = formatter;
     const { patientName } = useCircle();
     const now = useNow();
     const hasPermission = usePermission('care.mark');
@@ -180,7 +165,17 @@ export function DoseSheet({ params }: ScreenProps<'Dose'>): ReactNode {
                 <MarkCard key={mark.id} dose={dose} mark={mark} />
             ))}
             <ListCard>
-                {canMark && isToday && <GivenEarlierRow dose={dose} />}
+                {canMark && isToday && (
+                    <ListRow
+                        icon='checkmark-done'
+                        tone='success'
+                        title={t('medications.dose.givenEarlier')}
+                        onPress={async () =>
+                            (await confirmEarlyMark(formatter, dose)) &&
+                            openScreen('GiveDose', params)
+                        }
+                    />
+                )}
                 {canMark && isToday && (
                     <ListRow
                         icon='time-outline'

@@ -8,58 +8,23 @@ import {
     isAvailableAsNeeded,
 } from '@marva/domain/medications/schedule';
 import { addDays, type LocalDate } from '@marva/domain/time/local-date';
-import isDeepEqual from 'fast-deep-equal';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Card, ListCard } from '../../components/ui/Card';
 import { ErrorCard, LoadingCard } from '../../components/ui/MessageCard';
 import { Section } from '../../components/ui/Section';
-import { usePermission } from '../../features/circles/queries';
 import {
     useDoseHistory,
     useDoses,
     useMedications,
-    type Dose,
 } from '../../features/medications/queries';
 import { useRecords } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { useNow } from '../../stores/clock-store';
 import { AsNeededRow } from './AsNeededRow';
-import { DoseRow } from './DoseRow';
-
-/** A dose without a record is a new object in every listing. */
-const MemoizedDoseRow = memo(DoseRow, isDeepEqual);
-
-function DoseList({
-    doses,
-    isReadOnly,
-}: {
-    doses: Dose[];
-    isReadOnly?: boolean;
-}): ReactNode {
-    const now = useNow();
-    const medications = useMedications();
-    const canMark = usePermission('care.mark') && !isReadOnly;
-    const isDue = (dose: Dose): boolean =>
-        !dose.actedAt &&
-        !isEarly(dose, now) &&
-        medications.some(
-            ({ id, active }) => active && id === dose.medicationId,
-        );
-    return (
-        <ListCard>
-            {doses.map((dose) => (
-                <MemoizedDoseRow
-                    key={dose.id}
-                    dose={dose}
-                    hasButtons={canMark && isDue(dose)}
-                />
-            ))}
-        </ListCard>
-    );
-}
+import { DoseList } from './DoseList';
 
 function DaySection({ date }: { date: LocalDate }): ReactNode {
     const { t, today } = useFormatter();
@@ -73,7 +38,7 @@ function DaySection({ date }: { date: LocalDate }): ReactNode {
             title={
                 doses.length > 0 && date <= today
                     ? t('medications.dosesProgress', {
-                          givenCount: countGivenDoses(doses),
+                          count: countGivenDoses(doses),
                           totalCount: doses.length,
                       })
                     : t('medications.doses')

@@ -1,25 +1,29 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/ui/Button';
 import { StackableRow } from '../../components/ui/Stack';
+import { saveDoseMark } from '../../features/medications/mutations';
 import type { Dose } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
-import { useMarkDose } from './use-mark-dose';
+import { confirmEarlyMark } from './confirm-early-mark';
 
 interface MarkButtonsProps {
     dose: Dose;
     /** Given opens the form with the time of giving instead of recording the current time. */
     shouldAskTime?: boolean;
     isCompact?: boolean;
+    /** Given is outlined, because the main action is elsewhere. */
+    isSecondary?: boolean;
 }
 
 export function MarkButtons({
     dose,
     shouldAskTime,
     isCompact,
+    isSecondary,
 }: MarkButtonsProps): ReactNode {
-    const { t, joinParts, formatTimestamp } = useFormatter();
-    const { confirmEarlyMark, submitMark } = useMarkDose(dose);
+    const formatter = useFormatter();
+    const { t, joinParts, formatTimestamp } = formatter;
     return (
         <StackableRow
             role='group'
@@ -31,15 +35,19 @@ export function MarkButtons({
                     key={state}
                     label={t(`medications.states.${state}`)}
                     accessibilityHint={joinParts(dose.name, dose.doseText)}
-                    {...(state === 'given'
-                        ? { icon: 'checkmark' }
-                        : { variant: 'outline' })}
+                    {...(state === 'given' && {
+                        icon: 'checkmark',
+                        tone: 'brand',
+                    })}
+                    variant={
+                        state === 'given' && !isSecondary ? 'filled' : 'outline'
+                    }
                     isCompact={isCompact}
                     isFlexible
                     onPress={async () => {
-                        if (!(await confirmEarlyMark())) return;
+                        if (!(await confirmEarlyMark(formatter, dose))) return;
                         if (state === 'given' && !shouldAskTime)
-                            await submitMark({ state });
+                            await saveDoseMark(dose, { state });
                         else
                             openScreen(
                                 state === 'given' ? 'GiveDose' : 'SkipDose',

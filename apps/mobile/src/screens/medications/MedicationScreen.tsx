@@ -36,7 +36,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { goBack, openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
 import { AdherenceCard } from './AdherenceCard';
-import { DoseHistoryRow } from './DoseRow';
+import { DoseHistoryRow } from './DoseHistoryRow';
 import { StatusButton } from './StatusButton';
 
 const HISTORY_DAYS = 14;

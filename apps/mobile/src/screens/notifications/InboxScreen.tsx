@@ -89,11 +89,13 @@ export function InboxScreen(): ReactNode {
     const { t } = useFormatter();
     const {
         data,
+        dataUpdatedAt,
         error,
         isPending,
         isFetching,
         isFetchedAfterMount,
         isFetchingNextPage,
+        isFetchNextPageError,
         hasNextPage,
         fetchNextPage,
         refetch,
@@ -102,7 +104,7 @@ export function InboxScreen(): ReactNode {
 
     // What is unread on opening is marked as read, and keeps its dot until the screen closes. Later arrivals stay unread.
     const [initialUnread, setInitialUnread] = useState<InboxItem[]>();
-    if (!initialUnread && isFetchedAfterMount && !error)
+    if (!initialUnread && isFetchedAfterMount && dataUpdatedAt > 0 && !error)
         setInitialUnread(items.filter((item) => !item.readAt));
     const until = initialUnread?.[0]?.createdAt;
     useEffect(() => {
@@ -111,7 +113,8 @@ export function InboxScreen(): ReactNode {
 
     const renderStatus = (): ReactElement | null => {
         if (isPending || isFetchingNextPage) return <LoadingCard />;
-        if (error) return <ErrorCard error={error} onRetry={() => refetch()} />;
+        if (error && (!data || isFetchNextPageError))
+            return <ErrorCard error={error} onRetry={() => refetch()} />;
         return items.length === 0 ? (
             <MessageCard
                 icon='notifications-outline'

@@ -9,7 +9,7 @@ import { Column, Row } from '../../components/ui/Stack';
 import { Touchable } from '../../components/ui/Touchable';
 import { useCircle, useMemberNames } from '../../features/circles/queries';
 import { useGivenSummary } from '../../features/medications/queries';
-import { useRecord } from '../../features/sync/queries';
+import { useRecord, useRecords } from '../../features/sync/queries';
 import { formatReadingValue } from '../../features/vitals/format';
 import { useLatestReadings } from '../../features/vitals/queries';
 import { useFormatter } from '../../i18n/use-formatter';
@@ -63,16 +63,19 @@ function LastDoseLine(): ReactNode {
     const { t, formatTimestamp } = useFormatter();
     const getMemberName = useMemberNames();
     const { last } = useGivenSummary();
-    if (!last) return null;
+    // The line precedes the first Given, which would otherwise move the dose rows.
+    if (useRecords('medication').length === 0 && !last) return null;
     return (
         <Row>
             <Icon name='pill' size={16} color='onGradient' />
             <AppText variant='caption' color='onGradient'>
-                {t('today.lastDose', {
-                    medication: last.dose.name,
-                    time: formatTimestamp(last.mark.actedAt),
-                    name: getMemberName(last.mark.actedBy),
-                })}
+                {last
+                    ? t('today.lastDose', {
+                          medication: last.dose.name,
+                          time: formatTimestamp(last.mark.actedAt),
+                          name: getMemberName(last.mark.actedBy),
+                      })
+                    : t('today.noRecentDose')}
             </AppText>
         </Row>
     );

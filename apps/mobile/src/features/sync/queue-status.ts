@@ -1,0 +1,19 @@
+import { markDose } from '@marva/domain/medications/dose-mutations';
+import type { QueuedMutation } from '../../sync/mutation-queue';
+
+/** A Given that loses a conflict is still stored on its dose. Its entry stays in the queue until the user acknowledges it. */
+export function isRetainedMark({
+    name,
+    input,
+    error,
+}: QueuedMutation): boolean {
+    return (
+        name === markDose.name &&
+        Reflect.get(input, 'state') === 'given' &&
+        error?.code === 'already_marked'
+    );
+}
+
+export function isRefusedMutation(entry: QueuedMutation): boolean {
+    return entry.error !== undefined && !isRetainedMark(entry);
+}

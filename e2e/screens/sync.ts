@@ -1,0 +1,63 @@
+import { markDose } from '@marva/domain/medications/dose-mutations';
+import { createMedication } from '@marva/server/testing/medications';
+
+/** Leaves a Given that lost to the admin's, and a status note that the server refused. */
+async function createConflicts({ page, t, circle }) {
+    const slot = await createMedication(circle.admin, { times: ['12:00'] });
+    const clickButton = (key) =>
+        page
+            .getByRole('button', { name: t(key) })
+            .last()
+            .click();
+    await page.route('**/dose-events/mark', async (route) => {
+        await circle.admin.submitMutation(markDose, {
+            ...slot,
+            state: 'given',
+        });
+        await route.continue();
+    });
+    await page.route('**/status-note', (route) =>
+        route.fulfill({
+            status: 403,
+            json: {
+                error: {
+                    code: 'no_access',
+                    message: 'refused by the test',
+                    details: {},
+                },
+            },
+        }),
+    );
+    await clickButton('today.addStatus');
+    await page
+        .getByRole('textbox')
+        .fill('Slept well and ate a full breakfast.');
+    await clickButton('common.save');
+    await clickButton('medications.states.given');
+    await page
+        .getByRole('button', { name: t('sync.review') })
+        .nth(1)
+        .waitFor();
+}
+
+const conflictCase = { path: '/today', role: 'caregiver', isEmpty: true };
+
+export const screens = [
+    { name: 'empty', path: '/sync' },
+    {
+        name: 'banners',
+        ...conflictCase,
+        async interact(context) {
+            await createConflicts(context);
+            await context.page.reload();
+        },
+    },
+    {
+        name: 'conflicts',
+        ...conflictCase,
+        async interact(context) {
+            await createConflicts(context);
+            await context.page.goto('/sync');
+        },
+    },
+];

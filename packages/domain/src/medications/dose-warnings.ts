@@ -1,0 +1,62 @@
+import type { Instant } from '../time/zoned-time';
+import { findRecentGivenMark, isEarly } from './daily-doses';
+import type { DoseEvent, DoseMark, Interruption, Medication } from './records';
+import { findOpenInterruption } from './schedule';
+
+export interface DoseContext {
+    medications: readonly Medication[];
+    doseEvents: readonly DoseEvent[];
+    now: Instant;
+}
+
+/** What to know before giving an unmarked dose, besides its state. */
+interface DoseWarnings {
+    interruption?: Interruption;
+    /** The medication's current dose text, if it differs from that of the dose. */
+    changedDoseText?: string;
+    recentMark?: DoseMark;
+}
+
+export function findDoseWarnings(
+    dose: DoseEvent,
+    { medications, doseEvents, now }: DoseContext,
+): DoseWarnings {
+    const medication = medications.find(({ id }) => id === dose.medicationId);
+    if (!medication || isEarly(dose, now)) return {};
+    return {
+        interruption: findOpenInterruption(medication),
+        changedDoseText:
+            medication.doseText === dose.doseText
+                ? undefined
+                : medication.doseText,
+        recentMark: findRecentGivenMark(doseEvents, medication.id, now),
+    };
+}
+
+/** True for an unmarked dose of an active medication, from two hours before its time. */
+export function isDue(
+    dose: DoseEvent,
+    { medications, now }: DoseContext,
+): boolean {
+    return (
+        !dose.actedAt &&
+        !isEarly(dose, now) &&
+        medications.some(({ id, active }) => active && id === dose.medicationId)
+    );
+}
+
+/** Selects the `doses` that one action may mark: each is due, has no warning and is the only due dose of its medication. */
+export function selectBatchDoses<Dose extends DoseEvent>(
+    doses: readonly Dose[],
+    context: DoseContext,
+): Dose[] {
+    const dueDoses = doses.filter((dose) => isDue(dose, context));
+    return dueDoses.filter(
+        (dose) =>
+            !Object.values(findDoseWarnings(dose, context)).some(Boolean) &&
+            !dueDoses.some(
+                (other) =>
+                    other !== dose && other.medicationId === dose.medicationId,
+            ),
+    );
+}
