@@ -21,7 +21,7 @@ test('a medication added for 08:00 and 20:00 has two pending doses tomorrow', as
     await page.getByLabel('Medication name').fill('Ramipril');
     await page.getByRole('textbox', { name: 'Dose' }).fill('5 mg');
     await getButton(page, 'Add a time').click();
-    await expect(page.getByText('Next dose: Today, 20:00')).toBeVisible();
+    await expect(page.getByText('Next dose: today, 20:00')).toBeVisible();
     await getButton(page, 'Save medication').dblclick();
     await expect(page.getByTestId('dose-row')).toHaveText([
         /Ramipril5 mg.*20:00/,

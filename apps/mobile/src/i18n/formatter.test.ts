@@ -54,3 +54,17 @@ test('an interpolated name stays text and keeps its own direction', () => {
         'Already marked by \u2068מריה\u2069',
     );
 });
+
+test.each([
+    ['en', '2027-01-06', 'yesterday, 20:00'],
+    ['ru', '2027-01-06', 'вчера, 20:00'],
+    ['en', '2027-01-04', '4 Jan, 20:00'],
+] as const)(
+    'an inline timestamp in %s of %s is "%s"',
+    (locale, date, expected) => {
+        const formatter = new Formatter(locale, 'Asia/Jerusalem', '2027-01-07');
+        expect(formatter.formatInlineTimestamp(`${date}T18:00:00.000Z`)).toBe(
+            expected,
+        );
+    },
+);

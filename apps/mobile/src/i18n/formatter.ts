@@ -183,4 +183,12 @@ export class Formatter {
         toLocalDateTime(instant, this.timezone).date === this.today
             ? this.formatTime(instant)
             : this.formatDateTime(instant);
+
+    /** `yesterday, 07:45`: adapts a result of `formatDay` or `formatDateTime` to the middle of a sentence. */
+    lowercaseInitial = (text: string): string =>
+        text.charAt(0).toLowerCase() + text.slice(1);
+
+    /** `formatTimestamp` for the middle of a sentence. */
+    formatInlineTimestamp = (instant: Instant): string =>
+        this.lowercaseInitial(this.formatTimestamp(instant));
 }

@@ -14,7 +14,7 @@ export function SyncBanners({
 }: {
     hasOfflineBanner: boolean;
 }): ReactNode {
-    const { t, formatTimestamp } = useFormatter();
+    const { t, formatInlineTimestamp } = useFormatter();
     const { isOffline, outdatedSince } = useSyncStatus();
     const queue = useQueuedMutations();
     const refusedCount = queue.filter(isRefusedMutation).length;
@@ -39,7 +39,7 @@ export function SyncBanners({
                     text={
                         outdatedSince
                             ? t('sync.offlineSince', {
-                                  time: formatTimestamp(outdatedSince),
+                                  time: formatInlineTimestamp(outdatedSince),
                               })
                             : t('sync.offline')
                     }

@@ -18,7 +18,7 @@ export function AsNeededRow({
     medication: Medication;
     isInSheet?: boolean;
 }): ReactNode {
-    const { t, joinParts, formatTimestamp } = useFormatter();
+    const { t, joinParts, formatInlineTimestamp } = useFormatter();
     const getMemberName = useMemberNames();
     const canMark = usePermission('care.mark');
     const { id, name, doseText } = medication;
@@ -51,7 +51,7 @@ export function AsNeededRow({
             {last && (
                 <AppText variant='caption'>
                     {t('medications.lastGiven', {
-                        time: formatTimestamp(last.mark.actedAt),
+                        time: formatInlineTimestamp(last.mark.actedAt),
                         name: getMemberName(last.mark.actedBy),
                     })}
                 </AppText>

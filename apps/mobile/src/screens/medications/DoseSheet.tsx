@@ -30,13 +30,12 @@ import { MarkButtons } from './MarkButtons';
 import { OutdatedDosesBanner } from './OutdatedDosesBanner';
 
 function MarkCard({ dose, mark }: { dose: Dose; mark: DoseMark }): ReactNode {
-    const { t, joinParts, formatTimestamp } = useFormatter();
+    const { t, joinParts, formatTimestamp, lowercaseInitial } = useFormatter();
     const getMemberName = useMemberNames();
     const canUndo = canUndoMark(mark, useCurrentMember(), useNow());
     const canMark = usePermission('care.mark');
-    const [actedTime, recordedTime] = [mark.actedAt, mark.recordedAt].map(
-        formatTimestamp,
-    );
+    const actedTime = formatTimestamp(mark.actedAt);
+    const recordedTime = formatTimestamp(mark.recordedAt);
     const summary = joinParts(
         t(`medications.states.${mark.state}`),
         getMemberName(mark.actedBy),
@@ -92,7 +91,7 @@ function MarkCard({ dose, mark }: { dose: Dose; mark: DoseMark }): ReactNode {
                 {recordedTime !== actedTime && (
                     <AppText variant='caption'>
                         {t('medications.dose.recordedAt', {
-                            time: recordedTime,
+                            time: lowercaseInitial(recordedTime),
                         })}
                     </AppText>
                 )}

@@ -5,13 +5,15 @@ import { useFormatter } from '../../i18n/use-formatter';
 
 /** Warns, until a pull completes, that another member's marks may be absent. */
 export function OutdatedDosesBanner(): ReactNode {
-    const { t, formatTimestamp } = useFormatter();
+    const { t, formatInlineTimestamp } = useFormatter();
     const { isCurrent, isOffline, outdatedSince } = useSyncStatus();
     if (isCurrent && !isOffline) return null;
     const sentences = [
         t(isOffline ? 'today.offline' : 'today.updating'),
         outdatedSince &&
-            t('today.lastUpdated', { time: formatTimestamp(outdatedSince) }),
+            t('today.lastUpdated', {
+                time: formatInlineTimestamp(outdatedSince),
+            }),
         t('today.outdatedWarning'),
     ];
     return (

@@ -18,8 +18,15 @@ export function SchedulePreview({
     doseText: string;
     schedule: Schedule;
 }): ReactNode {
-    const { t, today, timezone, formatTime, formatDateTime, joinParts } =
-        useFormatter();
+    const {
+        t,
+        today,
+        timezone,
+        formatTime,
+        formatDateTime,
+        joinParts,
+        lowercaseInitial,
+    } = useFormatter();
     const now = useNow();
     const remainingTimes = useDoses(today, today, medication?.id)
         .filter(({ state }) => state === 'pending')
@@ -65,7 +72,7 @@ export function SchedulePreview({
               })
             : nextSlotTime &&
               t('medications.form.nextDose', {
-                  time: formatDateTime(nextSlotTime),
+                  time: lowercaseInitial(formatDateTime(nextSlotTime)),
               }),
     ]
         .filter(Boolean)

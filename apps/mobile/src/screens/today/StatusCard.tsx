@@ -60,7 +60,7 @@ function VitalTile({ reading }: { reading: VitalReading }): ReactNode {
 }
 
 function LastDoseLine(): ReactNode {
-    const { t, formatTimestamp } = useFormatter();
+    const { t, formatInlineTimestamp } = useFormatter();
     const getMemberName = useMemberNames();
     const { last } = useGivenSummary();
     // The line precedes the first Given, which would otherwise move the dose rows.
@@ -72,7 +72,7 @@ function LastDoseLine(): ReactNode {
                 {last
                     ? t('today.lastDose', {
                           medication: last.dose.name,
-                          time: formatTimestamp(last.mark.actedAt),
+                          time: formatInlineTimestamp(last.mark.actedAt),
                           name: getMemberName(last.mark.actedBy),
                       })
                     : t('today.noRecentDose')}
