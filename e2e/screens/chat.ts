@@ -89,7 +89,6 @@ export const screens = [
         path: getLatestThreadPath,
         setUp: ({ member }) => createChat(member, 'legal'),
         async interact({ page, t, member }) {
-            await page.context().setOffline(true);
             await page
                 .getByRole('textbox')
                 .fill('Can two of us share a power of attorney?');
@@ -98,9 +97,6 @@ export const screens = [
                 await getLatestChatId(member),
                 'close',
             );
-            await page.getByRole('button', { name: t('chat.send') }).click();
-            await page.context().setOffline(false);
-            await page.getByRole('textbox').waitFor({ state: 'hidden' });
             await page
                 .getByRole('button', { name: t('common.copy') })
                 .waitFor();

@@ -90,12 +90,14 @@ describe('routines', () => {
             const { circle, templateId: id } = createRoutine({
                 repeatDays: previousRepeatDays,
             });
-            for (const repeatDays of edits)
-                circle.applyMutation('family', editTemplate, {
+            for (const repeatDays of edits) {
+                const { error } = circle.applyMutation('family', editTemplate, {
                     id,
                     repeatDays,
                     previousRepeatDays,
                 });
+                if (error) throw error;
+            }
             return circle.getRecord('taskTemplate', id).repeatDays;
         };
         expect(mergeEdits([1, 3, 5], [0, 1, 3])).toEqual([0, 1, 3, 5]);

@@ -28,6 +28,8 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
         borderRadius: RADIUS.button,
         borderWidth: 1,
     },
+    // Cancels the buttons' padding, so their labels align with the text.
+    actions: { marginHorizontal: -12, marginBottom: -8 },
     own: {
         alignSelf: 'flex-end',
         borderTopEndRadius: TAIL_RADIUS,
@@ -113,6 +115,7 @@ function RefusedBubble({
     onDiscard(): unknown;
 }): ReactNode {
     const { t } = useFormatter();
+    const styles = useStyles();
     const { text } = content;
     const discardMessage = async (): Promise<void> => {
         const isConfirmed = await confirmAction({
@@ -130,7 +133,7 @@ function RefusedBubble({
                     {t('chat.notSentReason', { reason })}
                 </AppText>
             </Row>
-            <Row gap={0} isWrapping>
+            <Row gap={0} isWrapping style={styles.actions}>
                 {text ? (
                     <Button
                         variant='text'

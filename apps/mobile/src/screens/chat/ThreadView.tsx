@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FixedArea } from '../../components/layout/FixedArea';
 import { getContentStyle } from '../../components/layout/Screen';
 import { Banner } from '../../components/ui/Banner';
@@ -48,6 +49,7 @@ export function ThreadView({
 }: ThreadViewProps): ReactNode {
     const { t, formatDateTime } = useFormatter();
     const styles = useStyles();
+    const bottomInset = useSafeAreaInsets().bottom;
     const { error, refetch, dataUpdatedAt } = query;
     const isRefused = isAccessRefusal(error);
     const thread = isRefused ? undefined : query.data;
@@ -85,7 +87,12 @@ export function ThreadView({
             <MessageList thread={thread} unsentEntries={unsentEntries}>
                 {closedAt ? <DraftBubble sessionId={sessionId} /> : children}
             </MessageList>
-            <View style={styles.footer}>
+            <View
+                style={[
+                    styles.footer,
+                    { marginBottom: -bottomInset, paddingBottom: bottomInset },
+                ]}
+            >
                 <FixedArea style={styles.footerContent}>
                     {closedAt ? (
                         <Banner
