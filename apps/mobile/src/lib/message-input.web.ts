@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
+import { useTextWidth } from '../styles/use-layout';
 import type { MessageInputProps } from './message-input';
 
 /** A textarea does not grow by itself. With a mouse, Enter submits and Shift+Enter inserts a line break. */
@@ -8,11 +9,12 @@ export function useMessageInputProps(
     onSubmit: () => void,
 ): MessageInputProps {
     const ref = useRef<TextInput>(null);
+    const textWidth = useTextWidth();
     useLayoutEffect(() => {
         const textarea = ref.current as unknown as HTMLTextAreaElement;
         textarea.style.height = '0';
-        if (text) textarea.style.height = `${textarea.scrollHeight}px`;
-    }, [text]);
+        textarea.style.height = `${textarea.scrollHeight}px`;
+    }, [text, textWidth]);
     return {
         ref,
         multiline: true,

@@ -1,5 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+    DefaultTheme,
+    getFocusedRouteNameFromRoute,
+    NavigationContainer,
+    useNavigationState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -72,9 +77,19 @@ function PushedRoute({
     tabRoutes: NamedRoute[];
 }): ReactNode {
     const hasRail = useIsWideLayout() && !route.isSheet && tabRoutes.length > 0;
+    const tabName = useNavigationState(
+        ({ routes: [tabsRoute] }) =>
+            tabsRoute && getFocusedRouteNameFromRoute(tabsRoute),
+    );
     return (
         <View style={{ flex: 1, flexDirection: 'row' }}>
-            {hasRail && <TabBar routes={tabRoutes} onSelect={navigateTo} />}
+            {hasRail && (
+                <TabBar
+                    routes={tabRoutes}
+                    selectedName={tabName}
+                    onSelect={navigateTo}
+                />
+            )}
             <GuardedRoute definition={route} />
         </View>
     );

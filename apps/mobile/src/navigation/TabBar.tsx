@@ -69,7 +69,7 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
 
 interface TabBarProps {
     routes: NamedRoute[];
-    /** Absent beside a pushed screen. */
+    /** Absent beside a screen that was opened by its URL. */
     selectedName?: string;
     onSelect(name: string): void;
 }

@@ -10,6 +10,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_900Black } from '@expo-google-fonts/inter/900Black';
 import type { Locale } from '@marva/domain/locales';
+import { createContext } from 'react';
 import { Platform } from 'react-native';
 import { toScalableLength } from '../lib/font-scale';
 
@@ -56,8 +57,11 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-export const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE = 2;
 const MAX_SCALED_FONT_SIZE = 36;
+
+/** Limits the user's text size setting for the components below. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 /** The size of `variant` under the user's text size setting. Text that is already large grows less, as in both systems' own apps. */
 export function getTextMetrics(

@@ -1,7 +1,8 @@
+import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useFontScale } from '../lib/font-scale';
 import { WIDE_LAYOUT_MIN_WIDTH } from './theme';
-import { MAX_FONT_SCALE } from './typography';
+import { MaxFontScaleContext } from './typography';
 
 const NARROW_LAYOUT_MAX_TEXT_WIDTH = 360;
 const STACKED_LAYOUT_MAX_TEXT_WIDTH = 300;
@@ -13,7 +14,8 @@ export function useIsWideLayout(): boolean {
 /** The width of a window that would hold as much text at the default text size. */
 export function useTextWidth(): number {
     return (
-        useWindowDimensions().width / Math.min(useFontScale(), MAX_FONT_SCALE)
+        useWindowDimensions().width /
+        Math.min(useFontScale(), use(MaxFontScaleContext))
     );
 }
 

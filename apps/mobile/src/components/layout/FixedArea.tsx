@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { MaxFontScaleContext } from '../ui/AppText';
+import { MaxFontScaleContext } from '../../styles/typography';
 import { Column } from '../ui/Stack';
 
-const MAX_FONT_SCALE = 1.35;
+const MAX_FONT_SCALE = 1.3;
 
 /** A header or footer that does not scroll. Its text grows less, which leaves room for the content. */
 export function FixedArea(props: ComponentProps<typeof Column>): ReactNode {

@@ -1,5 +1,5 @@
 import { isRtlLocale, type Locale } from '@marva/domain/locales';
-import { createContext, use, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { detectDirection } from '../../i18n/bidi';
 import { getStartAlignment } from '../../lib/layout-direction';
@@ -8,7 +8,7 @@ import { resolveColor, useAppTheme, type ColorName } from '../../styles/theme';
 import {
     getFontFamily,
     getTextMetrics,
-    MAX_FONT_SCALE,
+    MaxFontScaleContext,
     TEXT_VARIANTS,
     type TextVariant,
 } from '../../styles/typography';
@@ -26,8 +26,6 @@ export interface AppTextProps extends Omit<
     /** Limits the user's text size setting; 1 ignores it. Default: `MaxFontScaleContext`. */
     maxFontScale?: number;
 }
-
-export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 interface TextAppearance {
     style: TextStyle;
