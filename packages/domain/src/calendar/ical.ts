@@ -4,11 +4,13 @@ import {
     ICalEvent,
     type ICalEventData,
 } from 'ical-generator';
+import { memoizeByKey } from '../memoize';
 import { addDays, HOUR_MS, toUtcMidnight } from '../time/local-date';
 import type { Occurrence } from './occurrences';
 
 const CALENDAR_END = 'END:VCALENDAR';
-const SHORT_ASCII_LINE_PATTERN = /^[ -~]{0,74}$/;
+/** Only the lines with typed text can exceed 75 octets. */
+const TEXT_LINE_PATTERN = /^(?:SUMMARY|LOCATION):[^\r]*/gm;
 
 /** RFC 5545 allows no control character in text, apart from a tab and an escaped line break. */
 function removeControlCharacters(text: string): string {
@@ -52,25 +54,33 @@ function toEventData({
     };
 }
 
-/** Serializes `occurrences` as iCalendar: one VEVENT each, times in UTC, and no notes. */
-export function buildICalendar(
+/** Yields an iCalendar text in chunks, one for each of `occurrenceGroups`: a VEVENT per occurrence, times in UTC, and no notes. */
+export function* generateICalendar(
     name: string | null,
-    occurrences: readonly Occurrence[],
-): string {
+    occurrenceGroups: Iterable<readonly Occurrence[]>,
+): Generator<string> {
     const calendar = new ICalCalendar({
         name,
         prodId: '//Marva//Calendar//EN',
         ttl: HOUR_MS / 1000,
     });
-    // `ICalCalendar.toString` encodes every character separately to fold lines, which takes seconds on a large feed.
-    const eventLines = occurrences
-        .map((occurrence) =>
-            new ICalEvent(toEventData(occurrence), calendar).toString(),
-        )
-        .join('')
-        .split('\r\n')
-        .map((line) =>
-            SHORT_ASCII_LINE_PATTERN.test(line) ? line : foldLines(line),
-        );
-    return `${calendar.toString().slice(0, -CALENDAR_END.length)}${eventLines.join('\r\n')}${CALENDAR_END}\r\n`;
+    // `foldLines` encodes every character separately, and `ICalCalendar.toString` applies it to every line.
+    const foldLine = memoizeByKey(foldLines);
+
+    yield calendar.toString().slice(0, -CALENDAR_END.length);
+    for (const occurrences of occurrenceGroups)
+        yield occurrences
+            .map((occurrence) =>
+                new ICalEvent(toEventData(occurrence), calendar).toString(),
+            )
+            .join('')
+            .replace(TEXT_LINE_PATTERN, foldLine);
+    yield `${CALENDAR_END}\r\n`;
+}
+
+export function buildICalendar(
+    name: string | null,
+    occurrences: readonly Occurrence[],
+): string {
+    return [...generateICalendar(name, [occurrences])].join('');
 }

@@ -1,6 +1,8 @@
 import type { DateRange } from '../sync/records';
 import {
     addDays,
+    addMonths,
+    getMonth,
     getMonthEnd,
     getMonthStart,
     getWeekday,
@@ -34,16 +36,32 @@ export function createFilterPredicate({
         (assigneeIds.length === 0 || assigneeIds.includes(assigneeId));
 }
 
-/** Returns the whole weeks that contain `month`. `weekStart` 0 is Sunday. */
+/** Returns the same day `monthCount` months later, or the last day of a shorter month. */
+export function addMonthsToDate(
+    date: LocalDate,
+    monthCount: number,
+): LocalDate {
+    const month = addMonths(getMonth(date), monthCount);
+    const sameDay = month + date.slice(7);
+    return sameDay < getMonthEnd(month) ? sameDay : getMonthEnd(month);
+}
+
+/** Returns the first day of the week that contains `date`. `weekStart` 0 is Sunday. */
+export function getWeekStartDate(
+    date: LocalDate,
+    weekStart: number,
+): LocalDate {
+    return addDays(date, -((getWeekday(date) - weekStart + 7) % 7));
+}
+
+/** Returns the whole weeks that contain `month`. */
 export function getMonthGridRange(
     month: LocalMonth,
     weekStart: number,
 ): Required<DateRange> {
-    const getWeekStartDate = (date: LocalDate): LocalDate =>
-        addDays(date, -((getWeekday(date) - weekStart + 7) % 7));
     return {
-        from: getWeekStartDate(getMonthStart(month)),
-        to: addDays(getWeekStartDate(getMonthEnd(month)), 6),
+        from: getWeekStartDate(getMonthStart(month), weekStart),
+        to: addDays(getWeekStartDate(getMonthEnd(month), weekStart), 6),
     };
 }
 

@@ -10,7 +10,8 @@ import {
 /** An ISO 8601 instant in UTC with milliseconds, so instants order as strings. */
 export type Instant = string;
 
-const MAX_CACHED_OFFSET_COUNT = 100_000;
+/** More than the IANA database has. */
+const MAX_CACHED_TIMEZONE_COUNT = 640;
 
 // The `xxx` token is the only date-fns-tz result that is independent of the host's timezone near a clock change.
 function readOffsetMs(epochMs: number, timezone: string): number {
@@ -20,13 +21,20 @@ function readOffsetMs(epochMs: number, timezone: string): number {
     return (offset.startsWith('-') ? -minuteCount : minuteCount) * MINUTE_MS;
 }
 
-const getCachedOffsetMs = memoizeByKey((key: string) => {
-    const [timezone = '', dayIndex] = key.split('|');
-    return readOffsetMs(Number(dayIndex) * DAY_MS, timezone);
-}, MAX_CACHED_OFFSET_COUNT);
+const offsetReaders = new Map<string, (dayIndex: number) => number>();
 
+/** Cached by timezone and then by number: hashing a composite string key would dominate every conversion. */
 function getMidnightOffsetMs(dayIndex: number, timezone: string): number {
-    return getCachedOffsetMs(`${timezone}|${dayIndex}`);
+    let readCachedOffsetMs = offsetReaders.get(timezone);
+    if (!readCachedOffsetMs) {
+        if (offsetReaders.size >= MAX_CACHED_TIMEZONE_COUNT)
+            offsetReaders.clear();
+        readCachedOffsetMs = memoizeByKey((index: number) =>
+            readOffsetMs(index * DAY_MS, timezone),
+        );
+        offsetReaders.set(timezone, readCachedOffsetMs);
+    }
+    return readCachedOffsetMs(dayIndex);
 }
 
 function getOffsetMs(epochMs: number, timezone: string): number {

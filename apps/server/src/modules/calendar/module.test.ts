@@ -5,12 +5,20 @@ import {
     takeEvent,
 } from '@marva/domain/calendar/mutations';
 import { expandOccurrences } from '@marva/domain/calendar/occurrences';
+import { sortBy } from '@marva/domain/collections';
 import { addDays } from '@marva/domain/time/local-date';
 import ICAL from 'ical.js';
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { connectSocket, setUpTestServer } from '../../testing/server-suite';
-import { requireSuccess, TEST_TIMEZONE } from '../../testing/test-server';
+import {
+    requireSuccess,
+    TEST_NOW,
+    TEST_TIMEZONE,
+} from '../../testing/test-server';
+import { buildFeedContent } from './feed-content';
+
+vi.mock('./feed-content', { spy: true });
 
 const server = setUpTestServer();
 const WEEKLY = { frequency: 'weekly', interval: 1 };
@@ -192,7 +200,7 @@ describe('the subscription feed', () => {
                 start: formatTime(startDate),
                 end: formatTime(endDate),
             }));
-        return { text, entries };
+        return { text, entries: sortBy(entries, ({ start }) => start) };
     }
 
     test('is read back by ical.js to the same occurrences, without notes', async () => {
@@ -212,6 +220,7 @@ describe('the subscription feed', () => {
             start: '2027-04-21T21:00:00Z',
             end: '2027-04-22T21:00:00Z',
             isAllDay: true,
+            location: 'поликлиника, '.repeat(8).trim(),
         });
         await createEvent({
             title: 'a\\b\nEND:VEVENT\nBEGIN:VEVENT',
@@ -275,6 +284,80 @@ describe('the subscription feed', () => {
             uid,
             ...period,
         });
+    });
+
+    test('is not generated again for another member or after a write to other records', async () => {
+        await createEvent({ recurrence: WEEKLY });
+        const url = await createFeedUrl(circle.family);
+        buildFeedContent.mockClear();
+        const response = await fetch(url);
+        expect(response.headers.get('Content-Type')).toBe(
+            'text/calendar; charset=utf-8',
+        );
+        requireSuccess(
+            await circle.admin.sendCircleRequest('PATCH', '', {
+                allergies: 'Penicillin',
+            }),
+        );
+
+        const { text } = await readFeed(await createFeedUrl(circle.admin));
+        expect(text).toBe(await response.text());
+        const revalidation = await fetch(url, {
+            cache: 'no-cache',
+            headers: { 'If-None-Match': response.headers.get('ETag') },
+        });
+        expect(revalidation.status).toBe(304);
+        expect(buildFeedContent).toHaveBeenCalledTimes(1);
+    });
+
+    test('follows a new event, the timezone, the date and a deletion', async () => {
+        const url = await createFeedUrl(circle.family);
+        const readStarts = async () =>
+            (await readFeed(url)).entries.map(({ start }) => start);
+        expect(await readStarts()).toEqual([]);
+
+        await createEvent({
+            start: '2028-02-08T08:00:00Z',
+            end: '2028-02-08T09:00:00Z',
+        });
+        const id = await createEvent();
+        expect(await readStarts()).toEqual(['2027-01-11T08:00:00.000Z']);
+
+        requireSuccess(
+            await circle.admin.sendCircleRequest('PATCH', '', {
+                timezone: 'Europe/London',
+            }),
+        );
+        expect(await readStarts()).toEqual(['2027-01-11T10:00:00.000Z']);
+
+        onTestFinished(() => server.clock.setNow(TEST_NOW));
+        server.clock.setNow('2027-01-08T10:00:00.000Z');
+        expect(await readStarts()).toEqual([
+            '2027-01-11T10:00:00.000Z',
+            '2028-02-08T10:00:00.000Z',
+        ]);
+
+        requireSuccess(
+            await circle.admin.sendCircleRequest('DELETE', `/events/${id}`),
+        );
+        expect(await readStarts()).toEqual(['2028-02-08T10:00:00.000Z']);
+    });
+
+    test('yields to the event loop after each long series', async () => {
+        await createEvent({ recurrence: { frequency: 'daily' } });
+        const [series] = await circle.admin.listItems('/events');
+        let iterationCount = 0;
+        let immediate = setImmediate(function countIteration() {
+            iterationCount++;
+            immediate = setImmediate(countIteration);
+        });
+        await buildFeedContent(
+            Array(10).fill(series),
+            { from: '2027-01-01', to: '2027-12-31' },
+            TEST_TIMEZONE,
+        );
+        clearImmediate(immediate);
+        expect(iterationCount).toBeGreaterThanOrEqual(10);
     });
 
     test('is opt-in, personal and revocable', async () => {

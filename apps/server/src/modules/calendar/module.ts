@@ -1,9 +1,18 @@
 import type { ServerModule } from '../../context';
 import { listEventsRoute } from './event-list';
-import { deleteFeedsOfRemovedMembers, feedRoutes } from './feed';
+import { feedRoute } from './feed';
 import { listHolidaysRoute } from './holidays';
+import {
+    deleteFeedsOfRemovedMembers,
+    subscriptionRoutes,
+} from './subscriptions';
 
 export const calendarModule: ServerModule = {
-    routes: [listEventsRoute, listHolidaysRoute, ...feedRoutes],
+    routes: [
+        listEventsRoute,
+        listHolidaysRoute,
+        ...subscriptionRoutes,
+        feedRoute,
+    ],
     onCircleWrite: deleteFeedsOfRemovedMembers,
 };
