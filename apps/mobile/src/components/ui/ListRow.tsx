@@ -53,6 +53,11 @@ const styles = StyleSheet.create({
     },
 });
 
+/** Chromium would otherwise break "Levodopa/Carbidopa/Entacapone" inside a word. */
+function allowBreaksAfterSlashes(text: string): string {
+    return text.replace(/\/(?=\p{L})/gu, '/\u200b');
+}
+
 export function ListRow({
     title,
     titleColor,
@@ -87,7 +92,7 @@ export function ListRow({
                     ))}
                 <View style={styles.lines}>
                     <AppText variant='row' color={titleColor} isUserText>
-                        {title}
+                        {allowBreaksAfterSlashes(title)}
                     </AppText>
                     {subtitle ? (
                         <AppText variant='caption'>{subtitle}</AppText>
