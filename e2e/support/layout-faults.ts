@@ -17,7 +17,7 @@ export function listLayoutFaults({ insets, labels }) {
         document.getElementById('root');
     const isShown = (element) =>
         element.checkVisibility({ opacityProperty: true }) &&
-        !element.closest('[inert], [aria-hidden=true], [data-testid=toast]');
+        !element.closest('[inert], [data-testid=toast]');
     const findScroller = (element, property) =>
         !element || /auto|scroll/.test(getComputedStyle(element)[property])
             ? element

@@ -14,6 +14,9 @@ export interface PickerInputProps {
     isInvalid?: boolean;
 }
 
+/** A date's text is longer than a time's. */
+export const PICKER_FLEX = { date: 4, time: 3 };
+
 /** The icon and localized value inside a closed picker. */
 export function PickerFace({
     mode,

@@ -13,7 +13,7 @@ import { AppDialog } from '../ui/AppDialog';
 import { Button } from '../ui/Button';
 import { Touchable } from '../ui/Touchable';
 import { useInputStyles } from './Field';
-import { PickerFace, type PickerInputProps } from './PickerFace';
+import { PICKER_FLEX, PickerFace, type PickerInputProps } from './PickerFace';
 
 /** A date on which no timezone changes its clock, so every wall time exists on the device. */
 const TIME_REFERENCE_DATE = '2021-01-13';
@@ -59,7 +59,11 @@ export function PickerInput(props: PickerInputProps): ReactNode {
                         : undefined
                 }
                 onPress={openPicker}
-                style={[styles.box, { flex: 1 }, isInvalid && styles.invalid]}
+                style={[
+                    styles.box,
+                    { flex: PICKER_FLEX[mode] },
+                    isInvalid && styles.invalid,
+                ]}
             >
                 <PickerFace {...props} />
             </Touchable>

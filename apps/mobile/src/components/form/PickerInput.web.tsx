@@ -5,7 +5,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { RADIUS, useAppTheme } from '../../styles/theme';
 import { getFontFamily, getTextMetrics } from '../../styles/typography';
 import { useInputStyles } from './Field';
-import { PickerFace, type PickerInputProps } from './PickerFace';
+import { PICKER_FLEX, PickerFace, type PickerInputProps } from './PickerFace';
 
 /** The browser's own input. It formats in the browser's language, so it stays invisible over the localized value until a key is pressed. */
 export function PickerInput(props: PickerInputProps): ReactNode {
@@ -22,7 +22,7 @@ export function PickerInput(props: PickerInputProps): ReactNode {
         <View
             style={[
                 styles.box,
-                { flex: 1 },
+                { flex: PICKER_FLEX[mode] },
                 isFocused && styles.focused,
                 isInvalid && styles.invalid,
             ]}

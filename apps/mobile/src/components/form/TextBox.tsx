@@ -1,6 +1,12 @@
 import { isRtlLocale } from '@marva/domain/locales';
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+    Platform,
+    StyleSheet,
+    TextInput,
+    View,
+    type TextInputProps,
+} from 'react-native';
 import { isolateText } from '../../i18n/bidi';
 import { useLocaleStore } from '../../stores/locale-store';
 import { useAppTheme } from '../../styles/theme';
@@ -35,7 +41,13 @@ const styles = StyleSheet.create({
         outlineStyle: 'solid',
         outlineWidth: 0,
     },
-    multiline: { minHeight: 88, textAlignVertical: 'top' },
+    multiline: {
+        minHeight: 88,
+        maxHeight: 176,
+        textAlignVertical: 'top',
+        // A phone's input grows with its text by itself.
+        ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
+    },
 });
 
 /** A text input outside a form; inside one, use `TextField`. */

@@ -32,6 +32,11 @@ interface TextAppearance {
     maxFontSizeMultiplier: number;
 }
 
+const styles = StyleSheet.create({
+    // Truncation clips at the last line's box, above the dots of a final Arabic yeh.
+    truncatable: { paddingBottom: 3, marginBottom: -3 },
+});
+
 const appearanceCache = new Map<string, TextAppearance>();
 
 function getAppearance(
@@ -101,7 +106,11 @@ export function AppText({
         <Text
             {...props}
             maxFontSizeMultiplier={appearance.maxFontSizeMultiplier}
-            style={[appearance.style, style]}
+            style={[
+                appearance.style,
+                props.numberOfLines !== undefined && styles.truncatable,
+                style,
+            ]}
         />
     );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, type ColorName } from '../../styles/theme';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
@@ -43,7 +44,10 @@ export function PeriodStepper({
                 style={{
                     flex: 1,
                     minHeight: MIN_TOUCH_SIZE,
+                    flexDirection: 'row',
+                    alignItems: 'center',
                     justifyContent: 'center',
+                    gap: 4,
                 }}
             >
                 <AppText
@@ -54,6 +58,9 @@ export function PeriodStepper({
                 >
                     {title}
                 </AppText>
+                {onTitlePress && (
+                    <Icon name='chevron-down' size={16} color={color} />
+                )}
             </Title>
             <IconButton
                 isPlain

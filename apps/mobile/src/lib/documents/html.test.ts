@@ -15,7 +15,7 @@ test('absent values render nothing, and zero renders', () => {
 });
 
 test('markup in a title, subtitle, heading or cell stays text', () => {
-    const text = '</title><img>';
+    const text = '"</style></title><img>';
     const html = renderDocument({
         locale: 'en',
         title: text,
@@ -35,4 +35,15 @@ test.each([
     expect(
         renderDocument({ locale, title: '', subtitle: '', body: renderHtml`` }),
     ).toContain(`<html lang="${locale}" dir="${direction}">`);
+});
+
+test('the foot of every page repeats the title', () => {
+    expect(
+        renderDocument({
+            locale: 'he',
+            title: 'A"א',
+            subtitle: '',
+            body: renderHtml``,
+        }),
+    ).toContain(String.raw`content: "\41 \22 \5d0 "`);
 });

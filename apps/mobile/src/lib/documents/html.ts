@@ -61,7 +61,7 @@ export const PRINT_COLORS = {
 };
 
 const PRINT_STYLES = new SafeHtml(`
-    @page { size: A4; margin: 14mm; @bottom-center { content: counter(page) "/" counter(pages); color: ${PRINT_COLORS.caption}; font: 11px system-ui, sans-serif; } }
+    @page { size: A4; margin: 14mm; color: ${PRINT_COLORS.caption}; font: 11px system-ui, sans-serif; @bottom-right { content: counter(page) "/" counter(pages); } }
     body { margin: 0; color: #111827; font: 13px/1.45 system-ui, sans-serif; overflow-wrap: break-word; -webkit-print-color-adjust: exact; }
     header { margin-bottom: 16px; padding-bottom: 10px; border-bottom: 2px solid ${PRINT_COLORS.brand}; }
     h1 { margin: 0; color: ${PRINT_COLORS.brand}; font-size: 24px; }
@@ -72,14 +72,23 @@ const PRINT_STYLES = new SafeHtml(`
     th, td { max-width: 300px; padding: 5px 8px; border-bottom: 1px solid ${PRINT_COLORS.outline}; text-align: start; vertical-align: top; }
     th { background: #f3f4f6; color: ${PRINT_COLORS.caption}; }
     bdi { white-space: pre-line; }
-dl { display: grid; grid-template-columns: max-content minmax(0, 1fr); gap: 4px 20px; margin: 0; }
-dt { color: ${PRINT_COLORS.caption}; }
-dd { margin: 0; }
-h2 + .caption { margin-bottom: 6px; break-after: avoid; }
-figure svg { display: block; width: 100%; }
-figure table { table-layout: fixed; }
-.caption { color: ${PRINT_COLORS.caption}; }
+    dl { display: grid; grid-template-columns: max-content minmax(0, 1fr); gap: 4px 20px; margin: 0; }
+    dt { color: ${PRINT_COLORS.caption}; }
+    dd { margin: 0; }
+    h2 + .caption { margin-bottom: 6px; break-after: avoid; }
+    figure svg { display: block; width: 100%; }
+    figure table { table-layout: fixed; }
+    .caption { color: ${PRINT_COLORS.caption}; }
 `);
+
+/** Every character is written as a CSS escape, so `text` can end neither the string nor the style element. */
+function renderCssString(text: string): SafeHtml {
+    const escapes = Array.from(
+        text,
+        (character) => `\\${character.codePointAt(0)?.toString(16)} `,
+    );
+    return new SafeHtml(`"${escapes.join('')}"`);
+}
 
 /** Returns a printable page in the language and direction of `locale`. */
 export function renderDocument({
@@ -95,7 +104,7 @@ export function renderDocument({
 }): string {
     return renderHtml`<!doctype html>
         <html lang="${locale}" dir="${isRtlLocale(locale) ? 'rtl' : 'ltr'}">
-            <head><meta charset="utf-8"><title>${title}</title><style>${PRINT_STYLES}</style></head>
+            <head><meta charset="utf-8"><title>${title}</title><style>${PRINT_STYLES} @page { @bottom-left { content: ${renderCssString(title)}; } }</style></head>
             <body><header><h1>${title}</h1>${renderCaption(subtitle)}</header>${body}</body>
         </html>`.source;
 }
