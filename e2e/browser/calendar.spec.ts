@@ -149,11 +149,11 @@ test('the form starts on the selected day, keeps the duration, warns of a clash 
     await page.getByRole('radio', { name: 'Weekly' }).click();
     await page.getByRole('checkbox', { name: 'Thursday' }).click();
     await page
-        .getByRole('textbox', { name: 'Every how many weeks' })
+        .getByRole('textbox', { name: 'Repeat every (weeks)' })
         .fill('100');
     await getButton(page, 'Save event').click();
     await expect(page.getByRole('alert')).toContainText('between 1 and 99');
-    await page.getByRole('textbox', { name: 'Every how many weeks' }).fill('٢');
+    await page.getByRole('textbox', { name: 'Repeat every (weeks)' }).fill('٢');
     await expect(
         page.getByText('Every 2 weeks on Tuesday and Thursday'),
     ).toBeVisible();

@@ -1,5 +1,6 @@
 import { createMedication } from '@marva/server/testing/medications';
 import { expect, test } from '../support/fixtures';
+import { logReadings } from '../support/vitals';
 
 const MAX_TAB_COUNT = 80;
 
@@ -95,7 +96,8 @@ test('the keyboard picks a day and adds an event on it', async ({
         page.getByRole('radio', { name: 'Thursday, 7 January' }),
     );
     const day = page.getByRole('radio', { name: 'Friday, 15 January' });
-    await activateControl(day, 'Space');
+    await page.keyboard.press('ArrowDown');
+    await page.keyboard.press('ArrowRight');
     await expect(day).toBeChecked();
 
     await activateControl(getButton(page, 'Add a first event'));
@@ -117,4 +119,76 @@ test('the keyboard picks a day and adds an event on it', async ({
             circle.admin.listItems('/events?from=2027-01-15&to=2027-01-15'),
         )
         .toMatchObject([{ title: 'Friday dinner', type: 'family' }]);
+});
+
+test('the month grid is one Tab stop, and its keys move the focus and the selection across months', async ({
+    openApp,
+    circle,
+}) => {
+    const page = await openApp(circle.family, '/calendar?date=2027-01-31');
+    const selectedDay = page.getByRole('radio', { checked: true });
+    await tabToControl(getButton(page, 'Next month'));
+    for (const [key, expectedName] of [
+        ['Tab', /^Sunday, 31 January/],
+        ['ArrowRight', /^Monday, 1 February/],
+        ['ArrowUp', /^Monday, 25 January/],
+        ['End', /^Saturday, 30 January/],
+        ['PageDown', /^Sunday, 28 February/],
+        ['ArrowDown', /^Sunday, 7 March/],
+        ['ArrowLeft', /^Saturday, 6 March/],
+        ['Home', /^Sunday, 28 February/],
+        ['PageUp', /^Thursday, 28 January/],
+        ['Shift+PageDown', /^Friday, 28 January 2028/],
+    ]) {
+        await page.keyboard.press(key);
+        await expect(selectedDay).toHaveAccessibleName(expectedName);
+        await expectVisibleFocus(selectedDay);
+    }
+    await page.keyboard.press('Tab');
+    await expectVisibleFocus(getButton(page, 'Add a first event'));
+});
+
+test('in Hebrew the left arrow moves to the next day, which is on the left', async ({
+    openApp,
+    circle,
+}) => {
+    const page = await openApp(circle.family, '/calendar', { locale: 'he' });
+    const selectedDay = page.getByRole('radio', { checked: true });
+    await tabToControl(selectedDay);
+    const { x } = await selectedDay.boundingBox();
+    await page.keyboard.press('ArrowLeft');
+    await expect(selectedDay).toHaveText('8');
+    await expectVisibleFocus(selectedDay);
+    expect((await selectedDay.boundingBox()).x).toBeLessThan(x);
+});
+
+test('the keyboard reaches the chart and each of its points', async ({
+    openApp,
+    circle,
+}) => {
+    await logReadings(
+        circle.caregiver,
+        Array.from({ length: 10 }, (_, index) => ({
+            value1: 120 + index,
+            value2: 80,
+            takenAt: `2026-12-2${index}T08:00:00Z`,
+        })),
+    );
+    const page = await openApp(circle.family, '/vitals');
+    await tabToControl(page.getByRole('slider'));
+    for (const [key, expectedText] of [
+        ['End', '129/80'],
+        ['ArrowLeft', '128/80'],
+        ['PageDown', '121/80'],
+        ['ArrowUp', '122/80'],
+        ['Home', '120/80'],
+        ['ArrowRight', '121/80'],
+        ['PageUp', '128/80'],
+        ['ArrowDown', '127/80'],
+    ]) {
+        await page.keyboard.press(key);
+        await expect(page.getByTestId('chart-tooltip')).toContainText(
+            expectedText,
+        );
+    }
 });

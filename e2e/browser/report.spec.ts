@@ -64,7 +64,7 @@ test('the report has the profile, medications, doses and charts in the reader’
     await expect(getCells(1)).toHaveText([
         'Ramipril',
         '<5 mg>',
-        /^4 .*7 /,
+        /^4\s.*7\s/,
         '2',
         '1',
         '1',
@@ -75,7 +75,7 @@ test('the report has the profile, medications, doses and charts in the reader’
         '6 января',
     ]);
     await expect(report.locator('figure:has(svg) h2')).toHaveText([
-        'Давление',
-        'Пульс',
+        'Давление (мм рт. ст.)',
+        'Пульс (уд/мин)',
     ]);
 });

@@ -1,3 +1,42 @@
+import { addEvent } from '@marva/domain/calendar/mutations';
+import { requireSuccess } from '@marva/server/testing/test-server';
+import { randomUUID } from 'node:crypto';
+
+const LONG_TITLE =
+    'Overnight sleep study and a consultation with the pulmonologist';
+
+async function createBusyDay({ circle }) {
+    for (const fields of [
+        {
+            title: LONG_TITLE,
+            start: '2027-01-07T19:00:00Z',
+            end: '2027-01-08T06:00:00Z',
+            location: 'Rambam Health Care Campus, west building, floor 4',
+            notes: 'Bring the referral, pyjamas and the evening medications.\nNo coffee after 14:00.',
+        },
+        {
+            title: 'ביקור אחות',
+            type: 'visit',
+            assigneeId: circle.professional.id,
+        },
+        {
+            title: 'Физиотерапия',
+            type: 'treatment',
+            recurrence: { frequency: 'daily' },
+        },
+        { title: 'غداء العائلة', type: 'family', isAllDay: true },
+    ])
+        requireSuccess(
+            await circle.admin.submitMutation(addEvent, {
+                id: randomUUID(),
+                type: 'appointment',
+                start: '2027-01-07T15:00:00Z',
+                end: '2027-01-07T16:00:00Z',
+                ...fields,
+            }),
+        );
+}
+
 function createEventPathReader(title, suffix = '') {
     return async (member) => {
         const events = await member.listItems('/events');
@@ -16,6 +55,46 @@ export const screens = [
             page.getByRole('tab', { name: t('calendar.views.agenda') }).click(),
     },
     {
+        name: 'busy-day-offline',
+        path: '/calendar',
+        role: 'caregiver',
+        isEmpty: true,
+        setUp: createBusyDay,
+        async interact({ page, t }) {
+            const takeButton = page
+                .getByRole('button', { name: t('calendar.take') })
+                .first();
+            await takeButton.waitFor();
+            await page.context().setOffline(true);
+            await takeButton.click();
+            await page.getByText(t('sync.pending')).waitFor();
+        },
+    },
+    {
+        name: 'history-offline',
+        path: '/calendar',
+        async interact({ page, t }) {
+            await page.getByTestId('event-row').first().waitFor();
+            await page.context().setOffline(true);
+            await page
+                .getByRole('radio', { checked: true })
+                .press('Shift+PageUp');
+            await page
+                .getByRole('button', { name: t('common.retry') })
+                .last()
+                .waitFor();
+        },
+    },
+    {
+        name: 'filtered-agenda',
+        path: '/calendar',
+        role: 'professional',
+        interact: ({ page, t }) =>
+            page
+                .getByRole('button', { name: t('calendar.show'), exact: true })
+                .click(),
+    },
+    {
         name: 'month-picker',
         path: '/calendar',
         interact: ({ page }) =>
@@ -25,6 +104,23 @@ export const screens = [
         name: 'event',
         path: createEventPathReader('Physiotherapy', '?date=2027-01-11'),
         role: 'family',
+    },
+    {
+        name: 'long-event',
+        path: createEventPathReader(LONG_TITLE),
+        isEmpty: true,
+        setUp: createBusyDay,
+    },
+    {
+        name: 'assign',
+        path: createEventPathReader('Eye clinic'),
+        interact: ({ page, t }) =>
+            page
+                .getByRole('button', {
+                    name: t('calendar.assign'),
+                    exact: true,
+                })
+                .click(),
     },
     {
         name: 'scope',
@@ -44,11 +140,21 @@ export const screens = [
             'Physiotherapy',
             '/edit?date=2027-01-18&scope=following',
         ),
-        interact: ({ page, t }) =>
-            page
-                .getByText(t('calendar.repeat.title'), { exact: true })
-                .evaluate((element) => element.scrollIntoView()),
     },
+    {
+        name: 'duplicate-monthly',
+        path: createEventPathReader('Wheelchair delivery', '/duplicate'),
+        async interact({ page, t }) {
+            for (const key of ['frequencies.monthly', 'ends.date'])
+                await page
+                    .getByRole('radio', {
+                        name: t(`calendar.repeat.${key}`),
+                        exact: true,
+                    })
+                    .click();
+        },
+    },
+    { name: 'no-subscription', path: '/calendar/subscription' },
     { name: 'options', path: '/calendar/options' },
     {
         name: 'subscription',

@@ -1,6 +1,11 @@
 import { addMinutes } from '@marva/domain/time/zoned-time';
 import { logReadings } from '../support/vitals';
 
+const selectYear = ({ page, t }) =>
+    page
+        .getByRole('tab', { name: t('vitals.periods.365'), exact: true })
+        .click();
+
 export const screens = [
     {
         name: 'pressure',
@@ -9,24 +14,44 @@ export const screens = [
             page.getByRole('slider').click({ position: { x: 220, y: 60 } }),
     },
     {
-        name: 'table',
-        path: '/vitals',
-        interact: ({ page }) =>
-            page
-                .getByTestId('reading-list')
-                .evaluate((list) => (list.scrollTop = 500)),
+        name: 'corrected-offline',
+        path: '/vitals?type=temp',
+        isEmpty: true,
+        setUp: ({ circle }) =>
+            logReadings(circle.caregiver, [
+                {
+                    type: 'temp',
+                    value1: 37.8,
+                    note: 'Shivering since the morning. Measured under the arm, an hour after paracetamol.',
+                },
+            ]),
+        async interact({ page, t }) {
+            await page.getByTestId('reading-row').click();
+            await page.context().setOffline(true);
+            await page.getByRole('textbox').first().fill('38.7');
+            await page.getByRole('button', { name: t('vitals.save') }).click();
+            await selectYear({ page, t });
+            await page.getByText(t('vitals.incompletePeriod')).waitFor();
+        },
+    },
+    {
+        name: 'empty-period',
+        path: '/vitals?type=weight',
+        isEmpty: true,
+        setUp: ({ member }) =>
+            logReadings(member, [
+                {
+                    type: 'weight',
+                    value1: 64.2,
+                    takenAt: '2026-11-20T06:00:00Z',
+                },
+            ]),
     },
     {
         name: 'year',
         path: '/vitals',
         role: 'professional',
-        interact: ({ page, t }) =>
-            page
-                .getByRole('tab', {
-                    name: t('vitals.periods.365'),
-                    exact: true,
-                })
-                .click(),
+        interact: selectYear,
     },
     {
         name: 'dense-glucose',
@@ -38,6 +63,7 @@ export const screens = [
                 Array.from({ length: 84 }, (_, index) => ({
                     type: 'glucose',
                     value1: 100 + (index % 3) * 25 + ((index * 37) % 29),
+                    mealContext: ['fasting', 'bedtime', 'afterMeal'][index % 3],
                     takenAt: addMinutes(server.clock.getNow(), -index * 480),
                 })),
             ),

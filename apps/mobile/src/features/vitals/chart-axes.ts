@@ -37,7 +37,13 @@ const CHARACTER_WIDTHS: Record<Locale, number> = {
     he: 6.5,
     ar: 6.5,
 };
+/** These languages have no month name that is short enough for an axis. */
+const NUMERIC_DATE_SEPARATORS: Partial<Record<Locale, string>> = {
+    he: '.',
+    ar: '/',
+};
 const LABEL_PADDING = 6;
+const MAX_TICK_COUNT = 12;
 const DAY_STEPS = [1, 2, 3, 7, 10, 14, 21, 28, 42];
 const MONTH_STEPS = [1, 2, 3, 4, 6];
 
@@ -58,10 +64,10 @@ export function getValueDomain(
     return [Math.max(top - span, 0), top];
 }
 
-/** The Levantine month names have no short form, so Arabic gets `17/12`. */
 function formatDayLabel(formatter: Formatter, date: LocalDate): string {
-    return formatter.locale === 'ar'
-        ? `${Number(date.slice(8))}/${Number(date.slice(5, 7))}`
+    const separator = NUMERIC_DATE_SEPARATORS[formatter.locale];
+    return separator
+        ? [date.slice(8), date.slice(5, 7)].map(Number).join(separator)
         : formatDayAndMonth(formatter, date);
 }
 
@@ -99,7 +105,7 @@ export function buildTimeTicks(
                 tick.labelStart + tick.labelWidth >
                 (ticks[index + 1]?.labelStart ?? Infinity),
         );
-        if (!hasOverlap) return ticks;
+        if (!hasOverlap && ticks.length <= MAX_TICK_COUNT) return ticks;
     }
     return dates.slice(-1).map(buildTick);
 }

@@ -1,7 +1,4 @@
-import {
-    calculateStatistics,
-    STATISTIC_NAMES,
-} from '@marva/domain/vitals/statistics';
+import { STATISTIC_NAMES } from '@marva/domain/vitals/statistics';
 import { isolateText } from '../../i18n/bidi';
 import type { Formatter } from '../../i18n/formatter';
 import {
@@ -17,7 +14,8 @@ import {
     type ChartGeometry,
 } from './chart-geometry';
 import { buildChartPaths, type ChartColors } from './chart-paths';
-import { formatReadingValue, formatSeriesName } from './format';
+import { listStatisticRows } from './chart-text';
+import { formatReadingValue } from './format';
 
 const CHART_WIDTH = 690;
 const CHART_HEIGHT = 170;
@@ -58,21 +56,26 @@ export function renderChartFigure(
         CHART_HEIGHT,
     );
     const caption = joinParts(
-        t(`vitals.units.${type}`),
         t('vitals.readingCount', { count: readings.length }),
         geometry.hasDailyRanges && t('vitals.chart.dailyRanges'),
     );
     const table = renderTable(
         ['', ...STATISTIC_NAMES.map((name) => t(`vitals.statistics.${name}`))],
-        calculateStatistics(readings).map((statistics, seriesIndex) => [
-            renderHtml`<span style="color: ${CHART_COLORS.series[seriesIndex]}">${seriesIndex === 0 ? '●' : '○'}</span> ${formatSeriesName(formatter, type, seriesIndex)}`,
-            ...STATISTIC_NAMES.map((name) =>
-                formatReadingValue(formatter, {
-                    type,
-                    value1: statistics[name],
-                }),
-            ),
-        ]),
+        listStatisticRows(formatter, data).map(
+            ({ label, seriesIndex, statistics }) => [
+                [
+                    seriesIndex !== undefined &&
+                        renderHtml`<span style="color: ${CHART_COLORS.series[seriesIndex]}">${seriesIndex === 0 ? '●' : '○'}</span> `,
+                    label,
+                ],
+                ...STATISTIC_NAMES.map((name) =>
+                    formatReadingValue(formatter, {
+                        type,
+                        value1: statistics[name],
+                    }),
+                ),
+            ],
+        ),
     );
-    return renderHtml`<figure><h2>${t(`vitals.types.${type}`)}</h2>${renderCaption(caption)}${renderSvg(formatter, geometry)}${table}</figure>`;
+    return renderHtml`<figure><h2>${t(`vitals.types.${type}`)} (<bdi>${t(`vitals.units.${type}`)}</bdi>)</h2>${renderCaption(caption)}${renderSvg(formatter, geometry)}${table}</figure>`;
 }

@@ -1,20 +1,51 @@
-import type { VitalType } from '@marva/domain/vitals/records';
-import { calculateStatistics } from '@marva/domain/vitals/statistics';
+import { MEAL_CONTEXTS, type VitalType } from '@marva/domain/vitals/records';
+import {
+    calculateStatistics,
+    type SeriesStatistics,
+} from '@marva/domain/vitals/statistics';
 import type { Formatter } from '../../i18n/formatter';
 import type { ChartData, ChartPoint } from './chart-geometry';
 import {
     formatFullPeriod,
+    formatMealContext,
     formatReading,
     formatReadingValue,
     formatSeriesName,
 } from './format';
 
-/** The chart in words, for screen readers. */
-export function summarizeChart(
+interface StatisticRow {
+    label: string;
+    /** Absent for a subset of a series. */
+    seriesIndex?: number;
+    statistics: SeriesStatistics;
+}
+
+/** One row for each series, then one for each meal context: fasting and after-meal glucose are not comparable. */
+export function listStatisticRows(
     formatter: Formatter,
-    { type, period, readings }: ChartData,
-): string {
+    { type, readings }: ChartData,
+): StatisticRow[] {
+    return [
+        ...calculateStatistics(readings).map((statistics, seriesIndex) => ({
+            label: formatSeriesName(formatter, type, seriesIndex),
+            seriesIndex,
+            statistics,
+        })),
+        ...MEAL_CONTEXTS.flatMap((context) =>
+            calculateStatistics(
+                readings.filter(({ mealContext }) => mealContext === context),
+            ).map((statistics) => ({
+                label: formatter.t(`vitals.mealContexts.${context}`),
+                statistics,
+            })),
+        ),
+    ];
+}
+
+/** The chart in words, for screen readers. */
+export function summarizeChart(formatter: Formatter, data: ChartData): string {
     const { t } = formatter;
+    const { type, period, readings } = data;
     const formatValue = (value1: number): string =>
         formatReading(formatter, { type, value1 });
     return [
@@ -23,10 +54,10 @@ export function summarizeChart(
             period: formatFullPeriod(formatter, period),
             readings: t('vitals.readingCount', { count: readings.length }),
         }),
-        ...calculateStatistics(readings).map(
-            ({ min, mean, max }, seriesIndex) =>
+        ...listStatisticRows(formatter, data).map(
+            ({ label, statistics: { min, mean, max } }) =>
                 t('vitals.chart.seriesSummary', {
-                    name: formatSeriesName(formatter, type, seriesIndex),
+                    name: label,
                     min: formatValue(min),
                     mean: formatValue(mean),
                     max: formatValue(max),
@@ -46,7 +77,10 @@ export function describePoint(
     const [reading] = readings;
     if (reading && readings.length === 1) {
         return {
-            title: formatReading(formatter, reading),
+            title: joinParts(
+                formatReading(formatter, reading),
+                formatMealContext(formatter, reading),
+            ),
             caption: joinParts(
                 formatter.formatDateTime(reading.takenAt),
                 getMemberName(reading.byUser),

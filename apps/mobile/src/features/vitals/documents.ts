@@ -22,7 +22,7 @@ import {
 import type { TextFile } from '../../lib/documents/text-file';
 import type { ChartData } from './chart-geometry';
 import { renderChartFigure } from './chart-html';
-import { formatFullPeriod, formatReading } from './format';
+import { formatFullPeriod, formatMealContext, formatReading } from './format';
 
 export interface VitalsSource {
     /** In the reader's language. */
@@ -55,18 +55,17 @@ export function buildFileName(
 }
 
 function describeReading(
-    { formatter: { t, timezone }, members }: VitalsSource,
+    { formatter, members }: VitalsSource,
     reading: VitalReading,
 ): Record<'date' | 'time' | 'author', string> &
     Record<'mealContext' | 'correction', string | null> {
+    const { t, timezone } = formatter;
     return {
         ...toLocalDateTime(reading.takenAt, timezone),
         author:
             members.find(({ id }) => id === reading.byUser)?.displayName ??
             t('common.formerMember'),
-        mealContext:
-            reading.mealContext &&
-            t(`vitals.mealContexts.${reading.mealContext}`),
+        mealContext: formatMealContext(formatter, reading),
         correction: reading.correctedAt && t('vitals.corrected'),
     };
 }

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@marva/domain/time/local-date';
 import { countPeriodDays, type Period } from '@marva/domain/time/period';
 import { YEAR_DAY_COUNT } from '@marva/domain/vitals/periods';
-import type { VitalType } from '@marva/domain/vitals/records';
+import type { VitalReading, VitalType } from '@marva/domain/vitals/records';
 import { VITAL_DECIMAL_COUNTS } from '@marva/domain/vitals/statistics';
 import { Formatter } from '../../i18n/formatter';
 
@@ -31,6 +31,13 @@ export function formatReading(
     });
 }
 
+export function formatMealContext(
+    { t }: Formatter,
+    { mealContext }: Pick<VitalReading, 'mealContext'>,
+): string | null {
+    return mealContext && t(`vitals.mealContexts.${mealContext}`);
+}
+
 /** `Systolic`, `Diastolic`, or the name of a type with one series. */
 export function formatSeriesName(
     { t }: Formatter,
@@ -53,6 +60,15 @@ export function formatDayAndMonth(
     );
 }
 
+/** No-break spaces keep each day and year on the line of its month. */
+function joinDates(dates: string[]): string {
+    return dates
+        .map((date) =>
+            date.replace(/(\d) /g, '$1\u00A0').replace(/ (\d)/g, '\u00A0$1'),
+        )
+        .join(' – ');
+}
+
 /** `9 Dec – 7 Jan`, `9 Nov – 8 Dec 2026` or `8 Jan 2026 – 7 Jan 2027`. */
 export function formatPeriod(
     formatter: Formatter,
@@ -64,10 +80,10 @@ export function formatPeriod(
     const hasBothYears =
         countPeriodDays(period) > YEAR_DAY_COUNT / 2 &&
         from.slice(0, 4) !== to.slice(0, 4);
-    return [
+    return joinDates([
         formatDayAndMonth(formatter, from, hasBothYears ? to : from),
         formatDayAndMonth(formatter, to, hasBothYears ? from : referenceDate),
-    ].join(' – ');
+    ]);
 }
 
 /** `9 December 2026 – 7 January 2027`. */
@@ -75,5 +91,5 @@ export function formatFullPeriod(
     { formatDate }: Formatter,
     { from, to }: Period,
 ): string {
-    return `${formatDate(from, 'full')} – ${formatDate(to, 'full')}`;
+    return joinDates([from, to].map((date) => formatDate(date, 'full')));
 }

@@ -14,8 +14,10 @@ import {
     type CalendarDay,
 } from '../../features/calendar/queries';
 import { useFormatter } from '../../i18n/use-formatter';
-import { DayHeading, EmptyDay, HistoryNotice } from './DayParts';
+import { DayHeading } from './DayHeading';
+import { EmptyDay } from './EmptyDay';
 import { EventRow } from './EventRow';
+import { HistoryNotice } from './HistoryNotice';
 
 const PAGE_DAY_COUNT = 42;
 const FIRST_PAST_DAY_COUNT = 7;

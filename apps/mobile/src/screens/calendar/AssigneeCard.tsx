@@ -1,6 +1,5 @@
 import type { Occurrence } from '@marva/domain/calendar/occurrences';
 import { useState, type ReactNode } from 'react';
-import { AppDialog } from '../../components/ui/AppDialog';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
@@ -22,6 +21,8 @@ import {
 } from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useNow } from '../../stores/clock-store';
+import { useIsStackedLayout } from '../../styles/use-layout';
+import { ChoiceDialog } from './ChoiceDialog';
 import { ConflictBanner } from './ConflictBanner';
 
 /** Who takes `occurrence`; every action here leaves the rest of its series as it is. */
@@ -37,10 +38,20 @@ export function AssigneeCard({
     const members = useMembers();
     const getMemberName = useMemberNames();
     const { id: userId } = useCurrentMember();
-    const now = useNow();
-    const canTake = usePermission('care.mark') && occurrence.end >= now;
+    const hasEnded = occurrence.end < useNow();
+    const canTake = usePermission('care.mark') && !hasEnded;
+    const isStacked = useIsStackedLayout();
     const [isDialogOpen, setIsDialogOpen] = useState(false);
     const { assigneeId } = occurrence;
+    const needsAssignee = !assigneeId && !hasEnded;
+    const assignButton = canAssign && (
+        <Button
+            isCompact
+            variant={isStacked ? 'outline' : 'text'}
+            label={t(assigneeId ? 'calendar.reassign' : 'calendar.assign')}
+            onPress={() => setIsDialogOpen(true)}
+        />
+    );
 
     return (
         <Card testID='assignee-card'>
@@ -48,7 +59,10 @@ export function AssigneeCard({
                 {assigneeId ? (
                     <Avatar name={getMemberName(assigneeId)} size={40} />
                 ) : (
-                    <IconTile icon='hand-left-outline' tone='warning' />
+                    <IconTile
+                        icon='hand-left-outline'
+                        tone={needsAssignee ? 'warning' : 'neutral'}
+                    />
                 )}
                 <Column gap={0} isFlexible>
                     <AppText variant='caption'>
@@ -56,25 +70,19 @@ export function AssigneeCard({
                     </AppText>
                     <AppText
                         variant='title'
-                        color={assigneeId ? 'text' : 'warning'}
+                        color={needsAssignee ? 'warning' : 'text'}
                         isUserText
                     >
                         {assigneeId
                             ? getMemberName(assigneeId)
-                            : t('calendar.needsSomeone')}
+                            : t(
+                                  needsAssignee
+                                      ? 'calendar.needsSomeone'
+                                      : 'common.notSet',
+                              )}
                     </AppText>
                 </Column>
-                {canAssign && (
-                    <Button
-                        variant='text'
-                        label={t(
-                            assigneeId
-                                ? 'calendar.reassign'
-                                : 'calendar.assign',
-                        )}
-                        onPress={() => setIsDialogOpen(true)}
-                    />
-                )}
+                {!isStacked && assignButton}
             </Row>
             <ConflictBanner
                 draft={{ ...occurrence, id: occurrence.event.id }}
@@ -95,8 +103,9 @@ export function AssigneeCard({
                     onPress={() => releaseOccurrence(occurrence)}
                 />
             )}
+            {isStacked && assignButton}
             {isDialogOpen && (
-                <AppDialog
+                <ChoiceDialog
                     title={t('calendar.assignee')}
                     onDismiss={() => setIsDialogOpen(false)}
                 >
@@ -120,7 +129,7 @@ export function AssigneeCard({
                             });
                         }}
                     />
-                </AppDialog>
+                </ChoiceDialog>
             )}
         </Card>
     );

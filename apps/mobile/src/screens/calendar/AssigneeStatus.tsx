@@ -3,16 +3,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
-import { PendingPill, Pill } from '../../components/ui/Pill';
+import { Pill } from '../../components/ui/Pill';
 import { takeOccurrence } from '../../features/calendar/mutations';
-import { useIsOccurrencePending } from '../../features/calendar/queries';
 import { useMemberNames, usePermission } from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useClockStore } from '../../stores/clock-store';
+import { useIsStackedLayout } from '../../styles/use-layout';
 
 const styles = StyleSheet.create({
-    status: { alignItems: 'center', minWidth: 40, gap: 1 },
-    name: { maxWidth: 84 },
+    assignee: { alignItems: 'center', minWidth: 48, maxWidth: 84, gap: 1 },
+    stackedAssignee: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        maxWidth: '100%',
+        gap: 8,
+    },
 });
 
 /** The end of an occurrence's row: who takes it, or the offer to take it. */
@@ -24,33 +29,27 @@ export function AssigneeStatus({
     const { t, joinParts } = useFormatter();
     const getMemberName = useMemberNames();
     const canTake = usePermission('care.mark');
-    const isPending = useIsOccurrencePending(occurrence);
+    const isStacked = useIsStackedLayout();
     const hasEnded = useClockStore(({ now }) => occurrence.end < now);
 
     if (occurrence.assigneeId) {
         const name = getMemberName(occurrence.assigneeId);
         return (
-            <View style={styles.status}>
-                {isPending ? (
-                    <PendingPill />
-                ) : (
-                    <View aria-hidden>
-                        <Avatar name={name} />
-                    </View>
-                )}
+            <View style={isStacked ? styles.stackedAssignee : styles.assignee}>
+                <View aria-hidden>
+                    <Avatar name={name} />
+                </View>
                 <AppText
                     variant='small'
                     color='secondary'
-                    numberOfLines={1}
+                    isCentered={!isStacked}
                     isUserText
-                    style={styles.name}
                 >
                     {name}
                 </AppText>
             </View>
         );
     }
-    if (isPending) return <PendingPill />;
     if (hasEnded) return null;
     return canTake ? (
         <Pill

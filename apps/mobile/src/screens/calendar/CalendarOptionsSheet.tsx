@@ -15,28 +15,13 @@ import { useCalendarPreferences } from '../../features/calendar/preferences';
 import {
     useCircle,
     useCurrentMember,
-    useMemberNames,
     useMembers,
     usePermission,
 } from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { goBack, openScreen } from '../../navigation/actions';
 import { listTypeChoices } from './event-types';
-
-/** Returns a function from a value of `EventFilter.assigneeIds` to its label. */
-export function useAssigneeFilterLabels(): (
-    assigneeId: string | null,
-) => string {
-    const { t } = useFormatter();
-    const { id } = useCurrentMember();
-    const getMemberName = useMemberNames();
-    return (assigneeId) => {
-        if (assigneeId === null) return t('calendar.needsSomeone');
-        return assigneeId === id
-            ? t('calendar.mine')
-            : getMemberName(assigneeId);
-    };
-}
+import { useAssigneeFilterLabels } from './use-assignee-filter-labels';
 
 function toggleValue<Value>(values: Value[], value: Value): Value[] {
     return values.includes(value)

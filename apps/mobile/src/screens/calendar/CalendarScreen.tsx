@@ -16,11 +16,10 @@ import { useCircle, usePermission } from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
-import { CONTENT_MAX_WIDTH } from '../../styles/theme';
 import { useIsWideLayout } from '../../styles/use-layout';
 import { AgendaView } from './AgendaView';
-import { useAssigneeFilterLabels } from './CalendarOptionsSheet';
 import { MonthView } from './MonthView';
+import { useAssigneeFilterLabels } from './use-assignee-filter-labels';
 
 const WIDE_MAX_WIDTH = 1320;
 
@@ -29,7 +28,7 @@ export function CalendarScreen({ params }: ScreenProps<'Calendar'>): ReactNode {
     const { patientName } = useCircle();
     const canAdd = usePermission('events.edit');
     const hasEvents = useHasEvents();
-    const maxWidth = useIsWideLayout() ? WIDE_MAX_WIDTH : CONTENT_MAX_WIDTH;
+    const isWide = useIsWideLayout();
     const getAssigneeLabel = useAssigneeFilterLabels();
     const [{ view, filter }, updatePreferences] = useCalendarPreferences();
     // A selection lasts until the route receives new parameters. Without a date it follows today.
@@ -49,7 +48,7 @@ export function CalendarScreen({ params }: ScreenProps<'Calendar'>): ReactNode {
         <Screen
             title={t('calendar.title')}
             subtitle={patientName}
-            maxWidth={maxWidth}
+            maxWidth={isWide && view === 'month' ? WIDE_MAX_WIDTH : undefined}
             hasOwnScroll={view === 'agenda'}
             addAction={
                 canAdd &&

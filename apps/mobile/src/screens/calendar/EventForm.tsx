@@ -1,4 +1,3 @@
-import { ALL_DAY_REMINDER_TIME } from '@marva/domain/calendar/reminders';
 import {
     newEventSchema,
     type EventInput,
@@ -7,18 +6,11 @@ import {
     createFilterPredicate,
     EMPTY_FILTER,
 } from '@marva/domain/calendar/views';
-import { sortBy } from '@marva/domain/collections';
 import type { LocalDate } from '@marva/domain/time/local-date';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import {
-    ChoiceField,
-    MemberField,
-    SwitchField,
-} from '../../components/form/ChoiceFields';
-import { FieldPair } from '../../components/form/Field';
+import { ChoiceField, MemberField } from '../../components/form/ChoiceFields';
 import { FormSheet } from '../../components/form/FormSheet';
-import { DateTimeField, PickerField } from '../../components/form/PickerFields';
 import { TextField } from '../../components/form/TextField';
 import {
     useEntryForm,
@@ -32,8 +24,6 @@ import {
     type EventDraft,
     type EventFormValues,
 } from '../../features/calendar/form-values';
-import { formatHolidays, formatReminder } from '../../features/calendar/format';
-import { useHolidays } from '../../features/calendar/holidays';
 import type { SeriesScope } from '../../features/calendar/mutations';
 import { useCalendarPreferences } from '../../features/calendar/preferences';
 import { useCircle } from '../../features/circles/queries';
@@ -42,6 +32,8 @@ import { openScreen } from '../../navigation/actions';
 import { showToast } from '../../stores/feedback-store';
 import { ConflictBanner } from './ConflictBanner';
 import { listTypeChoices } from './event-types';
+import { PeriodFields } from './PeriodFields';
+import { ReminderField } from './ReminderField';
 import { RepeatFields } from './RepeatFields';
 
 interface EventFormProps {
@@ -54,13 +46,6 @@ interface EventFormProps {
     returnDate?: LocalDate;
     onSubmit(input: EventInput, initialInput: EventInput): Promise<void>;
 }
-
-interface FieldsProps {
-    control: Control<EventFormValues>;
-}
-
-const TIMED_REMINDER_MINUTES = [null, 15, 30, 60, 120, 1440];
-const ALL_DAY_REMINDER_MINUTES = [null, 0, 1440, 2880];
 
 /** Applies `shiftDependentValues` whenever the start changes. */
 function useStartSubscription({
@@ -94,65 +79,13 @@ function useStartSubscription({
     }, [subscribe, getValues, setValue, clearErrors]);
 }
 
-function PeriodFields({ control }: FieldsProps): ReactNode {
-    const formatter = useFormatter();
-    const { t } = formatter;
-    const [isAllDay, startDate] = useWatch({
-        control,
-        name: ['isAllDay', 'startDate'],
-    });
-    const holidays = useHolidays().get(startDate);
-    const startField = {
-        control,
-        label: t('calendar.start'),
-        hint: holidays && formatHolidays(formatter, holidays),
-    };
-    return (
-        <>
-            <SwitchField
-                control={control}
-                name='isAllDay'
-                label={t('calendar.allDay')}
-            />
-            {isAllDay ? (
-                <FieldPair>
-                    <PickerField
-                        {...startField}
-                        name='startDate'
-                        mode='date'
-                        isFlexible
-                    />
-                    <PickerField
-                        control={control}
-                        name='endDate'
-                        mode='date'
-                        label={t('calendar.end')}
-                        isFlexible
-                    />
-                </FieldPair>
-            ) : (
-                <>
-                    <DateTimeField
-                        {...startField}
-                        dateName='startDate'
-                        timeName='startTime'
-                    />
-                    <DateTimeField
-                        control={control}
-                        dateName='endDate'
-                        timeName='endTime'
-                        label={t('calendar.end')}
-                    />
-                </>
-            )}
-        </>
-    );
-}
-
 function DraftConflict({
     control,
     id,
-}: FieldsProps & { id: string }): ReactNode {
+}: {
+    control: Control<EventFormValues>;
+    id: string;
+}): ReactNode {
     const { timezone } = useFormatter();
     // The texts do not affect an overlap, so typing them does not repeat the search.
     const draft = useWatch({
@@ -165,40 +98,6 @@ function DraftConflict({
             ),
     });
     return <ConflictBanner draft={draft} />;
-}
-
-function ReminderField({ control }: FieldsProps): ReactNode {
-    const formatter = useFormatter();
-    const { t } = formatter;
-    const [isAllDay, reminderMin, assigneeId] = useWatch({
-        control,
-        name: ['isAllDay', 'reminderMin', 'assigneeId'],
-    });
-    const values = new Set([
-        ...(isAllDay ? ALL_DAY_REMINDER_MINUTES : TIMED_REMINDER_MINUTES),
-        reminderMin,
-    ]);
-    const recipientHint = t(
-        assigneeId
-            ? 'calendar.reminders.assigneeHint'
-            : 'calendar.reminders.familyHint',
-    );
-    const hint = isAllDay
-        ? `${recipientHint} ${t('calendar.reminders.allDayHint', { time: ALL_DAY_REMINDER_TIME })}`
-        : recipientHint;
-    return (
-        <ChoiceField
-            control={control}
-            name='reminderMin'
-            label={t('calendar.reminder')}
-            hint={reminderMin === null ? undefined : hint}
-            columnCount={3}
-            choices={sortBy(values, (value) => value ?? -1).map((value) => ({
-                value,
-                label: formatReminder(formatter, value, isAllDay),
-            }))}
-        />
-    );
 }
 
 export function EventForm({
@@ -280,6 +179,7 @@ export function EventForm({
                 control={control}
                 name='type'
                 label={t('calendar.type')}
+                columnCount={3}
                 choices={listTypeChoices(t)}
             />
             <PeriodFields control={control} />

@@ -12,8 +12,10 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { OUTLINE_WIDTH, RADIUS, useAppTheme } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
+import { useIsNarrowLayout, useIsStackedLayout } from '../../styles/use-layout';
 import { AssigneeStatus } from './AssigneeStatus';
 import { EVENT_APPEARANCES } from './event-types';
+import { OccurrencePendingPill } from './OccurrencePendingPill';
 
 interface EventRowProps {
     occurrence: Occurrence;
@@ -44,6 +46,9 @@ const useStyles = createThemedStyles(({ palette }) => ({
         paddingEnd: 8,
     },
     status: { maxWidth: '42%', paddingEnd: 12, paddingVertical: 4 },
+    stackedCard: { flexWrap: 'wrap', paddingBottom: 10 },
+    stackedMain: { flexBasis: '100%', paddingBottom: 4 },
+    stackedStatus: { maxWidth: '100%', paddingHorizontal: 12 },
 }));
 
 export const EventRow = memo(function EventRow({
@@ -54,6 +59,8 @@ export const EventRow = memo(function EventRow({
     const formatter = useFormatter();
     const styles = useStyles();
     const { tones } = useAppTheme();
+    const isNarrow = useIsNarrowLayout();
+    const isStacked = useIsStackedLayout();
     const { event, title, type, location } = occurrence;
     const appearance = EVENT_APPEARANCES[type];
     const dayName =
@@ -65,6 +72,7 @@ export const EventRow = memo(function EventRow({
             testID='event-row'
             style={[
                 styles.card,
+                isStacked && styles.stackedCard,
                 { borderStartColor: tones[appearance.tone].color },
             ]}
         >
@@ -72,9 +80,9 @@ export const EventRow = memo(function EventRow({
                 onPress={() =>
                     openScreen('Event', { id: event.id, date: occurrence.date })
                 }
-                style={styles.main}
+                style={[styles.main, isStacked && styles.stackedMain]}
             >
-                <IconTile {...appearance} size={36} />
+                {!isNarrow && <IconTile {...appearance} size={36} />}
                 <Column gap={0} isFlexible>
                     <Row gap={6}>
                         <AppText variant='row' numberOfLines={3} isUserText>
@@ -91,9 +99,10 @@ export const EventRow = memo(function EventRow({
                             location,
                         )}
                     </AppText>
+                    <OccurrencePendingPill occurrence={occurrence} />
                 </Column>
             </Touchable>
-            <View style={styles.status}>
+            <View style={isStacked ? styles.stackedStatus : styles.status}>
                 <AssigneeStatus occurrence={occurrence} />
             </View>
         </View>

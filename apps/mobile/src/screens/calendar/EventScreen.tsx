@@ -1,21 +1,15 @@
-import {
-    listNextOccurrences,
-    type Occurrence,
-} from '@marva/domain/calendar/occurrences';
+import type { Occurrence } from '@marva/domain/calendar/occurrences';
 import { isOwnerOrPermitted } from '@marva/domain/permissions';
 import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { Screen } from '../../components/layout/Screen';
-import { AppDialog } from '../../components/ui/AppDialog';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
-import { Section } from '../../components/ui/Section';
 import { Column } from '../../components/ui/Stack';
-import { formatTimeOnDate } from '../../features/calendar/format';
 import {
     deleteEvent,
     listScopes,
@@ -32,56 +26,13 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { copyToDeviceCalendar } from '../../lib/device-calendar';
 import { goBack, openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
-import { useNow } from '../../stores/clock-store';
 import { confirmAction } from '../../stores/feedback-store';
 import { AssigneeCard } from './AssigneeCard';
-import { AssigneeStatus } from './AssigneeStatus';
+import { ChoiceDialog } from './ChoiceDialog';
 import { EventSummaryCard } from './EventSummaryCard';
+import { NextTurnsSection } from './NextTurnsSection';
 
 type ScopedAction = 'editEvent' | 'deleteEvent';
-
-const NEXT_TURN_COUNT = 4;
-
-/** The occurrences of the series after `occurrence`, so that members can take turns. */
-function NextTurnsSection({
-    occurrence: { event, end, key },
-}: {
-    occurrence: Occurrence;
-}): ReactNode {
-    const formatter = useFormatter();
-    const now = useNow();
-    const turns = listNextOccurrences(
-        [event],
-        { instant: end > now ? end : now, count: NEXT_TURN_COUNT },
-        formatter.timezone,
-    ).filter((turn) => turn.key !== key);
-    if (turns.length === 0) return null;
-    return (
-        <Section title={formatter.t('calendar.nextTurns')}>
-            <ListCard>
-                {turns.map((turn) => (
-                    <ListRow
-                        key={turn.key}
-                        testID='turn-row'
-                        title={formatter.formatDateWithWeekday(turn.firstDate)}
-                        subtitle={formatTimeOnDate(
-                            formatter,
-                            turn,
-                            turn.firstDate,
-                        )}
-                        trailing={<AssigneeStatus occurrence={turn} />}
-                        onPress={() =>
-                            openScreen('Event', {
-                                id: event.id,
-                                date: turn.date,
-                            })
-                        }
-                    />
-                ))}
-            </ListCard>
-        </Section>
-    );
-}
 
 function ChangeHistory({
     occurrence: { event, updatedBy, updatedAt },
@@ -203,7 +154,7 @@ function EventDetail({ occurrence }: { occurrence: Occurrence }): ReactNode {
             </ListCard>
             <ChangeHistory occurrence={occurrence} />
             {pendingAction && (
-                <AppDialog
+                <ChoiceDialog
                     title={t(`calendar.scopeQuestions.${pendingAction}`)}
                     onDismiss={() => setPendingAction(null)}
                 >
@@ -221,12 +172,7 @@ function EventDetail({ occurrence }: { occurrence: Occurrence }): ReactNode {
                             onPress={() => runAction(pendingAction, scope)}
                         />
                     ))}
-                    <Button
-                        variant='text'
-                        label={t('common.cancel')}
-                        onPress={() => setPendingAction(null)}
-                    />
-                </AppDialog>
+                </ChoiceDialog>
             )}
         </Screen>
     );

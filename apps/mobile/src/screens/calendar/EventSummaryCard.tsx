@@ -4,18 +4,19 @@ import { AppText } from '../../components/ui/AppText';
 import { Card, Divider } from '../../components/ui/Card';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { IconTile } from '../../components/ui/IconTile';
-import { PendingPill } from '../../components/ui/Pill';
 import { Row } from '../../components/ui/Stack';
 import {
     formatHolidays,
     formatPeriod,
     formatRecurrence,
     formatReminder,
+    formatTimeOnDate,
 } from '../../features/calendar/format';
 import { useHolidays } from '../../features/calendar/holidays';
-import { useIsOccurrencePending } from '../../features/calendar/queries';
 import { useFormatter } from '../../i18n/use-formatter';
+import { useIsStackedLayout } from '../../styles/use-layout';
 import { EVENT_APPEARANCES } from './event-types';
+import { OccurrencePendingPill } from './OccurrencePendingPill';
 
 function DetailLine({
     icon,
@@ -29,7 +30,11 @@ function DetailLine({
     if (!text) return null;
     return (
         <Row gap={12} style={{ alignItems: 'flex-start' }}>
-            <Icon name={icon} />
+            <Row gap={0}>
+                <Icon name={icon} />
+                {/* A zero-width space centres the icon on the first line at any text size. */}
+                <AppText aria-hidden>{'\u200B'}</AppText>
+            </Row>
             <AppText selectable isUserText={isUserText}>
                 {text}
             </AppText>
@@ -43,7 +48,7 @@ export function EventSummaryCard({
     occurrence: Occurrence;
 }): ReactNode {
     const formatter = useFormatter();
-    const isPending = useIsOccurrencePending(occurrence);
+    const isStacked = useIsStackedLayout();
     const {
         event,
         title,
@@ -54,11 +59,14 @@ export function EventSummaryCard({
         isAllDay,
         firstDate,
     } = occurrence;
+    const isSingleDay = firstDate === occurrence.lastDate;
     const holidays = useHolidays().get(firstDate) ?? [];
     return (
         <Card testID='event-summary'>
             <Row gap={12}>
-                <IconTile {...EVENT_APPEARANCES[type]} size={48} />
+                {!isStacked && (
+                    <IconTile {...EVENT_APPEARANCES[type]} size={48} />
+                )}
                 <AppText
                     variant='headline'
                     role='heading'
@@ -68,16 +76,22 @@ export function EventSummaryCard({
                     {title}
                 </AppText>
             </Row>
-            {isPending && (
-                <Row>
-                    <PendingPill />
-                </Row>
-            )}
+            <OccurrencePendingPill occurrence={occurrence} />
             <Divider />
             <DetailLine
-                icon='time-outline'
-                text={formatPeriod(formatter, occurrence)}
+                icon='calendar-outline'
+                text={
+                    isSingleDay
+                        ? formatter.formatDateWithWeekday(firstDate)
+                        : formatPeriod(formatter, occurrence)
+                }
             />
+            {isSingleDay && (
+                <DetailLine
+                    icon='time-outline'
+                    text={formatTimeOnDate(formatter, occurrence, firstDate)}
+                />
+            )}
             <DetailLine
                 icon='sparkles-outline'
                 text={formatHolidays(formatter, holidays)}

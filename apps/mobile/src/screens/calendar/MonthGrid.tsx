@@ -24,6 +24,7 @@ import {
 } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
 import { EVENT_APPEARANCES } from './event-types';
+import { useGridKeyboard, type CellFocusProps } from './use-grid-keyboard';
 
 interface GridProps {
     selectedDate: LocalDate;
@@ -45,18 +46,19 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
         minWidth: 0,
         minHeight: MIN_TOUCH_SIZE,
         alignItems: 'center',
-        gap: 2,
+        gap: 1,
     },
     wideCell: {
-        minHeight: 100,
+        minHeight: 96,
+        gap: 2,
         padding: 2,
         borderTopWidth: 1,
         borderTopColor: palette.divider,
     },
     number: {
         minWidth: 32,
-        minHeight: 32,
-        borderRadius: RADIUS.control,
+        minHeight: 28,
+        borderRadius: RADIUS.control - 2,
         justifyContent: 'center',
     },
     holiday: { backgroundColor: tones.warning.container },
@@ -160,7 +162,8 @@ function DayCell({
     selectedDate,
     hasTitles,
     onSelect,
-}: GridProps & { day: CalendarDay }): ReactNode {
+    ...focusProps
+}: GridProps & CellFocusProps & { day: CalendarDay }): ReactNode {
     const formatter = useFormatter();
     const styles = useStyles();
     const isSelected = day.date === selectedDate;
@@ -174,6 +177,7 @@ function DayCell({
 
     return (
         <Touchable
+            {...focusProps}
             role='radio'
             aria-checked={isSelected}
             aria-label={formatDayLabel(formatter, day)}
@@ -211,15 +215,22 @@ function DayCell({
 /** `days` is a whole number of weeks. Cells are keyed by position, so a change of month updates them without remounting. */
 export function MonthGrid({
     days,
+    weekStart,
     ...props
-}: GridProps & { days: CalendarDay[] }): ReactNode {
+}: GridProps & { days: CalendarDay[]; weekStart: number }): ReactNode {
     const { t, formatMonth } = useFormatter();
     const styles = useStyles();
+    const { gridProps, getCellProps } = useGridKeyboard(
+        props.selectedDate,
+        weekStart,
+        props.onSelect,
+    );
     const weeks = Array.from({ length: days.length / 7 }, (_, index) =>
         days.slice(index * 7, index * 7 + 7),
     );
     return (
         <View
+            {...gridProps}
             role='radiogroup'
             aria-label={formatMonth(getMonth(props.selectedDate))}
         >
@@ -242,7 +253,12 @@ export function MonthGrid({
             {weeks.map((week, weekIndex) => (
                 <View key={weekIndex} style={styles.week}>
                     {week.map((day, index) => (
-                        <DayCell key={index} day={day} {...props} />
+                        <DayCell
+                            key={index}
+                            day={day}
+                            {...props}
+                            {...getCellProps(day.date)}
+                        />
                     ))}
                 </View>
             ))}

@@ -1,10 +1,10 @@
 import { addMonths, type LocalMonth } from '@marva/domain/time/local-date';
 import { isSupportedDate } from '@marva/domain/validation/fields';
 import { useState, type ReactNode } from 'react';
-import { AppDialog } from '../../components/ui/AppDialog';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 import { PeriodStepper } from '../../components/ui/PeriodStepper';
 import { useFormatter } from '../../i18n/use-formatter';
+import { ChoiceDialog } from './ChoiceDialog';
 
 interface MonthPickerDialogProps {
     month: LocalMonth;
@@ -24,7 +24,7 @@ export function MonthPickerDialog({
             ? () => setYear(nextYear)
             : undefined;
     return (
-        <AppDialog title={t('calendar.goToMonth')} onDismiss={onDismiss}>
+        <ChoiceDialog title={t('calendar.goToMonth')} onDismiss={onDismiss}>
             <PeriodStepper
                 title={String(year)}
                 previousLabel={t('calendar.previousYear')}
@@ -44,6 +44,6 @@ export function MonthPickerDialog({
                     onDismiss();
                 }}
             />
-        </AppDialog>
+        </ChoiceDialog>
     );
 }

@@ -12,7 +12,7 @@ import {
 } from '@marva/domain/time/local-date';
 import { isSupportedDate } from '@marva/domain/validation/fields';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Banner } from '../../components/ui/Banner';
 import { Card } from '../../components/ui/Card';
@@ -22,13 +22,17 @@ import { useSession } from '../../features/auth/queries';
 import { useCalendarPreferences } from '../../features/calendar/preferences';
 import {
     useCalendarDays,
+    useHasEvents,
     useUnassignedCount,
 } from '../../features/calendar/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useIsRtl } from '../../stores/locale-store';
+import { GUTTER, MIN_TOUCH_SIZE, OUTLINE_WIDTH } from '../../styles/theme';
 import { useIsWideLayout } from '../../styles/use-layout';
-import { DayHeading, EmptyDay, HistoryNotice } from './DayParts';
+import { DayHeading } from './DayHeading';
+import { EmptyDay } from './EmptyDay';
 import { EventRow } from './EventRow';
+import { HistoryNotice } from './HistoryNotice';
 import { MonthGrid } from './MonthGrid';
 import { MonthPickerDialog } from './MonthPickerDialog';
 
@@ -41,6 +45,10 @@ interface MonthViewProps {
 const SWIPE_ACTIVATION_DISTANCE = 16;
 const SWIPE_MIN_DISTANCE = 48;
 const UNASSIGNED_DAY_COUNT = 14;
+const GRID_INSET = 4;
+/** In a narrower window the card extends into the gutters, so that a day keeps a full touch target. */
+const INSET_CARD_MIN_WINDOW_WIDTH =
+    7 * MIN_TOUCH_SIZE + 2 * (GUTTER + OUTLINE_WIDTH + GRID_INSET);
 
 const styles = StyleSheet.create({
     wideLayout: {
@@ -49,7 +57,15 @@ const styles = StyleSheet.create({
         alignItems: 'flex-start',
         columnGap: 16,
     },
-    card: { paddingHorizontal: 4, paddingTop: 0, paddingBottom: 6, gap: 0 },
+    // On a small phone the first action would be below the fold.
+    emptyLayout: { flexDirection: 'column-reverse', gap: 12 },
+    card: {
+        paddingHorizontal: GRID_INSET,
+        paddingTop: 0,
+        paddingBottom: 6,
+        gap: 0,
+    },
+    narrowCard: { paddingHorizontal: 0, marginHorizontal: GRID_INSET - GUTTER },
     wideCard: { flexGrow: 8, flexBasis: 620 },
     wideDay: { flexGrow: 1, flexBasis: 330 },
 });
@@ -84,6 +100,8 @@ export function MonthView({
     const { t, today, formatMonth } = useFormatter();
     const { weekStart } = useSession().user;
     const isWide = useIsWideLayout();
+    const isNarrow = useWindowDimensions().width < INSET_CARD_MIN_WINDOW_WIDTH;
+    const hasEvents = useHasEvents();
     const isRtl = useIsRtl();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const month = getMonth(selectedDate);
@@ -114,8 +132,18 @@ export function MonthView({
         });
 
     return (
-        <View style={isWide && styles.wideLayout}>
-            <Card style={[styles.card, isWide && styles.wideCard]}>
+        <View
+            style={
+                isWide ? styles.wideLayout : !hasEvents && styles.emptyLayout
+            }
+        >
+            <Card
+                style={[
+                    styles.card,
+                    isNarrow && styles.narrowCard,
+                    isWide && styles.wideCard,
+                ]}
+            >
                 <PeriodStepper
                     title={formatMonth(month)}
                     previousLabel={t('calendar.previousMonth')}
@@ -128,6 +156,7 @@ export function MonthView({
                     <View collapsable={false} testID='month-grid'>
                         <MonthGrid
                             days={days}
+                            weekStart={weekStart}
                             selectedDate={selectedDate}
                             hasTitles={isWide}
                             onSelect={onSelect}

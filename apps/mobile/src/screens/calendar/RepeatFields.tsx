@@ -57,6 +57,7 @@ export function RepeatFields({
                 control={control}
                 name='frequency'
                 label={t('calendar.repeat.title')}
+                columnCount={3}
                 choices={[null, ...FREQUENCIES].map((value) => ({
                     value,
                     label: t(`calendar.repeat.frequencies.${value ?? 'none'}`),

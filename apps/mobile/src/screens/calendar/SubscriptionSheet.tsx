@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Sheet } from '../../components/layout/Sheet';
@@ -6,6 +5,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { copyText } from '../../components/ui/copy-text';
 import { ErrorCard, LoadingCard } from '../../components/ui/MessageCard';
 import {
     createSubscription,
@@ -14,7 +14,7 @@ import {
 } from '../../features/calendar/subscription';
 import { useCircle } from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
-import { confirmAction, showToast } from '../../stores/feedback-store';
+import { confirmAction } from '../../stores/feedback-store';
 
 function LinkCard({ url }: { url: string }): ReactNode {
     const { t } = useFormatter();
@@ -29,20 +29,25 @@ function LinkCard({ url }: { url: string }): ReactNode {
             >
                 {url}
             </AppText>
+            <AppText variant='caption'>
+                {t('calendar.subscription.instructions')}
+            </AppText>
+        </Card>
+    );
+}
+
+function LinkActions({ url }: { url: string }): ReactNode {
+    const { t } = useFormatter();
+    return (
+        <>
             <Button
-                isCompact
                 icon='copy-outline'
                 label={t('calendar.subscription.copy')}
-                onPress={() =>
-                    setStringAsync(url).then(() =>
-                        showToast(t('common.copied')),
-                    )
-                }
+                onPress={() => copyText(t, url)}
             />
             {/* Android has no handler for webcal: links. */}
             {Platform.OS !== 'android' && (
                 <Button
-                    isCompact
                     variant='outline'
                     icon='open-outline'
                     label={t('calendar.subscription.open')}
@@ -51,10 +56,7 @@ function LinkCard({ url }: { url: string }): ReactNode {
                     }
                 />
             )}
-            <AppText variant='caption'>
-                {t('calendar.subscription.instructions')}
-            </AppText>
-        </Card>
+        </>
     );
 }
 
@@ -80,12 +82,7 @@ export function SubscriptionSheet(): ReactNode {
             footer={
                 subscription &&
                 (subscription.url ? (
-                    <Button
-                        variant='outline'
-                        tone='danger'
-                        label={t('calendar.subscription.revoke')}
-                        onPress={revokeLink}
-                    />
+                    <LinkActions url={subscription.url} />
                 ) : (
                     <Button
                         label={t('calendar.subscription.create')}
@@ -108,7 +105,17 @@ export function SubscriptionSheet(): ReactNode {
                 ) : (
                     <LoadingCard />
                 ))}
-            {subscription?.url ? <LinkCard url={subscription.url} /> : null}
+            {subscription?.url ? (
+                <>
+                    <LinkCard url={subscription.url} />
+                    <Button
+                        variant='text'
+                        tone='danger'
+                        label={t('calendar.subscription.revoke')}
+                        onPress={revokeLink}
+                    />
+                </>
+            ) : null}
         </Sheet>
     );
 }

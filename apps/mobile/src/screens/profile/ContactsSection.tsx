@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Linking, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { ListCard } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
@@ -12,11 +13,13 @@ import { useCircle, usePermission } from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { showToast } from '../../stores/feedback-store';
+import { useIsStackedLayout } from '../../styles/use-layout';
 
 export function ContactsSection(): ReactNode {
     const { t, isolateLtr, joinParts } = useFormatter();
     const { contacts } = useCircle();
     const canEdit = usePermission('circle.manage');
+    const isStacked = useIsStackedLayout();
     const addAction =
         canEdit && contacts.length < MAX_CONTACT_COUNT
             ? {
@@ -43,7 +46,11 @@ export function ContactsSection(): ReactNode {
                         testID='contact-row'
                         leading={
                             <View role='img' aria-label={t('profile.call')}>
-                                <IconTile icon='call' />
+                                {isStacked ? (
+                                    <Icon name='call' size={16} color='brand' />
+                                ) : (
+                                    <IconTile icon='call' />
+                                )}
                             </View>
                         }
                         title={name}

@@ -4,6 +4,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { CARD_PADDING, ListCard } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
+import { Column } from '../../components/ui/Stack';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useReportSource } from '../../features/report/queries';
 import { renderReport } from '../../features/report/report-document';
@@ -46,55 +47,54 @@ export function ReportScreen(): ReactNode {
                 </>
             }
         >
-            <DocumentFields
-                selection={selection}
-                locale={locale}
-                onLocaleChange={setLocale}
-            />
-            <Field
-                label={t('report.contents')}
-                hint={t('report.typedTextHint')}
-            >
-                <ListCard>
-                    <ListRow
-                        icon='person-outline'
-                        title={t('profile.entryHint')}
-                    />
-                    <ListRow
-                        icon='pill'
-                        tone='warning'
-                        title={t('report.medications')}
-                        subtitle={
-                            joinParts(
-                                ...source.currentMedications.map(
-                                    ({ name }) => name,
-                                ),
-                            ) || t('report.noMedications')
-                        }
-                    />
-                    <ListRow
-                        icon='checkmark-done-outline'
-                        tone='success'
-                        title={t('report.doses')}
-                    />
-                    <ListRow
-                        icon='pulse'
-                        tone='blue'
-                        title={t('report.charts')}
-                        subtitle={
-                            history.isLoading
-                                ? t('common.loading')
-                                : describeReadingCount(formatter, source)
-                        }
-                    />
-                    <SwitchRow
-                        label={t('report.readingTables')}
-                        value={hasReadingTables}
-                        onChange={setHasReadingTables}
-                        style={{ padding: CARD_PADDING }}
-                    />
-                </ListCard>
-            </Field>
+            <Column gap={16}>
+                <DocumentFields
+                    selection={selection}
+                    locale={locale}
+                    onLocaleChange={setLocale}
+                />
+                <Field label={t('report.contents')}>
+                    <ListCard>
+                        <ListRow
+                            icon='person-outline'
+                            title={t('profile.entryHint')}
+                        />
+                        <ListRow
+                            icon='pill'
+                            tone='warning'
+                            title={t('report.medications')}
+                            subtitle={
+                                joinParts(
+                                    ...source.currentMedications.map(
+                                        ({ name }) => name,
+                                    ),
+                                ) || t('report.noMedications')
+                            }
+                        />
+                        <ListRow
+                            icon='checkmark-done-outline'
+                            tone='success'
+                            title={t('report.doses')}
+                        />
+                        <ListRow
+                            icon='pulse'
+                            tone='blue'
+                            title={t('report.charts')}
+                            subtitle={
+                                history.isLoading
+                                    ? t('common.loading')
+                                    : describeReadingCount(formatter, source)
+                            }
+                        />
+                        <SwitchRow
+                            label={t('report.readingTables')}
+                            value={hasReadingTables}
+                            onChange={setHasReadingTables}
+                            style={{ padding: CARD_PADDING }}
+                        />
+                    </ListCard>
+                </Field>
+            </Column>
         </Screen>
     );
 }

@@ -21,7 +21,7 @@ import type { PeriodSelection } from './use-period-selection';
 import { TOOLTIP_AREA_HEIGHT, VitalChart } from './VitalChart';
 
 const styles = StyleSheet.create({
-    stepper: { marginHorizontal: -8, marginTop: -6, marginBottom: -12 },
+    stepper: { marginHorizontal: -8, marginTop: -6, marginBottom: -8 },
     placeholder: {
         flexGrow: 1,
         alignItems: 'center',

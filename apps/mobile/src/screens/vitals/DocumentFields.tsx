@@ -32,7 +32,14 @@ export function DocumentFields({
                     onChange={selection.setDayCount}
                 />
             </Field>
-            <Field label={t('vitals.share.language')}>
+            <Field
+                label={t('vitals.share.language')}
+                hint={
+                    locale === formatter.locale
+                        ? undefined
+                        : t('vitals.share.typedTextHint')
+                }
+            >
                 <LanguagePicker value={locale} onChange={onLocaleChange} />
             </Field>
         </>

@@ -64,7 +64,6 @@ export function PressureFields({
 
     const fieldProps = {
         control: form.control,
-        hint: t('vitals.units.bp'),
         inputMode: 'numeric',
         blurOnSubmit: false,
         isFlexible: true,
@@ -77,6 +76,7 @@ export function PressureFields({
                 name='value1'
                 inputRef={systolicRef}
                 label={t('vitals.systolic')}
+                hint={t('vitals.systolicHint')}
                 autoFocus
                 onChangeText={handleSystolicChange}
                 onSubmitEditing={focusDiastolic}
@@ -86,6 +86,7 @@ export function PressureFields({
                 name='value2'
                 inputRef={diastolicRef}
                 label={t('vitals.diastolic')}
+                hint={t('vitals.diastolicHint')}
                 onChangeText={(text) =>
                     form.setValue('value2', stripPressureSeparator(text))
                 }

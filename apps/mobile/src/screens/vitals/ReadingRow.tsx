@@ -17,11 +17,13 @@ import {
     useCurrentMember,
     useMemberNames,
 } from '../../features/circles/queries';
+import { formatMealContext } from '../../features/vitals/format';
 import type { Reading } from '../../features/vitals/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
+import { useIsStackedLayout } from '../../styles/use-layout';
 import { ReadingValue } from './ReadingValue';
 
 const useStyles = createThemedStyles(({ tones }) => ({
@@ -92,8 +94,10 @@ export const ReadingRow = memo(function ReadingRow({
     previousTakenAt,
     isLast,
 }: ReadingRowProps): ReactNode {
+    const formatter = useFormatter();
     const { t, timezone, joinParts, formatMonth, formatTime, formatDateTime } =
-        useFormatter();
+        formatter;
+    const isStacked = useIsStackedLayout();
     const styles = useStyles();
     const getMemberName = useMemberNames();
     const canCorrect = isOwnerOrPermitted(
@@ -120,7 +124,9 @@ export const ReadingRow = memo(function ReadingRow({
                 testID='reading-row'
                 style={styles.row}
             >
-                <DayTile date={date} isRepeated={date === previousDate} />
+                {!isStacked && (
+                    <DayTile date={date} isRepeated={date === previousDate} />
+                )}
                 <Column gap={1} isFlexible>
                     <Row isWrapping style={styles.valueLine}>
                         <ReadingValue reading={reading} variant='title' />
@@ -128,10 +134,11 @@ export const ReadingRow = memo(function ReadingRow({
                     </Row>
                     <AppText variant='caption'>
                         {joinParts(
-                            formatTime(reading.takenAt),
+                            (isStacked ? formatDateTime : formatTime)(
+                                reading.takenAt,
+                            ),
                             getMemberName(reading.byUser),
-                            reading.mealContext &&
-                                t(`vitals.mealContexts.${reading.mealContext}`),
+                            formatMealContext(formatter, reading),
                         )}
                     </AppText>
                     {reading.note ? (

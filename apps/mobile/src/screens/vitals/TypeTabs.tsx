@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
+import { IconButton } from '../../components/ui/IconButton';
 import { Touchable } from '../../components/ui/Touchable';
 import { clampValue } from '../../features/vitals/chart-axes';
 import { useIsRtl } from '../../stores/locale-store';
@@ -14,12 +15,18 @@ import { createThemedStyles } from '../../styles/themed-styles';
 export const HEADER_PADDING = 12;
 
 const useStyles = createThemedStyles(({ palette, tones }) => ({
-    scroll: {
-        flexGrow: 0,
+    frame: {
         marginHorizontal: -GUTTER,
         marginBottom: -HEADER_PADDING,
         borderBottomWidth: 1,
         borderColor: palette.outline,
+    },
+    overflowButton: {
+        position: 'absolute',
+        end: 0,
+        borderRadius: 0,
+        outlineOffset: -2,
+        backgroundColor: palette.page,
     },
     list: { flexDirection: 'row' },
     tab: { paddingHorizontal: GUTTER, outlineOffset: -2 },
@@ -34,7 +41,7 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
     },
 }));
 
-/** A scrolling row of tabs that keeps the selected one in view. */
+/** A scrolling row of tabs that keeps the selected one in view, with an arrow while more follow. */
 export function TypeTabs({
     value,
     onChange,
@@ -52,68 +59,92 @@ export function TypeTabs({
     const [centers, setCenters] = useState<Partial<Record<VitalType, number>>>(
         {},
     );
+    const [isAtEnd, setIsAtEnd] = useState(false);
     const selectedCenter = centers[value];
+    const maxOffset = contentWidth - viewportWidth;
+    // A right-to-left browser counts the scroll offset from the right edge, in negative numbers.
+    const origin = isRtl && Platform.OS === 'web' ? maxOffset : 0;
+    const endOffset = (isRtl ? 0 : maxOffset) - origin;
 
     useEffect(() => {
         if (selectedCenter === undefined) return;
-        const maxOffset = contentWidth - viewportWidth;
         const offset = clampValue(
             selectedCenter - viewportWidth / 2,
             0,
             maxOffset,
         );
-        // A right-to-left browser counts the scroll offset from the right edge, in negative numbers.
-        const origin = isRtl && Platform.OS === 'web' ? maxOffset : 0;
         scrollRef.current?.scrollTo({
             x: offset - origin,
             animated: isAnimated,
         });
-    }, [selectedCenter, viewportWidth, contentWidth, isRtl, isAnimated]);
+    }, [selectedCenter, viewportWidth, maxOffset, origin, isAnimated]);
 
     return (
-        <ScrollView
-            ref={scrollRef}
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            style={styles.scroll}
-            onLayout={({ nativeEvent }) =>
-                setViewportWidth(nativeEvent.layout.width)
-            }
-            onContentSizeChange={(width) => setContentWidth(width)}
-        >
-            <View
-                role='tablist'
-                aria-label={t('vitals.type')}
-                style={styles.list}
+        <View style={styles.frame}>
+            <ScrollView
+                ref={scrollRef}
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                scrollEventThrottle={50}
+                onScroll={({ nativeEvent }) =>
+                    setIsAtEnd(
+                        Math.abs(nativeEvent.contentOffset.x - endOffset) <
+                            GUTTER,
+                    )
+                }
+                onLayout={({ nativeEvent }) =>
+                    setViewportWidth(nativeEvent.layout.width)
+                }
+                onContentSizeChange={(width) => setContentWidth(width)}
             >
-                {VITAL_TYPES.map((type) => (
-                    <Touchable
-                        key={type}
-                        role='tab'
-                        aria-selected={type === value}
-                        onPress={() => onChange(type)}
-                        onLayout={({ nativeEvent: { layout } }) =>
-                            setCenters((previous) => ({
-                                ...previous,
-                                [type]: layout.x + layout.width / 2,
-                            }))
-                        }
-                        style={styles.tab}
-                    >
-                        <View style={styles.face}>
-                            <AppText
-                                variant='row'
-                                color={type === value ? 'brand' : 'caption'}
-                            >
-                                {t(`vitals.types.${type}`)}
-                            </AppText>
-                            {type === value && (
-                                <View style={styles.underline} />
-                            )}
-                        </View>
-                    </Touchable>
-                ))}
-            </View>
-        </ScrollView>
+                <View
+                    role='tablist'
+                    aria-label={t('vitals.type')}
+                    style={styles.list}
+                >
+                    {VITAL_TYPES.map((type) => (
+                        <Touchable
+                            key={type}
+                            role='tab'
+                            aria-selected={type === value}
+                            onPress={() => onChange(type)}
+                            onLayout={({ nativeEvent: { layout } }) =>
+                                setCenters((previous) => ({
+                                    ...previous,
+                                    [type]: layout.x + layout.width / 2,
+                                }))
+                            }
+                            style={styles.tab}
+                        >
+                            <View style={styles.face}>
+                                <AppText
+                                    variant='row'
+                                    color={type === value ? 'brand' : 'caption'}
+                                >
+                                    {t(`vitals.types.${type}`)}
+                                </AppText>
+                                {type === value && (
+                                    <View style={styles.underline} />
+                                )}
+                            </View>
+                        </Touchable>
+                    ))}
+                </View>
+            </ScrollView>
+            {viewportWidth > 0 && maxOffset >= GUTTER && !isAtEnd && (
+                <IconButton
+                    isPlain
+                    icon='chevron-forward'
+                    label={t('vitals.otherTypes')}
+                    onPress={() =>
+                        scrollRef.current?.scrollTo({
+                            x: endOffset,
+                            animated: isAnimated,
+                        })
+                    }
+                    style={styles.overflowButton}
+                />
+            )}
+        </View>
     );
 }

@@ -17,15 +17,20 @@ import {
     summarizeChart,
 } from '../../features/vitals/chart-text';
 import { useFormatter } from '../../i18n/use-formatter';
+import { useFontScale } from '../../lib/font-scale';
+import { MaxFontScaleContext } from '../../styles/typography';
 import { ChartCursor, ChartPlot } from './ChartPlot';
 import { ChartTooltip } from './ChartTooltip';
 
 export const TOOLTIP_AREA_HEIGHT = 46;
+/** The tooltip keeps two lines, so the plot does not move under a dragging finger. The table scales fully. */
+const MAX_FONT_SCALE = 1.3;
+const PAGE_POINT_COUNT = 7;
 /** A slow press still selects. */
 const MAX_TAP_DURATION_MS = 10_000;
 
 const styles = StyleSheet.create({
-    tooltipArea: { minHeight: TOOLTIP_AREA_HEIGHT, justifyContent: 'flex-end' },
+    tooltipArea: { justifyContent: 'flex-end' },
     legend: {
         justifyContent: 'space-between',
         alignItems: 'flex-end',
@@ -50,6 +55,7 @@ export function VitalChart({
     const formatter = useFormatter();
     const { t } = formatter;
     const getMemberName = useMemberNames();
+    const fontScale = clampValue(useFontScale(), 1, MAX_FONT_SCALE);
     const geometry = useMemo(
         () => buildChartGeometry(formatter, data, width, plotHeight),
         [formatter, data, width, plotHeight],
@@ -95,11 +101,16 @@ export function VitalChart({
     const selectIndex = (index: number): void =>
         setSelectedId(points[clampValue(index, 0, lastIndex)]?.id);
     const keyboardProps = {
-        onKeyDown(event: { key: string; preventDefault(): void }) {
+        onKeyDown(event: KeyboardEvent) {
+            if (event.altKey || event.ctrlKey || event.metaKey) return;
             const step = hasSelection ? 1 : 0;
             const index = {
                 ArrowLeft: currentIndex - step,
+                ArrowDown: currentIndex - step,
                 ArrowRight: currentIndex + step,
+                ArrowUp: currentIndex + step,
+                PageDown: currentIndex - PAGE_POINT_COUNT,
+                PageUp: currentIndex + PAGE_POINT_COUNT,
                 Home: 0,
                 End: lastIndex,
             }[event.key];
@@ -112,32 +123,40 @@ export function VitalChart({
 
     return (
         <LtrView>
-            <View aria-hidden style={styles.tooltipArea}>
-                {hasSelection ? (
-                    <ChartTooltip
-                        {...description}
-                        x={point.x}
-                        chartWidth={width}
-                    />
-                ) : (
-                    <Row style={styles.legend}>
-                        <AppText
-                            variant='small'
-                            color='secondary'
-                            style={styles.unit}
-                            isUserText
-                        >
-                            {t(`vitals.units.${data.type}`)}
-                        </AppText>
-                        <AppText variant='caption'>
-                            {t(
-                                geometry.hasDailyRanges
-                                    ? 'vitals.chart.dailyRanges'
-                                    : 'vitals.chart.hint',
-                            )}
-                        </AppText>
-                    </Row>
-                )}
+            <View
+                aria-hidden
+                style={[
+                    styles.tooltipArea,
+                    { minHeight: TOOLTIP_AREA_HEIGHT * fontScale },
+                ]}
+            >
+                <MaxFontScaleContext value={MAX_FONT_SCALE}>
+                    {hasSelection ? (
+                        <ChartTooltip
+                            {...description}
+                            x={point.x}
+                            chartWidth={width}
+                        />
+                    ) : (
+                        <Row style={styles.legend}>
+                            <AppText
+                                variant='small'
+                                color='secondary'
+                                style={styles.unit}
+                                isUserText
+                            >
+                                {t(`vitals.units.${data.type}`)}
+                            </AppText>
+                            <AppText variant='caption'>
+                                {t(
+                                    geometry.hasDailyRanges
+                                        ? 'vitals.chart.dailyRanges'
+                                        : 'vitals.chart.hint',
+                                )}
+                            </AppText>
+                        </Row>
+                    )}
+                </MaxFontScaleContext>
             </View>
             <GestureDetector gesture={gesture} touchAction='pan-y'>
                 <View
