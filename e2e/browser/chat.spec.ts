@@ -225,7 +225,7 @@ test('the expert gets only the previewed parts of the summary', async ({
 
     const consolePage = await openApp(expert, `/console/${sessionId}`, DESKTOP);
     await expectMessages(consolePage, [
-        /Ramipril · 5 mg · Every day.*08:00.*128\/79 mmHg/,
+        /Ramipril · 5 mg.*Every day.*08:00.*128\/79 mmHg/,
     ]);
     await expect(consolePage.locator('body')).not.toContainText(
         /Dementia|Rivka|Levi/,

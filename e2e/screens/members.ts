@@ -2,7 +2,23 @@ import { TEST_NOW } from '@marva/server/testing/test-server';
 
 export const screens = [
     { name: 'list', path: '/members' },
-    { name: 'invite', path: '/members/invite', isEmpty: true },
+    {
+        name: 'invite',
+        path: '/members',
+        isEmpty: true,
+        async interact({ page, t }) {
+            // Phones have a share sheet; desktop Chromium has none.
+            await page.evaluate(() => {
+                navigator.share = async () => undefined;
+            });
+            await page
+                .getByRole('button', { name: t('members.invite') })
+                .click();
+            await page
+                .getByRole('button', { name: t('common.share') })
+                .waitFor();
+        },
+    },
     {
         name: 'invite-expired',
         path: '/members/invite?role=caregiver',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FixedArea } from '../components/layout/FixedArea';
 import { AppText } from '../components/ui/AppText';
 import { BrandMark } from '../components/ui/BrandMark';
@@ -43,13 +44,21 @@ export function ConsoleFrame({
 }: ConsoleFrameProps): ReactNode {
     const styles = useStyles();
     const hasMarkSpace = !(useIsNarrowLayout() && actions);
+    const insets = useSafeAreaInsets();
     const navigation = useNavigation();
     const title = useTranslation().t('chat.console.title');
     useEffect(() => navigation.setOptions({ title }), [navigation, title]);
     return (
-        <Column gap={0} isFlexible>
+        <Column
+            gap={0}
+            isFlexible
+            style={{
+                paddingBottom: insets.bottom,
+                paddingHorizontal: Math.max(insets.left, insets.right),
+            }}
+        >
             <FixedArea role='banner' style={styles.header}>
-                <Row>
+                <Row style={{ marginTop: insets.top }}>
                     <Row gap={12} isFlexible>
                         {hasMarkSpace && (
                             <Column>

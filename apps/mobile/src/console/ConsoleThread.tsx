@@ -1,3 +1,4 @@
+import type { ChatSession } from '@marva/domain/chat/chat-session';
 import type { ReactNode } from 'react';
 import { FixedArea } from '../components/layout/FixedArea';
 import { AppText } from '../components/ui/AppText';
@@ -11,9 +12,10 @@ import { isAccessRefusal } from '../features/sync/use-stored-query';
 import { LANGUAGE_NAMES } from '../i18n/translator';
 import { useFormatter } from '../i18n/use-formatter';
 import { confirmAndCloseChat } from '../screens/chat/confirm-close';
+import { ThreadMenu } from '../screens/chat/ThreadMenu';
 import { ThreadView } from '../screens/chat/ThreadView';
 import { TOPIC_STYLES } from '../screens/chat/topics';
-import { confirmAction } from '../stores/feedback-store';
+import { confirmAction, type Action } from '../stores/feedback-store';
 import { GUTTER } from '../styles/theme';
 import { createThemedStyles } from '../styles/themed-styles';
 import { useIsWideLayout } from '../styles/use-layout';
@@ -26,8 +28,6 @@ const useStyles = createThemedStyles(({ palette }) => ({
         borderBottomWidth: 1,
         borderColor: palette.outline,
     },
-    heading: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
-    actions: { flexShrink: 1 },
 }));
 
 export function ConsoleThread({
@@ -50,12 +50,19 @@ export function ConsoleThread({
         });
         if (isConfirmed) await releaseChat(sessionId).then(onLeave);
     };
+    const listActions = (openChat: ChatSession): Action[] => [
+        { label: t('chat.console.release'), onPress: confirmAndRelease },
+        {
+            label: t('chat.close'),
+            onPress: () => confirmAndCloseChat(t, openChat),
+        },
+    ];
 
     return (
         <Column gap={0} isFlexible>
             <FixedArea style={styles.header}>
-                <Row isWrapping>
-                    <Row gap={12} style={styles.heading}>
+                <Row>
+                    <Row gap={12} isFlexible>
                         {isWide ? (
                             <IconTile
                                 size={44}
@@ -89,22 +96,19 @@ export function ConsoleThread({
                             </Column>
                         )}
                     </Row>
-                    {chat?.state === 'open' && (
-                        <Row isWrapping style={styles.actions}>
-                            <Button
-                                isCompact
-                                variant='outline'
-                                label={t('chat.console.release')}
-                                onPress={confirmAndRelease}
-                            />
-                            <Button
-                                isCompact
-                                variant='outline'
-                                label={t('chat.close')}
-                                onPress={() => confirmAndCloseChat(t, chat)}
-                            />
-                        </Row>
-                    )}
+                    {chat?.state === 'open' &&
+                        (isWide ? (
+                            listActions(chat).map((action) => (
+                                <Button
+                                    key={action.label}
+                                    {...action}
+                                    isCompact
+                                    variant='outline'
+                                />
+                            ))
+                        ) : (
+                            <ThreadMenu actions={listActions(chat)} />
+                        ))}
                 </Row>
             </FixedArea>
             <ThreadView sessionId={sessionId} query={query}>

@@ -7,6 +7,7 @@ import {
     usePendingReceiptStore,
 } from '../expenses/pending-receipts';
 import { useQueuedMutations } from '../sync/queries';
+import { isRetainedMark } from '../sync/queue-status';
 
 /** An unsent receipt or chat message; both are sent outside the mutation queue. */
 export interface UnsentItem {
@@ -50,5 +51,8 @@ export function useUnsentItems(): UnsentItem[] {
 
 /** Counts the queued writes, receipts and chat messages, refused ones included. */
 export function useUnsentCount(): number {
-    return useQueuedMutations().length + useUnsentItems().length;
+    return (
+        useQueuedMutations().filter((entry) => !isRetainedMark(entry)).length +
+        useUnsentItems().length
+    );
 }

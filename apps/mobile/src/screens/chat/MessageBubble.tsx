@@ -8,14 +8,12 @@ import { Column, Row } from '../../components/ui/Stack';
 import type { OutboxEntry } from '../../features/chat/chat-outbox';
 import { discardOutboxEntry } from '../../features/chat/mutations';
 import { useDraft } from '../../features/chat/use-draft';
-import { detectDirection } from '../../i18n/bidi';
 import { describeErrorBody } from '../../i18n/error-messages';
 import { useFormatter } from '../../i18n/use-formatter';
-import { getStartAlignment } from '../../lib/layout-direction';
 import { confirmAction } from '../../stores/feedback-store';
-import { useIsRtl } from '../../stores/locale-store';
 import { RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
+import { UserParagraph } from '../notes/UserParagraph';
 import { SummaryView } from './SummaryView';
 
 const TAIL_RADIUS = 4;
@@ -51,22 +49,6 @@ interface BubbleProps {
     children: ReactNode;
 }
 
-/** A paragraph written against the layout's direction is aligned to its own start. */
-function MessageText({ text }: { text: string }): ReactNode {
-    const isRtl = useIsRtl();
-    const isOpposite = detectDirection(text) === (isRtl ? 'ltr' : 'rtl');
-    const endAlignment = getStartAlignment(isRtl) === 'left' ? 'right' : 'left';
-    return (
-        <AppText
-            selectable
-            isUserText
-            style={isOpposite && { textAlign: endAlignment }}
-        >
-            {text}
-        </AppText>
-    );
-}
-
 function Bubble({
     content: { text, summary },
     isOwn,
@@ -80,7 +62,7 @@ function Bubble({
             style={[styles.bubble, isOwn ? styles.own : styles.received]}
         >
             {summary && <SummaryView summary={summary} />}
-            {text ? <MessageText text={text} /> : null}
+            {text ? <UserParagraph selectable>{text}</UserParagraph> : null}
             {children}
         </Column>
     );

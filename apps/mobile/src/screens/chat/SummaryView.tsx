@@ -12,6 +12,8 @@ import { formatReading } from '../../features/vitals/format';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/use-formatter';
 
+const LINE_STYLE = { justifyContent: 'space-between', columnGap: 12 } as const;
+
 interface SummaryLine {
     /** Emphasized before `text`. */
     label?: string;
@@ -72,17 +74,16 @@ export function SummaryLines({
     return (
         <Column gap={6}>
             {lines.map(({ label, text }, index) => (
-                <AppText
-                    key={index}
-                    variant='caption'
-                    color='secondary'
-                    selectable
-                >
+                <Row key={index} gap={0} isWrapping style={LINE_STYLE}>
                     {label ? (
-                        <AppText variant='pill'>{`${label} · `}</AppText>
+                        <AppText variant='pill' selectable>
+                            {label}
+                        </AppText>
                     ) : null}
-                    {text}
-                </AppText>
+                    <AppText variant='caption' color='secondary' selectable>
+                        {text}
+                    </AppText>
+                </Row>
             ))}
         </Column>
     );

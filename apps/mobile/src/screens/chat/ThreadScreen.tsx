@@ -1,9 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Screen } from '../../components/layout/Screen';
-import { AppDialog } from '../../components/ui/AppDialog';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import { IconButton } from '../../components/ui/IconButton';
 import { MessageCard } from '../../components/ui/MessageCard';
 import { useChatThread, useOutboxEntries } from '../../features/chat/queries';
 import { useOptionalCircle } from '../../features/sync/active-circle';
@@ -14,44 +11,9 @@ import type { Action } from '../../stores/feedback-store';
 import { describeCounterpart } from './ChatRow';
 import { confirmAndCloseChat } from './confirm-close';
 import { EmergencyBanner } from './EmergencyBanner';
+import { ThreadMenu } from './ThreadMenu';
 import { ThreadView } from './ThreadView';
 import { TOPIC_STYLES } from './topics';
-
-function ThreadMenu({ actions }: { actions: Action[] }): ReactNode {
-    const { t } = useFormatter();
-    const [isOpen, setIsOpen] = useState(false);
-    const closeMenu = (): void => setIsOpen(false);
-    return (
-        <>
-            <IconButton
-                icon='ellipsis-horizontal'
-                label={t('chat.options')}
-                onPress={() => setIsOpen(true)}
-            />
-            {isOpen && (
-                <AppDialog title={t('chat.options')} onDismiss={closeMenu}>
-                    {actions.map(({ label, onPress }) => (
-                        <Button
-                            key={label}
-                            isCompact
-                            variant='outline'
-                            label={label}
-                            onPress={() => {
-                                closeMenu();
-                                return onPress();
-                            }}
-                        />
-                    ))}
-                    <Button
-                        variant='text'
-                        label={t('common.cancel')}
-                        onPress={closeMenu}
-                    />
-                </AppDialog>
-            )}
-        </>
-    );
-}
 
 export function ThreadScreen({
     params: { sessionId },

@@ -13,7 +13,7 @@ import { Card } from '../../components/ui/Card';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 import { copyText } from '../../components/ui/copy-text';
 import { ErrorCard, LoadingCard } from '../../components/ui/MessageCard';
-import { Column, StackableRow } from '../../components/ui/Stack';
+import { Column } from '../../components/ui/Stack';
 import { createInvite } from '../../features/circles/mutations';
 import { useCircle, useInvites } from '../../features/circles/queries';
 import { stripIsolates } from '../../i18n/bidi';
@@ -30,7 +30,7 @@ function InviteCard({
 }: {
     invite: Invite;
 }): ReactNode {
-    const { t, isolateLtr, formatDateTime } = useFormatter();
+    const { t, isolateLtr, formatDateTime, lowercaseInitial } = useFormatter();
     const { patientName } = useCircle();
     return (
         <Card>
@@ -46,22 +46,14 @@ function InviteCard({
                 </AppText>
                 <AppText variant='caption' isCentered>
                     {t('members.validUntil', {
-                        time: formatDateTime(expiresAt),
+                        time: lowercaseInitial(formatDateTime(expiresAt)),
                     })}
                 </AppText>
             </Column>
-            <StackableRow>
-                <Button
-                    isCompact
-                    isFlexible
-                    icon='copy-outline'
-                    label={t('common.copy')}
-                    onPress={() => copyText(t, code)}
-                />
+            <Column gap={8}>
                 {canShareMessage() && (
                     <Button
                         isCompact
-                        isFlexible
                         icon='share-outline'
                         label={t('common.share')}
                         onPress={() =>
@@ -77,7 +69,14 @@ function InviteCard({
                         }
                     />
                 )}
-            </StackableRow>
+                <Button
+                    isCompact
+                    variant={canShareMessage() ? 'outline' : 'filled'}
+                    icon='copy-outline'
+                    label={t('common.copy')}
+                    onPress={() => copyText(t, code)}
+                />
+            </Column>
         </Card>
     );
 }

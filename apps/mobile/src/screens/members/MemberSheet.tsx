@@ -27,7 +27,7 @@ import { confirmAction, showToast } from '../../stores/feedback-store';
 import { buildRoleChoices } from './role-choices';
 
 function MemberForm({ member }: { member: Member }): ReactNode {
-    const { t, timezone, joinParts, formatDate } = useFormatter();
+    const { t, timezone, formatDate } = useFormatter();
     const { id: userId, displayName: name } = member;
     const isSelf = useCurrentMember().id === userId;
     const isOnlyAdmin = isLastAdmin(useMembers(), userId);
@@ -58,12 +58,13 @@ function MemberForm({ member }: { member: Member }): ReactNode {
         <FormSheet
             form={form}
             title={name}
-            subtitle={joinParts(
-                useCircle().patientName,
-                t('members.joinedOn', {
-                    date: formatDate(toLocalDate(member.joinedAt, timezone)),
-                }),
-            )}
+            subtitle={t('members.joinedOn', {
+                name: useCircle().patientName,
+                date: formatDate(
+                    toLocalDate(member.joinedAt, timezone),
+                    'short',
+                ),
+            })}
             deleteAction={
                 !isSelf && {
                     label: t('members.remove'),

@@ -15,7 +15,7 @@ import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { useIsStackedLayout } from '../../styles/use-layout';
-import { TASK_ICON } from '../tasks/task-states';
+import { STATE_APPEARANCES, TASK_ICON } from '../tasks/task-states';
 import { VITAL_ICONS } from '../vitals/vital-types';
 import { NoteText } from './NoteText';
 
@@ -41,6 +41,8 @@ const styles = StyleSheet.create({
     summary: { alignSelf: 'stretch', alignItems: 'flex-start' },
 });
 
+const SKIPPED_TILE = <IconTile {...STATE_APPEARANCES.skipped} />;
+
 function describeEntry(
     formatter: Formatter,
     entry: ActivityEntry,
@@ -59,14 +61,12 @@ function describeEntry(
             };
         case 'task':
             return {
-                leading: (
-                    <IconTile
-                        icon={TASK_ICON}
-                        tone={
-                            entry.task.state === 'done' ? 'success' : 'neutral'
-                        }
-                    />
-                ),
+                leading:
+                    entry.task.state === 'done' ? (
+                        <IconTile icon={TASK_ICON} tone='success' />
+                    ) : (
+                        SKIPPED_TILE
+                    ),
                 label: joinParts(t(`tasks.states.${entry.task.state}`), name),
                 lines: [
                     {
@@ -95,12 +95,12 @@ function describeEntry(
             };
         case 'doses':
             return {
-                leading: (
-                    <IconTile
-                        icon='pill'
-                        tone={entry.state === 'given' ? 'success' : 'neutral'}
-                    />
-                ),
+                leading:
+                    entry.state === 'given' ? (
+                        <IconTile icon='pill' tone='success' />
+                    ) : (
+                        SKIPPED_TILE
+                    ),
                 label: joinParts(t(`notes.doseStates.${entry.state}`), name),
                 lines: entry.doses.map(({ dose, mark }) => ({
                     title: joinParts(dose.name, mark.doseText),

@@ -3,24 +3,23 @@ import type { ReactNode } from 'react';
 import { AppText, type AppTextProps } from '../../components/ui/AppText';
 import { useMemberNames } from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
+import { UserParagraph } from './UserParagraph';
 
 /** The text of `note`, and who edited it. */
 export function NoteText({
     note,
     ...props
 }: { note: Note } & AppTextProps): ReactNode {
-    const { t, formatTimestamp } = useFormatter();
+    const { t, formatInlineTimestamp } = useFormatter();
     const getMemberName = useMemberNames();
     return (
         <>
-            <AppText {...props} isUserText>
-                {note.text}
-            </AppText>
+            <UserParagraph {...props}>{note.text}</UserParagraph>
             {note.editedAt ? (
                 <AppText variant='caption'>
                     {t('notes.edited', {
                         name: getMemberName(note.editedBy),
-                        time: formatTimestamp(note.editedAt),
+                        time: formatInlineTimestamp(note.editedAt),
                     })}
                 </AppText>
             ) : null}

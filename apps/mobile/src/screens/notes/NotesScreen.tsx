@@ -124,7 +124,7 @@ export function NotesScreen({ params }: ScreenProps<'Notes'>): ReactNode {
 }
 
 export function NotesMoreRow(): ReactNode {
-    const { t, formatTimestamp } = useFormatter();
+    const { t, formatInlineTimestamp } = useFormatter();
     const getMemberName = useMemberNames();
     const latest = sortBy(useRecords('note'), (note) => note.writtenAt).at(-1);
     return (
@@ -136,7 +136,7 @@ export function NotesMoreRow(): ReactNode {
                 latest
                     ? t('notes.latest', {
                           name: getMemberName(latest.byUser),
-                          time: formatTimestamp(latest.writtenAt),
+                          time: formatInlineTimestamp(latest.writtenAt),
                       })
                     : t('notes.moreHint')
             }

@@ -81,6 +81,9 @@ export function DeleteAccountScreen(): ReactNode {
                 />
             }
         >
+            {blockingCircles.map((circle) => (
+                <LastAdminCard key={circle.id} circle={circle} />
+            ))}
             <ListCard>
                 <ListRow
                     icon='trash-outline'
@@ -102,9 +105,6 @@ export function DeleteAccountScreen(): ReactNode {
                     text={`${t('settings.unsentCount', { count: unsentCount })}. ${t('settings.unsentLost')}`}
                 />
             )}
-            {blockingCircles.map((circle) => (
-                <LastAdminCard key={circle.id} circle={circle} />
-            ))}
         </Screen>
     );
 }

@@ -13,6 +13,7 @@ import { useUnsentCount } from '../../features/settings/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { changeLocale } from '../../stores/locale-store';
+import { useIsNarrowLayout } from '../../styles/use-layout';
 import { SignOutDialog } from './SignOutDialog';
 
 /** Saturday, Sunday and Monday. */
@@ -22,6 +23,7 @@ function WeekStartField(): ReactNode {
     const { t, formatWeekday } = useFormatter();
     const { user } = useSession();
     const [unconfirmedValue, setUnconfirmedValue] = useState<number>();
+    const isNarrow = useIsNarrowLayout();
     const label = t('settings.weekStart');
     return (
         <Field label={label}>
@@ -30,7 +32,7 @@ function WeekStartField(): ReactNode {
                 columnCount={3}
                 choices={WEEK_STARTS.map((value) => ({
                     value,
-                    label: formatWeekday(value, 'short'),
+                    label: formatWeekday(value, isNarrow ? 'short' : 'long'),
                     accessibilityLabel: formatWeekday(value),
                 }))}
                 selectedValues={[unconfirmedValue ?? user.weekStart]}

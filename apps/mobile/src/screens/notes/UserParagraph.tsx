@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { AppText, type AppTextProps } from '../../components/ui/AppText';
+import { detectDirection } from '../../i18n/bidi';
+import { getStartAlignment } from '../../lib/layout-direction';
+import { useIsRtl } from '../../stores/locale-store';
+
+/** A paragraph written against the layout's direction is aligned to its own start. */
+export function UserParagraph(
+    props: AppTextProps & { children: string },
+): ReactNode {
+    const isRtl = useIsRtl();
+    const isOpposite =
+        detectDirection(props.children) === (isRtl ? 'ltr' : 'rtl');
+    const endAlignment = getStartAlignment(isRtl) === 'left' ? 'right' : 'left';
+    return (
+        <AppText
+            {...props}
+            isUserText
+            style={isOpposite && { textAlign: endAlignment }}
+        />
+    );
+}
