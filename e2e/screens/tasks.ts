@@ -41,7 +41,7 @@ export const screens = [
         async interact({ page, t }) {
             await page.context().setOffline(true);
             await page.getByRole('checkbox').last().click();
-            await page.getByText(t('sync.pending')).waitFor();
+            await page.getByRole('main').getByText(t('sync.pending')).waitFor();
         },
     },
     {

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
     },
-    total: { alignItems: 'baseline' },
+    heading: { alignItems: 'baseline' },
 });
 
 function StateCell({ task }: { task: Task }): ReactNode {
@@ -66,7 +66,7 @@ const CompletionGrid = memo(function CompletionGrid({
     dates: LocalDate[];
     tasks: Task[];
 }): ReactNode {
-    const { t, today, locale, formatWeekday, joinParts } = useFormatter();
+    const { t, today, locale, formatWeekday } = useFormatter();
     const rows = useDeferredItems(groupByRoutine(tasks), INITIAL_ROW_COUNT);
     const renderCells = (
         renderCell: (date: LocalDate) => ReactNode,
@@ -81,7 +81,7 @@ const CompletionGrid = memo(function CompletionGrid({
     );
     return (
         <Card testID='completion-grid'>
-            <Row gap={6} isWrapping style={styles.total}>
+            <Row gap={6} isWrapping style={styles.heading}>
                 <AppText variant='numeral'>
                     {t('tasks.fraction', {
                         done: countDoneTasks(tasks),
@@ -103,9 +103,16 @@ const CompletionGrid = memo(function CompletionGrid({
                 ))}
             {rows.map((row) => (
                 <Column key={row.id} gap={CELL_GAP}>
-                    <AppText variant='label'>
-                        {joinParts(row.title, row.time)}
-                    </AppText>
+                    <Row style={styles.heading}>
+                        <AppText
+                            variant='label'
+                            isUserText
+                            style={styles.column}
+                        >
+                            {row.title}
+                        </AppText>
+                        <AppText variant='caption'>{row.time}</AppText>
+                    </Row>
                     {renderCells((date) => {
                         const task = row.tasks.find(
                             (candidate) => candidate.date === date,

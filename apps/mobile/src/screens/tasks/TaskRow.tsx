@@ -1,4 +1,5 @@
 import type { LocalDate } from '@marva/domain/time/local-date';
+import { toLocalDate } from '@marva/domain/time/zoned-time';
 import isDeepEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -60,14 +61,15 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
     lines: {
         flexGrow: 1,
         flexShrink: 1,
-        flexBasis: 110,
+        flexBasis: 128,
         minHeight: 60,
         paddingVertical: 10,
         gap: 1,
         alignItems: 'flex-start',
         justifyContent: 'center',
     },
-    fullWidthLines: { flexBasis: '100%' },
+    stackedContent: { paddingVertical: 10, rowGap: 4 },
+    fullWidthLines: { flexBasis: '100%', paddingVertical: 0 },
     status: {
         minHeight: MIN_TOUCH_SIZE,
         maxWidth: '100%',
@@ -180,7 +182,8 @@ export const TaskRow = memo(function TaskRow({
     listDate,
     isReadOnly,
 }: TaskRowProps): ReactNode {
-    const { t, joinParts, formatDay, formatTimestamp } = useFormatter();
+    const { t, joinParts, timezone, formatDay, formatTime, formatDateTime } =
+        useFormatter();
     const styles = useStyles();
     const getMemberName = useMemberNames();
     const canMark = usePermission('care.mark') && !isReadOnly;
@@ -191,7 +194,9 @@ export const TaskRow = memo(function TaskRow({
         ? joinParts(
               t(`tasks.states.${task.state}`),
               getMemberName(task.doneBy),
-              formatTimestamp(task.doneAt),
+              toLocalDate(task.doneAt, timezone) === listDate
+                  ? formatTime(task.doneAt)
+                  : formatDateTime(task.doneAt),
           )
         : joinParts(
               isOtherDay && formatDay(task.date),
@@ -201,7 +206,12 @@ export const TaskRow = memo(function TaskRow({
     return (
         <Row gap={0} style={styles.row} testID='task-row'>
             <TaskCheckbox task={task} canMark={canMark} />
-            <Row gap={0} isFlexible isWrapping style={styles.content}>
+            <Row
+                gap={0}
+                isFlexible
+                isWrapping
+                style={[styles.content, isStacked && styles.stackedContent]}
+            >
                 <Lines
                     {...(!isReadOnly && { onPress: () => openTask(task) })}
                     style={[styles.lines, isStacked && styles.fullWidthLines]}
