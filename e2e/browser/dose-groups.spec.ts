@@ -90,7 +90,7 @@ test('missed doses are marked together only after a question', async ({
         NAMES.join(' · '),
     );
     await getButton(page, 'Cancel').click();
-    await getButton(page, 'All 4 given').click();
+    await getButton(page, 'All 4 given').dblclick();
     expect(await listStates(circle)).toEqual(Array(4).fill('missed'));
     await getButton(page, 'Mark as given').click();
     await expect.poll(() => listStates(circle)).toEqual(Array(4).fill('given'));

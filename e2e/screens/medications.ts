@@ -78,6 +78,18 @@ export const screens = [
     { name: 'detail', path: buildMedicationPath('Metformin') },
     { name: 'new', path: '/medications/new' },
     {
+        name: 'new-invalid',
+        path: '/medications/new',
+        async interact(context) {
+            await context.page
+                .getByRole('radio', {
+                    name: context.t('medications.frequencies.interval'),
+                })
+                .click();
+            await buildButtonClick('medications.form.save')(context);
+        },
+    },
+    {
         name: 'edit',
         path: buildMedicationPath('Vitamin D', '/edit'),
         interact: buildButtonClick('medications.form.addTime'),
@@ -103,6 +115,11 @@ export const screens = [
         name: 'dose-move',
         path: buildDosePath('Metformin', () => '/move'),
         role: 'caregiver',
+    },
+    {
+        name: 'dose-undo',
+        path: buildDosePath('Ramipril'),
+        interact: buildButtonClick('common.undo'),
     },
     {
         name: 'dose-time',

@@ -1,7 +1,7 @@
 import { markDose } from '@marva/domain/medications/dose-mutations';
-import { addMedication } from '@marva/domain/medications/mutations';
 import { addNote } from '@marva/domain/notes/mutations';
 import { addTask } from '@marva/domain/tasks/mutations';
+import { createMedication } from '@marva/server/testing/medications';
 import { randomUUID } from 'node:crypto';
 
 export const screens = [
@@ -11,19 +11,12 @@ export const screens = [
         // Opening the inbox marks it as read, so this case does not share the demo.
         isEmpty: true,
         async setUp({ circle: { admin, family, caregiver, professional } }) {
-            const medicationId = randomUUID();
-            await admin.submitMutation(addMedication, {
-                id: medicationId,
-                name: 'Ramipril',
-                doseText: '5 mg',
-                times: ['14:00'],
-            });
-            await caregiver.submitMutation(markDose, {
-                medicationId,
-                date: '2027-01-07',
-                time: '14:00',
-                state: 'given',
-            });
+            const slot = await createMedication(admin, { times: ['12:00'] });
+            for (const member of [caregiver, family])
+                await member.submitMutation(markDose, {
+                    ...slot,
+                    state: 'given',
+                });
             await family.submitMutation(addTask, {
                 id: randomUUID(),
                 title: 'Buy gloves',

@@ -40,13 +40,13 @@ async function createConflicts({ page, t, circle }) {
         .waitFor();
 }
 
-const conflictCase = { path: '/today', role: 'caregiver', isEmpty: true };
+const caregiverCase = { path: '/today', role: 'caregiver', isEmpty: true };
 
 export const screens = [
     { name: 'empty', path: '/sync' },
     {
         name: 'banners',
-        ...conflictCase,
+        ...caregiverCase,
         async interact(context) {
             await createConflicts(context);
             await context.page.reload();
@@ -54,10 +54,39 @@ export const screens = [
     },
     {
         name: 'conflicts',
-        ...conflictCase,
+        ...caregiverCase,
         async interact(context) {
             await createConflicts(context);
             await context.page.goto('/sync');
+        },
+    },
+    {
+        name: 'discard',
+        ...caregiverCase,
+        async interact({ page, t, circle }) {
+            await createConflicts({ page, t, circle });
+            await page.goto('/sync');
+            await page
+                .getByRole('button', { name: t('common.discard') })
+                .click();
+        },
+    },
+    {
+        name: 'pending',
+        ...caregiverCase,
+        setUp: ({ circle }) => createMedication(circle.admin),
+        async interact({ page, t }) {
+            await page.getByTestId('dose-row').waitFor();
+            await page.route('**/v1/**', (route) => route.abort());
+            await page
+                .getByRole('button', {
+                    name: t('medications.states.given'),
+                    exact: true,
+                })
+                .click();
+            await page.getByText(t('sync.pending')).waitFor();
+            await page.goto('/sync');
+            await page.getByText(t('sync.offline')).waitFor();
         },
     },
 ];

@@ -68,3 +68,10 @@ test.each([
         );
     },
 );
+
+test.each([
+    ['en', 'Sunday, Wednesday'],
+    ['ru', 'Воскресенье, среда'],
+])('a list of weekdays in %s is "%s"', (locale, expected) => {
+    expect(createFormatter(locale).formatWeekdays([0, 3])).toBe(expected);
+});

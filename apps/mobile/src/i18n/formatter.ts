@@ -123,6 +123,18 @@ export class Formatter {
             this.formatDateParts(addDays(SUNDAY, weekday), { weekday: style }),
         );
 
+    /** `Sunday, Wednesday`; more than two are abbreviated. */
+    formatWeekdays = (weekdays: readonly number[]): string =>
+        this.capitalizeText(
+            weekdays
+                .map((weekday) =>
+                    this.formatDateParts(addDays(SUNDAY, weekday), {
+                        weekday: weekdays.length > 2 ? 'short' : 'long',
+                    }),
+                )
+                .join(this.t('common.listSeparator')),
+        );
+
     /** `Thursday, 7 January`. */
     formatDateWithWeekday = (
         date: LocalDate,

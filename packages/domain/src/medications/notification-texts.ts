@@ -59,7 +59,7 @@ export function buildMarkedText(
               },
               ru: {
                   title: 'Лекарство дано',
-                  body: `Приём в ${time} отмечен: лекарство дано.`,
+                  body: `Дано лекарство, назначенное на ${time}.`,
               },
           }
         : {

@@ -12,18 +12,10 @@ type Recurrence = Pick<
 
 /** `Every day`, `Sun, Wed`, `Every 3 days` or `As needed`. */
 export function formatFrequency(
-    { t, formatWeekday }: Formatter,
+    { t, formatWeekdays }: Formatter,
     { frequency, repeatDays, intervalDays }: Recurrence,
 ): string {
-    if (frequency === 'weekdays')
-        return repeatDays
-            .map((weekday) =>
-                formatWeekday(
-                    weekday,
-                    repeatDays.length > 2 ? 'short' : 'long',
-                ),
-            )
-            .join(t('common.listSeparator'));
+    if (frequency === 'weekdays') return formatWeekdays(repeatDays);
     if (frequency === 'interval' && intervalDays !== null)
         return t('medications.everyDays', { count: intervalDays });
     return t(`medications.frequencies.${frequency}`);

@@ -7,6 +7,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { CARD_PADDING } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
 import { Column, Row } from '../../components/ui/Stack';
 import { useCurrentMember } from '../../features/circles/queries';
 import { saveDoseMark, undoMark } from '../../features/medications/mutations';
@@ -21,6 +22,7 @@ import { StableHeight } from './StableHeight';
 const useStyles = createThemedStyles(({ tones }) => ({
     header: {
         paddingHorizontal: CARD_PADDING,
+        paddingTop: 4,
         paddingBottom: 12,
         gap: 10,
         borderTopStartRadius: RADIUS.card - OUTLINE_WIDTH,
@@ -33,7 +35,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
         justifyContent: 'space-between',
     },
     undo: { marginEnd: -12, paddingVertical: 0 },
-    progress: { minHeight: MIN_TOUCH_SIZE },
+    progress: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 }));
 
 function formatBatchLabel(
@@ -63,6 +65,7 @@ export function DoseGroupHeader({
     const [submittedIds, setSubmittedIds] = useState<string[]>([]);
     const [failedIds, setFailedIds] = useState<string[]>([]);
 
+    const givenCount = countGivenDoses(doses);
     const batchDoses = selectBatchDoses(doses, context);
     const unmarkedDoses = doses.filter(({ actedAt }) => !actedAt);
     const excludedDoses = unmarkedDoses.filter(
@@ -86,7 +89,7 @@ export function DoseGroupHeader({
             (await confirmAction({
                 title: t('medications.batch.missedTitle'),
                 message: `${joinNames(batchDoses)}\n\n${t('medications.batch.missedMessage')}`,
-                confirmLabel: t('medications.batch.missedConfirm'),
+                confirmLabel: t('medications.mark.given.submit'),
             }));
         if (!isConfirmed) return;
         setSubmittedIds([...submittedIds, ...batchDoses.map(({ id }) => id)]);
@@ -158,9 +161,12 @@ export function DoseGroupHeader({
                 />
             ) : (
                 <Row style={styles.progress}>
-                    <AppText variant='section' color='brand'>
+                    {givenCount === doses.length && (
+                        <Icon name='checkmark-circle' color='success' />
+                    )}
+                    <AppText variant='section'>
                         {t('medications.batch.progress', {
-                            count: countGivenDoses(doses),
+                            count: givenCount,
                             totalCount: doses.length,
                         })}
                     </AppText>

@@ -1,30 +1,23 @@
 import { findDoseWarnings } from '@marva/domain/medications/dose-warnings';
-import { findQuickUndoMark } from '@marva/domain/medications/marks';
+import { getDeadline } from '@marva/domain/medications/doses';
+import { listGivenMarks } from '@marva/domain/medications/marks';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
 import { CARD_PADDING } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { PendingPill } from '../../components/ui/Pill';
-import { Column, Row, StackableRow } from '../../components/ui/Stack';
-import {
-    useCurrentMember,
-    useMemberNames,
-} from '../../features/circles/queries';
-import { undoMark } from '../../features/medications/mutations';
+import { Column } from '../../components/ui/Stack';
+import { useMemberNames } from '../../features/circles/queries';
 import { useDoseContext, type Dose } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
-import { useNow } from '../../stores/clock-store';
-import { MIN_TOUCH_SIZE } from '../../styles/theme';
 import { DosePill, MarkLines, openDose, useDoseTone } from './DoseParts';
 import { MarkButtons } from './MarkButtons';
+import { MarkSummary } from './MarkSummary';
 import { StableHeight } from './StableHeight';
 
 const styles = StyleSheet.create({
     footer: { paddingHorizontal: CARD_PADDING, paddingBottom: 12 },
-    summary: { minHeight: MIN_TOUCH_SIZE, rowGap: 0, alignContent: 'center' },
-    markLines: { flexShrink: 1 },
 });
 
 function WarningLines({ dose }: { dose: Dose }): ReactNode {
@@ -58,30 +51,6 @@ function WarningLines({ dose }: { dose: Dose }): ReactNode {
     );
 }
 
-/** Replaces `MarkButtons`. No control takes the position of Given, so a second tap there does nothing. */
-function MarkSummary({ dose }: { dose: Dose }): ReactNode {
-    const { t } = useFormatter();
-    const mark = findQuickUndoMark(dose, useCurrentMember().id, useNow());
-    return (
-        <StackableRow role='group' aria-label={dose.name}>
-            <Row isFlexible isWrapping style={styles.summary}>
-                <View style={styles.markLines}>
-                    <MarkLines dose={dose} />
-                </View>
-                {dose.isPending && <PendingPill />}
-            </Row>
-            {mark && (
-                <Button
-                    variant='text'
-                    label={t('common.undo')}
-                    accessibilityHint={dose.name}
-                    onPress={() => undoMark(dose, mark)}
-                />
-            )}
-        </StackableRow>
-    );
-}
-
 interface DoseRowProps {
     dose: Dose;
     /** Shows Given and Skipped, and after a mark its summary in their place. */
@@ -101,11 +70,11 @@ export function DoseRow({
     const { t, joinParts, formatTime, formatDateTime } = useFormatter();
     const getMemberName = useMemberNames();
     const hasSummary = hasFooter && dose.actedAt !== null;
+    // A mark must not lengthen the subtitle, which has the time only if the dose was missed.
     const hasSlotTime =
-        !isInSheet &&
-        !hasSummary &&
-        dose.state !== 'pending' &&
-        dose.time !== null;
+        hasFooter && dose.actedAt
+            ? dose.actedAt >= getDeadline(dose.scheduledAt)
+            : !isInSheet && dose.state !== 'pending' && dose.time !== null;
     return (
         <StableHeight
             isLocked={hasSummary}
@@ -142,6 +111,11 @@ export function DoseRow({
                 {dose.isPending && !hasSummary && <PendingPill />}
             </ListRow>
             {!dose.actedAt && <WarningLines dose={dose} />}
+            {!isInSheet && listGivenMarks(dose).length > 1 && (
+                <AppText variant='caption' color='danger' style={styles.footer}>
+                    {t('medications.dose.duplicateWarning')}
+                </AppText>
+            )}
             {hasFooter && (
                 <View style={styles.footer} aria-live='polite'>
                     {hasSummary ? (

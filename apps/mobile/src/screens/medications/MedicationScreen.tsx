@@ -35,11 +35,14 @@ import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { goBack, openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
+import { useIsNarrowLayout } from '../../styles/use-layout';
 import { AdherenceCard } from './AdherenceCard';
+import { getMedicationTone } from './dose-styles';
 import { DoseHistoryRow } from './DoseHistoryRow';
 import { StatusButton } from './StatusButton';
 
 const HISTORY_DAYS = 14;
+const MAX_NARROW_TITLE_LENGTH = 28;
 
 /** An ended course continues by an edit of its end date. */
 const NEXT_STATUSES = {
@@ -62,11 +65,15 @@ function SummaryCard({ medication }: { medication: Medication }): ReactNode {
     const formatter = useFormatter();
     const { t, joinParts, formatDate } = formatter;
     const { doseText, times, startDate, endDate, notifyOnMiss } = medication;
+    const tone = getMedicationTone(medication, formatter.today);
+    const isTitleTruncated =
+        useIsNarrowLayout() && medication.name.length > MAX_NARROW_TITLE_LENGTH;
     return (
         <ListCard>
+            {isTitleTruncated && <ListRow title={medication.name} />}
             <ListRow
                 icon='pill'
-                tone={times.length > 0 ? 'warning' : 'info'}
+                tone={tone}
                 title={doseText}
                 subtitle={joinParts(
                     formatFrequency(formatter, medication),
@@ -83,7 +90,7 @@ function SummaryCard({ medication }: { medication: Medication }): ReactNode {
                         {times.map((time) => (
                             <Pill
                                 key={time}
-                                tone='warning'
+                                tone={tone}
                                 icon='time-outline'
                                 label={time}
                             />

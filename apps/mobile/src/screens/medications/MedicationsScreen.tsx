@@ -23,6 +23,7 @@ import {
 } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
+import { getMedicationTone } from './dose-styles';
 import { StatusButton } from './StatusButton';
 
 function MedicationRow({ medication }: { medication: Medication }): ReactNode {
@@ -32,12 +33,11 @@ function MedicationRow({ medication }: { medication: Medication }): ReactNode {
         medication,
         useMemberNames(),
     );
-    const activeTone = medication.frequency === 'asNeeded' ? 'info' : 'warning';
     return (
         <ListRow
             testID='medication-row'
             icon='pill'
-            tone={inactiveStatus ? 'neutral' : activeTone}
+            tone={getMedicationTone(medication, formatter.today)}
             title={medication.name}
             subtitle={formatter.joinParts(medication.doseText)}
             onPress={() => openScreen('Medication', { id: medication.id })}

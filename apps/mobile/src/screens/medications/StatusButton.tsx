@@ -43,7 +43,7 @@ export function StatusButton({
             variant='outline'
             tone={status === 'stopped' ? 'danger' : 'text'}
             isCompact
-            style={{ flexGrow: 1, minWidth: '45%' }}
+            style={{ flexGrow: 1, minWidth: '48%' }}
             onPress={changeStatus}
         />
     );

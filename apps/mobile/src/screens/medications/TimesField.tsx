@@ -10,13 +10,18 @@ import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Stack';
 import { useFormatter } from '../../i18n/use-formatter';
+import { useIsStackedLayout } from '../../styles/use-layout';
 
 /** An added time is the first of these that is not in use. */
 const SUGGESTED_TIMES = [8, 20, 14, 22, 12, 18, 6, 10, 16, 0, 2, 4].map(
     (hour) => `${String(hour).padStart(2, '0')}:00`,
 );
 
-const styles = StyleSheet.create({ cell: { flexBasis: '48%', minWidth: 150 } });
+const styles = StyleSheet.create({
+    cell: { flexBasis: '48%' },
+    removableCell: { minWidth: 150 },
+    stackedCell: { flexBasis: '100%' },
+});
 
 /** Holds a list of `HH:mm` times. */
 export function TimesField<Values extends FieldValues>({
@@ -26,12 +31,21 @@ export function TimesField<Values extends FieldValues>({
 }: BoundFieldProps<Values>): ReactNode {
     const { t } = useFormatter();
     const { field, fieldState } = useController({ control, name });
+    const isStacked = useIsStackedLayout();
     const times: LocalTime[] = field.value;
     return (
         <Field label={label} error={fieldState.error?.message}>
             <Row isWrapping>
                 {times.map((time, index) => (
-                    <Row key={index} gap={0} style={styles.cell}>
+                    <Row
+                        key={index}
+                        gap={0}
+                        style={[
+                            styles.cell,
+                            times.length > 1 && styles.removableCell,
+                            isStacked && styles.stackedCell,
+                        ]}
+                    >
                         <PickerInput
                             mode='time'
                             label={t('medications.form.timeLabel', {

@@ -1,4 +1,6 @@
-import type { DoseState } from '@marva/domain/medications/records';
+import type { DoseState, Medication } from '@marva/domain/medications/records';
+import { getMedicationStatus } from '@marva/domain/medications/schedule';
+import type { LocalDate } from '@marva/domain/time/local-date';
 import type { IconName } from '../../components/ui/Icon';
 import type { Tone } from '../../styles/theme';
 
@@ -11,3 +13,11 @@ export const DOSE_STATE_STYLES: Record<
     missed: { icon: 'close', tone: 'danger' },
     pending: { icon: 'time-outline', tone: 'warning' },
 };
+
+export function getMedicationTone(
+    medication: Medication,
+    today: LocalDate,
+): Tone {
+    if (getMedicationStatus(medication, today) !== 'active') return 'neutral';
+    return medication.frequency === 'asNeeded' ? 'info' : 'warning';
+}

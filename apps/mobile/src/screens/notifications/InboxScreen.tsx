@@ -6,6 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
 import type { IconName } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
+import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
 import {
     ErrorCard,
@@ -19,6 +20,7 @@ import { openTarget } from '../../features/notifications/open-target';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import type { Tone } from '../../styles/theme';
+import { useIsStackedLayout } from '../../styles/use-layout';
 
 /** `hasDetails`: the body says more than "open the app". */
 const CATEGORY_APPEARANCES: Record<
@@ -54,8 +56,9 @@ function InboxRow({
     return (
         <ListRow
             testID='inbox-row'
-            icon={icon}
-            tone={tone}
+            leading={
+                !useIsStackedLayout() && <IconTile icon={icon} tone={tone} />
+            }
             title={item.title}
             trailing={
                 isNew ? <UnreadDot label={t('notifications.unread')} /> : null

@@ -7,9 +7,8 @@ import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card, CARD_PADDING, ListCard } from '../../components/ui/Card';
-import { IconTile } from '../../components/ui/IconTile';
+import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
-import { Column, Row } from '../../components/ui/Stack';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useSession } from '../../features/auth/queries';
 import { useCircleListRefresh } from '../../features/circles/queries';
@@ -28,6 +27,8 @@ import { showToast } from '../../stores/feedback-store';
 const DEVICE_KIND = Platform.OS === 'web' ? 'browser' : 'phone';
 
 const styles = StyleSheet.create({
+    permissionCard: { padding: 0, paddingVertical: 4, gap: 2 },
+    permissionButton: { marginHorizontal: CARD_PADDING, marginBottom: 10 },
     switchRow: {
         minHeight: 60,
         paddingHorizontal: CARD_PADDING,
@@ -49,46 +50,38 @@ function PermissionCard(): ReactNode {
         showToast(t('notifications.test.scheduled'));
     };
     return (
-        <Card>
-            <Row gap={12}>
-                <IconTile
-                    icon={
+        <Card style={styles.permissionCard}>
+            <ListRow
+                icon={
+                    isGranted
+                        ? 'notifications-outline'
+                        : 'notifications-off-outline'
+                }
+                tone={isGranted ? 'success' : 'warning'}
+                title={t(
+                    isGranted
+                        ? 'notifications.deviceOn'
+                        : 'notifications.deviceOff',
+                )}
+                subtitle={
+                    isGranted || permission === 'blocked'
+                        ? t(
+                              `notifications.permission.${permission}.${DEVICE_KIND}`,
+                          )
+                        : t(`notifications.permission.${permission}`)
+                }
+            />
+            {(isGranted || enableNotifications) && (
+                <Button
+                    isCompact
+                    variant={isGranted ? 'outline' : 'filled'}
+                    label={t(
                         isGranted
-                            ? 'notifications-outline'
-                            : 'notifications-off-outline'
-                    }
-                    tone={isGranted ? 'success' : 'warning'}
-                />
-                <Column gap={1} isFlexible>
-                    <AppText variant='row'>
-                        {t(
-                            isGranted
-                                ? 'notifications.deviceOn'
-                                : 'notifications.deviceOff',
-                        )}
-                    </AppText>
-                    <AppText variant='caption'>
-                        {isGranted || permission === 'blocked'
-                            ? t(
-                                  `notifications.permission.${permission}.${DEVICE_KIND}`,
-                              )
-                            : t(`notifications.permission.${permission}`)}
-                    </AppText>
-                </Column>
-            </Row>
-            {enableNotifications && (
-                <Button
-                    isCompact
-                    label={t('notifications.turnOn')}
-                    onPress={enableNotifications}
-                />
-            )}
-            {isGranted && (
-                <Button
-                    isCompact
-                    variant='outline'
-                    label={t('notifications.test.send')}
-                    onPress={sendTestReminder}
+                            ? 'notifications.test.send'
+                            : 'notifications.turnOn',
+                    )}
+                    style={styles.permissionButton}
+                    onPress={enableNotifications ?? sendTestReminder}
                 />
             )}
         </Card>

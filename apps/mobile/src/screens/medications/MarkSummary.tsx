@@ -1,0 +1,53 @@
+import { findQuickUndoMark } from '@marva/domain/medications/marks';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { PendingPill } from '../../components/ui/Pill';
+import { Row, StackableRow } from '../../components/ui/Stack';
+import { useCurrentMember } from '../../features/circles/queries';
+import { undoMark } from '../../features/medications/mutations';
+import type { Dose } from '../../features/medications/queries';
+import { useFormatter } from '../../i18n/use-formatter';
+import { useNow } from '../../stores/clock-store';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../styles/theme';
+import { createThemedStyles } from '../../styles/themed-styles';
+import { MarkLines } from './DoseParts';
+
+const useStyles = createThemedStyles(({ tones }) => ({
+    summary: {
+        borderRadius: RADIUS.control,
+        backgroundColor: tones.neutral.container,
+    },
+    content: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
+    markLines: { flexShrink: 1, paddingStart: 12 },
+}));
+
+/** Replaces `MarkButtons`. No control takes the position of Given, so a second tap there does nothing. */
+export function MarkSummary({ dose }: { dose: Dose }): ReactNode {
+    const { t } = useFormatter();
+    const styles = useStyles();
+    const mark = findQuickUndoMark(dose, useCurrentMember().id, useNow());
+    return (
+        <StackableRow
+            gap={0}
+            role='group'
+            aria-label={dose.name}
+            style={styles.summary}
+        >
+            <Row gap={0} isFlexible isWrapping style={styles.content}>
+                <View style={styles.markLines}>
+                    <MarkLines dose={dose} />
+                </View>
+                {dose.isPending && <PendingPill />}
+            </Row>
+            {mark && (
+                <Button
+                    variant='text'
+                    label={t('common.undo')}
+                    accessibilityHint={dose.name}
+                    onPress={() => undoMark(dose, mark)}
+                />
+            )}
+        </StackableRow>
+    );
+}
