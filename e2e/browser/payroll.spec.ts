@@ -128,6 +128,8 @@ test('a logged shift is excluded from the calculator until it is approved', asyn
     await expect(page.getByText('not counted')).toHaveCount(0);
 
     await clickButton(page, 'Ask an expert');
+    await expect(page).toHaveURL('/chat/purchase');
+    await clickButton(page, 'Close');
     await expect(page).toHaveURL(/\/chat.*topic=labor/);
 });
 
@@ -229,8 +231,50 @@ test('the shift form suggests the rest day, refuses an overlap and an early end,
 
     await rows.last().getByRole('button').click();
     await page.getByLabel('End: time').fill('13:00');
+    await expect(
+        page.getByText('This change will need approval.'),
+    ).toBeVisible();
     await clickButton(page, 'Save shift');
     await expect(rows.last()).toContainText(/5\sh.*Waiting/);
+});
+
+test('a shift cannot be approved from its form while the form shows unsaved times', async ({
+    openApp,
+    circle,
+}) => {
+    const { id } = await postRecord(
+        circle.caregiver,
+        '/shifts',
+        buildShiftInput(
+            await createCaregiver(circle),
+            '2027-01-04 08:00',
+            '2027-01-04 16:00',
+        ),
+    );
+    const page = await openApp(circle.admin, `/hours/${id}/edit`);
+    await page.getByLabel('End: time').fill('12:00');
+    await expect(page.getByRole('button', { name: 'Approve' })).toBeDisabled();
+    await page.getByLabel('End: time').fill('16:00');
+    await clickButton(page, 'Approve');
+    await expect
+        .poll(() => circle.admin.listItems('/shifts'))
+        .toMatchObject([{ state: 'approved' }]);
+});
+
+test('ending an employment asks for its last day', async ({
+    openApp,
+    circle,
+}) => {
+    const page = await openApp(
+        circle.admin,
+        `/caregivers/${await createCaregiver(circle)}/edit`,
+    );
+    await page.getByRole('switch', { name: 'Currently employed' }).click();
+    await page.getByLabel('Last day of work').fill('2027-01-05');
+    await clickButton(page, 'Save');
+    await expect
+        .poll(() => circle.admin.listItems('/caregivers'))
+        .toMatchObject([{ active: false, endDate: '2027-01-05' }]);
 });
 
 test('leave skips the rest day, shows a negative balance in red, and prompts for leave pay', async ({
@@ -251,6 +295,7 @@ test('leave skips the rest day, shows a negative balance in red, and prompts for
     await page.getByLabel('First day').fill('2027-01-07');
     await expect(page.getByText('5 days of leave.')).toBeVisible();
     await clickButton(page, 'Save leave');
+    await expect(page.getByTestId('shift-row')).toContainText('7–12 Jan');
     await page.getByRole('button', { name: 'Approve: ' }).click();
     await expect(balance).toHaveText('-2.5');
     await expect(balance).toHaveCSS('color', 'rgb(185, 28, 28)');
@@ -298,6 +343,21 @@ test('a partial month takes last month’s payment, an advance and an edited bas
     await page.context().setOffline(false);
     await clickButton(page, 'Save');
     await expect(page.getByTestId('amount-due')).toHaveText('₪2,000.00');
+
+    await clickButton(page, 'Share as PDF');
+    await page.getByRole('radio', { name: 'Русский' }).click();
+    await clickButton(page, 'Share');
+    const body = (await openPrintedDocument(page)).locator('body');
+    await expect(body).toContainText(/Аванс\s*−250,00/);
+    await expect(body).not.toContainText('Advance');
+
+    await page.getByRole('button', { name: /^Advance/ }).click();
+    await fillField(page, 'Amount', '50');
+    await clickButton(page, 'Save');
+    await expect(page.getByTestId('amount-due')).toHaveText('₪2,200.00');
+    await page.getByRole('button', { name: /^Advance/ }).click();
+    for (const name of ['Delete line', 'Delete']) await clickButton(page, name);
+    await expect(page.getByTestId('amount-due')).toHaveText('₪2,250.00');
 });
 
 test('a month older than the cache is finalized, added to expenses, and corrected after a shift changes', async ({
@@ -338,6 +398,12 @@ test('a month older than the cache is finalized, added to expenses, and correcte
     for (const name of ['Correct payslip', 'Finalize payslip', 'Finalize'])
         await clickButton(page, name);
     await expect(page.getByText('March 2026 · Final')).toBeVisible();
+    await expect(getFigure(page, 'difference')).toContainText('₪360.00');
+    await clickButton(page, 'Share as PDF');
+    await clickButton(page, 'Share');
+    await expect(
+        (await openPrintedDocument(page)).locator('body'),
+    ).toContainText(/₪720\.00.*Difference\s*₪360\.00/s);
     expect(await circle.family.listItems('/expenses')).toMatchObject([
         { amount: 856 },
     ]);
@@ -390,7 +456,7 @@ test('an expiring document is renewed from its banner, and deleting the caregive
         visaExpiryDate: '2027-02-01',
     });
     const page = await openApp(circle.admin, `/caregivers/${id}`);
-    await expect(page.getByText('Visa expires on 1 February.')).toBeVisible();
+    await expect(page.getByText('Visa expires on 1 February')).toBeVisible();
     await clickButton(page, 'Update');
     await page
         .getByLabel('Visa valid until', { exact: true })

@@ -1,3 +1,5 @@
+import { createExpense, createImage } from '@marva/server/testing/receipts';
+
 function createPathBuilder(suffix) {
     return async (member) => {
         const expenses = await member.listItems('/expenses');
@@ -13,6 +15,45 @@ export const screens = [
         path: '/expenses',
         interact: ({ page, t }) =>
             page.getByRole('tab', { name: t('expenses.views.payers') }).click(),
+    },
+    {
+        name: 'long',
+        role: 'family',
+        path: '/expenses/new',
+        isEmpty: true,
+        setUp: ({ member }) =>
+            createExpense(member, {
+                amount: 1_000_000,
+                currency: 'RUB',
+                category: 'equipment',
+                note: 'Stair lift, with installation and a five-year service contract',
+            }),
+        async interact({ page, t }) {
+            // The upload never gets a response, so its row keeps the progress pill.
+            await page.route('**/receipt', () => undefined);
+            const chooser = page.waitForEvent('filechooser');
+            await page
+                .getByRole('button', { name: t('expenses.library') })
+                .click();
+            await (
+                await chooser
+            ).setFiles({
+                name: 'receipt.png',
+                mimeType: 'image/png',
+                buffer: await createImage(300, 500).png().toBuffer(),
+            });
+            await page
+                .getByRole('button', { name: t('expenses.removeReceipt') })
+                .waitFor();
+            await page.getByLabel(t('expenses.amount')).fill('45');
+            await page
+                .getByRole('button', { name: t('expenses.save') })
+                .click();
+            await page
+                .getByTestId('expense-row')
+                .filter({ hasText: '%' })
+                .waitFor();
+        },
     },
     { name: 'new', path: '/expenses/new' },
     {

@@ -56,6 +56,7 @@ export const screens = [
         name: 'caregiver-documents',
         path: `${LIVE_IN_PATH}/edit?section=documents`,
     },
+    { name: 'caregiver-account', path: `${LIVE_IN_PATH}/edit?section=account` },
     { name: 'checklist', path: `${LIVE_IN_PATH}/checklist` },
     { name: 'hours-review', path: LIVE_IN_PATH },
     {
@@ -142,6 +143,36 @@ export const screens = [
     },
     { name: 'payslip-monthly', path: `${LIVE_IN_PATH}/payroll` },
     { name: 'payslip-final', path: `${LIVE_IN_PATH}/payroll?month=2026-11` },
+    {
+        name: 'payslip-finalize',
+        path: `${LIVE_IN_PATH}/payroll`,
+        isEmpty: true,
+        setUp: ({ circle }) =>
+            createCaregiver(circle, {
+                id: LIVE_IN_CAREGIVER_ID,
+                payType: 'monthly',
+                baseRate: 6400,
+            }),
+        async interact({ page, t }) {
+            for (const key of ['save', 'finalize'])
+                await page
+                    .getByRole('button', { name: t(`payroll.payslip.${key}`) })
+                    .click();
+        },
+    },
+    {
+        name: 'payslip-changed',
+        path: async (member) =>
+            `/payslips/${(await member.listItems('/payslips'))[0].id}`,
+        isEmpty: true,
+        async setUp({ circle }) {
+            const caregiverId = await createHourlyCaregiver({ circle });
+            const [first, second] = buildDecemberShiftInputs(caregiverId);
+            await createApprovedShifts(circle, [first]);
+            await createFinalPayslip(circle, caregiverId, '2026-12');
+            await createApprovedShifts(circle, [second]);
+        },
+    },
     {
         name: 'payslip-correction',
         path: `${HOURLY_PATH}/payroll?month=2026-12`,

@@ -1,4 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
+import type { InferType } from 'yup';
 import { createConflictError, createValidationError } from '../errors';
 import { deriveId } from '../ids';
 import { createAmountField, MAX_AMOUNT, MIN_AMOUNT } from '../money';
@@ -17,7 +18,7 @@ import {
     createListField,
     createMonthField,
     createObjectSchema,
-    createTextField,
+    createOptionalTextField,
 } from '../validation/fields';
 import { calculatePayslip, isAddition } from './calculate-payslip';
 import { updatePayslipExpense } from './payslip-expense';
@@ -35,24 +36,28 @@ const MAX_ADJUSTMENT_COUNT = 30;
 
 const adjustmentFields = {
     id: createIdField(),
-    label: createTextField(100),
+    label: createOptionalTextField(100),
     amount: createAmountField({ min: -MAX_AMOUNT }),
     kind: createEnumField(ADJUSTMENT_KINDS),
     isLeavePay: createBooleanField().optional(),
 };
 export const adjustmentSchema = createObjectSchema(adjustmentFields);
+type AdjustmentInput = InferType<typeof adjustmentSchema>;
 
 const basePayField = createAmountField({ min: 0 }).nullable().optional();
 export const basePaySchema = createObjectSchema({ basePay: basePayField });
 
 /** Replaces each of `adjustments` that has the id of one of `changedAdjustments`, and appends the others. */
 function mergeAdjustments(
-    adjustments: Adjustment[],
-    changedAdjustments: Adjustment[] = [],
+    adjustments: AdjustmentInput[],
+    changedAdjustments: AdjustmentInput[] = [],
     removedId?: string,
 ): Adjustment[] {
     const adjustmentsById = new Map(
-        [...adjustments, ...changedAdjustments].map((item) => [item.id, item]),
+        [...adjustments, ...changedAdjustments].map((item) => [
+            item.id,
+            { ...item, label: item.label ?? null },
+        ]),
     );
     if (removedId) adjustmentsById.delete(removedId);
     if (adjustmentsById.size > MAX_ADJUSTMENT_COUNT) {

@@ -92,7 +92,7 @@ export interface Shift {
 export interface Adjustment {
     /** Unique within a payslip. */
     id: string;
-    label: string;
+    label: string | null;
     amount: Amount;
     kind: AdjustmentKind;
     /** Marks the addition that pays the month's leave days. */

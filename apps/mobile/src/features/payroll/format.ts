@@ -4,6 +4,7 @@ import type {
     ShiftKind,
 } from '@marva/domain/payroll/records';
 import { toPeriod, type Interval } from '@marva/domain/payroll/shift-time';
+import { getMonth } from '@marva/domain/time/local-date';
 import type { Formatter } from '../../i18n/formatter';
 
 /** `8 h`, `7 h 30 min` or `45 min`. */
@@ -34,14 +35,15 @@ export function formatBaseRate(
     });
 }
 
-/** `Mon, 4 Jan` or `4 Jan – 5 Jan`. */
+/** `Mon, 4 Jan`, `4–5 Jan` or `31 Jan – 1 Feb`. */
 export function formatShiftDates(
     { timezone, formatDate, formatDateWithWeekday }: Formatter,
     interval: Interval,
 ): string {
     const { from, to } = toPeriod(interval, timezone);
-    return from === to
-        ? formatDateWithWeekday(from, 'short')
+    if (from === to) return formatDateWithWeekday(from, 'short');
+    return getMonth(from) === getMonth(to)
+        ? `${Number(from.slice(8))}–${formatDate(to, 'short')}`
         : `${formatDate(from, 'short')} – ${formatDate(to, 'short')}`;
 }
 

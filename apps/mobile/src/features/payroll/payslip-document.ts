@@ -3,7 +3,11 @@ import type { PayslipCalculation } from '@marva/domain/payroll/records';
 import type { Formatter } from '../../i18n/formatter';
 import { renderDocument, renderHtml, SafeHtml } from '../../lib/documents/html';
 import { formatBaseRate } from './format';
-import { buildPayslipRows, type PayslipRow } from './payslip-rows';
+import {
+    buildCorrectionRows,
+    buildPayslipRows,
+    type PayslipRow,
+} from './payslip-rows';
 
 const PAYSLIP_STYLES = new SafeHtml(`<style>
     .summary { display: flex; justify-content: space-between; gap: 24px; padding: 14px 16px; border-radius: 12px; background: #e9f7f2; }
@@ -29,11 +33,12 @@ function renderSection(title: string, rows: PayslipRow[]): SafeHtml {
     )}</table>`;
 }
 
-/** Returns the caregiver's copy of `payslip` as HTML, in the language of `formatter`. */
+/** Returns the caregiver's copy of `payslip` as HTML, in the language of `formatter`. `previous` is the payslip that it corrects. */
 export function renderPayslipDocument(
     formatter: Formatter,
     payslip: PayslipCalculation,
     status: PayslipStatus,
+    previous?: PayslipCalculation,
 ): string {
     const { t, locale, joinParts, formatMoney, formatMonth } = formatter;
     const rows = buildPayslipRows(formatter, payslip);
@@ -42,17 +47,16 @@ export function renderPayslipDocument(
         title: joinParts(
             t('payroll.payslip.title'),
             formatMonth(payslip.month),
-        ),
-        subtitle: joinParts(
-            t('payroll.document.careOf', { name: payslip.patientName }),
             t(`payroll.payslip.statuses.${status}`),
         ),
+        subtitle: t('payroll.document.careOf', { name: payslip.patientName }),
         body: renderHtml`${PAYSLIP_STYLES}
             <div class="summary">
                 <div><strong><bdi>${payslip.caregiverName}</bdi></strong>${formatBaseRate(formatter, payslip.terms)}</div>
                 <div class="amount"><strong>${formatMoney(payslip.amountDue)}</strong>${t('payroll.rows.amountDue')}</div>
             </div>
             ${renderSection(t('payroll.document.pay'), rows.pay)}
+            ${previous && renderSection(t('payroll.document.correction'), buildCorrectionRows(formatter, payslip, previous))}
             ${renderSection(
                 t('payroll.document.employer'),
                 rows.employer.filter((row) => !row.isTotal),

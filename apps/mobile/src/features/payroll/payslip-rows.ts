@@ -1,4 +1,4 @@
-import type { Amount } from '@marva/domain/money';
+import { sumAmounts, type Amount } from '@marva/domain/money';
 import {
     countMonthDays,
     isAddition,
@@ -38,6 +38,20 @@ export function getAdjustmentType({
     amount,
 }: Adjustment): AdjustmentType {
     return amount < 0 ? 'unpaid' : kind;
+}
+
+/** An adjustment without a typed label is named by its type, in the reader's language. */
+export function describeAdjustment(
+    { t }: Formatter,
+    adjustment: Adjustment,
+): Pick<PayslipRow, 'label' | 'detail'> {
+    const { label, isLeavePay } = adjustment;
+    const typeName = t(
+        isLeavePay
+            ? 'payroll.adjustments.leavePay'
+            : `payroll.adjustments.types.${getAdjustmentType(adjustment)}`,
+    );
+    return label ? { label, detail: typeName } : { label: typeName };
 }
 
 function buildLineRow(
@@ -80,6 +94,29 @@ function buildLineRow(
     };
 }
 
+/** Compares a correction with `previous`, which may have been paid already. */
+export function buildCorrectionRows(
+    { t, formatMoney }: Formatter,
+    payslip: PayslipCalculation,
+    previous: PayslipCalculation,
+): PayslipRow[] {
+    return [
+        {
+            name: 'previousAmountDue',
+            label: t('payroll.rows.previousAmountDue'),
+            value: formatMoney(previous.amountDue),
+        },
+        {
+            name: 'difference',
+            label: t('payroll.rows.difference'),
+            value: formatMoney(
+                sumAmounts([payslip.amountDue, -previous.amountDue]),
+            ),
+            isTotal: true,
+        },
+    ];
+}
+
 /** Returns the caregiver's pay, the employer's contributions and the leave figures of `payslip`. */
 export function buildPayslipRows(
     formatter: Formatter,
@@ -113,14 +150,10 @@ export function buildPayslipRows(
     const listAdjustmentRows = (isInGross: boolean): PayslipRow[] =>
         adjustments.flatMap((adjustment) => {
             if (isAddition(adjustment) !== isInGross) return [];
-            const { id, label, amount } = adjustment;
-            const typeName = t(
-                `payroll.adjustments.types.${getAdjustmentType(adjustment)}`,
-            );
+            const { id, amount } = adjustment;
             return {
                 name: `adjustment-${id}`,
-                label,
-                detail: typeName === label ? undefined : typeName,
+                ...describeAdjustment(formatter, adjustment),
                 value: formatMoney(isInGross ? amount : -amount),
                 adjustmentId: id,
             };

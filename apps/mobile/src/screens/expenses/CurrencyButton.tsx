@@ -38,7 +38,11 @@ export function CurrencyButton({
                 icon='chevron-down'
                 label={value === DEFAULT_CURRENCY ? '₪' : value}
                 aria-label={`${label}: ${value}`}
-                style={{ minHeight: AMOUNT_INPUT_HEIGHT + 2 }}
+                isCompact
+                style={{
+                    minHeight: AMOUNT_INPUT_HEIGHT + 2,
+                    flexDirection: 'row-reverse',
+                }}
                 onPress={() => {
                     Keyboard.dismiss();
                     setIsOpen(true);

@@ -8,7 +8,7 @@ import { getMonth } from '@marva/domain/time/local-date';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { ChoiceField, MemberField } from '../../components/form/ChoiceFields';
-import { Field, FieldPair } from '../../components/form/Field';
+import { Field } from '../../components/form/Field';
 import { FormSheet } from '../../components/form/FormSheet';
 import { PickerField } from '../../components/form/PickerFields';
 import { NumberField, TextField } from '../../components/form/TextField';
@@ -18,6 +18,7 @@ import { useNewId } from '../../components/form/use-new-id';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
+import { Row } from '../../components/ui/Stack';
 import {
     useCircle,
     useCurrentMember,
@@ -33,6 +34,7 @@ import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { goBack, openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
+import { useIsNarrowLayout } from '../../styles/use-layout';
 import { CATEGORY_STYLES } from './category-styles';
 import { AMOUNT_INPUT_HEIGHT, CurrencyButton } from './CurrencyButton';
 import { ReceiptField } from './ReceiptField';
@@ -44,6 +46,7 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
     const getMemberName = useMemberNames();
     const currentMember = useCurrentMember();
     const canOpenPayslip = usePermission('payroll.manage');
+    const isNarrow = useIsNarrowLayout();
     const newId = useNewId();
     const id = expense?.id ?? newId;
     const payslipId = expense?.payslipId;
@@ -112,7 +115,7 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
                     }
                 />
             ) : null}
-            <FieldPair>
+            <Row style={{ alignItems: 'flex-start' }}>
                 <NumberField
                     control={control}
                     name='amount'
@@ -128,12 +131,12 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
                 <Field label={t('expenses.currency')}>
                     <CurrencyButton value={currency} onChange={setCurrency} />
                 </Field>
-            </FieldPair>
+            </Row>
             <ChoiceField
                 control={control}
                 name='category'
                 label={t('expenses.category')}
-                columnCount={3}
+                columnCount={isNarrow ? 2 : 3}
                 choices={EXPENSE_CATEGORIES.map((value) => ({
                     value,
                     label: t(`expenses.categories.${value}`),

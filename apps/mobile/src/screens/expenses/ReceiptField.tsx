@@ -23,7 +23,7 @@ import {
     type PhotoSource,
 } from '../../lib/photos/photo-picker';
 import { openScreen } from '../../navigation/actions';
-import { RADIUS } from '../../styles/theme';
+import { RADIUS, useAppTheme } from '../../styles/theme';
 import { ReceiptImage } from './ReceiptImage';
 
 interface ReceiptFieldProps {
@@ -42,6 +42,7 @@ export function ReceiptField({
 }: ReceiptFieldProps): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
+    const { palette } = useAppTheme();
     const { photoUri, isRemoved } = value;
     const [pickerStatus, setPickerStatus] = useState<PhotoResult['status']>();
     const pendingReceipt = usePendingReceipt(expenseId);
@@ -81,7 +82,11 @@ export function ReceiptField({
                                     source={source}
                                     style={[
                                         StyleSheet.absoluteFill,
-                                        { borderRadius: RADIUS.control },
+                                        {
+                                            borderRadius: RADIUS.control,
+                                            borderWidth: 1,
+                                            borderColor: palette.outline,
+                                        },
                                     ]}
                                 />
                             </View>

@@ -52,9 +52,7 @@ function AdjustmentForm({
         defaultValues: {
             type: original ? getAdjustmentType(original) : 'addition',
             amount: toNumberText(original && Math.abs(original.amount)),
-            label:
-                original?.label ??
-                (isLeavePay ? t('payroll.adjustments.leavePay') : ''),
+            label: original?.label ?? '',
         },
         schema: adjustmentSchema,
         buildInput: ({ type, label }, { readNumber }) => ({
@@ -64,7 +62,7 @@ function AdjustmentForm({
                 type === 'unpaid'
                     ? -Math.abs(readNumber('amount'))
                     : readNumber('amount'),
-            label: label.trim() || t(`payroll.adjustments.types.${type}`),
+            label,
             ...(isLeavePay && type === 'addition' && { isLeavePay }),
         }),
         fieldsByPath: { adjustments: 'amount', month: 'amount' },
@@ -78,7 +76,11 @@ function AdjustmentForm({
     return (
         <FormSheet
             form={form}
-            title={t('payroll.adjustments.title')}
+            title={t(
+                isLeavePay
+                    ? 'payroll.adjustments.leavePay'
+                    : 'payroll.adjustments.title',
+            )}
             subtitle={subtitle}
             deleteAction={
                 original && {

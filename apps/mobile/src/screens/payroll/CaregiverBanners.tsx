@@ -50,7 +50,10 @@ export function UnlinkedAccountBanner({
             action={{
                 label: t('payroll.caregivers.link'),
                 onPress: () =>
-                    openScreen('EditCaregiver', { id: caregiver.id }),
+                    openScreen('EditCaregiver', {
+                        id: caregiver.id,
+                        section: 'account',
+                    }),
             }}
         />
     );

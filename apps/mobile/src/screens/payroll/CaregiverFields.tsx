@@ -138,10 +138,25 @@ export function PriorLeaveField({ control }: FieldsProps): ReactNode {
     );
 }
 
+export function EndDateField({ control }: FieldsProps): ReactNode {
+    const { t } = useFormatter();
+    return (
+        <PickerField
+            control={control}
+            name='endDate'
+            mode='date'
+            label={t('payroll.fields.endDate')}
+            placeholder={t('common.notSet')}
+            isClearable
+        />
+    );
+}
+
 /** Collapsed at first; expands when one of its fields is refused. */
 export function OptionalFields({ control }: FieldsProps): ReactNode {
     const { t } = useFormatter();
     const [isExpanded, setIsExpanded] = useState(false);
+    const isActive = useWatch({ control, name: 'active' });
     const { errors } = useFormState({ control });
     if (
         !isExpanded &&
@@ -186,14 +201,7 @@ export function OptionalFields({ control }: FieldsProps): ReactNode {
                     />
                     <PriorLeaveField control={control} />
                     <DocumentFields control={control} />
-                    <PickerField
-                        control={control}
-                        name='endDate'
-                        mode='date'
-                        label={t('payroll.fields.endDate')}
-                        placeholder={t('common.notSet')}
-                        isClearable
-                    />
+                    {isActive && <EndDateField control={control} />}
                 </>
             )}
         </>

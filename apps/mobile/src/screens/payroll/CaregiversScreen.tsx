@@ -8,6 +8,7 @@ import { Avatar } from '../../components/ui/Avatar';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { CARD_PADDING, ListCard } from '../../components/ui/Card';
+import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
 import { MessageCard } from '../../components/ui/MessageCard';
 import { PendingPill, Pill } from '../../components/ui/Pill';
@@ -128,7 +129,11 @@ export function CaregiversScreen(): ReactNode {
         <Screen
             title={t('payroll.caregivers.title')}
             subtitle={useCircle().patientName}
-            addAction={caregivers.length > 0 && addAction}
+            actions={
+                caregivers.length > 0 && (
+                    <IconButton icon='person-add-outline' {...addAction} />
+                )
+            }
         >
             {caregivers.length === 0 && (
                 <MessageCard

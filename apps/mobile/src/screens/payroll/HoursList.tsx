@@ -15,6 +15,7 @@ import { Column, StackableRow } from '../../components/ui/Stack';
 import { useShiftHistory, useShifts } from '../../features/payroll/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
+import { useIsNarrowLayout } from '../../styles/use-layout';
 import { MonthStepper } from './MonthStepper';
 import { MonthTotals } from './MonthTotals';
 import { ChangedHoursBanner } from './PayslipBanners';
@@ -36,6 +37,7 @@ export function HoursList({
     onMonthChange,
 }: HoursListProps): ReactNode {
     const { t, timezone } = useFormatter();
+    const isNarrow = useIsNarrowLayout();
     const caregiverId = profile.id;
     const shifts = useShifts(caregiverId);
     const { isLoading, error, retry } = useShiftHistory(caregiverId, month);
@@ -64,7 +66,7 @@ export function HoursList({
                             variant='outline'
                             isCompact
                             isFlexible
-                            icon='add'
+                            icon={isNarrow ? undefined : 'add'}
                             label={t('payroll.hours.logShift')}
                             onPress={() =>
                                 openScreen('NewShift', { caregiverId, month })
@@ -74,7 +76,7 @@ export function HoursList({
                             variant='outline'
                             isCompact
                             isFlexible
-                            icon='sunny-outline'
+                            icon={isNarrow ? undefined : 'sunny-outline'}
                             label={t('payroll.leave.add')}
                             onPress={() =>
                                 openScreen('NewShift', {

@@ -118,7 +118,11 @@ export function LeaveTab({ caregiver }: { caregiver: Caregiver }): ReactNode {
                 <Section title={t('payroll.leave.history')}>
                     <ListCard>
                         {leaveShifts.map((shift) => (
-                            <ShiftRow key={shift.id} shift={shift} />
+                            <ShiftRow
+                                key={shift.id}
+                                shift={shift}
+                                hasKindPill={false}
+                            />
                         ))}
                     </ListCard>
                 </Section>

@@ -9,17 +9,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { StackableRow } from '../../components/ui/Stack';
+import { Column, Row } from '../../components/ui/Stack';
 import { usePermission } from '../../features/circles/queries';
 import { formatDuration } from '../../features/payroll/format';
 import { submitMutation } from '../../features/sync/mutations';
 import { useFormatter } from '../../i18n/use-formatter';
-import { useIsStackedLayout } from '../../styles/use-layout';
+import { useIsNarrowLayout } from '../../styles/use-layout';
 
 const styles = StyleSheet.create({
-    totals: { alignItems: 'flex-start' },
     total: { flexGrow: 1, flexShrink: 1 },
-    stackedTotal: {
+    narrowTotal: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
@@ -46,14 +45,15 @@ export function MonthTotals({
     const awaitingShifts = shifts.filter(isAwaitingApproval);
     const count = awaitingShifts.length;
     const canReview = usePermission('payroll.manage');
-    const isStacked = useIsStackedLayout();
+    const isNarrow = useIsNarrowLayout();
+    const Stack = isNarrow ? Column : Row;
     return (
         <>
-            <StackableRow testID='month-totals' style={styles.totals}>
+            <Stack testID='month-totals' gap={4}>
                 {WORK_KINDS.map((kind) => (
                     <View
                         key={kind}
-                        style={[styles.total, isStacked && styles.stackedTotal]}
+                        style={isNarrow ? styles.narrowTotal : styles.total}
                     >
                         <AppText variant='caption' isCentered>
                             {t(`payroll.kinds.${kind}`)}
@@ -67,7 +67,7 @@ export function MonthTotals({
                         </AppText>
                     </View>
                 ))}
-            </StackableRow>
+            </Stack>
             {count > 0 &&
                 (canReview ? (
                     <Button

@@ -39,6 +39,7 @@ function MonthPayslip({
     const stored =
         payslips.find(({ id }) => id === payslipId) ?? draft ?? final;
     const status = stored ? getPayslipStatus(stored, payslips) : 'draft';
+    const previous = payslips.find(({ id }) => id === stored?.supersedesId);
 
     if (stored?.state === 'final') {
         return (
@@ -46,6 +47,7 @@ function MonthPayslip({
                 caregiver={caregiver}
                 payslip={stored}
                 status={status}
+                previous={previous}
                 isIncomplete={false}
                 footer={
                     status === 'final' && (
@@ -70,6 +72,7 @@ function MonthPayslip({
             caregiver={caregiver}
             payslip={calculation}
             status={status}
+            previous={previous}
             isIncomplete={isIncomplete}
             footer={
                 !isIncomplete && (

@@ -1,6 +1,7 @@
 import type { PayslipStatus } from '@marva/domain/payroll/payslip-history';
 import type {
     Caregiver,
+    Payslip,
     PayslipCalculation,
 } from '@marva/domain/payroll/records';
 import { useState, type ReactNode } from 'react';
@@ -8,8 +9,11 @@ import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
 import { BrandCard } from '../../components/ui/BrandCard';
 import { IconButton } from '../../components/ui/IconButton';
+import { buildCorrectionRows } from '../../features/payroll/payslip-rows';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
+import { useIsNarrowLayout } from '../../styles/use-layout';
+import { FigureList } from './FigureList';
 import { MonthStepper } from './MonthStepper';
 import { SharePayslipDialog } from './SharePayslipDialog';
 
@@ -17,6 +21,8 @@ interface PayslipFrameProps {
     caregiver: Caregiver;
     payslip: PayslipCalculation;
     status: PayslipStatus;
+    /** The payslip that `payslip` corrects. */
+    previous?: Payslip;
     /** Some of the month's shifts are not on the device, so the amount is withheld. */
     isIncomplete: boolean;
     footer: ReactNode;
@@ -30,9 +36,12 @@ export function PayslipFrame({
     children,
     ...subject
 }: PayslipFrameProps): ReactNode {
-    const { t, formatMoney } = useFormatter();
+    const formatter = useFormatter();
+    const { t, joinParts, formatMoney } = formatter;
     const [isSharing, setIsSharing] = useState(false);
-    const { caregiver, payslip, status } = subject;
+    const { caregiver, payslip, status, previous } = subject;
+    const statusName = t(`payroll.payslip.statuses.${status}`);
+    const isStatusInTitle = !useIsNarrowLayout() && status !== 'correction';
     return (
         <Screen
             title={t('payroll.payslip.title')}
@@ -51,7 +60,7 @@ export function PayslipFrame({
             <BrandCard style={{ gap: 0, paddingTop: 4, paddingHorizontal: 4 }}>
                 <MonthStepper
                     month={payslip.month}
-                    suffix={t(`payroll.payslip.statuses.${status}`)}
+                    suffix={isStatusInTitle ? statusName : undefined}
                     color='onGradient'
                     onChange={(month) =>
                         openScreen('Payroll', { id: caregiver.id, month })
@@ -66,9 +75,17 @@ export function PayslipFrame({
                     {isIncomplete ? '…' : formatMoney(payslip.amountDue)}
                 </AppText>
                 <AppText variant='caption' color='onGradient' isCentered>
-                    {t('payroll.rows.amountDue')}
+                    {joinParts(
+                        t('payroll.rows.amountDue'),
+                        !isStatusInTitle && statusName,
+                    )}
                 </AppText>
             </BrandCard>
+            {previous && !isIncomplete && (
+                <FigureList
+                    rows={buildCorrectionRows(formatter, payslip, previous)}
+                />
+            )}
             {children}
             {isSharing && (
                 <SharePayslipDialog

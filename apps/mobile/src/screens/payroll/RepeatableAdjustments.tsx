@@ -4,12 +4,13 @@ import type {
     PayslipCalculation,
 } from '@marva/domain/payroll/records';
 import type { ReactNode } from 'react';
-import { ListCard } from '../../components/ui/Card';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { CARD_PADDING, ListCard } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
-import { Section } from '../../components/ui/Section';
 import { saveDraft } from '../../features/payroll/mutations';
-import { getAdjustmentType } from '../../features/payroll/payslip-rows';
+import { describeAdjustment } from '../../features/payroll/payslip-rows';
 import { usePayslips } from '../../features/payroll/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 
@@ -19,7 +20,8 @@ export function RepeatableAdjustments({
 }: {
     payslip: PayslipCalculation;
 }): ReactNode {
-    const { t, joinParts, formatMoney } = useFormatter();
+    const formatter = useFormatter();
+    const { t, joinParts, formatMoney } = formatter;
     const adjustments = listRepeatableAdjustments(
         usePayslips(payslip.caregiverId),
         payslip,
@@ -29,26 +31,25 @@ export function RepeatableAdjustments({
     const addAdjustments = (changedAdjustments: Adjustment[]): Promise<void> =>
         saveDraft(payslip, { changedAdjustments });
     return (
-        <Section
-            title={t('payroll.adjustments.lastMonth')}
-            action={
-                adjustments.length > 1
-                    ? {
-                          label: t('payroll.adjustments.addAll'),
-                          onPress: () => addAdjustments(adjustments),
-                      }
-                    : undefined
-            }
-        >
-            <ListCard>
-                {adjustments.map((adjustment, index) => (
+        <ListCard>
+            <AppText
+                variant='section'
+                color='secondary'
+                style={{ padding: CARD_PADDING }}
+            >
+                {t('payroll.adjustments.lastMonth')}
+            </AppText>
+            {adjustments.map((adjustment) => {
+                const { label, detail } = describeAdjustment(
+                    formatter,
+                    adjustment,
+                );
+                return (
                     <ListRow
-                        key={index}
-                        title={adjustment.label}
+                        key={adjustment.id}
+                        title={label}
                         subtitle={joinParts(
-                            t(
-                                `payroll.adjustments.types.${getAdjustmentType(adjustment)}`,
-                            ),
+                            detail,
                             formatMoney(adjustment.amount),
                         )}
                         trailing={
@@ -56,14 +57,21 @@ export function RepeatableAdjustments({
                                 icon='add'
                                 color='brand'
                                 label={t('payroll.adjustments.addAgain', {
-                                    label: adjustment.label,
+                                    label,
                                 })}
                                 onPress={() => addAdjustments([adjustment])}
                             />
                         }
                     />
-                ))}
-            </ListCard>
-        </Section>
+                );
+            })}
+            {adjustments.length > 1 && (
+                <Button
+                    variant='text'
+                    label={t('payroll.adjustments.addAll')}
+                    onPress={() => addAdjustments(adjustments)}
+                />
+            )}
+        </ListCard>
     );
 }

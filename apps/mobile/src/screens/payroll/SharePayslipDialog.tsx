@@ -2,6 +2,7 @@ import { editCaregiver } from '@marva/domain/payroll/caregiver-mutations';
 import type { PayslipStatus } from '@marva/domain/payroll/payslip-history';
 import type {
     Caregiver,
+    Payslip,
     PayslipCalculation,
 } from '@marva/domain/payroll/records';
 import { useState, type ReactNode } from 'react';
@@ -20,6 +21,7 @@ interface SharePayslipDialogProps {
     caregiver: Caregiver;
     payslip: PayslipCalculation;
     status: PayslipStatus;
+    previous?: Payslip;
     onDismiss(): void;
 }
 
@@ -28,6 +30,7 @@ export function SharePayslipDialog({
     caregiver,
     payslip,
     status,
+    previous,
     onDismiss,
 }: SharePayslipDialogProps): ReactNode {
     const { t, locale, timezone, today } = useFormatter();
@@ -44,7 +47,7 @@ export function SharePayslipDialog({
         const formatter = new Formatter(payslipLocale, timezone, today);
         await sharePdf(
             `${formatter.t('payroll.payslip.title')} ${payslip.month} ${payslip.caregiverName}`,
-            renderPayslipDocument(formatter, payslip, status),
+            renderPayslipDocument(formatter, payslip, status, previous),
         );
         onDismiss();
     }
@@ -57,7 +60,7 @@ export function SharePayslipDialog({
                     onChange={setPayslipLocale}
                 />
             </Field>
-            <StackableRow>
+            <StackableRow style={{ marginTop: 8 }}>
                 <Button
                     variant='outline'
                     isCompact

@@ -28,12 +28,8 @@ export function ShiftClock({
     const now = useNow();
     return (
         <BrandCard testID='shift-clock'>
-            <Row
-                gap={12}
-                isWrapping
-                style={{ justifyContent: 'space-between' }}
-            >
-                <Column gap={0} style={{ flexGrow: 1, flexBasis: 130 }}>
+            <Row gap={12} isWrapping>
+                <Column gap={0} style={{ flexGrow: 100, flexBasis: 130 }}>
                     <AppText variant='headline' color='onGradient'>
                         {t(
                             runningShift
@@ -77,7 +73,7 @@ export function ShiftClock({
                               )
                             : startShiftNow(profile.id)
                     }
-                    style={{ borderWidth: 0 }}
+                    style={{ borderWidth: 0, flexGrow: 1 }}
                 />
             </Row>
         </BrandCard>

@@ -3,9 +3,10 @@ import { shiftDeletion } from '@marva/domain/payroll/shift-mutations';
 import { canDeleteShift } from '@marva/domain/payroll/shift-rules';
 import type { LocalDate } from '@marva/domain/time/local-date';
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useFormState, type FieldValues } from 'react-hook-form';
 import { FormSheet } from '../../components/form/FormSheet';
 import type { EntryForm } from '../../components/form/use-entry-form';
+import { Banner } from '../../components/ui/Banner';
 import { useCircle, useCurrentMember } from '../../features/circles/queries';
 import { deleteWithUndo } from '../../features/sync/mutations';
 import { useFormatter } from '../../i18n/use-formatter';
@@ -38,6 +39,7 @@ export function ShiftFormSheet<Values extends FieldValues>({
 }: ShiftFormSheetProps<Values>): ReactNode {
     const { t, joinParts } = useFormatter();
     const member = useCurrentMember();
+    const { isDirty } = useFormState({ control: form.control });
     return (
         <FormSheet
             form={form}
@@ -47,6 +49,15 @@ export function ShiftFormSheet<Values extends FieldValues>({
                 t('payroll.document.careOf', { name: useCircle().patientName }),
             )}
             submitLabel={t(`payroll.${subject}.save`)}
+            notice={
+                isDirty &&
+                shift?.reviewedAt && (
+                    <Banner
+                        tone='warning'
+                        text={t('payroll.shift.reviewAgain')}
+                    />
+                )
+            }
             deleteAction={
                 shift &&
                 canDeleteShift(member, shift) && {
@@ -60,7 +71,7 @@ export function ShiftFormSheet<Values extends FieldValues>({
                 }
             }
         >
-            {shift && <ShiftReview id={shift.id} />}
+            {shift && <ShiftReview id={shift.id} hasUnsavedEdits={isDirty} />}
             {children}
         </FormSheet>
     );

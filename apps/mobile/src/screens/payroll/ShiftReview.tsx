@@ -67,57 +67,68 @@ export function ReviewIconButtons({ shift }: { shift: Shift }): ReactNode {
 }
 
 /** The current state of the shift with `id`, who logged and reviewed it, and the admin's review buttons. */
-export function ShiftReview({ id }: { id: string }): ReactNode {
+export function ShiftReview({
+    id,
+    hasUnsavedEdits,
+}: {
+    id: string;
+    /** A review applies to the stored values, so it is disabled while the form shows others. */
+    hasUnsavedEdits: boolean;
+}): ReactNode {
     const { t, joinParts, formatDateTime } = useFormatter();
     const getMemberName = useMemberNames();
     const canReview = usePermission('payroll.manage');
     const shift = useRecord('shift', id);
     if (!shift) return null;
+
+    const { loggedBy, loggedAt, reviewedBy, reviewedAt } = shift;
+    const buttons =
+        canReview &&
+        shift.end &&
+        REVIEW_ACTIONS.filter(({ state }) => state !== shift.state).map(
+            ({ name, mutation, icon, color }) => (
+                <Button
+                    key={name}
+                    variant={reviewedAt ? 'text' : 'outline'}
+                    isCompact
+                    isFlexible={!reviewedAt}
+                    icon={icon}
+                    tone={color}
+                    label={t(`payroll.hours.${name}`)}
+                    disabled={hasUnsavedEdits}
+                    onPress={() => submitMutation(mutation, shift)}
+                />
+            ),
+        );
     return (
-        <Column gap={8}>
-            <Column gap={2} style={{ alignItems: 'flex-start' }}>
+        <Column gap={4}>
+            <Row isWrapping style={{ justifyContent: 'space-between' }}>
                 <StatePill shift={shift} />
+                {reviewedAt && buttons}
+            </Row>
+            <AppText variant='caption'>
+                {joinParts(
+                    t('payroll.shift.loggedBy', {
+                        name: getMemberName(loggedBy),
+                    }),
+                    formatDateTime(loggedAt),
+                )}
+            </AppText>
+            {reviewedAt ? (
                 <AppText variant='caption'>
                     {joinParts(
-                        t('payroll.shift.loggedBy', {
-                            name: getMemberName(shift.loggedBy),
+                        t('payroll.shift.reviewedBy', {
+                            name: getMemberName(reviewedBy),
                         }),
-                        formatDateTime(shift.loggedAt),
+                        formatDateTime(reviewedAt),
                     )}
                 </AppText>
-                {shift.reviewedAt && (
-                    <>
-                        <AppText variant='caption'>
-                            {joinParts(
-                                t('payroll.shift.reviewedBy', {
-                                    name: getMemberName(shift.reviewedBy),
-                                }),
-                                formatDateTime(shift.reviewedAt),
-                            )}
-                        </AppText>
-                        <AppText variant='caption' color='warning'>
-                            {t('payroll.shift.reviewAgain')}
-                        </AppText>
-                    </>
-                )}
-            </Column>
-            {canReview && shift.end && (
-                <StackableRow>
-                    {REVIEW_ACTIONS.filter(
-                        ({ state }) => state !== shift.state,
-                    ).map(({ name, mutation, icon, color }) => (
-                        <Button
-                            key={name}
-                            variant='outline'
-                            isCompact
-                            isFlexible
-                            icon={icon}
-                            tone={color}
-                            label={t(`payroll.hours.${name}`)}
-                            onPress={() => submitMutation(mutation, shift)}
-                        />
-                    ))}
-                </StackableRow>
+            ) : (
+                buttons && (
+                    <StackableRow style={{ marginTop: 4 }}>
+                        {buttons}
+                    </StackableRow>
+                )
             )}
         </Column>
     );

@@ -24,8 +24,10 @@ const KIND_PILLS = {
 
 export const ShiftRow = memo(function ShiftRow({
     shift,
+    hasKindPill = true,
 }: {
     shift: ShiftView;
+    hasKindPill?: boolean;
 }): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
@@ -67,7 +69,7 @@ export const ShiftRow = memo(function ShiftRow({
             ) : null}
             <Row gap={4} isWrapping>
                 {isReviewable && <StatePill shift={shift} />}
-                {kind !== 'regular' && (
+                {hasKindPill && kind !== 'regular' && (
                     <Pill
                         {...KIND_PILLS[kind]}
                         label={t(`payroll.kinds.${kind}`)}

@@ -151,6 +151,7 @@ export function WorkShiftForm({
                 control={control}
                 name='kind'
                 label={t('payroll.shift.kind')}
+                columnCount={3}
                 choices={WORK_KINDS.map((value) => ({
                     value,
                     label: t(`payroll.kinds.${value}`),
