@@ -1,16 +1,21 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-const activeGuards = new Set<() => Promise<boolean>>();
+type DiscardGuard = () => true | Promise<boolean>;
+
+const activeGuards = new Set<DiscardGuard>();
 
 /** While `isDirty`, the screen is removed only after `confirmDiscard` resolves to true. */
 export function useDiscardGuard(
     isDirty: boolean,
-    confirmDiscard: () => Promise<boolean>,
+    confirmDiscard: DiscardGuard,
 ): void {
     const navigation = useNavigation();
     usePreventRemove(isDirty, async ({ data }) => {
-        if (await confirmDiscard()) navigation.dispatch(data.action);
+        const decision = confirmDiscard();
+        // A saved form closes synchronously, before its caller's next navigation.
+        if (decision === true || (await decision))
+            navigation.dispatch(data.action);
     });
     useEffect(() => {
         if (isDirty) activeGuards.add(confirmDiscard);

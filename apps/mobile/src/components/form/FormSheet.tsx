@@ -76,7 +76,7 @@ export function FormSheet<Values extends FieldValues>({
 
     useDiscardGuard(
         isDirty,
-        async () =>
+        () =>
             isFinishedRef.current ||
             confirmAction({
                 title: t('common.discardTitle'),

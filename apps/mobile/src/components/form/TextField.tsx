@@ -1,6 +1,7 @@
 import { use, type ReactNode, type RefObject } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { TextInput } from 'react-native';
+import { useLocaleStore } from '../../stores/locale-store';
 import { Field, type BoundFieldProps } from './Field';
 import { SubmitContext } from './FormSheet';
 import { TextBox, type TextBoxProps } from './TextBox';
@@ -58,7 +59,16 @@ export function NumberField<Values extends FieldValues>(
     return <TextField inputMode='decimal' autoComplete='off' {...props} />;
 }
 
-/** The initial text of a `NumberField`. */
-export function toNumberText(value: number | null | undefined): string {
-    return value?.toString() ?? '';
+/** The initial text of a `NumberField`, with the language's decimal separator and no grouping. */
+export function toNumberText(
+    value: number | null | undefined,
+    fractionDigitCount?: number,
+): string {
+    const text =
+        (fractionDigitCount === undefined
+            ? value?.toString()
+            : value?.toFixed(fractionDigitCount)) ?? '';
+    return useLocaleStore.getState().locale === 'ru'
+        ? text.replace('.', ',')
+        : text;
 }
