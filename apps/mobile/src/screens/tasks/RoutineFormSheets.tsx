@@ -1,5 +1,6 @@
 import { addTemplate } from '@marva/domain/tasks/template-mutations';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { SwitchField, WeekdayField } from '../../components/form/ChoiceFields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { useEditedRecord } from '../../components/form/use-edited-record';
@@ -46,6 +47,7 @@ function RoutineForm({ routine }: { routine?: Routine }): ReactNode {
                 : addRoutine(input),
     });
     const { control } = form;
+    const time = useWatch({ control, name: 'time' });
     return (
         <FormSheet
             form={form}
@@ -63,7 +65,7 @@ function RoutineForm({ routine }: { routine?: Routine }): ReactNode {
                 control={control}
                 isNew={!routine}
                 titleExample={t('tasks.routineExample')}
-                timeHint={routine ? undefined : t('tasks.startHint')}
+                timeHint={!routine && time ? t('tasks.startHint') : undefined}
             >
                 <WeekdayField
                     control={control}

@@ -191,7 +191,7 @@ function MarkForm({ task }: { task: Task }): ReactNode {
                 control={control}
                 name='note'
                 label={t('common.optionalField', { label: t('common.note') })}
-                placeholder={t(`tasks.noteExample.${state}`)}
+                placeholder={t(`tasks.notePrompts.${state}`)}
             />
         </FormSheet>
     );
