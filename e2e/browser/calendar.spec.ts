@@ -8,6 +8,7 @@ import {
 import { requireSuccess } from '@marva/server/testing/test-server';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { applyDisplay, findLayoutFaults } from '../support/displays';
 import { expect, test } from '../support/fixtures';
 import { advanceClock, openRecordingApp } from '../support/notifications';
 
@@ -126,6 +127,39 @@ test('months change by swipe, arrow and picker, and a multi-day event is on each
     await expect(
         page.getByRole('radio', { name: 'Thursday, 7 January' }),
     ).toBeChecked();
+});
+
+test('days keep a full touch target and event rows whole words at any width and text size', async ({
+    openApp,
+    circle,
+}) => {
+    await createEvent(circle, {
+        title: 'Physiotherapy',
+        recurrence: { frequency: 'weekly' },
+    });
+    const page = await openApp(circle.family, '/calendar?date=2027-01-12', {
+        locale: 'ru',
+    });
+    await expect(getRows(page)).toHaveCount(1);
+    for (const [width, fontScale] of [
+        [320, 1],
+        [350, 1],
+        [360, 1],
+        [390, 1.25],
+        [430, 1.125],
+        [360, 2],
+        [768, 2],
+        [1280, 2],
+    ]) {
+        const display = { width, height: 800, fontScale };
+        await applyDisplay(page, display);
+        expect
+            .soft(
+                await findLayoutFaults(page, display, 'ru'),
+                `${width} px, fontScale ${fontScale}`,
+            )
+            .toEqual([]);
+    }
 });
 
 test('the form starts on the selected day, keeps the duration, warns of a clash and keeps refused input', async ({

@@ -69,7 +69,10 @@ export function formatPeriod(
         'calendar.range',
         isAllDay
             ? { start: formatDate(firstDate), end: formatDate(lastDate) }
-            : { start: formatDateTime(start), end: formatDateTime(end) },
+            : {
+                  start: formatDateTime(start),
+                  end: formatter.lowercaseInitial(formatDateTime(end)),
+              },
     );
 }
 

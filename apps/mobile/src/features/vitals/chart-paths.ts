@@ -25,6 +25,8 @@ export interface ChartPath {
 
 const STROKE_DEFAULTS = { fill: 'none', opacity: 1, strokeWidth: 1 };
 const SELECTED_MARKER_RADIUS = 5;
+/** So few points get large markers in any period. */
+const MAX_SPARSE_POINT_COUNT = 7;
 
 const lineGenerator = line().digits(1);
 
@@ -146,7 +148,11 @@ export function buildChartPaths(
         geometry,
         colors,
         segments.filter(hasMarkers).flat(),
-        clampValue(Math.round(pointSpacing / 2.4) / 2, 1.5, 3.5),
+        clampValue(
+            Math.round(pointSpacing / 2.4) / 2,
+            points.length > MAX_SPARSE_POINT_COUNT ? 1.5 : 3,
+            3.5,
+        ),
     );
     return [gridPath, ...seriesPaths, ...markerPaths].filter(
         (path) => path.d !== '',

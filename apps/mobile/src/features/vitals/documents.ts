@@ -20,6 +20,7 @@ import {
     type SafeHtml,
 } from '../../lib/documents/html';
 import type { TextFile } from '../../lib/documents/text-file';
+import type { HistoryStatus } from '../sync/queries';
 import type { ChartData } from './chart-geometry';
 import { renderChartFigure } from './chart-html';
 import { formatFullPeriod, formatMealContext, formatReading } from './format';
@@ -36,10 +37,14 @@ export interface VitalsSource {
     outdatedSince: Instant | null;
 }
 
+/** Undefined if a part of the period failed to load. */
 export function describeReadingCount(
     { t }: Formatter,
     { charts }: VitalsSource,
-): string {
+    { isLoading, error }: HistoryStatus,
+): string | undefined {
+    if (isLoading) return t('common.loading');
+    if (error) return undefined;
     const count = charts.reduce((sum, chart) => sum + chart.readings.length, 0);
     return count > 0
         ? t('vitals.readingCount', { count })

@@ -77,7 +77,7 @@ export function AssigneeCard({
                             ? getMemberName(assigneeId)
                             : t(
                                   needsAssignee
-                                      ? 'calendar.needsSomeone'
+                                      ? 'calendar.nobodyYet'
                                       : 'common.notSet',
                               )}
                     </AppText>
@@ -106,7 +106,7 @@ export function AssigneeCard({
             {isStacked && assignButton}
             {isDialogOpen && (
                 <ChoiceDialog
-                    title={t('calendar.assignee')}
+                    title={t('calendar.assigneeQuestion')}
                     onDismiss={() => setIsDialogOpen(false)}
                 >
                     <AppText color='secondary'>

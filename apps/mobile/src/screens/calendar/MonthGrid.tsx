@@ -40,18 +40,22 @@ const MAX_FONT_SCALE = 1.3;
 
 const useStyles = createThemedStyles(({ palette, tones }) => ({
     week: { flexDirection: 'row' },
-    weekday: { flex: 1, paddingBottom: 4 },
+    weekday: { flex: 1, paddingBottom: 2 },
     cell: {
         flex: 1,
         minWidth: 0,
         minHeight: MIN_TOUCH_SIZE,
         alignItems: 'center',
         gap: 1,
+        paddingTop: 4,
+        borderRadius: RADIUS.control,
     },
     wideCell: {
         minHeight: 96,
         gap: 2,
-        padding: 2,
+        paddingHorizontal: 2,
+        paddingBottom: 2,
+        borderRadius: 0,
         borderTopWidth: 1,
         borderTopColor: palette.divider,
     },
@@ -146,6 +150,7 @@ function DayTitles({
             variant='small'
             color={tone ?? 'caption'}
             numberOfLines={1}
+            maxFontScale={MAX_FONT_SCALE}
             isUserText
             style={[
                 styles.title,

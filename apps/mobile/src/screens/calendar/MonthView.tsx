@@ -26,6 +26,7 @@ import {
     useUnassignedCount,
 } from '../../features/calendar/queries';
 import { useFormatter } from '../../i18n/use-formatter';
+import { useFontScale } from '../../lib/font-scale';
 import { useIsRtl } from '../../stores/locale-store';
 import { GUTTER, MIN_TOUCH_SIZE, OUTLINE_WIDTH } from '../../styles/theme';
 import { useIsWideLayout } from '../../styles/use-layout';
@@ -45,6 +46,8 @@ interface MonthViewProps {
 const SWIPE_ACTIVATION_DISTANCE = 16;
 const SWIPE_MIN_DISTANCE = 48;
 const UNASSIGNED_DAY_COUNT = 14;
+/** At the default text size. The column moves under the grid where both do not fit. */
+const DAY_COLUMN_WIDTH = 330;
 const GRID_INSET = 4;
 /** In a narrower window the card extends into the gutters, so that a day keeps a full touch target. */
 const INSET_CARD_MIN_WINDOW_WIDTH =
@@ -67,7 +70,6 @@ const styles = StyleSheet.create({
     },
     narrowCard: { paddingHorizontal: 0, marginHorizontal: GRID_INSET - GUTTER },
     wideCard: { flexGrow: 8, flexBasis: 620 },
-    wideDay: { flexGrow: 1, flexBasis: 330 },
 });
 
 function UnassignedBanner(): ReactNode {
@@ -102,6 +104,7 @@ export function MonthView({
     const isWide = useIsWideLayout();
     const isNarrow = useWindowDimensions().width < INSET_CARD_MIN_WINDOW_WIDTH;
     const hasEvents = useHasEvents();
+    const fontScale = useFontScale();
     const isRtl = useIsRtl();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const month = getMonth(selectedDate);
@@ -165,7 +168,16 @@ export function MonthView({
                 </GestureDetector>
             </Card>
             {selectedDay && (
-                <View style={isWide && styles.wideDay} testID='selected-day'>
+                <View
+                    style={
+                        isWide && {
+                            flexGrow: 1,
+                            flexShrink: 1,
+                            flexBasis: DAY_COLUMN_WIDTH * fontScale,
+                        }
+                    }
+                    testID='selected-day'
+                >
                     <DayHeading day={selectedDay} />
                     <Column gap={8}>
                         <HistoryNotice history={history} />

@@ -39,7 +39,7 @@ export function ReminderField({
             name='reminderMin'
             label={t('calendar.reminder')}
             hint={reminderMin === null ? undefined : hint}
-            columnCount={3}
+            columnCount={isAllDay ? 2 : 3}
             choices={sortBy(values, (value) => value ?? -1).map((value) => ({
                 value,
                 label: formatReminder(formatter, value, isAllDay),

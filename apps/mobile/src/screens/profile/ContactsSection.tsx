@@ -79,7 +79,10 @@ export function ContactsSection(): ReactNode {
                             )
                         }
                     >
-                        <AppText variant='label' color='brand'>
+                        <AppText
+                            variant={isStacked ? 'pill' : 'label'}
+                            color='brand'
+                        >
                             {isolateLtr(phone)}
                         </AppText>
                     </ListRow>

@@ -80,11 +80,11 @@ export function ReportScreen(): ReactNode {
                             icon='pulse'
                             tone='blue'
                             title={t('report.charts')}
-                            subtitle={
-                                history.isLoading
-                                    ? t('common.loading')
-                                    : describeReadingCount(formatter, source)
-                            }
+                            subtitle={describeReadingCount(
+                                formatter,
+                                source,
+                                history,
+                            )}
                         />
                         <SwitchRow
                             label={t('report.readingTables')}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/ui/Banner';
 import type { HistoryStatus } from '../../features/sync/queries';
-import { describeError } from '../../i18n/error-messages';
 import { useFormatter } from '../../i18n/use-formatter';
 
 /** Says that the part of a period that precedes the cache failed to load. */
@@ -10,14 +9,13 @@ export function HistoryBanner({
 }: {
     history: HistoryStatus;
 }): ReactNode {
-    const formatter = useFormatter();
-    const { t } = formatter;
+    const { t } = useFormatter();
     return (
         error && (
             <Banner
                 tone='warning'
                 icon='cloud-offline-outline'
-                text={`${t('vitals.incompletePeriod')} ${describeError(formatter, error)}`}
+                text={t('vitals.incompletePeriod')}
                 action={{ label: t('common.retry'), onPress: retry }}
             />
         )

@@ -147,20 +147,13 @@ export const ReadingRow = memo(function ReadingRow({
                         </AppText>
                     ) : null}
                     {reading.correctedAt ? (
-                        <Row gap={4}>
-                            <Icon
-                                name='pencil-outline'
-                                size={13}
-                                color='caption'
-                            />
-                            <AppText variant='caption'>
-                                {joinParts(
-                                    t('vitals.corrected'),
-                                    getMemberName(reading.correctedBy),
-                                    formatDateTime(reading.correctedAt),
-                                )}
-                            </AppText>
-                        </Row>
+                        <AppText variant='caption'>
+                            {joinParts(
+                                t('vitals.corrected'),
+                                getMemberName(reading.correctedBy),
+                                formatDateTime(reading.correctedAt),
+                            )}
+                        </AppText>
                     ) : null}
                 </Column>
                 {canCorrect && (

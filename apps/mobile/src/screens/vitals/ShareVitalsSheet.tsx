@@ -77,11 +77,7 @@ export function ShareVitalsSheet({
         >
             <Field
                 label={t('vitals.share.scope')}
-                hint={
-                    history.isLoading
-                        ? t('common.loading')
-                        : describeReadingCount(formatter, source)
-                }
+                hint={describeReadingCount(formatter, source, history)}
             >
                 <ChoiceGroup
                     label={t('vitals.share.scope')}

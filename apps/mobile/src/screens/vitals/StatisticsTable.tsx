@@ -8,13 +8,13 @@ import { listStatisticRows } from '../../features/vitals/chart-text';
 import { formatReadingValue } from '../../features/vitals/format';
 import { useFormatter } from '../../i18n/use-formatter';
 import { createThemedStyles } from '../../styles/themed-styles';
-import { useIsStackedLayout } from '../../styles/use-layout';
+import { useIsNarrowLayout, useIsStackedLayout } from '../../styles/use-layout';
 
 const useStyles = createThemedStyles(({ tones }) => ({
     row: { flexDirection: 'row', alignItems: 'flex-end' },
     name: { flex: 5, minHeight: 22 },
     cells: { flex: 8 },
-    cell: { flex: 1, alignItems: 'flex-end' },
+    cell: { flex: 1, alignItems: 'flex-end', gap: 4 },
     stackedCells: {
         flexWrap: 'wrap',
         justifyContent: 'space-between',
@@ -30,21 +30,27 @@ export function StatisticsTable({ data }: { data: ChartData }): ReactNode {
     const formatter = useFormatter();
     const styles = useStyles();
     const isStacked = useIsStackedLayout();
+    const hasShortName =
+        useIsNarrowLayout() && !isStacked && data.type !== 'bp';
     const rows = listStatisticRows(formatter, data);
     return (
         <Column gap={isStacked ? 12 : 4} testID='reading-statistics'>
             {rows.map(({ label, seriesIndex, statistics }, rowIndex) => (
                 <View key={label} style={!isStacked && styles.row}>
                     <Row gap={6} style={!isStacked && styles.name}>
-                        <View
-                            style={[
-                                styles.marker,
-                                seriesIndex === 0 && styles.firstMarker,
-                                seriesIndex === 1 && styles.secondMarker,
-                            ]}
-                        />
+                        {(seriesIndex !== undefined || !isStacked) && (
+                            <View
+                                style={[
+                                    styles.marker,
+                                    seriesIndex === 0 && styles.firstMarker,
+                                    seriesIndex === 1 && styles.secondMarker,
+                                ]}
+                            />
+                        )}
                         <AppText variant='caption' color='text'>
-                            {label}
+                            {hasShortName && rowIndex === 0
+                                ? formatter.t(`vitals.shortTypes.${data.type}`)
+                                : label}
                         </AppText>
                     </Row>
                     <Row

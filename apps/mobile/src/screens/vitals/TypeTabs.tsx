@@ -21,13 +21,14 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
         borderBottomWidth: 1,
         borderColor: palette.outline,
     },
-    overflowButton: {
+    arrow: {
         position: 'absolute',
-        end: 0,
         borderRadius: 0,
         outlineOffset: -2,
         backgroundColor: palette.page,
     },
+    startArrow: { start: 0 },
+    endArrow: { end: 0 },
     list: { flexDirection: 'row' },
     tab: { paddingHorizontal: GUTTER, outlineOffset: -2 },
     face: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
@@ -41,7 +42,7 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
     },
 }));
 
-/** A scrolling row of tabs that keeps the selected one in view, with an arrow while more follow. */
+/** A scrolling row of tabs that keeps the selected one in view, with an arrow on each side that hides some. */
 export function TypeTabs({
     value,
     onChange,
@@ -59,15 +60,22 @@ export function TypeTabs({
     const [centers, setCenters] = useState<Partial<Record<VitalType, number>>>(
         {},
     );
-    const [isAtEnd, setIsAtEnd] = useState(false);
+    const [scrollOffset, setScrollOffset] = useState<number>();
     const selectedCenter = centers[value];
     const maxOffset = contentWidth - viewportWidth;
     // A right-to-left browser counts the scroll offset from the right edge, in negative numbers.
     const origin = isRtl && Platform.OS === 'web' ? maxOffset : 0;
-    const endOffset = (isRtl ? 0 : maxOffset) - origin;
+    const [startOffset, endOffset] = isRtl
+        ? [maxOffset - origin, -origin]
+        : [0, maxOffset];
+    const arrows = [
+        { icon: 'chevron-back', offset: startOffset, style: styles.startArrow },
+        { icon: 'chevron-forward', offset: endOffset, style: styles.endArrow },
+    ] as const;
+    const hasOverflow = viewportWidth > 0 && maxOffset > 0;
 
     useEffect(() => {
-        if (selectedCenter === undefined) return;
+        if (selectedCenter === undefined || viewportWidth === 0) return;
         const offset = clampValue(
             selectedCenter - viewportWidth / 2,
             0,
@@ -87,10 +95,7 @@ export function TypeTabs({
                 showsHorizontalScrollIndicator={false}
                 scrollEventThrottle={50}
                 onScroll={({ nativeEvent }) =>
-                    setIsAtEnd(
-                        Math.abs(nativeEvent.contentOffset.x - endOffset) <
-                            GUTTER,
-                    )
+                    setScrollOffset(nativeEvent.contentOffset.x)
                 }
                 onLayout={({ nativeEvent }) =>
                     setViewportWidth(nativeEvent.layout.width)
@@ -131,20 +136,28 @@ export function TypeTabs({
                     ))}
                 </View>
             </ScrollView>
-            {viewportWidth > 0 && maxOffset >= GUTTER && !isAtEnd && (
-                <IconButton
-                    isPlain
-                    icon='chevron-forward'
-                    label={t('vitals.otherTypes')}
-                    onPress={() =>
-                        scrollRef.current?.scrollTo({
-                            x: endOffset,
-                            animated: isAnimated,
-                        })
-                    }
-                    style={styles.overflowButton}
-                />
-            )}
+            {arrows
+                .filter(
+                    ({ offset }) =>
+                        hasOverflow &&
+                        Math.abs((scrollOffset ?? startOffset) - offset) >
+                            GUTTER,
+                )
+                .map(({ icon, offset, style }) => (
+                    <IconButton
+                        key={icon}
+                        isPlain
+                        icon={icon}
+                        label={t('vitals.otherTypes')}
+                        onPress={() =>
+                            scrollRef.current?.scrollTo({
+                                x: offset,
+                                animated: isAnimated,
+                            })
+                        }
+                        style={[styles.arrow, style]}
+                    />
+                ))}
         </View>
     );
 }
