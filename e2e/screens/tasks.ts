@@ -39,6 +39,10 @@ export const screens = [
                 });
         },
         async interact({ page, t }) {
+            await page
+                .getByRole('main')
+                .getByText(t('tasks.overdue'))
+                .waitFor();
             await page.context().setOffline(true);
             await page.getByRole('checkbox').last().click();
             await page.getByRole('main').getByText(t('sync.pending')).waitFor();

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getContentStyle } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
 import { MessageCard } from '../../components/ui/MessageCard';
-import { Column } from '../../components/ui/Stack';
 import { selectCircle } from '../../features/circles/mutations';
 import { resumeSync } from '../../features/sync/mutations';
 import { useSyncStatus } from '../../features/sync/queries';
@@ -13,14 +14,28 @@ export function CircleLoading(): ReactNode {
     const { t } = useTranslation();
     const { isOffline } = useSyncStatus();
     return (
-        <Column
+        <ScrollView
             role='main'
-            isFlexible
-            style={[getContentStyle(), { justifyContent: 'center' }]}
+            contentContainerStyle={[
+                getContentStyle(),
+                {
+                    flexGrow: 1,
+                    justifyContent: 'center',
+                    gap: 12,
+                    paddingTop: useSafeAreaInsets().top,
+                },
+            ]}
         >
-            <AppText variant='title' color='brand' role='heading' isCentered>
-                {t('common.appName')}
-            </AppText>
+            {isOffline && (
+                <AppText
+                    variant='title'
+                    color='brand'
+                    role='heading'
+                    isCentered
+                >
+                    {t('common.appName')}
+                </AppText>
+            )}
             {isOffline ? (
                 <MessageCard
                     icon='cloud-offline-outline'
@@ -38,6 +53,6 @@ export function CircleLoading(): ReactNode {
             ) : (
                 <MessageCard title={t('circles.opening')} />
             )}
-        </Column>
+        </ScrollView>
     );
 }

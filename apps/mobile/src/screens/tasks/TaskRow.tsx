@@ -190,6 +190,7 @@ export const TaskRow = memo(function TaskRow({
     const isStacked = useIsStackedLayout();
     const Lines = isReadOnly ? View : Touchable;
     const isOtherDay = task.date !== listDate;
+    const isOverdue = !task.doneAt && task.date < listDate;
     const subtitle = task.doneAt
         ? joinParts(
               t(`tasks.states.${task.state}`),
@@ -199,6 +200,7 @@ export const TaskRow = memo(function TaskRow({
                   : formatDateTime(task.doneAt),
           )
         : joinParts(
+              isOverdue && t('tasks.overdue'),
               isOtherDay && formatDay(task.date),
               task.time ?? (!isOtherDay && t('tasks.anyTime')),
               task.assigneeId && getMemberName(task.assigneeId),
@@ -225,11 +227,7 @@ export const TaskRow = memo(function TaskRow({
                     </AppText>
                     <AppText
                         variant='caption'
-                        color={
-                            !task.doneAt && task.date < listDate
-                                ? 'warning'
-                                : 'caption'
-                        }
+                        color={isOverdue ? 'warning' : 'caption'}
                     >
                         {subtitle}
                     </AppText>
