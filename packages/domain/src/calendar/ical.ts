@@ -9,8 +9,8 @@ import { addDays, HOUR_MS, toUtcMidnight } from '../time/local-date';
 import type { Occurrence } from './occurrences';
 
 const CALENDAR_END = 'END:VCALENDAR';
-/** Only the lines with typed text can exceed 75 octets. */
-const TEXT_LINE_PATTERN = /^(?:SUMMARY|LOCATION):[^\r]*/gm;
+/** Only the lines with typed text can exceed 75 octets, and not with 21 UTF-16 code units of at most 3 octets. */
+const TEXT_LINE_PATTERN = /^(?:SUMMARY|LOCATION):[^\r]{22,}/gm;
 
 /** RFC 5545 allows no control character in text, apart from a tab and an escaped line break. */
 function removeControlCharacters(text: string): string {

@@ -54,7 +54,10 @@ function buildFrequencyOptions({
     const weekday = getWeekday(anchorDate);
     switch (recurrence.frequency) {
         case 'daily':
-            return { freq: RRule.DAILY };
+            // rrule's cost is per cycle, so seven days of a week are cheaper than seven daily cycles.
+            return recurrence.interval === 1
+                ? { freq: RRule.WEEKLY, byweekday: [0, 1, 2, 3, 4, 5, 6] }
+                : { freq: RRule.DAILY };
         case 'weekly':
             return {
                 freq: RRule.WEEKLY,
