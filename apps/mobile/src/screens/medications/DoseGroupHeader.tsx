@@ -34,7 +34,8 @@ const useStyles = createThemedStyles(({ tones }) => ({
         marginBottom: -8,
         justifyContent: 'space-between',
     },
-    undo: { marginEnd: -12, paddingVertical: 0 },
+    time: { flexShrink: 0 },
+    undo: { flexShrink: 1, marginEnd: -12, paddingVertical: 0 },
     progress: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 }));
 
@@ -120,7 +121,7 @@ export function DoseGroupHeader({
         >
             <Column gap={0}>
                 <Row style={styles.titleRow}>
-                    <AppText variant='headline'>
+                    <AppText variant='headline' style={styles.time}>
                         {formatTime(scheduledAt)}
                     </AppText>
                     {undoableMarks.length > 0 && (

@@ -18,7 +18,12 @@ const useStyles = createThemedStyles(({ tones }) => ({
         borderRadius: RADIUS.control,
         backgroundColor: tones.neutral.container,
     },
-    content: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
+    content: {
+        minHeight: MIN_TOUCH_SIZE,
+        paddingVertical: 3,
+        alignContent: 'center',
+    },
+    pending: { marginVertical: -4 },
     markLines: { flexShrink: 1, paddingStart: 12 },
 }));
 
@@ -38,7 +43,11 @@ export function MarkSummary({ dose }: { dose: Dose }): ReactNode {
                 <View style={styles.markLines}>
                     <MarkLines dose={dose} />
                 </View>
-                {dose.isPending && <PendingPill />}
+                {dose.isPending && (
+                    <View style={styles.pending}>
+                        <PendingPill />
+                    </View>
+                )}
             </Row>
             {mark && (
                 <Button
