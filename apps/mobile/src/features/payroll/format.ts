@@ -37,13 +37,15 @@ export function formatBaseRate(
 
 /** `Mon, 4 Jan`, `4–5 Jan` or `31 Jan – 1 Feb`. */
 export function formatShiftDates(
-    { timezone, formatDate, formatDateWithWeekday }: Formatter,
+    { timezone, formatDate, formatDateWithWeekday, isolateLtr }: Formatter,
     interval: Interval,
 ): string {
     const { from, to } = toPeriod(interval, timezone);
     if (from === to) return formatDateWithWeekday(from, 'short');
     return getMonth(from) === getMonth(to)
-        ? `${Number(from.slice(8))}–${formatDate(to, 'short')}`
+        ? formatDate(to, 'short').replace(/\d+/, (lastDay) =>
+              isolateLtr(`${Number(from.slice(8))}–${lastDay}`),
+          )
         : `${formatDate(from, 'short')} – ${formatDate(to, 'short')}`;
 }
 

@@ -5,6 +5,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Column, Row } from '../../components/ui/Stack';
 import { useFormatter } from '../../i18n/use-formatter';
 import { RADIUS, useAppTheme } from '../../styles/theme';
+import { AmountText } from './AmountText';
 import { CATEGORY_STYLES } from './category-styles';
 
 const styles = StyleSheet.create({
@@ -21,7 +22,7 @@ export function CategoryTotals({
 }: {
     totals: CurrencyTotals;
 }): ReactNode {
-    const { t, formatMoney } = useFormatter();
+    const { t } = useFormatter();
     const { tones } = useAppTheme();
     const subtotals = byCategory.map((subtotal) => ({
         ...subtotal,
@@ -31,9 +32,13 @@ export function CategoryTotals({
     }));
     return (
         <Column gap={6}>
-            <AppText variant='numeral' isCentered testID='expense-total'>
-                {formatMoney(amount, currency)}
-            </AppText>
+            <AmountText
+                variant='numeral'
+                isCentered
+                testID='expense-total'
+                amount={amount}
+                currency={currency}
+            />
             <Row gap={2} style={styles.bar} aria-hidden>
                 {subtotals.map((subtotal) => (
                     <View
@@ -59,9 +64,11 @@ export function CategoryTotals({
                             {t(`expenses.categories.${subtotal.key}`)}
                         </AppText>
                     </Row>
-                    <AppText variant='label'>
-                        {formatMoney(subtotal.amount, currency)}
-                    </AppText>
+                    <AmountText
+                        variant='label'
+                        amount={subtotal.amount}
+                        currency={currency}
+                    />
                 </Row>
             ))}
         </Column>

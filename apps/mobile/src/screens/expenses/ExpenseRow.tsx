@@ -14,6 +14,7 @@ import {
 } from '../../features/expenses/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
+import { AmountText } from './AmountText';
 import { CATEGORY_STYLES } from './category-styles';
 
 function UploadPill({
@@ -50,7 +51,7 @@ export const ExpenseRow = memo(function ExpenseRow({
 }: {
     expense: ViewExpense;
 }): ReactNode {
-    const { t, joinParts, formatDate, formatMoney } = useFormatter();
+    const { t, joinParts, formatDate } = useFormatter();
     const { id, category, payerId } = expense;
     const getMemberName = useMemberNames();
     const pendingReceipt = usePendingReceipt(id);
@@ -70,9 +71,11 @@ export const ExpenseRow = memo(function ExpenseRow({
                     )
                 }
                 trailing={
-                    <AppText variant='row'>
-                        {formatMoney(expense.amount, expense.currency)}
-                    </AppText>
+                    <AmountText
+                        variant='row'
+                        amount={expense.amount}
+                        currency={expense.currency}
+                    />
                 }
             >
                 <Row gap={4} style={{ maxWidth: '100%' }}>

@@ -11,7 +11,11 @@ import { ChoiceField, MemberField } from '../../components/form/ChoiceFields';
 import { Field } from '../../components/form/Field';
 import { FormSheet } from '../../components/form/FormSheet';
 import { PickerField } from '../../components/form/PickerFields';
-import { NumberField, TextField } from '../../components/form/TextField';
+import {
+    NumberField,
+    TextField,
+    toNumberText,
+} from '../../components/form/TextField';
 import { useEditedRecord } from '../../components/form/use-edited-record';
 import { useEntryForm } from '../../components/form/use-entry-form';
 import { useNewId } from '../../components/form/use-new-id';
@@ -53,7 +57,7 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
     const [photoEncoding, setPhotoEncoding] = useState<Promise<void>>();
     const form = useEntryForm({
         defaultValues: {
-            amount: expense?.amount.toFixed(2) ?? '',
+            amount: toNumberText(expense?.amount, 2),
             currency: expense?.currency ?? DEFAULT_CURRENCY,
             category: expense?.category ?? 'medical',
             date: expense?.date ?? today,

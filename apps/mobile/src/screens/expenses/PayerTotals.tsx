@@ -1,18 +1,18 @@
 import type { CurrencyTotals } from '@marva/domain/expenses/totals';
 import type { ReactNode } from 'react';
-import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
 import { ListCard } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { useMemberNames } from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
+import { AmountText } from './AmountText';
 
 export function PayerTotals({
     totals: { currency, byPayer },
 }: {
     totals: CurrencyTotals;
 }): ReactNode {
-    const { t, formatMoney } = useFormatter();
+    const { t } = useFormatter();
     const getMemberName = useMemberNames();
     return (
         <ListCard>
@@ -34,9 +34,11 @@ export function PayerTotals({
                     }
                     subtitle={t('expenses.count', { count: expenseCount })}
                     trailing={
-                        <AppText variant='row'>
-                            {formatMoney(amount, currency)}
-                        </AppText>
+                        <AmountText
+                            variant='row'
+                            amount={amount}
+                            currency={currency}
+                        />
                     }
                 />
             ))}
