@@ -32,11 +32,14 @@ test('one tap marks the doses of one time offline, with one notification and one
 }) => {
     await createGroup(circle, ['12:00', '20:00']);
     const page = await openApp(circle.caregiver, '/today');
-    await getButton(page, 'All 4 given').waitFor();
+    await getButton(page, 'Mark all 4 as given').waitFor();
     server.pushMessages.length = 0;
     await page.context().setOffline(true);
-    await getButton(page, 'All 4 given').dblclick();
+    await getButton(page, 'Mark all 4 as given').dblclick();
     await expect(page.getByText('Pending sync')).toHaveCount(4);
+    await expect(
+        page.getByText(/Last dose: 4 medications, 12:0\d, by Maria/),
+    ).toBeVisible();
 
     await page.context().setOffline(false);
     await expect(page.getByText('Pending sync')).toHaveCount(0);
@@ -69,7 +72,7 @@ test('the action leaves out a dose with a warning, and its Undo leaves a separat
         '12:00Bisoprolol · Metformin · RamiprilCheck separately: Warfarin',
     );
 
-    await getButton(page, 'These 3 given').click();
+    await getButton(page, 'Mark these 3 as given').click();
     await expect
         .poll(() => listStates(circle))
         .toEqual([...Array(5).fill('given'), 'pending']);
@@ -85,12 +88,12 @@ test('missed doses are marked together only after a question', async ({
 }) => {
     await createGroup(circle, ['08:00']);
     const page = await openApp(circle.caregiver, '/today');
-    await getButton(page, 'All 4 given').click();
+    await getButton(page, 'Mark all 4 as given').click();
     await expect(page.getByRole('alertdialog')).toContainText(
         NAMES.join(' · '),
     );
     await getButton(page, 'Cancel').click();
-    await getButton(page, 'All 4 given').dblclick();
+    await getButton(page, 'Mark all 4 as given').dblclick();
     expect(await listStates(circle)).toEqual(Array(4).fill('missed'));
     await getButton(page, 'Mark as given').click();
     await expect.poll(() => listStates(circle)).toEqual(Array(4).fill('given'));
@@ -110,7 +113,7 @@ test('a dose that the device could not store is named and stays due', async ({
             setItem.call(this, key, value);
         };
     }, slots[2].medicationId);
-    await getButton(page, 'All 4 given').click();
+    await getButton(page, 'Mark all 4 as given').click();
     await expect(
         page.getByText('Not saved, mark again: Metformin'),
     ).toBeVisible();

@@ -1,6 +1,9 @@
 import { groupBy } from '@marva/domain/collections';
 import type { Locale } from '@marva/domain/locales';
-import type { NotificationRequest } from '@marva/domain/notifications/notification';
+import {
+    getMutingCategory,
+    type NotificationRequest,
+} from '@marva/domain/notifications/notification';
 import type { Instant } from '@marva/domain/time/zoned-time';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
@@ -41,7 +44,8 @@ export async function storeNotification(
             SELECT id, ${circleId}, ${category}, ${deduplicationKey}, ${actorId}, ${path}, ${JSON.stringify(text)}, ${now},
                 CASE WHEN id <> ALL(${userIds}::uuid[]) THEN ${roles}::text[] END
             FROM users
-            WHERE id IN (${audience}) AND id IS DISTINCT FROM ${actorId} AND ${category} <> ALL(muted_notifications)
+            WHERE id IN (${audience}) AND id IS DISTINCT FROM ${actorId}
+                AND array_position(muted_notifications, ${getMutingCategory(category)}::text) IS NULL
             ON CONFLICT DO NOTHING
             RETURNING user_id
         )

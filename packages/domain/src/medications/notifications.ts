@@ -80,6 +80,7 @@ export function buildPartialCorrections(
             return [];
         return {
             ...getRequestFields(scheduledAt, timezone),
+            category: 'doseCorrected',
             actorId: others.every(({ actedBy }) => actedBy === dose.actedBy)
                 ? dose.actedBy
                 : undefined,
@@ -113,6 +114,7 @@ export function* buildMarkNotification(
         const arrivalMinute = Math.floor(Date.parse(now) / MINUTE_MS);
         return {
             ...request,
+            category: 'duplicateDose',
             deduplicationKey: `dose.duplicate:${scheduledAt}:${actor.id}:${arrivalMinute}`,
             text: buildDuplicateText(time),
         };
@@ -129,6 +131,7 @@ export function* buildMarkNotification(
         return null;
     return {
         ...request,
+        category: 'doseCorrected',
         actorId: actor.id,
         deduplicationKey: `dose.corrected:${mutationId}`,
         text: buildCorrectionText({

@@ -1,7 +1,7 @@
 import { sortBy } from '../collections';
 import type { ListPage } from '../sync/records';
 import { addMinutes, type Instant } from '../time/zoned-time';
-import type { NotificationCategory } from './notification';
+import type { NotificationKind } from './notification';
 
 /** Older notifications wait in the inbox without an alert. */
 const MAX_ALERT_AGE_MINUTES = 24 * 60;
@@ -10,7 +10,7 @@ export interface InboxItem {
     id: string;
     /** Null for a notification about the account, such as an expert's reply. */
     circleId: string | null;
-    category: NotificationCategory;
+    category: NotificationKind;
     /** Null if no member caused it, or that member has left. */
     actorName: string | null;
     path: string;

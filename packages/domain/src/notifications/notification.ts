@@ -13,11 +13,23 @@ export const NOTIFICATION_CATEGORIES = [
 ] as const;
 export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
 
+/** What a notification is about: a category, or one of the two kinds without a switch of their own. */
+export type NotificationKind =
+    NotificationCategory | 'doseCorrected' | 'duplicateDose';
+
+/** Returns the category that mutes `kind`. Nothing mutes the alert about a dose that was given twice. */
+export function getMutingCategory(
+    kind: NotificationKind,
+): NotificationCategory | null {
+    if (kind === 'duplicateDose') return null;
+    return kind === 'doseCorrected' ? 'missedDose' : kind;
+}
+
 /** Shown on lock screens and stored: names no member, medication or condition. */
 export type NotificationText = Record<Locale, { title: string; body: string }>;
 
 export interface NotificationRequest {
-    category: NotificationCategory;
+    category: NotificationKind;
     /** A recipient gets at most one notification per key in a circle. */
     deduplicationKey: string;
     /** The recipients are the members with one of `roles` or `userIds`, except `actorId`. */

@@ -1,5 +1,5 @@
 import type { InboxItem } from '@marva/domain/notifications/inbox';
-import type { NotificationCategory } from '@marva/domain/notifications/notification';
+import type { NotificationKind } from '@marva/domain/notifications/notification';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { DayGroupedList } from '../../components/layout/DayGroupedList';
 import { Screen } from '../../components/layout/Screen';
@@ -24,12 +24,22 @@ import { useIsStackedLayout } from '../../styles/use-layout';
 
 /** `hasDetails`: the body says more than "open the app". */
 const CATEGORY_APPEARANCES: Record<
-    NotificationCategory,
+    NotificationKind,
     { icon: IconName; tone: Tone; hasDetails?: boolean }
 > = {
     missedDose: {
         icon: 'alert-circle-outline',
         tone: 'danger',
+        hasDetails: true,
+    },
+    duplicateDose: {
+        icon: 'warning-outline',
+        tone: 'danger',
+        hasDetails: true,
+    },
+    doseCorrected: {
+        icon: 'checkmark-circle-outline',
+        tone: 'info',
         hasDetails: true,
     },
     doseMarked: { icon: 'pill', tone: 'success', hasDetails: true },

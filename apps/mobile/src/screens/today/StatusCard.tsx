@@ -1,4 +1,5 @@
 import { sortBy } from '@marva/domain/collections';
+import { countGivenDoses } from '@marva/domain/medications/daily-doses';
 import { toLocalDateTime } from '@marva/domain/time/zoned-time';
 import { VITAL_TYPES, type VitalReading } from '@marva/domain/vitals/records';
 import type { ReactNode } from 'react';
@@ -63,6 +64,13 @@ function LastDoseLine(): ReactNode {
     const { t, formatInlineTimestamp } = useFormatter();
     const getMemberName = useMemberNames();
     const { last } = useGivenSummary();
+    const sameTimeCount = countGivenDoses(
+        useRecords('doseEvent').filter(
+            ({ scheduledAt, actedBy }) =>
+                scheduledAt === last?.dose.scheduledAt &&
+                actedBy === last.mark.actedBy,
+        ),
+    );
     // The line precedes the first Given, which would otherwise move the dose rows.
     if (useRecords('medication').length === 0 && !last) return null;
     return (
@@ -71,7 +79,12 @@ function LastDoseLine(): ReactNode {
             <AppText variant='caption' color='onGradient'>
                 {last
                     ? t('today.lastDose', {
-                          medication: last.dose.name,
+                          medication:
+                              sameTimeCount > 1
+                                  ? t('today.medicationCount', {
+                                        count: sameTimeCount,
+                                    })
+                                  : last.dose.name,
                           time: formatInlineTimestamp(last.mark.actedAt),
                           name: getMemberName(last.mark.actedBy),
                       })

@@ -186,6 +186,16 @@ describe('late marks of four doses of one time', () => {
         ]);
     });
 
+    test('muting missed doses mutes their correction, but not a dose given twice', async () => {
+        await circle.family.sendRequest('PATCH', '/v1/me', {
+            muteCategories: ['missedDose', 'doseMarked'],
+        });
+        server.pushMessages.length = 0;
+        await markGiven(circle.admin, slots);
+        await markGiven(circle.caregiver, slots);
+        expect(listPushTitles(circle.family)).toEqual([DUPLICATE_TITLE]);
+    });
+
     test('a second Given that arrives later, or from another member, has an alert of its own', async () => {
         await markGiven(circle.admin, slots);
         server.pushMessages.length = 0;
