@@ -5,16 +5,14 @@ import type { Task } from './queries';
 
 /** `Every day` or `Sun, Tue, Thu`, starting at `weekStart`. */
 export function formatRepeatDays(
-    { t, formatWeekday }: Formatter,
+    { t, formatWeekdays }: Formatter,
     repeatDays: readonly number[],
     weekStart = 0,
 ): string {
     if (repeatDays.length === 7) return t('tasks.everyDay');
-    return sortBy(repeatDays, (weekday) => (weekday + 7 - weekStart) % 7)
-        .map((weekday) =>
-            formatWeekday(weekday, repeatDays.length === 1 ? 'long' : 'short'),
-        )
-        .join(t('common.listSeparator'));
+    return formatWeekdays(
+        sortBy(repeatDays, (weekday) => (weekday + 7 - weekStart) % 7),
+    );
 }
 
 /** `2 of 5 done`; undefined without tasks. */
