@@ -115,3 +115,20 @@ test('a last admin hands over and deletes the account; their records read "Forme
     for (const devicePage of [page, familyPage])
         await expect.poll(() => readStorage(devicePage)).not.toContain('Dana');
 });
+
+test('abroad, only the screens with times name the timezone, and a wide window keeps its side rail', async ({
+    openApp,
+    circle,
+}) => {
+    const page = await openApp(circle.family, '/settings', {
+        timezoneId: 'America/New_York',
+        width: 1280,
+    });
+    const note = page
+        .getByText(/Times are in Israel/)
+        .filter({ visible: true });
+    await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+    await expect(note).toHaveCount(0);
+    await page.getByRole('tab', { name: 'Today' }).click();
+    await expect(note).toHaveCount(1);
+});

@@ -30,6 +30,16 @@ export const screens = [
         interact: ({ page }) => page.getByRole('dialog').waitFor(),
     },
     {
+        name: 'purchase-failed',
+        isEmpty: true,
+        path: '/chat',
+        async interact({ page, t }) {
+            for (const name of [t('chat.purchase.buy'), 'Fail the payment'])
+                await page.getByRole('button', { name }).last().click();
+            await page.getByText(t('chat.purchase.failed')).waitFor();
+        },
+    },
+    {
         name: 'thread',
         isEmpty: true,
         path: getLatestThreadPath,

@@ -5,6 +5,16 @@ export const screens = [
     { name: 'picker', path: '/circles' },
     { name: 'create', role: 'newUser', path: '/circles/new' },
     {
+        name: 'timezone-search',
+        role: 'newUser',
+        path: '/circles/new',
+        async interact({ page, t }) {
+            await page.getByRole('button', { name: /Jerusalem/ }).click();
+            await page.getByLabel(t('circles.searchTimezone')).fill('new');
+            await page.getByText(/New York/).waitFor();
+        },
+    },
+    {
         name: 'join',
         role: 'newUser',
         path: '/circles/join',

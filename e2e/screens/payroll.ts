@@ -58,6 +58,7 @@ export const screens = [
     },
     { name: 'caregiver-account', path: `${LIVE_IN_PATH}/edit?section=account` },
     { name: 'checklist', path: `${LIVE_IN_PATH}/checklist` },
+    { name: 'checklist-local', path: `${HOURLY_PATH}/checklist` },
     { name: 'hours-review', path: LIVE_IN_PATH },
     {
         name: 'hours-empty',

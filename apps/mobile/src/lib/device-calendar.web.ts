@@ -1,4 +1,3 @@
-import { buildICalendar } from '@marva/domain/calendar/ical';
 import type { Occurrence } from '@marva/domain/calendar/occurrences';
 import { shareTextFile } from './share';
 
@@ -6,6 +5,7 @@ import { shareTextFile } from './share';
 export async function copyToDeviceCalendar(
     occurrence: Occurrence,
 ): Promise<'opened' | 'denied'> {
+    const { buildICalendar } = await import('@marva/domain/calendar/ical');
     await shareTextFile({
         name: `${occurrence.title}.ics`,
         mimeType: 'text/calendar',

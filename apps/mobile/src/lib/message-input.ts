@@ -1,12 +1,6 @@
-import type { Ref } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 
-export type MessageInputProps = TextInputProps & { ref?: Ref<TextInput> };
-
-/** Returns the props of a text input that grows with `text`. On a phone, Return inserts a line break. */
-export function useMessageInputProps(
-    _text: string,
-    _onSubmit: () => void,
-): MessageInputProps {
+/** Returns the props of a message's text input. On a phone, Return inserts a line break. */
+export function getMessageInputProps(_onSubmit: () => void): TextInputProps {
     return { multiline: true };
 }

@@ -1,22 +1,8 @@
-import { useLayoutEffect, useRef } from 'react';
-import type { TextInput } from 'react-native';
-import { useTextWidth } from '../styles/use-layout';
-import type { MessageInputProps } from './message-input';
+import type { TextInputProps } from 'react-native';
 
-/** A textarea does not grow by itself. With a mouse, Enter submits and Shift+Enter inserts a line break. */
-export function useMessageInputProps(
-    text: string,
-    onSubmit: () => void,
-): MessageInputProps {
-    const ref = useRef<TextInput>(null);
-    const textWidth = useTextWidth();
-    useLayoutEffect(() => {
-        const textarea = ref.current as unknown as HTMLTextAreaElement;
-        textarea.style.height = '0';
-        textarea.style.height = `${textarea.scrollHeight}px`;
-    }, [text, textWidth]);
+/** With a mouse, Enter submits and Shift+Enter inserts a line break. */
+export function getMessageInputProps(onSubmit: () => void): TextInputProps {
     return {
-        ref,
         multiline: true,
         onKeyPress(event) {
             const { key, shiftKey, isComposing } =

@@ -39,6 +39,8 @@ interface ScreenProps {
     hasOwnScroll?: boolean;
     /** `refused` is for a screen that words the offline state itself. Default: `all`. */
     syncBanners?: 'all' | 'refused' | 'none';
+    /** The screen shows times of day, so it names the circle's timezone on a device in another one. */
+    hasTimes?: boolean;
     maxWidth?: number;
     children: ReactNode;
 }
@@ -89,6 +91,7 @@ export function Screen({
     footer,
     addAction,
     hasOwnScroll,
+    hasTimes,
     syncBanners = 'all',
     maxWidth = CONTENT_MAX_WIDTH,
     children,
@@ -155,7 +158,7 @@ export function Screen({
                     </Column>
                     <Row style={styles.headerEdge}>{actions}</Row>
                 </Row>
-                <TimezoneNote />
+                {hasTimes && <TimezoneNote />}
                 {syncBanners !== 'none' && (
                     <SyncBanners hasOfflineBanner={syncBanners === 'all'} />
                 )}

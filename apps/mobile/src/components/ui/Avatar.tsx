@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useAppTheme, type Tone } from '../../styles/theme';
 import { AppText } from './AppText';
 
-const AVATAR_TONES: Tone[] = ['rose', 'blue', 'brand', 'info', 'violet'];
+const AVATAR_TONES: Tone[] = ['rose', 'blue', 'brand', 'warning', 'violet'];
 
 /** The initial of `name` on a colour derived from its first word, so a first name and a full name match. */
 export function Avatar({

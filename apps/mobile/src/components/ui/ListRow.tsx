@@ -12,7 +12,7 @@ interface ListRowProps {
     title: string;
     titleColor?: ColorName;
     subtitle?: string | null;
-    /** Omitted where the text needs its width. */
+    /** Omitted with enlarged text. */
     icon?: IconName;
     tone?: Tone;
     /** Replaces the icon tile. */
@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: CARD_PADDING,
         paddingVertical: 10,
     },
+    narrowMain: { gap: 8 },
     mainBeforeTrailing: { paddingEnd: 8 },
     lines: { flex: 1, alignItems: 'flex-start', gap: 1 },
     trailing: {
@@ -72,7 +73,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
     const Main = onPress ? Touchable : View;
     const isStacked = useIsStackedLayout();
-    const hasIconSpace = !(useIsNarrowLayout() && trailing) && !isStacked;
+    const isNarrow = useIsNarrowLayout();
     return (
         <View
             style={[styles.row, isStacked && styles.stackedRow]}
@@ -82,12 +83,13 @@ export function ListRow({
                 {...(onPress && { onPress })}
                 style={[
                     styles.main,
+                    isNarrow && styles.narrowMain,
                     Boolean(trailing) && styles.mainBeforeTrailing,
                     isStacked && styles.stackedMain,
                 ]}
             >
                 {leading ??
-                    (icon && hasIconSpace && (
+                    (icon && !isStacked && (
                         <IconTile icon={icon} tone={tone} />
                     ))}
                 <View style={styles.lines}>

@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
         alignItems: 'flex-end',
         justifyContent: 'center',
     },
-    stackedHeading: { flexWrap: 'wrap', rowGap: 0 },
+    stackedHeading: { flexWrap: 'wrap', rowGap: 0, paddingVertical: 8 },
     stackedAction: { maxWidth: '100%' },
     section: { marginTop: -6 },
 });

@@ -47,6 +47,7 @@ export function CalendarScreen({ params }: ScreenProps<'Calendar'>): ReactNode {
     return (
         <Screen
             title={t('calendar.title')}
+            hasTimes
             subtitle={patientName}
             maxWidth={isWide && view === 'month' ? WIDE_MAX_WIDTH : undefined}
             hasOwnScroll={view === 'agenda'}

@@ -108,6 +108,7 @@ function EventDetail({ occurrence }: { occurrence: Occurrence }): ReactNode {
     return (
         <Screen
             title={t(`calendar.types.${occurrence.type}`)}
+            hasTimes
             subtitle={patientName}
             actions={
                 canEdit && (

@@ -84,7 +84,7 @@ export function ChatScreen({ params }: ScreenProps<'Chat'>): ReactNode {
     );
 
     return (
-        <Screen title={t('chat.title')} toolbar={<EmergencyBanner />}>
+        <Screen title={t('chat.title')} hasTimes toolbar={<EmergencyBanner />}>
             {credit && chats ? (
                 <>
                     <CreditBalance sessionsLeft={credit.sessionsLeft} />

@@ -8,7 +8,7 @@ import { sendMessage } from '../../features/chat/mutations';
 import { useDraft } from '../../features/chat/use-draft';
 import { describeIssue } from '../../i18n/error-messages';
 import { useFormatter } from '../../i18n/use-formatter';
-import { useMessageInputProps } from '../../lib/message-input';
+import { getMessageInputProps } from '../../lib/message-input';
 import { showErrorToast, type Action } from '../../stores/feedback-store';
 import { RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
@@ -53,7 +53,7 @@ export function Composer({
             showErrorToast(error);
         });
     };
-    const inputProps = useMessageInputProps(text, submitText);
+    const inputProps = getMessageInputProps(submitText);
 
     return (
         <Column gap={8}>

@@ -38,6 +38,7 @@ export function ThreadScreen({
     return (
         <Screen
             title={t(chat ? `chat.topics.${chat.topic}` : 'chat.title')}
+            hasTimes
             subtitle={chat && describeCounterpart(formatter, chat)}
             actions={
                 chat?.state === 'open' && (

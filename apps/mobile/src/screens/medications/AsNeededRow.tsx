@@ -9,6 +9,7 @@ import {
 } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
+import { useIsNarrowLayout } from '../../styles/use-layout';
 
 /** An as-needed medication with its last dose and the count of the last 24 hours. */
 export function AsNeededRow({
@@ -26,7 +27,7 @@ export function AsNeededRow({
     return (
         <ListRow
             testID={isInSheet ? undefined : 'as-needed-row'}
-            icon='pill'
+            icon={useIsNarrowLayout() ? undefined : 'pill'}
             tone='info'
             title={name}
             subtitle={joinParts(doseText)}

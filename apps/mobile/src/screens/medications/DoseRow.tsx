@@ -11,6 +11,7 @@ import { Column } from '../../components/ui/Stack';
 import { useMemberNames } from '../../features/circles/queries';
 import { useDoseContext, type Dose } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
+import { useIsNarrowLayout } from '../../styles/use-layout';
 import { DosePill, MarkLines, openDose, useDoseTone } from './DoseParts';
 import { MarkButtons } from './MarkButtons';
 import { MarkSummary } from './MarkSummary';
@@ -81,7 +82,7 @@ export function DoseRow({
             testID={isInSheet ? undefined : 'dose-row'}
         >
             <ListRow
-                icon='pill'
+                icon={useIsNarrowLayout() ? undefined : 'pill'}
                 tone={useDoseTone(dose)}
                 title={dose.name}
                 subtitle={joinParts(

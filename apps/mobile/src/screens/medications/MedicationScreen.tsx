@@ -161,6 +161,7 @@ function MedicationDetails({
     return (
         <Screen
             title={medication.name}
+            hasTimes
             subtitle={useCircle().patientName}
             actions={
                 canEdit && (

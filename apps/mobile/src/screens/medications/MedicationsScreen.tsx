@@ -65,6 +65,7 @@ export function MedicationsScreen(): ReactNode {
     return (
         <Screen
             title={t('medications.title')}
+            hasTimes
             subtitle={useCircle().patientName}
             addAction={medications.length > 0 && addAction}
         >

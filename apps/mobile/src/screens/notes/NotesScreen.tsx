@@ -91,6 +91,7 @@ export function NotesScreen({ params }: ScreenProps<'Notes'>): ReactNode {
     return (
         <Screen
             title={t('notes.title')}
+            hasTimes
             subtitle={useCircle().patientName}
             toolbar={
                 <SegmentedControl

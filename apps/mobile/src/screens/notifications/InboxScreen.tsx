@@ -139,6 +139,7 @@ export function InboxScreen(): ReactNode {
     return (
         <Screen
             title={t('notifications.title')}
+            hasTimes
             actions={
                 <IconButton
                     icon='options-outline'

@@ -38,6 +38,7 @@ export function CaregiverScreen({
     return (
         <Screen
             title={caregiver.name}
+            hasTimes
             subtitle={formatBaseRate(formatter, caregiver)}
             actions={
                 <IconButton

@@ -42,7 +42,7 @@ export function HoursScreen({ params }: ScreenProps<'Hours'>): ReactNode {
     const profile = useCaregiverProfile(params?.caregiverId) ?? profiles[0];
     if (!profile) {
         return (
-            <Screen title={t('payroll.tabs.hours')}>
+            <Screen title={t('payroll.tabs.hours')} hasTimes>
                 <MessageCard
                     icon='time-outline'
                     title={t(
@@ -72,6 +72,7 @@ export function HoursScreen({ params }: ScreenProps<'Hours'>): ReactNode {
     return (
         <Screen
             title={t('payroll.tabs.hours')}
+            hasTimes
             subtitle={profile.name}
             hasOwnScroll
         >

@@ -38,6 +38,7 @@ export function SyncStatusScreen(): ReactNode {
     return (
         <Screen
             title={t('sync.title')}
+            hasTimes
             actions={
                 <IconButton
                     icon='sync-outline'

@@ -1,5 +1,6 @@
 import { addTemplate } from '@marva/domain/tasks/template-mutations';
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { SwitchField, WeekdayField } from '../../components/form/ChoiceFields';
 import { FormSheet } from '../../components/form/FormSheet';
@@ -7,6 +8,7 @@ import { useEditedRecord } from '../../components/form/use-edited-record';
 import { useEntryForm } from '../../components/form/use-entry-form';
 import { useNewId } from '../../components/form/use-new-id';
 import { MissingRecord } from '../../components/layout/MissingRecord';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useCircle } from '../../features/circles/queries';
 import { useRecord } from '../../features/sync/queries';
 import {
@@ -48,6 +50,9 @@ function RoutineForm({ routine }: { routine?: Routine }): ReactNode {
     });
     const { control } = form;
     const time = useWatch({ control, name: 'time' });
+    const [isDaily, setIsDaily] = useState(
+        () => form.getValues('repeatDays').length === EVERY_DAY.length,
+    );
     return (
         <FormSheet
             form={form}
@@ -67,11 +72,23 @@ function RoutineForm({ routine }: { routine?: Routine }): ReactNode {
                 titleExample={t('tasks.routineExample')}
                 timeHint={!routine && time ? t('tasks.startHint') : undefined}
             >
-                <WeekdayField
-                    control={control}
-                    name='repeatDays'
-                    label={t('tasks.repeatDays')}
+                <SwitchRow
+                    label={t('tasks.everyDay')}
+                    value={isDaily}
+                    onChange={(value) => {
+                        setIsDaily(value);
+                        form.setValue('repeatDays', value ? EVERY_DAY : [], {
+                            shouldDirty: true,
+                        });
+                    }}
                 />
+                {!isDaily && (
+                    <WeekdayField
+                        control={control}
+                        name='repeatDays'
+                        label={t('tasks.repeatDays')}
+                    />
+                )}
             </TaskFields>
             {routine && (
                 <>

@@ -126,6 +126,7 @@ export function TasksScreen({ params }: ScreenProps<'Tasks'>): ReactNode {
     return (
         <Screen
             title={t('tasks.title')}
+            hasTimes
             subtitle={useCircle().patientName}
             toolbar={
                 <SegmentedControl

@@ -35,6 +35,7 @@ export function TodayScreen({ params }: ScreenProps<'Today'>): ReactNode {
             key={today}
             title={formatDay(date)}
             subtitle={formatDateWithWeekday(date)}
+            hasTimes
             syncBanners={hasMedications ? 'refused' : 'all'}
             actions={
                 <>

@@ -94,6 +94,7 @@ export function VitalsScreen({ params }: ScreenProps<'Vitals'>): ReactNode {
     return (
         <Screen
             title={t('vitals.title')}
+            hasTimes
             subtitle={useCircle().patientName}
             actions={
                 Object.keys(latestReadings).length > 0 && (

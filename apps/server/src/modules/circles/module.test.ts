@@ -32,6 +32,21 @@ describe('creating a circle', () => {
         ).toEqual([]);
     });
 
+    test('the 61st circle of an hour is refused', async () => {
+        const user = await server.signIn();
+        const statuses = [];
+        for (let index = 0; index < 61; index++)
+            statuses.push(
+                (
+                    await user.sendRequest('POST', '/v1/circles', {
+                        id: randomUUID(),
+                        ...PROFILE,
+                    })
+                ).status,
+            );
+        expect(statuses.indexOf(429)).toBe(60);
+    });
+
     test.each([
         ['patientName', ' '],
         ['birthYear', 2028],

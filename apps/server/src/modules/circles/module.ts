@@ -6,7 +6,11 @@ import type { ListPage } from '@marva/domain/sync/records';
 import { emptySchema } from '@marva/domain/validation/fields';
 import type { ServerModule } from '../../context';
 import type { Database } from '../../db/database';
-import { limitFailures, type RateLimit } from '../../http/rate-limit';
+import {
+    consumeRateLimit,
+    limitFailures,
+    type RateLimit,
+} from '../../http/rate-limit';
 import { defineUserRoute } from '../../http/route';
 import {
     createCircleAccessError,
@@ -24,6 +28,11 @@ import {
     requireValidInvite,
 } from './invites';
 
+const CREATION_LIMIT: RateLimit = {
+    name: 'create-circle',
+    maxCount: 60,
+    windowSeconds: 60 * 60,
+};
 const JOIN_LIMIT_PER_USER: RateLimit = {
     name: 'join-by-user',
     maxCount: 10,
@@ -64,6 +73,7 @@ const createCircleRoute = defineUserRoute({
     path: '/v1/circles',
     schema: newCircleSchema,
     async handle({ context, input, session: { userId } }) {
+        await consumeRateLimit(context, CREATION_LIMIT, userId);
         await withCircleLock(
             context,
             input.id,
