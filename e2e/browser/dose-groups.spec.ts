@@ -166,3 +166,33 @@ for (const time of ['12:00', '08:00']) {
         await expect(page.getByTestId('dose-group')).toHaveCount(0);
     });
 }
+
+test('marks undone offline leave no warning about another member’s marks', async ({
+    openApp,
+    circle,
+}) => {
+    const slots = await createGroup(circle);
+    const page = await openApp(circle.caregiver, '/today');
+    await getButton(page, 'Mark all 4 as given').waitFor();
+    await page.context().setOffline(true);
+    await getButton(page, 'Mark all 4 as given').click();
+    await expect(page.getByText('Pending sync')).toHaveCount(4);
+    await getButton(page, 'Undo all').click();
+    for (const slot of slots)
+        await circle.admin.submitMutation(markDose, {
+            ...slot,
+            time: '12:00',
+            state: 'given',
+        });
+
+    await page.context().setOffline(false);
+    await expect
+        .poll(async () =>
+            (await circle.admin.listItems('/dose-events')).filter(
+                ({ marks }) => marks[1]?.retractedAt,
+            ),
+        )
+        .toHaveLength(4);
+    await expect(page.getByText('Pending sync')).toHaveCount(0);
+    await expect(getButton(page, 'Review')).toBeHidden();
+});

@@ -25,7 +25,8 @@ test('name, week start and language are saved, and a change of direction leaves 
     const page = await openSettingsWithUnsentWrite(openApp, circle.family);
     await page.getByRole('button', { name: 'Change your name' }).click();
     await page.getByRole('textbox').fill('Yosef Levi');
-    await page.getByRole('button', { name: 'Save' }).click();
+    await page.getByRole('textbox').press('Enter');
+    await expect(page.getByRole('textbox')).toBeHidden();
     await page.getByRole('radio', { name: 'Monday' }).click();
     await page.getByRole('radio', { name: 'עברית' }).click();
     await expect(page.getByRole('heading', { name: 'הגדרות' })).toBeVisible();

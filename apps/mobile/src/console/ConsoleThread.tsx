@@ -1,4 +1,3 @@
-import type { ChatSession } from '@marva/domain/chat/chat-session';
 import type { ReactNode } from 'react';
 import { FixedArea } from '../components/layout/FixedArea';
 import { AppText } from '../components/ui/AppText';
@@ -11,10 +10,10 @@ import { useChatThread } from '../features/chat/queries';
 import { isAccessRefusal } from '../features/sync/use-stored-query';
 import { LANGUAGE_NAMES } from '../i18n/translator';
 import { useFormatter } from '../i18n/use-formatter';
-import { confirmAndCloseChat } from '../screens/chat/confirm-close';
 import { ThreadMenu } from '../screens/chat/ThreadMenu';
 import { ThreadView } from '../screens/chat/ThreadView';
 import { TOPIC_STYLES } from '../screens/chat/topics';
+import { useCloseChat } from '../screens/chat/use-close-chat';
 import { confirmAction, type Action } from '../stores/feedback-store';
 import { GUTTER } from '../styles/theme';
 import { createThemedStyles } from '../styles/themed-styles';
@@ -42,6 +41,7 @@ export function ConsoleThread({
     const isWide = useIsWideLayout();
     const query = useChatThread(sessionId);
     const chat = isAccessRefusal(query.error) ? undefined : query.data?.chat;
+    const closeChat = useCloseChat(chat);
     const confirmAndRelease = async (): Promise<void> => {
         const isConfirmed = await confirmAction({
             title: t('chat.console.releaseTitle'),
@@ -50,11 +50,11 @@ export function ConsoleThread({
         });
         if (isConfirmed) await releaseChat(sessionId).then(onLeave);
     };
-    const listActions = (openChat: ChatSession): Action[] => [
+    const actions: Action[] = [
         { label: t('chat.console.release'), onPress: confirmAndRelease },
         {
             label: t('chat.close'),
-            onPress: () => confirmAndCloseChat(t, openChat),
+            onPress: closeChat,
         },
     ];
 
@@ -98,7 +98,7 @@ export function ConsoleThread({
                     </Row>
                     {chat?.state === 'open' &&
                         (isWide ? (
-                            listActions(chat).map((action) => (
+                            actions.map((action) => (
                                 <Button
                                     key={action.label}
                                     {...action}
@@ -107,7 +107,7 @@ export function ConsoleThread({
                                 />
                             ))
                         ) : (
-                            <ThreadMenu actions={listActions(chat)} />
+                            <ThreadMenu actions={actions} />
                         ))}
                 </Row>
             </FixedArea>

@@ -11,7 +11,7 @@ import { useOptionalCircle } from '../features/sync/active-circle';
 import { GUTTER } from '../styles/theme';
 import { goBack, navigationRef } from './actions';
 import type { RouteName, RouteParams } from './area';
-import type { NamedRoute } from './route-table';
+import { getSubjectKey, type NamedRoute } from './route-table';
 
 function NoAccessScreen(): ReactNode {
     const { t } = useTranslation();
@@ -60,12 +60,14 @@ function RenderFailure({
 
 /** Renders the screen of `definition` if the member's role allows it. */
 export function GuardedRoute({
-    definition: { access, component: Component },
+    definition,
 }: {
     definition: NamedRoute;
 }): ReactNode {
+    const { access, component: Component } = definition;
     const role = useOptionalCircle()?.member.role;
     const params = useRoute().params as RouteParams[RouteName];
+    const subjectKey = getSubjectKey(definition, params);
     const isAllowed =
         access === 'account' ||
         (role !== undefined && hasPermission(role, access));
@@ -77,6 +79,7 @@ export function GuardedRoute({
     return (
         <InertView isInert={!useIsFocused()}>
             <ErrorBoundary
+                key={subjectKey}
                 FallbackComponent={RenderFailure}
                 resetKeys={[params]}
             >

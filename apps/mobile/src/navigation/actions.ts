@@ -2,11 +2,12 @@ import {
     createNavigationContainerRef,
     findFocusedRoute,
     getStateFromPath,
+    StackActions,
     type ParamListBase,
 } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import type { RouteName, RouteParams } from './area';
-import { TABS_ROUTE_NAME, type RouteTable } from './route-table';
+import { getSubjectKey, TABS_ROUTE_NAME, type RouteTable } from './route-table';
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
@@ -17,6 +18,17 @@ export function setMountedRouteTable(table: RouteTable): void {
     mountedTable = table;
 }
 
+function isFocusedOnOtherSubject(name: string, params?: object): boolean {
+    const route = mountedTable?.stackRoutes.find((item) => item.name === name);
+    const focusedRoute = navigationRef.getCurrentRoute();
+    return (
+        route !== undefined &&
+        focusedRoute?.name === name &&
+        getSubjectKey(route, focusedRoute.params) !==
+            getSubjectKey(route, params)
+    );
+}
+
 export function navigateTo(name: string, params?: object): void {
     if (mountedTable?.tabRoutes.some((route) => route.name === name)) {
         navigationRef.navigate(
@@ -24,6 +36,9 @@ export function navigateTo(name: string, params?: object): void {
             { screen: name, params },
             { pop: true },
         );
+    } else if (isFocusedOnOtherSubject(name, params)) {
+        // `navigate` would replace the focused route's `params`, and with them its typed input.
+        navigationRef.dispatch(StackActions.push(name, params));
     } else {
         navigationRef.navigate(name, params);
     }

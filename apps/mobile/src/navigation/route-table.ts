@@ -23,6 +23,21 @@ export function listRoutes(areas: readonly Area[]): NamedRoute[] {
     );
 }
 
+/** Identifies what a route shows: every parameter of a sheet, and the required path parameters of a screen. */
+export function getSubjectKey(
+    { path, isSheet }: NamedRoute,
+    params: object = {},
+): string {
+    return Object.entries(params)
+        .filter(
+            ([name, value]) =>
+                value !== undefined &&
+                (isSheet || path.split('/').includes(`:${name}`)),
+        )
+        .sort()
+        .join();
+}
+
 function mapPaths(routes: NamedRoute[]): Record<string, string> {
     return Object.fromEntries(routes.map((route) => [route.name, route.path]));
 }

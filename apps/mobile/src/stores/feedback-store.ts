@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { create } from 'zustand';
 
 export interface Action {
@@ -58,4 +59,23 @@ export function confirmAction(confirmation: Confirmation): Promise<boolean> {
             confirmation: { ...confirmation, resolve },
         }),
     );
+}
+
+/** Returns a `confirmAction` whose open dialog is cancelled when `subjectKey` changes or the caller unmounts. */
+export function useConfirmAction(subjectKey: string): typeof confirmAction {
+    const openCountRef = useRef(0);
+    useEffect(
+        () => () => {
+            if (openCountRef.current === 0) return;
+            useFeedbackStore.getState().confirmation?.resolve(false);
+            useFeedbackStore.setState({ confirmation: null });
+        },
+        [subjectKey],
+    );
+    return (confirmation) => {
+        openCountRef.current++;
+        return confirmAction(confirmation).finally(
+            () => openCountRef.current--,
+        );
+    };
 }

@@ -219,6 +219,16 @@ describe('storage', () => {
         ]);
     });
 
+    test('full storage evicts the copies outside the engine too', async () => {
+        device.storage.items.set('copy', '{}');
+        device.storage.beforeOperation = (name) => {
+            if (name === 'setItem' && device.storage.items.has('copy'))
+                throw new Error('quota exceeded');
+        };
+        await queueOffline(71);
+        expect(device.listPulses()).toEqual([71]);
+    });
+
     test('a write that cannot be stored fails visibly and is not shown', async () => {
         device.storage.beforeOperation = (name) => {
             if (name === 'setItem') throw new Error('quota exceeded');

@@ -29,9 +29,11 @@ export interface SyncEngineOptions {
     storage: KeyValueStorage;
     sendRequest: SendRequest;
     getNow(): Instant;
+    /** Deletes disposable data outside the engine when `storage` is full. */
+    freeStorage?(): Promise<void>;
     /** The server refused a queued mutation. */
     onRefusal?(error: DomainError): void;
-    /** The user is no longer a member of `circleId`; its cache has been removed. */
+    /** The user is no longer a member of `circleId`; called before its cache is removed. */
     onAccessRevoked?(circleId: string): void;
 }
 
@@ -79,7 +81,12 @@ export class SyncEngine {
             storage,
             userId,
             (queue) => this.store.setState({ queue }),
-            () => this.replicas.evictStoredCaches(),
+            async () => {
+                await Promise.allSettled([
+                    options.freeStorage?.(),
+                    this.replicas.evictStoredCaches(),
+                ]);
+            },
         );
     }
 

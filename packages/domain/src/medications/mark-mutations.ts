@@ -21,8 +21,10 @@ import {
     applyMarks,
     assertActedAt,
     isWithinUndoWindow,
+    listGivenMarks,
     UNDO_WINDOW_HOURS,
 } from './marks';
+import { buildDuplicateCorrections } from './notifications';
 import type { DoseEvent, DoseMark } from './records';
 
 /** Has no dose id: the server may have stored a queued mark under another slot (see `resolveSlotTime`). */
@@ -44,9 +46,10 @@ const referenceFields = {
 /** Retracts one mark. The result of `buildReplacement` takes over its precedence. */
 function* retractMark(
     { medicationId, date, markId, retractedAt: deviceTime }: MarkReference,
-    { actor, now }: MutationContext,
+    context: MutationContext,
     buildReplacement?: (mark: DoseMark, dose: DoseEvent) => DoseMark,
 ): RecordReader<MutationOutcome> {
+    const { actor, now } = context;
     const doses = yield* listRecords('doseEvent', {
         from: addDays(date, -2),
         to: addDays(date, 2),
@@ -77,7 +80,16 @@ function* retractMark(
     const marks = dose.marks.flatMap((item) =>
         item === mark ? replacements : [item],
     );
-    return { writes: [putRecord('doseEvent', applyMarks(dose, marks))] };
+    const updatedDose = applyMarks(dose, marks);
+    const isDuplicateResolved =
+        listGivenMarks(dose).length === 2 &&
+        listGivenMarks(updatedDose).length === 1;
+    return {
+        writes: [putRecord('doseEvent', updatedDose)],
+        notifications: isDuplicateResolved
+            ? yield* buildDuplicateCorrections(dose, context)
+            : [],
+    };
 }
 
 export const undoDoseMark = defineMutation({

@@ -13,6 +13,7 @@ import {
     buildMissedNotifications,
     buildPartialCorrections,
     isAwaitingCorrection,
+    selectLiveDoses,
 } from './notifications';
 import { getMedicationStatus } from './schedule';
 
@@ -77,7 +78,10 @@ export function* markMissedDoses(
             putRecord('doseEvent', dose),
         ),
         notifications: [
-            ...buildPartialCorrections(doseEvents, timezone),
+            ...buildPartialCorrections(
+                selectLiveDoses(doseEvents, medications),
+                timezone,
+            ),
             ...buildMissedNotifications(
                 missedDoses.filter(({ isAlerted }) => isAlerted),
                 now,

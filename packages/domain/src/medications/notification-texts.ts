@@ -154,6 +154,29 @@ export function buildDuplicateText(time: LocalTime): NotificationText {
     };
 }
 
+export function buildDuplicateCorrectionText(
+    time: LocalTime,
+): NotificationText {
+    return {
+        en: {
+            title: 'Correction: a mark was undone',
+            body: `No ${time} dose is recorded as given twice any more.`,
+        },
+        he: {
+            title: 'תיקון: סימון בוטל',
+            body: `כבר אין מנה של ${time} שרשום שניתנה פעמיים.`,
+        },
+        ar: {
+            title: 'تصحيح: أُلغي تسجيل',
+            body: `لم تعد أي من جرعات الساعة ${time} مسجَّلة مرتين.`,
+        },
+        ru: {
+            title: 'Уточнение: отметка отменена',
+            body: `У приёма в ${time} больше нет двойных отметок.`,
+        },
+    };
+}
+
 export function buildReminderText(
     time: LocalTime,
     doseCount: number,

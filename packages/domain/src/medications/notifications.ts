@@ -14,12 +14,13 @@ import {
 import { listGivenMarks } from './marks';
 import {
     buildCorrectionText,
+    buildDuplicateCorrectionText,
     buildDuplicateText,
     buildMarkedText,
     buildMissedText,
     EARLIER_MISSED_TEXT,
 } from './notification-texts';
-import type { DoseEvent, MarkState } from './records';
+import type { DoseEvent, MarkState, Medication } from './records';
 
 const RECIPIENT_ROLES: readonly Role[] = ['admin', 'family'];
 const SEPARATE_ALERT_MAX_AGE_MINUTES = 24 * 60;
@@ -63,6 +64,15 @@ export function buildMissedNotifications(
 /** True for a dose that was marked after its missed-dose alert, until the next sweep. */
 export function isAwaitingCorrection(dose: DoseEvent): boolean {
     return dose.isAlerted && dose.actedAt !== null;
+}
+
+/** Omits the doses of deleted medications, which can no longer be marked. */
+export function selectLiveDoses(
+    doses: readonly DoseEvent[],
+    medications: readonly Medication[],
+): DoseEvent[] {
+    const medicationIds = new Set(medications.map(({ id }) => id));
+    return doses.filter(({ medicationId }) => medicationIds.has(medicationId));
 }
 
 /** Builds one correction per scheduled time at which some of the alerted `doseEvents` are marked and others are still missed. */
@@ -122,11 +132,14 @@ export function* buildMarkNotification(
     if (!dose.isAlerted)
         return buildMarkedNotification(dose, state, { actor, timezone });
 
-    const alertedDoses = yield* listRecords('doseEvent', {
-        from: date,
-        to: date,
-        where: { scheduledAt, isAlerted: true },
-    });
+    const alertedDoses = selectLiveDoses(
+        yield* listRecords('doseEvent', {
+            from: date,
+            to: date,
+            where: { scheduledAt, isAlerted: true },
+        }),
+        yield* listRecords('medication'),
+    );
     if (alertedDoses.some((other) => other.id !== id && !other.actedAt))
         return null;
     return {
@@ -140,6 +153,29 @@ export function* buildMarkNotification(
             doseCount: alertedDoses.length,
         }),
     };
+}
+
+/** Builds the correction of a duplicate alert; `dose` has just lost its second Given. Returns none while another dose of that time has two. */
+export function* buildDuplicateCorrections(
+    { id, scheduledAt }: DoseEvent,
+    { timezone, mutationId }: MutationContext,
+): RecordReader<NotificationRequest[]> {
+    const { date, time } = toLocalDateTime(scheduledAt, timezone);
+    const doses = yield* listRecords('doseEvent', {
+        from: date,
+        to: date,
+        where: { scheduledAt },
+    });
+    if (doses.some((dose) => dose.id !== id && listGivenMarks(dose).length > 1))
+        return [];
+    return [
+        {
+            ...getRequestFields(scheduledAt, timezone),
+            category: 'doseCorrected',
+            deduplicationKey: `dose.duplicateCorrected:${mutationId}`,
+            text: buildDuplicateCorrectionText(time),
+        },
+    ];
 }
 
 export function buildMarkedNotification(

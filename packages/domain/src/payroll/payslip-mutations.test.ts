@@ -168,6 +168,22 @@ test('last month’s adjustments are offered again, except advances and unpaid d
     ).toEqual([insurance]);
 });
 
+test('an adjustment without a label does not hide another from the offer', () => {
+    const circle = createMonthlyCircle();
+    const adjustments = [100, 150].map((amount) => ({
+        id: randomUUID(),
+        label: null,
+        amount,
+        kind: 'deduction',
+    }));
+    expect(
+        listRepeatableAdjustments(
+            [circle.addFinal('2026-11', { adjustments })],
+            circle.addDraft('2026-12', { adjustments: [adjustments[0]] }),
+        ),
+    ).toEqual([adjustments[1]]);
+});
+
 test('quarter and set-aside totals exclude drafts and superseded payslips', () => {
     const circle = createMonthlyCircle({ setAsidePct: 10 });
     for (const month of ['2026-09', '2026-10', '2026-11', '2026-11'])

@@ -13,7 +13,7 @@ import {
     KeyboardAvoidingView,
     Platform,
 } from 'react-native';
-import { openPath } from '../../navigation/actions';
+import { goBack, openPath } from '../../navigation/actions';
 import { showToast } from '../../stores/feedback-store';
 
 const WINDOW_HEIGHT = 844;
@@ -91,4 +91,15 @@ test('the system pickers start at the wall time of the circle and return what wa
     expect(screen.getByLabelText(/: time$/)).toHaveAccessibilityValue({
         text: '23:05',
     });
+});
+
+test('a link to another subject opens a second sheet and leaves the input in the first', async () => {
+    await renderSignedInApp('caregiver');
+    await act(async () => openPath('/vitals/new?type=pulse'));
+    fireEvent.changeText(screen.getByLabelText(/^Note/), 'After a walk');
+
+    await act(async () => openPath('/vitals/new?type=weight'));
+    expect(screen.queryByDisplayValue('After a walk')).toBeNull();
+    await act(async () => goBack());
+    expect(screen.getByDisplayValue('After a walk')).toBeTruthy();
 });

@@ -38,7 +38,7 @@ interface FormSheetProps<Values extends FieldValues> extends Omit<
 }
 
 /** Submits the enclosing form: the keyboard's Enter key in a field. */
-export const SubmitContext = createContext<(() => Promise<void>) | undefined>(
+export const SubmitContext = createContext<(() => unknown) | undefined>(
     undefined,
 );
 

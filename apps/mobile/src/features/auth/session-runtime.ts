@@ -10,6 +10,7 @@ import { useLocaleStore } from '../../stores/locale-store';
 import { useSessionStore, type Account } from '../../stores/session-store';
 import { openLiveConnection } from '../../sync/socket-client';
 import { SyncEngine } from '../../sync/sync-engine';
+import { evictStoredCopies } from '../sync/stored-copies';
 import { refreshAccount, updateAccount } from './account';
 
 /** A failure needs no handling: each reconnect repeats the refresh. */
@@ -26,6 +27,7 @@ export async function startSessionRuntime(
         storage: AsyncStorage,
         sendRequest,
         getNow,
+        freeStorage: () => evictStoredCopies(account.user.id),
         onRefusal: showErrorToast,
         onAccessRevoked(circleId) {
             const circles = useSessionStore

@@ -7,6 +7,7 @@ import type { SignInCredential } from '../../services';
 import { useLocaleStore } from '../../stores/locale-store';
 import { useSessionStore } from '../../stores/session-store';
 import { createMutex } from '../../sync/mutex';
+import { deleteStoredCopies } from '../sync/stored-copies';
 import { readStoredAccount, writeStoredAccount } from './account';
 import { startSessionRuntime } from './session-runtime';
 
@@ -115,6 +116,7 @@ export async function endSession({
         writeStoredAccount(null),
         writeToken(null),
         engine.setCircles([]),
+        deleteStoredCopies(user.id),
         ...discardedEntries.map((entry) => engine.discardMutation(entry.id)),
         ...[...sessionEndListeners].map((listener) =>
             listener({ userId: user.id, shouldDiscardUnsent }),

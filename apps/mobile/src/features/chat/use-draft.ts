@@ -1,11 +1,15 @@
 import { useEffect, useState } from 'react';
 import { useSession } from '../auth/queries';
-import { readStoredCopy, writeStoredCopy } from '../sync/stored-copies';
+import {
+    DRAFT_PREFIX,
+    readStoredCopy,
+    writeStoredCopy,
+} from '../sync/stored-copies';
 
 /** The unsent text of a conversation; it survives leaving the screen and restarting the app. */
 export function useDraft(sessionId: string): [string, (text: string) => void] {
     const userId = useSession().user.id;
-    const name = `draft/${sessionId}`;
+    const name = DRAFT_PREFIX + sessionId;
     const [draft, setDraft] = useState<string | null>(null);
     useEffect(() => {
         void readStoredCopy<string>(userId, name).then((storedText) =>

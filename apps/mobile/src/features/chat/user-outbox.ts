@@ -11,13 +11,8 @@ import { ConnectionError, REQUEST_TIMEOUT_MS } from '../../api/http-client';
 import { getNow } from '../../lib/clock';
 import { useSessionStore } from '../../stores/session-store';
 import { addSessionEndListener } from '../auth/session';
-import { deleteStoredCopies } from '../sync/stored-copies';
-import {
-    CREDIT_QUERY_KEY,
-    invalidateChat,
-    receiveMessage,
-    THREAD_QUERY_NAME,
-} from './chat-cache';
+import { evictStoredCopies } from '../sync/stored-copies';
+import { CREDIT_QUERY_KEY, invalidateChat, receiveMessage } from './chat-cache';
 import { ChatOutbox, type OutboxRequest } from './chat-outbox';
 
 const outboxesByUserId = new Map<string, ChatOutbox>();
@@ -69,9 +64,7 @@ export function getUserOutbox(userId: string): ChatOutbox {
             storage: AsyncStorage,
             getNow,
             async freeStorage() {
-                await deleteStoredCopies(userId, (name) =>
-                    name.startsWith(THREAD_QUERY_NAME),
-                );
+                await evictStoredCopies(userId);
                 await useSessionStore
                     .getState()
                     .session?.engine.replicas.evictStoredCaches();

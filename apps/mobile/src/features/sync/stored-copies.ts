@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useSessionStore } from '../../stores/session-store';
 import { listKeys } from '../../sync/storage';
-import { addSessionEndListener } from '../auth/session';
 
-// Disposable copies for reading offline. A failed read or write costs only the copy, so neither is reported.
+// Copies for reading offline, and chat drafts, which exist only here. All are deleted when the session ends. A failed read or write is not reported.
+
+export const DRAFT_PREFIX = 'draft/';
 
 function getKeyPrefix(userId: string): string {
     return `marva/copies/v1/${userId}/`;
@@ -45,4 +46,7 @@ export async function deleteStoredCopies(
     await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
 }
 
-addSessionEndListener(({ userId }) => deleteStoredCopies(userId));
+/** Deletes every copy that the server can supply again. */
+export function evictStoredCopies(userId: string): Promise<void> {
+    return deleteStoredCopies(userId, (name) => !name.startsWith(DRAFT_PREFIX));
+}

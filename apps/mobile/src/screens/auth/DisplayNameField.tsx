@@ -22,10 +22,8 @@ export function useDisplayNameForm(): DisplayNameForm {
 
 export function DisplayNameField({
     form,
-    onSubmitEditing,
 }: {
     form: DisplayNameForm;
-    onSubmitEditing?(): void;
 }): ReactNode {
     const { t } = useTranslation();
     return (
@@ -37,7 +35,6 @@ export function DisplayNameField({
             autoFocus
             autoComplete='name'
             autoCapitalize='words'
-            onSubmitEditing={onSubmitEditing}
         />
     );
 }

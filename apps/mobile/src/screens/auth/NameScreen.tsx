@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormError } from '../../components/form/FormSheet';
+import { FormError, SubmitContext } from '../../components/form/FormSheet';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -14,10 +14,9 @@ export function NameScreen(): ReactNode {
     return (
         <Screen title={t('auth.nameTitle')} syncBanners='none'>
             <Card>
-                <DisplayNameField
-                    form={form}
-                    onSubmitEditing={form.submitForm}
-                />
+                <SubmitContext value={form.submitForm}>
+                    <DisplayNameField form={form} />
+                </SubmitContext>
                 <FormError form={form} />
                 <Button
                     label={t('common.continue')}

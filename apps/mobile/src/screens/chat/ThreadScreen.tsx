@@ -9,11 +9,11 @@ import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
 import type { Action } from '../../stores/feedback-store';
 import { describeCounterpart } from './ChatRow';
-import { confirmAndCloseChat } from './confirm-close';
 import { EmergencyBanner } from './EmergencyBanner';
 import { ThreadMenu } from './ThreadMenu';
 import { ThreadView } from './ThreadView';
 import { TOPIC_STYLES } from './topics';
+import { useCloseChat } from './use-close-chat';
 
 export function ThreadScreen({
     params: { sessionId },
@@ -22,6 +22,7 @@ export function ThreadScreen({
     const { t } = formatter;
     const query = useChatThread(sessionId);
     const chat = query.data?.chat;
+    const closeChat = useCloseChat(chat);
     const hasUnsentMessage = useOutboxEntries().some(
         ({ request }) => request.message?.sessionId === sessionId,
     );
@@ -47,7 +48,7 @@ export function ThreadScreen({
                             ...attachActions,
                             {
                                 label: t('chat.close'),
-                                onPress: () => confirmAndCloseChat(t, chat),
+                                onPress: closeChat,
                             },
                         ]}
                     />

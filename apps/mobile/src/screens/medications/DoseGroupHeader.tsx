@@ -14,7 +14,7 @@ import { saveDoseMark, undoMark } from '../../features/medications/mutations';
 import { useDoseContext, type Dose } from '../../features/medications/queries';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/use-formatter';
-import { confirmAction } from '../../stores/feedback-store';
+import { useConfirmAction } from '../../stores/feedback-store';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
 import { StableHeight } from './StableHeight';
@@ -84,6 +84,9 @@ export function DoseGroupHeader({
     const joinNames = (items: Dose[]): string =>
         joinParts(...items.map(({ name }) => name));
 
+    const confirmAction = useConfirmAction(
+        batchDoses.map(({ id }) => id).join(),
+    );
     const markBatch = async (): Promise<void> => {
         const isConfirmed =
             batchDoses.every(({ state }) => state !== 'missed') ||

@@ -1,5 +1,9 @@
 import { isMarkable } from '@marva/domain/medications/daily-doses';
-import { canUndoMark, listGivenMarks } from '@marva/domain/medications/marks';
+import {
+    canUndoMark,
+    listActiveMarks,
+    listGivenMarks,
+} from '@marva/domain/medications/marks';
 import type { DoseMark } from '@marva/domain/medications/records';
 import { toLocalDate } from '@marva/domain/time/zoned-time';
 import type { ReactNode } from 'react';
@@ -23,11 +27,11 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { goBack, openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
 import { useNow } from '../../stores/clock-store';
-import { confirmAction } from '../../stores/feedback-store';
-import { confirmEarlyMark } from './confirm-early-mark';
+import { useConfirmAction } from '../../stores/feedback-store';
 import { DoseRow } from './DoseRow';
 import { MarkButtons } from './MarkButtons';
 import { OutdatedDosesBanner } from './OutdatedDosesBanner';
+import { useConfirmEarlyMark } from './use-confirm-early-mark';
 
 function MarkCard({ dose, mark }: { dose: Dose; mark: DoseMark }): ReactNode {
     const { t, joinParts, formatTimestamp, lowercaseInitial } = useFormatter();
@@ -40,6 +44,11 @@ function MarkCard({ dose, mark }: { dose: Dose; mark: DoseMark }): ReactNode {
         t(`medications.states.${mark.state}`),
         getMemberName(mark.actedBy),
         actedTime,
+    );
+    const confirmAction = useConfirmAction(
+        listActiveMarks(dose)
+            .map(({ id }) => id)
+            .join(),
     );
     const confirmUndo = async (): Promise<void> => {
         const isConfirmed =
@@ -127,12 +136,12 @@ function MarkCard({ dose, mark }: { dose: Dose; mark: DoseMark }): ReactNode {
 }
 
 export function DoseSheet({ params }: ScreenProps<'Dose'>): ReactNode {
-    const formatter = useFormatter();
-    const { t, today, timezone } = formatter;
+    const { t, today, timezone } = useFormatter();
     const { patientName } = useCircle();
     const now = useNow();
     const hasPermission = usePermission('care.mark');
     const dose = useDose(params);
+    const confirmEarlyMark = useConfirmEarlyMark(dose);
     if (!dose)
         return <MissingRecord title={t('medications.dose.title')} isSheet />;
 
@@ -170,7 +179,7 @@ export function DoseSheet({ params }: ScreenProps<'Dose'>): ReactNode {
                         tone='success'
                         title={t('medications.dose.givenEarlier')}
                         onPress={async () =>
-                            (await confirmEarlyMark(formatter, dose)) &&
+                            (await confirmEarlyMark()) &&
                             openScreen('GiveDose', params)
                         }
                     />

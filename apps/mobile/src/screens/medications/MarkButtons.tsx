@@ -5,7 +5,7 @@ import { saveDoseMark } from '../../features/medications/mutations';
 import type { Dose } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
-import { confirmEarlyMark } from './confirm-early-mark';
+import { useConfirmEarlyMark } from './use-confirm-early-mark';
 
 interface MarkButtonsProps {
     dose: Dose;
@@ -22,8 +22,8 @@ export function MarkButtons({
     isCompact,
     isSecondary,
 }: MarkButtonsProps): ReactNode {
-    const formatter = useFormatter();
-    const { t, joinParts, formatTimestamp } = formatter;
+    const { t, joinParts, formatTimestamp } = useFormatter();
+    const confirmEarlyMark = useConfirmEarlyMark(dose);
     return (
         <StackableRow
             role='group'
@@ -45,7 +45,7 @@ export function MarkButtons({
                     isCompact={isCompact}
                     isFlexible
                     onPress={async () => {
-                        if (!(await confirmEarlyMark(formatter, dose))) return;
+                        if (!(await confirmEarlyMark())) return;
                         if (state === 'given' && !shouldAskTime)
                             await saveDoseMark(dose, { state });
                         else

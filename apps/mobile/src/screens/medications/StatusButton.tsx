@@ -5,7 +5,7 @@ import type { IconName } from '../../components/ui/Icon';
 import { saveMedicationStatus } from '../../features/medications/mutations';
 import type { Medication } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
-import { confirmAction } from '../../stores/feedback-store';
+import { useConfirmAction } from '../../stores/feedback-store';
 
 const STATUS_ICONS: Record<MedicationStatus, IconName> = {
     active: 'play-circle-outline',
@@ -25,6 +25,9 @@ export function StatusButton({
 }): ReactNode {
     const { t, joinParts } = useFormatter();
     const actionLabel = t(`medications.setStatus.${status}.action`);
+    const confirmAction = useConfirmAction(
+        [status, ...medications.map(({ id }) => id)].join(),
+    );
     const changeStatus = async (): Promise<void> => {
         const isConfirmed = await confirmAction({
             title: t(`medications.setStatus.${status}.title`),

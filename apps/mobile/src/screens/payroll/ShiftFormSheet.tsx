@@ -71,7 +71,13 @@ export function ShiftFormSheet<Values extends FieldValues>({
                 }
             }
         >
-            {shift && <ShiftReview id={shift.id} hasUnsavedEdits={isDirty} />}
+            {shift && (
+                <ShiftReview
+                    id={shift.id}
+                    shownRevision={shift.revision}
+                    hasUnsavedEdits={isDirty}
+                />
+            )}
             {children}
         </FormSheet>
     );

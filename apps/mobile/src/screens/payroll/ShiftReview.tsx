@@ -69,9 +69,12 @@ export function ReviewIconButtons({ shift }: { shift: Shift }): ReactNode {
 /** The current state of the shift with `id`, who logged and reviewed it, and the admin's review buttons. */
 export function ShiftReview({
     id,
+    shownRevision,
     hasUnsavedEdits,
 }: {
     id: string;
+    /** The revision in the form; the review of a later one is refused. */
+    shownRevision: number;
     /** A review applies to the stored values, so it is disabled while the form shows others. */
     hasUnsavedEdits: boolean;
 }): ReactNode {
@@ -96,7 +99,12 @@ export function ShiftReview({
                     tone={color}
                     label={t(`payroll.hours.${name}`)}
                     disabled={hasUnsavedEdits}
-                    onPress={() => submitMutation(mutation, shift)}
+                    onPress={() =>
+                        submitMutation(mutation, {
+                            id,
+                            revision: shownRevision,
+                        })
+                    }
                 />
             ),
         );

@@ -8,6 +8,7 @@ import { Column, StackableRow } from '../../components/ui/Stack';
 import { useMutationSummary } from '../../features/sync/mutation-description';
 import { discardMutation, retryMutation } from '../../features/sync/mutations';
 import type { QueuedMutation } from '../../features/sync/queries';
+import { isRetryable } from '../../features/sync/queue-status';
 import { describeErrorBody } from '../../i18n/error-messages';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useAreas } from '../../navigation/area';
@@ -35,9 +36,7 @@ function AcknowledgeButton({
 
 function RefusalActions({ entry }: { entry: QueuedMutation }): ReactNode {
     const { t } = useFormatter();
-    // A retry cannot succeed when another member's write won or the entry is damaged.
-    if (entry.error?.details.actorId || !entry.name)
-        return <AcknowledgeButton entries={[entry]} />;
+    if (!isRetryable(entry)) return <AcknowledgeButton entries={[entry]} />;
 
     const discardEntry = async (): Promise<void> => {
         if (

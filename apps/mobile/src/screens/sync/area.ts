@@ -1,3 +1,4 @@
+import { RetainedMarkCleanup } from '../../features/sync/RetainedMarkCleanup';
 import type { Area } from '../../navigation/area';
 import { SyncStatusScreen } from './SyncStatusScreen';
 
@@ -9,4 +10,5 @@ export const syncArea: Area = {
             access: 'account',
         },
     },
+    sessionEffect: RetainedMarkCleanup,
 };

@@ -26,6 +26,7 @@ export async function startTestDevice(
             device.intercept
                 ? device.intercept(request, () => sendRequest(request))
                 : sendRequest(request),
+        freeStorage: async () => void storage.items.delete('copy'),
         onRefusal: (error) => device.refusals.push(error),
     });
     onTestFinished(() => engine.stopSync());

@@ -1,5 +1,6 @@
 import { markDose, moveDose } from '@marva/domain/medications/dose-mutations';
 import { undoDoseMark } from '@marva/domain/medications/mark-mutations';
+import { medicationDeletion } from '@marva/domain/medications/mutations';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createMedication } from '../../testing/medications';
@@ -183,6 +184,41 @@ describe('late marks of four doses of one time', () => {
         expect(listCorrectionBodies()).toEqual([
             '3 doses for 08:00 are now recorded. Another is still not recorded.',
             'A dose for 08:00 was recorded as given.',
+        ]);
+    });
+
+    test('a deleted medication does not delay the correction', async () => {
+        await circle.admin.submitMutation(medicationDeletion.remove, {
+            id: slots[3].medicationId,
+        });
+        await markGiven(circle.caregiver, slots.slice(0, 2));
+        await runSweepAt('2027-01-07T10:01');
+        await markGiven(circle.caregiver, slots.slice(2, 3));
+        await runSweepAt('2027-01-07T10:02');
+        expect(listCorrectionBodies()).toEqual([
+            '2 doses for 08:00 are now recorded. Another is still not recorded.',
+            'A dose for 08:00 was recorded as given.',
+        ]);
+    });
+
+    test('the undo of the last second Given corrects the duplicate alert', async () => {
+        await markGiven(circle.admin, slots);
+        await markGiven(circle.caregiver, slots);
+        server.pushMessages.length = 0;
+        for (const {
+            medicationId,
+            date,
+            marks,
+        } of await circle.admin.listItems('/dose-events')) {
+            expect(listCorrectionBodies()).toEqual([]);
+            await circle.caregiver.submitMutation(undoDoseMark, {
+                medicationId,
+                date,
+                markId: marks[1].id,
+            });
+        }
+        expect(listCorrectionBodies()).toEqual([
+            'No 08:00 dose is recorded as given twice any more.',
         ]);
     });
 
