@@ -136,7 +136,9 @@ export function listRepeatableAdjustments(
             !calculation.adjustments.some(
                 (existing) =>
                     existing.id === id ||
-                    (existing.kind === kind && existing.label === label),
+                    (label !== null &&
+                        existing.kind === kind &&
+                        existing.label === label),
             ),
     );
 }
