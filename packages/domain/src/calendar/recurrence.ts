@@ -5,6 +5,8 @@ import {
     countDaysBetween,
     fromUtcMidnight,
     getMonth,
+    getMonthDay,
+    getMonthIndex,
     getMonthStart,
     getWeekday,
     toUtcMidnight,
@@ -23,10 +25,6 @@ export interface DatePattern {
 
 const MIN_MONTH_LENGTH = 28;
 const LAST_WEEKDAY_ORDINAL = -1;
-
-export function getMonthDay(date: LocalDate): number {
-    return Number(date.slice(8));
-}
 
 /** Returns 1 to 4 for the first to fourth such weekday of the month; a fifth counts as the last. */
 export function getWeekdayOrdinal(date: LocalDate): number {
@@ -101,10 +99,6 @@ function generateDates(
         count,
     };
     return new RRule(options, true).all().map(fromUtcMidnight);
-}
-
-function getMonthIndex(date: LocalDate): number {
-    return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
 }
 
 /** Returns the start of the repeat cycle that contains `date`. rrule iterates from its start, so starting there makes the cost independent of the series' age. */

@@ -1,11 +1,9 @@
 import type { DateRange } from '../sync/records';
 import {
     addDays,
-    addMonths,
-    getMonth,
     getMonthEnd,
     getMonthStart,
-    getWeekday,
+    getWeekStartDate,
     listDates,
     type LocalDate,
     type LocalMonth,
@@ -34,24 +32,6 @@ export function createFilterPredicate({
     return ({ type, assigneeId }) =>
         (types.length === 0 || types.includes(type)) &&
         (assigneeIds.length === 0 || assigneeIds.includes(assigneeId));
-}
-
-/** Returns the same day `monthCount` months later, or the last day of a shorter month. */
-export function addMonthsToDate(
-    date: LocalDate,
-    monthCount: number,
-): LocalDate {
-    const month = addMonths(getMonth(date), monthCount);
-    const sameDay = month + date.slice(7);
-    return sameDay < getMonthEnd(month) ? sameDay : getMonthEnd(month);
-}
-
-/** Returns the first day of the week that contains `date`. `weekStart` 0 is Sunday. */
-export function getWeekStartDate(
-    date: LocalDate,
-    weekStart: number,
-): LocalDate {
-    return addDays(date, -((getWeekday(date) - weekStart + 7) % 7));
 }
 
 /** Returns the whole weeks that contain `month`. */

@@ -1,6 +1,7 @@
 import { applyPercent, scaleAmount, sumAmounts, type Amount } from '../money';
 import {
     addMonths,
+    getMonthDay,
     getMonthEnd,
     getMonthStart,
     listDates,
@@ -31,7 +32,7 @@ export interface PayslipInputs {
 }
 
 export function countMonthDays(month: LocalMonth): number {
-    return Number(getMonthEnd(month).slice(8));
+    return getMonthDay(getMonthEnd(month));
 }
 
 /** The share of the monthly base for the calendar days of employment in `month`. */

@@ -1,5 +1,10 @@
 import { scaleAmount, sumAmounts } from '../money';
-import { addDays, type LocalDate } from '../time/local-date';
+import {
+    addDays,
+    getMonthDay,
+    getMonthIndex,
+    type LocalDate,
+} from '../time/local-date';
 import { toLocalDate } from '../time/zoned-time';
 import type { Caregiver, Shift } from './records';
 import { isApproved } from './work-time';
@@ -14,13 +19,11 @@ export interface LeaveBalance {
 
 /** Counts the whole months from `startDate` to the start of `date`. */
 function countCompletedMonths(startDate: LocalDate, date: LocalDate): number {
-    const toMonthIndex = (value: LocalDate): number =>
-        Number(value.slice(0, 4)) * 12 + Number(value.slice(5, 7));
-    const isLastMonthPartial = date.slice(8) < startDate.slice(8);
+    const isLastMonthPartial = getMonthDay(date) < getMonthDay(startDate);
     return Math.max(
         0,
-        toMonthIndex(date) -
-            toMonthIndex(startDate) -
+        getMonthIndex(date) -
+            getMonthIndex(startDate) -
             Number(isLastMonthPartial),
     );
 }

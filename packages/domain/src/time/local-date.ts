@@ -78,3 +78,29 @@ export function addMonths(month: LocalMonth, monthCount: number): LocalMonth {
     date.setUTCMonth(date.getUTCMonth() + monthCount);
     return getMonth(fromUtcMidnight(date));
 }
+
+export function getMonthDay(date: LocalDate): number {
+    return Number(date.slice(8));
+}
+
+export function getMonthIndex(date: LocalDate): number {
+    return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+}
+
+/** Returns the same day `monthCount` months later, or the last day of a shorter month. */
+export function addMonthsToDate(
+    date: LocalDate,
+    monthCount: number,
+): LocalDate {
+    const month = addMonths(getMonth(date), monthCount);
+    const sameDay = month + date.slice(7);
+    return sameDay < getMonthEnd(month) ? sameDay : getMonthEnd(month);
+}
+
+/** Returns the first day of the week that contains `date`. `weekStart` 0 is Sunday. */
+export function getWeekStartDate(
+    date: LocalDate,
+    weekStart: number,
+): LocalDate {
+    return addDays(date, -((getWeekday(date) - weekStart + 7) % 7));
+}

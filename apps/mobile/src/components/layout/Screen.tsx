@@ -45,12 +45,13 @@ interface ScreenProps {
     children: ReactNode;
 }
 
+export const HEADER_BOTTOM_PADDING = 12;
 const ADD_BUTTON_SIZE = 56;
 
 const useStyles = createThemedStyles(({ palette, tones }) => ({
     screen: { flex: 1, backgroundColor: palette.page },
     column: { width: '100%', alignSelf: 'center', paddingHorizontal: GUTTER },
-    header: { paddingTop: 16, paddingBottom: 12 },
+    header: { paddingTop: 16, paddingBottom: HEADER_BOTTOM_PADDING },
     headerEdge: { minWidth: MIN_TOUCH_SIZE, justifyContent: 'flex-end' },
     body: { flex: 1 },
     footer: { paddingVertical: 12 },

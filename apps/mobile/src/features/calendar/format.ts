@@ -2,11 +2,12 @@ import type { Holiday } from '@marva/domain/calendar/holidays';
 import type { Occurrence } from '@marva/domain/calendar/occurrences';
 import { getCoveredDates } from '@marva/domain/calendar/period';
 import type { EventPeriod, Recurrence } from '@marva/domain/calendar/records';
+import { getWeekdayOrdinal } from '@marva/domain/calendar/recurrence';
 import {
     getMonthDay,
-    getWeekdayOrdinal,
-} from '@marva/domain/calendar/recurrence';
-import { getWeekday, type LocalDate } from '@marva/domain/time/local-date';
+    getWeekday,
+    type LocalDate,
+} from '@marva/domain/time/local-date';
 import type { Formatter } from '../../i18n/formatter';
 
 export type WeekdayKey = 0 | 1 | 2 | 3 | 4 | 5 | 6;

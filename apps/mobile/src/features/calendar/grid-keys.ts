@@ -1,8 +1,9 @@
 import {
+    addDays,
     addMonthsToDate,
     getWeekStartDate,
-} from '@marva/domain/calendar/views';
-import { addDays, type LocalDate } from '@marva/domain/time/local-date';
+    type LocalDate,
+} from '@marva/domain/time/local-date';
 import { isSupportedDate } from '@marva/domain/validation/fields';
 
 export type GridKey = Pick<

@@ -22,9 +22,9 @@ import {
     type LocalDate,
 } from '@marva/domain/time/local-date';
 import type { Instant } from '@marva/domain/time/zoned-time';
-import { isSupportedDate } from '@marva/domain/validation/fields';
 import { useMemo } from 'react';
 import { useFormatter } from '../../i18n/use-formatter';
+import { parseDateParameter } from '../../navigation/parameters';
 import { useNow } from '../../stores/clock-store';
 import { selectView } from '../../sync/optimistic-view';
 import { useCircle, useCurrentMember } from '../circles/queries';
@@ -40,13 +40,6 @@ export interface CalendarDay {
     date: LocalDate;
     occurrences: Occurrence[];
     holidays: Holiday[];
-}
-
-/** Returns undefined for a URL parameter that is not a date. */
-export function parseDateParameter(
-    text: string | undefined,
-): LocalDate | undefined {
-    return text && isSupportedDate(text) ? text : undefined;
 }
 
 /** Every day of a range. Events older than the cache are fetched, and `history` reports on that. */

@@ -1,4 +1,4 @@
-import { applyPatch, pickChangedFields } from '@marva/domain/collections';
+import { pickChangedFields } from '@marva/domain/collections';
 import {
     addExpense,
     editExpense,
@@ -7,12 +7,6 @@ import {
     type NewExpenseInput,
 } from '@marva/domain/expenses/mutations';
 import type { Expense } from '@marva/domain/expenses/records';
-import type { Mutation } from '@marva/domain/sync/mutation';
-import type { ParseKeys } from 'i18next';
-import {
-    describeMutation,
-    type MutationDescription,
-} from '../sync/mutation-description';
 import { deleteWithUndo, submitMutation } from '../sync/mutations';
 import { discardPendingReceipts, saveWithReceipt } from './pending-receipts';
 
@@ -52,40 +46,3 @@ export async function saveExpense(
 export function deleteExpense(id: string, message: string): Promise<void> {
     return deleteWithUndo(expenseDeletion, id, message);
 }
-
-function describeExpenseMutation<Input extends Partial<NewExpenseInput>>(
-    mutation: Mutation<Input>,
-    titleKey: ParseKeys,
-): MutationDescription {
-    return describeMutation(mutation, (input, { formatter, findRecord }) => {
-        const { t, joinParts, formatMoney, formatDate } = formatter;
-        const { amount, currency, category, date, payerId, note } = applyPatch<
-            Partial<NewExpenseInput>
-        >(findRecord('expense', input.id) ?? {}, input);
-        return {
-            title: t(titleKey),
-            lines: [
-                joinParts(
-                    amount !== undefined && formatMoney(amount, currency),
-                    category && t(`expenses.categories.${category}`),
-                ),
-                joinParts(
-                    date && formatDate(date),
-                    findRecord('member', payerId)?.displayName,
-                ),
-                note,
-            ],
-        };
-    });
-}
-
-export const expenseDescriptions = [
-    describeExpenseMutation(addExpense, 'expenses.newTitle'),
-    describeExpenseMutation(editExpense, 'expenses.changes.edit'),
-    describeExpenseMutation(removeReceipt, 'expenses.changes.removeReceipt'),
-    describeExpenseMutation(expenseDeletion.remove, 'expenses.changes.delete'),
-    describeExpenseMutation(
-        expenseDeletion.restore,
-        'expenses.changes.restore',
-    ),
-];

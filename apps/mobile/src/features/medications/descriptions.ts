@@ -17,16 +17,10 @@ import type { InputOf } from '@marva/domain/sync/mutation';
 import type { ParseKeys } from 'i18next';
 import {
     describeMutation,
-    type DescriptionContext,
-    type MutationSummary,
+    type Summarizer,
 } from '../sync/mutation-description';
 import { formatSchedule } from './format';
 import type { MedicationInput } from './mutations';
-
-type Summarizer<Input> = (
-    input: Partial<Input>,
-    context: DescriptionContext,
-) => MutationSummary;
 
 function createMedicationSummarizer(
     titleKey: ParseKeys,

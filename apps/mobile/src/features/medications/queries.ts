@@ -7,9 +7,9 @@ import {
 import type { DoseContext } from '@marva/domain/medications/dose-warnings';
 import { listDoses } from '@marva/domain/medications/doses';
 import { addDays, type LocalDate } from '@marva/domain/time/local-date';
-import { isSupportedDate } from '@marva/domain/validation/fields';
 import { useMemo } from 'react';
 import { useFormatter } from '../../i18n/use-formatter';
+import { parseDateParameter } from '../../navigation/parameters';
 import { useNow } from '../../stores/clock-store';
 import {
     useRecordHistory,
@@ -85,7 +85,7 @@ export function useDoseHistory(date: LocalDate): HistoryStatus {
 
 export function useDose(params: DoseParams): Dose | undefined {
     const { today } = useFormatter();
-    const date = isSupportedDate(params.date) ? params.date : today;
+    const date = parseDateParameter(params.date) ?? today;
     const { isLoading, error } = useDoseHistory(date);
     const doses = useDoses(addDays(date, -2), addDays(date, 2));
     return isLoading || error

@@ -14,9 +14,10 @@ import { showErrorToast } from '../../stores/feedback-store';
 import { useLocaleStore } from '../../stores/locale-store';
 import { useSession } from '../auth/queries';
 import { addSessionEndListener } from '../auth/session';
+import { showNewAlerts } from './alerts';
 import { syncInBackground } from './background-sync';
 import { runDeviceTask } from './device-tasks';
-import { refreshInbox, showNewAlerts, useStoredInboxItems } from './inbox';
+import { refreshInbox, useStoredInboxItems } from './inbox';
 import {
     clearPendingTarget,
     openTarget,

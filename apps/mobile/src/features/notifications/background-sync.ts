@@ -1,7 +1,8 @@
 import { restoreLocale } from '../../stores/locale-store';
 import { useSessionStore } from '../../stores/session-store';
 import { restoreSession } from '../auth/session';
-import { fetchInboxPage, showNewAlerts } from './inbox';
+import { showNewAlerts } from './alerts';
+import { fetchInboxPage } from './inbox';
 import { replanReminders } from './reminders';
 
 function waitForToken(): Promise<void> {

@@ -1,12 +1,10 @@
 import type { CircleSummary } from '@marva/domain/circles/records';
 import {
-    selectAlerts,
     type InboxItem,
     type InboxPage,
 } from '@marva/domain/notifications/inbox';
 import { MINUTE_MS } from '@marva/domain/time/local-date';
 import type { Instant } from '@marva/domain/time/zoned-time';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
     useInfiniteQuery,
     type InfiniteData,
@@ -14,17 +12,13 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { queryClient, sendRequest } from '../../api/client';
-import { getNow } from '../../lib/clock';
-import { notificationCenter } from '../../lib/notifications/notification-center';
 import { useLocaleStore } from '../../stores/locale-store';
 import { useSession } from '../auth/queries';
 import { useQueryPersistence } from '../sync/use-stored-query';
-import { runUserTask } from './device-tasks';
 
 const INBOX_QUERY_KEY = ['notifications'];
 /** Socket events between server instances can be lost. */
 const POLL_INTERVAL_MS = 2 * MINUTE_MS;
-const MAX_SHOWN_ID_COUNT = 200;
 
 type InboxData = InfiniteData<InboxPage>;
 
@@ -103,45 +97,4 @@ export function markAsRead(
         path: '/v1/notifications/read',
         body: selection,
     }).then(refreshInbox, () => undefined);
-}
-
-/** Shows those of `items` that this device has not shown before. */
-export function showNewAlerts(
-    userId: string,
-    items: readonly InboxItem[],
-): Promise<void> {
-    return runUserTask(userId, async () => {
-        const storageKey = `marva/shown-notifications/${userId}`;
-        const shownIds = JSON.parse(
-            (await AsyncStorage.getItem(storageKey)) ?? '[]',
-        ) as string[];
-        const newIds = items
-            .map(({ id }) => id)
-            .filter((id) => !shownIds.includes(id));
-        if (newIds.length === 0) return;
-        if ((await notificationCenter.getPermission()) === 'granted') {
-            for (const { id, circleId, path, title, body } of selectAlerts(
-                items,
-                shownIds,
-                getNow(),
-            )) {
-                await notificationCenter.scheduleNotification(
-                    {
-                        id,
-                        channel: 'updates',
-                        title,
-                        body,
-                        target: { circleId, path, inboxId: id },
-                    },
-                    null,
-                );
-            }
-        }
-        await AsyncStorage.setItem(
-            storageKey,
-            JSON.stringify(
-                [...newIds, ...shownIds].slice(0, MAX_SHOWN_ID_COUNT),
-            ),
-        );
-    });
 }

@@ -23,13 +23,9 @@ import {
     describeMutation,
     type DescriptionContext,
     type MutationSummary,
+    type Summarizer,
 } from '../sync/mutation-description';
 import { formatShiftDates, formatShiftTimes } from './format';
-
-type Summarizer<Input> = (
-    input: Partial<Input>,
-    context: DescriptionContext,
-) => MutationSummary;
 
 const NUMBER_FIELDS = [
     'baseRate',

@@ -4,7 +4,7 @@ import type {
     ShiftKind,
 } from '@marva/domain/payroll/records';
 import { toPeriod, type Interval } from '@marva/domain/payroll/shift-time';
-import { getMonth } from '@marva/domain/time/local-date';
+import { getMonth, getMonthDay } from '@marva/domain/time/local-date';
 import type { Formatter } from '../../i18n/formatter';
 
 /** `8 h`, `7 h 30 min` or `45 min`. */
@@ -44,7 +44,7 @@ export function formatShiftDates(
     if (from === to) return formatDateWithWeekday(from, 'short');
     return getMonth(from) === getMonth(to)
         ? formatDate(to, 'short').replace(/\d+/, (lastDay) =>
-              isolateLtr(`${Number(from.slice(8))}–${lastDay}`),
+              isolateLtr(`${getMonthDay(from)}–${lastDay}`),
           )
         : `${formatDate(from, 'short')} – ${formatDate(to, 'short')}`;
 }

@@ -1,22 +1,36 @@
 import { pickChangedFields } from '@marva/domain/collections';
+import type { Locale } from '@marva/domain/locales';
 import {
     addCaregiver,
     buildCaregiverPatch,
+    deleteCaregiver,
     editCaregiver,
     type CaregiverInput,
 } from '@marva/domain/payroll/caregiver-mutations';
-import { savePayslip } from '@marva/domain/payroll/payslip-mutations';
+import { addPayslipExpense } from '@marva/domain/payroll/payslip-expense';
+import {
+    deletePayslipDraft,
+    finalizePayslip,
+    savePayslip,
+} from '@marva/domain/payroll/payslip-mutations';
 import type { Caregiver, Shift } from '@marva/domain/payroll/records';
+import {
+    approveShift,
+    approveShifts,
+    rejectShift,
+    type ShiftReference,
+} from '@marva/domain/payroll/review-mutations';
 import {
     editShift,
     logShift,
+    shiftDeletion,
     startShift,
 } from '@marva/domain/payroll/shift-mutations';
 import { suggestShiftKind } from '@marva/domain/payroll/shift-time';
 import type { InputOf } from '@marva/domain/sync/mutation';
 import { v4 as createUuid } from 'uuid';
 import { getNow } from '../../lib/clock';
-import { submitMutation } from '../sync/mutations';
+import { deleteWithUndo, submitMutation } from '../sync/mutations';
 
 type DraftInput = InputOf<typeof savePayslip>;
 type DraftMonth = Pick<DraftInput, 'caregiverId' | 'month'>;
@@ -88,4 +102,50 @@ export function saveDraft(
         month,
         ...changes,
     });
+}
+
+export function saveCaregiverDeletion(id: string): Promise<void> {
+    return submitMutation(deleteCaregiver, { id });
+}
+
+export function savePayslipLocale(
+    id: string,
+    payslipLocale: Locale,
+): Promise<void> {
+    return submitMutation(editCaregiver, { id, payslipLocale });
+}
+
+export function deleteShift(id: string, message: string): Promise<void> {
+    return deleteWithUndo(shiftDeletion, id, message);
+}
+
+export function saveShiftReview(
+    action: 'approve' | 'reject',
+    { id, revision }: Required<ShiftReference>,
+): Promise<void> {
+    return submitMutation(action === 'approve' ? approveShift : rejectShift, {
+        id,
+        revision,
+    });
+}
+
+export function saveShiftApprovals(shifts: readonly Shift[]): Promise<void> {
+    return submitMutation(approveShifts, {
+        shifts: shifts.map(({ id, revision }) => ({ id, revision })),
+    });
+}
+
+export function saveDraftDeletion(id: string): Promise<void> {
+    return submitMutation(deletePayslipDraft, { id });
+}
+
+export function saveFinalPayslip(
+    id: string,
+    expectedAmountDue: number,
+): Promise<void> {
+    return submitMutation(finalizePayslip, { id, expectedAmountDue });
+}
+
+export function savePayslipExpense(id: string, note: string): Promise<void> {
+    return submitMutation(addPayslipExpense, { id, note });
 }

@@ -21,6 +21,11 @@ export interface DescriptionContext {
     ): RecordOf<Type> | undefined;
 }
 
+export type Summarizer<Input> = (
+    input: Partial<Input>,
+    context: DescriptionContext,
+) => MutationSummary;
+
 /** Puts a queued mutation into words for the "Not saved" list. */
 export interface MutationDescription {
     name: string;

@@ -10,9 +10,9 @@ import {
     listDates,
     type LocalDate,
 } from '@marva/domain/time/local-date';
-import { isSupportedDate } from '@marva/domain/validation/fields';
 import { useMemo } from 'react';
 import { useFormatter } from '../../i18n/use-formatter';
+import { parseDateParameter } from '../../navigation/parameters';
 import { useRecord, useRecords, type ViewRecord } from '../sync/queries';
 
 export type Task = ViewRecord<'taskInstance'>;
@@ -66,7 +66,7 @@ export function useTask({
     date: string;
 }): Task | undefined {
     const { today } = useFormatter();
-    const tasks = useTasksOn(isSupportedDate(date) ? date : today);
+    const tasks = useTasksOn(parseDateParameter(date) ?? today);
     return (
         useRecord('taskInstance', id) ?? tasks.find((task) => task.id === id)
     );

@@ -8,14 +8,12 @@ import {
     CALENDAR_VIEWS,
     useCalendarPreferences,
 } from '../../features/calendar/preferences';
-import {
-    parseDateParameter,
-    useHasEvents,
-} from '../../features/calendar/queries';
+import { useHasEvents } from '../../features/calendar/queries';
 import { useCircle, usePermission } from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
+import { parseDateParameter } from '../../navigation/parameters';
 import { useIsWideLayout } from '../../styles/use-layout';
 import { AgendaView } from './AgendaView';
 import { MonthView } from './MonthView';

@@ -15,13 +15,11 @@ import {
     saveEventChanges,
     saveNewEvent,
 } from '../../features/calendar/mutations';
-import {
-    parseDateParameter,
-    useOccurrence,
-} from '../../features/calendar/queries';
+import { useOccurrence } from '../../features/calendar/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { getNow } from '../../lib/clock';
 import type { ScreenProps } from '../../navigation/area';
+import { parseDateParameter } from '../../navigation/parameters';
 import { EventForm } from './EventForm';
 
 function NewEventForm({ draft }: { draft: EventDraft }): ReactNode {

@@ -1,6 +1,6 @@
-import { getMonthDay } from '@marva/domain/calendar/recurrence';
 import {
     getMonth,
+    getMonthDay,
     getWeekday,
     type LocalDate,
 } from '@marva/domain/time/local-date';

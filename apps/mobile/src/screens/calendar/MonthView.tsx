@@ -149,8 +149,8 @@ export function MonthView({
             >
                 <PeriodStepper
                     title={formatMonth(month)}
-                    previousLabel={t('calendar.previousMonth')}
-                    nextLabel={t('calendar.nextMonth')}
+                    previousLabel={t('common.previousMonth')}
+                    nextLabel={t('common.nextMonth')}
                     onPrevious={() => selectMonth(addMonths(month, -1))}
                     onNext={() => selectMonth(addMonths(month, 1))}
                     onTitlePress={() => setIsPickerOpen(true)}

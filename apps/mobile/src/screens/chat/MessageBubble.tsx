@@ -5,6 +5,7 @@ import { Button } from '../../components/ui/Button';
 import { copyText } from '../../components/ui/copy-text';
 import { Icon } from '../../components/ui/Icon';
 import { Column, Row } from '../../components/ui/Stack';
+import { UserParagraph } from '../../components/ui/UserParagraph';
 import type { OutboxEntry } from '../../features/chat/chat-outbox';
 import { discardOutboxEntry } from '../../features/chat/mutations';
 import { useDraft } from '../../features/chat/use-draft';
@@ -13,7 +14,6 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { confirmAction } from '../../stores/feedback-store';
 import { RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
-import { UserParagraph } from '../notes/UserParagraph';
 import { SummaryView } from './SummaryView';
 
 const TAIL_RADIUS = 4;

@@ -15,6 +15,7 @@ import {
     LoadingCard,
     MessageCard,
 } from '../../components/ui/MessageCard';
+import { MonthStepper } from '../../components/ui/MonthStepper';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Column } from '../../components/ui/Stack';
 import { useCircle } from '../../features/circles/queries';
@@ -25,8 +26,7 @@ import {
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
-import { useMonthParam } from '../payroll/month-param';
-import { MonthStepper } from '../payroll/MonthStepper';
+import { useMonthParameter } from '../../navigation/parameters';
 import { CategoryTotals } from './CategoryTotals';
 import { ExpenseRow } from './ExpenseRow';
 import { PayerTotals } from './PayerTotals';
@@ -65,7 +65,7 @@ export function ExpensesEntry(): ReactNode {
 
 export function ExpensesScreen({ params }: ScreenProps<'Expenses'>): ReactNode {
     const { t, today } = useFormatter();
-    const month = useMonthParam(params);
+    const month = useMonthParameter(params);
     const lastMonth = useLastExpenseMonth(today);
     const [view, setView] = useState<(typeof VIEWS)[number]>('all');
     const { expenses, history, isComplete } = useExpenses(

@@ -12,7 +12,7 @@ import { useExpenses } from '../../features/expenses/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { shareTextFile } from '../../lib/share';
 import type { ScreenProps } from '../../navigation/area';
-import { useMonthParam } from '../payroll/month-param';
+import { useMonthParameter } from '../../navigation/parameters';
 
 const PERIOD_NAMES = ['month', 'year', 'all'] as const;
 
@@ -22,7 +22,7 @@ export function ExportExpensesSheet({
     const { t, formatMonth } = useFormatter();
     const { patientName } = useCircle();
     const getMemberName = useMemberNames();
-    const month = useMonthParam(params);
+    const month = useMonthParameter(params);
     const year = month.slice(0, 4);
     const periods = {
         month: {

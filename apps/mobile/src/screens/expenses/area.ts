@@ -1,4 +1,4 @@
-import { expenseDescriptions } from '../../features/expenses/mutations';
+import { expenseDescriptions } from '../../features/expenses/descriptions';
 import { ReceiptUploader } from '../../features/expenses/ReceiptUploader';
 import type { Area } from '../../navigation/area';
 import { EditExpenseSheet, NewExpenseSheet } from './ExpenseSheet';

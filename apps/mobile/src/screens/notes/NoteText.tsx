@@ -1,9 +1,9 @@
 import type { Note } from '@marva/domain/notes/records';
 import type { ReactNode } from 'react';
 import { AppText, type AppTextProps } from '../../components/ui/AppText';
+import { UserParagraph } from '../../components/ui/UserParagraph';
 import { useMemberNames } from '../../features/circles/queries';
 import { useFormatter } from '../../i18n/use-formatter';
-import { UserParagraph } from './UserParagraph';
 
 /** The text of `note`, and who edited it. */
 export function NoteText({

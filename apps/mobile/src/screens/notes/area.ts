@@ -1,4 +1,4 @@
-import { noteDescriptions } from '../../features/notes/mutations';
+import { noteDescriptions } from '../../features/notes/descriptions';
 import type { Area } from '../../navigation/area';
 import { EditNoteSheet, NewNoteSheet, NoteSheet } from './NoteSheets';
 import { NotesMoreRow, NotesScreen } from './NotesScreen';

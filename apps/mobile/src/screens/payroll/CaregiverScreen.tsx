@@ -10,10 +10,10 @@ import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
+import { useMonthParameter } from '../../navigation/parameters';
 import { DocumentBanners } from './CaregiverBanners';
 import { HoursList } from './HoursList';
 import { LeaveTab } from './LeaveTab';
-import { useMonthParam } from './month-param';
 import { PayslipsTab } from './PayslipsTab';
 
 const TABS = ['hours', 'leave', 'payslips'] as const;
@@ -23,7 +23,7 @@ export function CaregiverScreen({
 }: ScreenProps<'Caregiver'>): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
-    const month = useMonthParam(params);
+    const month = useMonthParameter(params);
     const caregiver = useRecord('caregiver', params.id);
     const isDeleted = useEditedRecord(caregiver) !== undefined && !caregiver;
     useFocusEffect(

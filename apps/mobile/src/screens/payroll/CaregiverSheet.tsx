@@ -1,7 +1,4 @@
-import {
-    addCaregiver,
-    deleteCaregiver,
-} from '@marva/domain/payroll/caregiver-mutations';
+import { addCaregiver } from '@marva/domain/payroll/caregiver-mutations';
 import type { Caregiver } from '@marva/domain/payroll/records';
 import type { ReactNode } from 'react';
 import { FormSheet } from '../../components/form/FormSheet';
@@ -11,9 +8,11 @@ import { useNewId } from '../../components/form/use-new-id';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { Divider } from '../../components/ui/Card';
 import { useCircle } from '../../features/circles/queries';
-import { saveCaregiver } from '../../features/payroll/mutations';
+import {
+    saveCaregiver,
+    saveCaregiverDeletion,
+} from '../../features/payroll/mutations';
 import { usePayslips } from '../../features/payroll/queries';
-import { submitMutation } from '../../features/sync/mutations';
 import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ScreenProps } from '../../navigation/area';
@@ -75,7 +74,7 @@ function CaregiverForm({
             confirmLabel: t('common.delete'),
             isDestructive: true,
         });
-        if (isConfirmed) await submitMutation(deleteCaregiver, { id });
+        if (isConfirmed) await saveCaregiverDeletion(id);
         return isConfirmed;
     }
 

@@ -1,9 +1,5 @@
 import { isLeavePayMissing } from '@marva/domain/payroll/calculate-payslip';
 import { isPayslipCurrent } from '@marva/domain/payroll/payslip-history';
-import {
-    deletePayslipDraft,
-    finalizePayslip,
-} from '@marva/domain/payroll/payslip-mutations';
 import type {
     Caregiver,
     Payslip,
@@ -13,12 +9,15 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
-import { saveDraft } from '../../features/payroll/mutations';
+import {
+    saveDraft,
+    saveDraftDeletion,
+    saveFinalPayslip,
+} from '../../features/payroll/mutations';
 import {
     buildPayslipRows,
     type PayslipRow,
 } from '../../features/payroll/payslip-rows';
-import { submitMutation } from '../../features/sync/mutations';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { confirmAction } from '../../stores/feedback-store';
@@ -67,7 +66,7 @@ export function DraftContent({
             confirmLabel: t('common.delete'),
             isDestructive: true,
         });
-        if (isConfirmed) await submitMutation(deletePayslipDraft, payslip);
+        if (isConfirmed) await saveDraftDeletion(payslip.id);
     }
 
     return (
@@ -145,11 +144,7 @@ export function DraftFooter({ calculation, draft }: DraftProps): ReactNode {
             }),
             confirmLabel: t('payroll.payslip.finalizeConfirm'),
         });
-        if (isConfirmed)
-            await submitMutation(finalizePayslip, {
-                id,
-                expectedAmountDue: amountDue,
-            });
+        if (isConfirmed) await saveFinalPayslip(id, amountDue);
     }
 
     return (

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
-import { parseMonth } from './month-param';
+import { parseMonthParameter } from '../../navigation/parameters';
 
 export interface DraftFormProps {
     caregiver: Caregiver;
@@ -22,7 +22,7 @@ export function DraftSheet({
 }): ReactNode {
     const { t, joinParts, formatMonth } = useFormatter();
     const caregiver = useRecord('caregiver', params.id);
-    const month = parseMonth(params.month);
+    const month = parseMonthParameter(params.month);
     return caregiver && month ? (
         renderForm({
             caregiver,

@@ -1,14 +1,15 @@
-import { addPayslipExpense } from '@marva/domain/payroll/payslip-expense';
 import type { Payslip } from '@marva/domain/payroll/records';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { StackableRow } from '../../components/ui/Stack';
 import { useMemberNames } from '../../features/circles/queries';
-import { saveDraft } from '../../features/payroll/mutations';
+import {
+    saveDraft,
+    savePayslipExpense,
+} from '../../features/payroll/mutations';
 import { buildPayslipRows } from '../../features/payroll/payslip-rows';
 import { useHasExpense } from '../../features/payroll/queries';
-import { submitMutation } from '../../features/sync/mutations';
 import { stripIsolates } from '../../i18n/bidi';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
@@ -110,7 +111,7 @@ export function FinalFooter({
                 month: formatMonth(month),
             }),
         );
-        if (isConfirmed) await submitMutation(addPayslipExpense, { id, note });
+        if (isConfirmed) await savePayslipExpense(id, note);
     }
 
     return (

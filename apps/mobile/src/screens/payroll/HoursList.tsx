@@ -11,12 +11,12 @@ import {
     LoadingCard,
     MessageCard,
 } from '../../components/ui/MessageCard';
+import { MonthStepper } from '../../components/ui/MonthStepper';
 import { Column, StackableRow } from '../../components/ui/Stack';
 import { useShiftHistory, useShifts } from '../../features/payroll/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { useIsNarrowLayout } from '../../styles/use-layout';
-import { MonthStepper } from './MonthStepper';
 import { MonthTotals } from './MonthTotals';
 import { ChangedHoursBanner } from './PayslipBanners';
 import { ShiftClock } from './ShiftClock';

@@ -13,8 +13,8 @@ import { useRecords } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
+import { useMonthParameter } from '../../navigation/parameters';
 import { HoursList } from './HoursList';
-import { useMonthParam } from './month-param';
 
 export function HoursEntry(): ReactNode {
     const { t } = useFormatter();
@@ -36,7 +36,7 @@ export function HoursEntry(): ReactNode {
 
 export function HoursScreen({ params }: ScreenProps<'Hours'>): ReactNode {
     const { t } = useFormatter();
-    const month = useMonthParam(params);
+    const month = useMonthParameter(params);
     const isAdmin = usePermission('payroll.manage');
     const profiles = useCaregiverProfiles();
     const profile = useCaregiverProfile(params?.caregiverId) ?? profiles[0];

@@ -1,5 +1,4 @@
 import { WORK_KINDS, type Shift } from '@marva/domain/payroll/records';
-import { approveShifts } from '@marva/domain/payroll/review-mutations';
 import {
     isAwaitingApproval,
     sumMonthMinutes,
@@ -12,7 +11,7 @@ import { Button } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Stack';
 import { usePermission } from '../../features/circles/queries';
 import { formatDuration } from '../../features/payroll/format';
-import { submitMutation } from '../../features/sync/mutations';
+import { saveShiftApprovals } from '../../features/payroll/mutations';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useIsNarrowLayout } from '../../styles/use-layout';
 
@@ -74,11 +73,7 @@ export function MonthTotals({
                         isCompact
                         icon='checkmark-done'
                         label={t('payroll.hours.approveAll', { total: count })}
-                        onPress={() =>
-                            submitMutation(approveShifts, {
-                                shifts: awaitingShifts,
-                            })
-                        }
+                        onPress={() => saveShiftApprovals(awaitingShifts)}
                     />
                 ) : (
                     <AppText variant='caption' color='warning' isCentered>

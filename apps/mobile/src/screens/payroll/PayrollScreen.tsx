@@ -13,9 +13,9 @@ import {
 import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ScreenProps } from '../../navigation/area';
+import { parseMonthParameter } from '../../navigation/parameters';
 import { DraftContent, DraftFooter } from './DraftPayslip';
 import { FinalContent, FinalFooter } from './FinalPayslip';
-import { parseMonth } from './month-param';
 import { PayslipFrame } from './PayslipFrame';
 
 interface MonthPayslipProps {
@@ -102,7 +102,7 @@ export function PayrollScreen({ params }: ScreenProps<'Payroll'>): ReactNode {
     return caregiver ? (
         <MonthPayslip
             caregiver={caregiver}
-            month={parseMonth(params.month)}
+            month={parseMonthParameter(params.month)}
             payslipId={params.payslipId}
         />
     ) : (

@@ -9,12 +9,12 @@ import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
 import { BrandCard } from '../../components/ui/BrandCard';
 import { IconButton } from '../../components/ui/IconButton';
+import { MonthStepper } from '../../components/ui/MonthStepper';
 import { buildCorrectionRows } from '../../features/payroll/payslip-rows';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { useIsNarrowLayout } from '../../styles/use-layout';
 import { FigureList } from './FigureList';
-import { MonthStepper } from './MonthStepper';
 import { SharePayslipDialog } from './SharePayslipDialog';
 
 interface PayslipFrameProps {

@@ -1,4 +1,3 @@
-import { editCaregiver } from '@marva/domain/payroll/caregiver-mutations';
 import type { PayslipStatus } from '@marva/domain/payroll/payslip-history';
 import type {
     Caregiver,
@@ -11,8 +10,8 @@ import { AppDialog } from '../../components/ui/AppDialog';
 import { Button } from '../../components/ui/Button';
 import { LanguagePicker } from '../../components/ui/LanguagePicker';
 import { StackableRow } from '../../components/ui/Stack';
+import { savePayslipLocale } from '../../features/payroll/mutations';
 import { renderPayslipDocument } from '../../features/payroll/payslip-document';
-import { submitMutation } from '../../features/sync/mutations';
 import { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/use-formatter';
 import { sharePdf } from '../../lib/share';
@@ -40,10 +39,7 @@ export function SharePayslipDialog({
 
     async function sharePayslip(): Promise<void> {
         if (payslipLocale !== caregiver.payslipLocale)
-            await submitMutation(editCaregiver, {
-                id: caregiver.id,
-                payslipLocale,
-            });
+            await savePayslipLocale(caregiver.id, payslipLocale);
         const formatter = new Formatter(payslipLocale, timezone, today);
         await sharePdf(
             `${formatter.t('payroll.payslip.title')} ${payslip.month} ${payslip.caregiverName}`,

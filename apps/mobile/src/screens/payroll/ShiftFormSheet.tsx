@@ -1,5 +1,4 @@
 import type { CaregiverProfile, Shift } from '@marva/domain/payroll/records';
-import { shiftDeletion } from '@marva/domain/payroll/shift-mutations';
 import { canDeleteShift } from '@marva/domain/payroll/shift-rules';
 import type { LocalDate } from '@marva/domain/time/local-date';
 import type { ReactNode } from 'react';
@@ -8,7 +7,7 @@ import { FormSheet } from '../../components/form/FormSheet';
 import type { EntryForm } from '../../components/form/use-entry-form';
 import { Banner } from '../../components/ui/Banner';
 import { useCircle, useCurrentMember } from '../../features/circles/queries';
-import { deleteWithUndo } from '../../features/sync/mutations';
+import { deleteShift } from '../../features/payroll/mutations';
 import { useFormatter } from '../../i18n/use-formatter';
 import { ShiftReview } from './ShiftReview';
 
@@ -63,11 +62,7 @@ export function ShiftFormSheet<Values extends FieldValues>({
                 canDeleteShift(member, shift) && {
                     label: t(`payroll.${subject}.delete`),
                     onPress: () =>
-                        deleteWithUndo(
-                            shiftDeletion,
-                            shift.id,
-                            t(`payroll.${subject}.deleted`),
-                        ),
+                        deleteShift(shift.id, t(`payroll.${subject}.deleted`)),
                 }
             }
         >

@@ -1,8 +1,4 @@
 import type { Shift } from '@marva/domain/payroll/records';
-import {
-    approveShift,
-    rejectShift,
-} from '@marva/domain/payroll/review-mutations';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -11,7 +7,7 @@ import { Pill } from '../../components/ui/Pill';
 import { Column, Row, StackableRow } from '../../components/ui/Stack';
 import { useMemberNames, usePermission } from '../../features/circles/queries';
 import { formatShiftDates } from '../../features/payroll/format';
-import { submitMutation } from '../../features/sync/mutations';
+import { saveShiftReview } from '../../features/payroll/mutations';
 import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 
@@ -35,14 +31,12 @@ export function StatePill({ shift }: { shift: Shift }): ReactNode {
 const REVIEW_ACTIONS = [
     {
         name: 'reject',
-        mutation: rejectShift,
         state: 'rejected',
         icon: 'close',
         color: 'danger',
     },
     {
         name: 'approve',
-        mutation: approveShift,
         state: 'approved',
         icon: 'checkmark',
         color: 'success',
@@ -53,13 +47,13 @@ export function ReviewIconButtons({ shift }: { shift: Shift }): ReactNode {
     const formatter = useFormatter();
     return (
         <Row>
-            {REVIEW_ACTIONS.map(({ name, mutation, icon, color }) => (
+            {REVIEW_ACTIONS.map(({ name, icon, color }) => (
                 <IconButton
                     key={name}
                     icon={icon}
                     color={color}
                     label={`${formatter.t(`payroll.hours.${name}`)}: ${formatShiftDates(formatter, shift)}`}
-                    onPress={() => submitMutation(mutation, shift)}
+                    onPress={() => saveShiftReview(name, shift)}
                 />
             ))}
         </Row>
@@ -89,7 +83,7 @@ export function ShiftReview({
         canReview &&
         shift.end &&
         REVIEW_ACTIONS.filter(({ state }) => state !== shift.state).map(
-            ({ name, mutation, icon, color }) => (
+            ({ name, icon, color }) => (
                 <Button
                     key={name}
                     variant={reviewedAt ? 'text' : 'outline'}
@@ -100,10 +94,7 @@ export function ShiftReview({
                     label={t(`payroll.hours.${name}`)}
                     disabled={hasUnsavedEdits}
                     onPress={() =>
-                        submitMutation(mutation, {
-                            id,
-                            revision: shownRevision,
-                        })
+                        saveShiftReview(name, { id, revision: shownRevision })
                     }
                 />
             ),

@@ -6,13 +6,13 @@ import { useCaregiverProfile } from '../../features/payroll/queries';
 import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ScreenProps } from '../../navigation/area';
+import { useMonthParameter } from '../../navigation/parameters';
 import { LeaveForm } from './LeaveForm';
-import { useMonthParam } from './month-param';
 import { WorkShiftForm } from './WorkShiftForm';
 
 export function NewShiftSheet({ params }: ScreenProps<'NewShift'>): ReactNode {
     const { t, today } = useFormatter();
-    const month = useMonthParam(params);
+    const month = useMonthParameter(params);
     const profile = useEditedRecord(useCaregiverProfile(params?.caregiverId));
     if (!profile)
         return <MissingRecord title={t('payroll.tabs.hours')} isSheet />;

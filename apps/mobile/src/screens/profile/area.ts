@@ -1,4 +1,4 @@
-import { profileDescriptions } from '../../features/profile/mutations';
+import { profileDescriptions } from '../../features/profile/descriptions';
 import type { Area } from '../../navigation/area';
 import { EditContactSheet, NewContactSheet } from './ContactSheet';
 import { ProfileEntry, ProfileScreen } from './ProfileScreen';

@@ -11,7 +11,7 @@ import { useSession } from '../../features/auth/queries';
 import { selectCircle } from '../../features/circles/mutations';
 import { useLastAdminCircles } from '../../features/members/queries';
 import { deleteAccount } from '../../features/settings/mutations';
-import { useUnsentCount } from '../../features/settings/queries';
+import { useUnsentCount } from '../../features/settings/unsent-items';
 import { openScreen } from '../../navigation/actions';
 import { confirmAction, showToast } from '../../stores/feedback-store';
 

@@ -9,7 +9,7 @@ import { LanguagePicker } from '../../components/ui/LanguagePicker';
 import { ListRow } from '../../components/ui/ListRow';
 import { updateUser } from '../../features/auth/account';
 import { useSession } from '../../features/auth/queries';
-import { useUnsentCount } from '../../features/settings/queries';
+import { useUnsentCount } from '../../features/settings/unsent-items';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { changeLocale } from '../../stores/locale-store';

@@ -6,7 +6,7 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Column } from '../../components/ui/Stack';
 import { signOut } from '../../features/auth/session';
-import { useUnsentCount } from '../../features/settings/queries';
+import { useUnsentCount } from '../../features/settings/unsent-items';
 
 export function SignOutDialog({ onDismiss }: { onDismiss(): void }): ReactNode {
     const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Banner } from '../../components/ui/Banner';
 import { IconButton } from '../../components/ui/IconButton';
 import { MessageCard } from '../../components/ui/MessageCard';
 import { Heading } from '../../components/ui/Section';
-import { useUnsentItems } from '../../features/settings/queries';
+import { useUnsentItems } from '../../features/settings/unsent-items';
 import { resumeSync } from '../../features/sync/mutations';
 import { useQueuedMutations, useSyncStatus } from '../../features/sync/queries';
 import {

@@ -3,7 +3,7 @@ import { ListCard } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { PendingPill, Pill } from '../../components/ui/Pill';
 import { openTarget } from '../../features/notifications/open-target';
-import type { UnsentItem } from '../../features/settings/queries';
+import type { UnsentItem } from '../../features/settings/unsent-items';
 import { useOptionalCircle } from '../../features/sync/active-circle';
 import { useFormatter } from '../../i18n/use-formatter';
 

@@ -2,6 +2,7 @@ import { isRtlLocale } from '@marva/domain/locales';
 import { countDoneTasks, groupByRoutine } from '@marva/domain/tasks/schedule';
 import {
     addDays,
+    getMonthDay,
     getWeekday,
     type LocalDate,
 } from '@marva/domain/time/local-date';
@@ -98,7 +99,7 @@ const CompletionGrid = memo(function CompletionGrid({
                         maxFontScale={1.3}
                         isCentered
                     >
-                        {`${formatWeekday(getWeekday(date), isRtlLocale(locale) ? 'narrow' : 'short')}\n${Number(date.slice(8))}`}
+                        {`${formatWeekday(getWeekday(date), isRtlLocale(locale) ? 'narrow' : 'short')}\n${getMonthDay(date)}`}
                     </AppText>
                 ))}
             {rows.map((row) => (

@@ -1,6 +1,5 @@
-import { setStatusNote } from '@marva/domain/circles/mutations';
 import { ROLES } from '@marva/domain/permissions';
-import { describeMutation } from '../../features/sync/mutation-description';
+import { todayDescriptions } from '../../features/today/descriptions';
 import type { Area } from '../../navigation/area';
 import { StatusNoteSheet } from './StatusNoteSheet';
 import { TodayScreen } from './TodayScreen';
@@ -32,10 +31,5 @@ export const todayArea: Area = {
             isSheet: true,
         },
     },
-    mutationDescriptions: [
-        describeMutation(setStatusNote, ({ statusNote }, { formatter }) => ({
-            title: formatter.t('today.statusNote'),
-            lines: [statusNote],
-        })),
-    ],
+    mutationDescriptions: todayDescriptions,
 };

@@ -1,6 +1,5 @@
 import { addDays, type LocalDate } from '@marva/domain/time/local-date';
 import { addMinutes } from '@marva/domain/time/zoned-time';
-import { isSupportedDate } from '@marva/domain/validation/fields';
 import {
     useNavigation,
     type NavigationProp,
@@ -9,6 +8,7 @@ import {
 import { useEffect } from 'react';
 import { useFormatter } from '../../i18n/use-formatter';
 import { getNow } from '../../lib/clock';
+import { parseDateParameter } from '../../navigation/parameters';
 import { useClockStore } from '../../stores/clock-store';
 
 /** Another day that stayed on screen could be mistaken for today. */
@@ -31,12 +31,11 @@ export function useShownDate(
         });
     }, [dateParameter, today, navigation]);
 
-    const isSelectable =
-        dateParameter !== undefined &&
-        isSupportedDate(dateParameter) &&
-        dateParameter <= addDays(today, 1);
+    const requestedDate = parseDateParameter(dateParameter);
     return [
-        isSelectable ? dateParameter : today,
+        requestedDate && requestedDate <= addDays(today, 1)
+            ? requestedDate
+            : today,
         (date) =>
             navigation.setParams({ date: date === today ? undefined : date }),
     ];

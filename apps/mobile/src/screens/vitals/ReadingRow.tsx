@@ -1,6 +1,7 @@
 import { isOwnerOrPermitted } from '@marva/domain/permissions';
 import {
     getMonth,
+    getMonthDay,
     getWeekday,
     type LocalDate,
 } from '@marva/domain/time/local-date';
@@ -69,7 +70,7 @@ function DayTile({
                 ]}
             >
                 <AppText variant='section' color={isToday ? 'brand' : 'text'}>
-                    {Number(date.slice(8))}
+                    {getMonthDay(date)}
                 </AppText>
                 <AppText
                     variant='small'

@@ -1,4 +1,3 @@
-import { isSupportedDate } from '@marva/domain/validation/fields';
 import { PERIOD_DAY_COUNTS } from '@marva/domain/vitals/periods';
 import { useState, type ReactNode } from 'react';
 import { Field } from '../../components/form/Field';
@@ -15,6 +14,7 @@ import { useVitalsSource } from '../../features/vitals/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { sharePdf, shareTextFile } from '../../lib/share';
 import type { ScreenProps } from '../../navigation/area';
+import { parseDateParameter } from '../../navigation/parameters';
 import { DocumentFields } from './DocumentFields';
 import { HistoryBanner } from './HistoryBanner';
 import { usePeriodSelection } from './use-period-selection';
@@ -28,7 +28,7 @@ export function ShareVitalsSheet({
     const type = parseVitalType(params?.type);
     const selection = usePeriodSelection(
         PERIOD_DAY_COUNTS.find((dayCount) => String(dayCount) === params?.days),
-        isSupportedDate(params?.to ?? '') ? params?.to : undefined,
+        parseDateParameter(params?.to),
     );
     const [locale, setLocale] = useState(formatter.locale);
     const [hasAllTypes, setHasAllTypes] = useState(false);

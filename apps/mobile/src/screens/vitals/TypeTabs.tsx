@@ -2,6 +2,7 @@ import { VITAL_TYPES, type VitalType } from '@marva/domain/vitals/records';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
+import { HEADER_BOTTOM_PADDING } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
 import { IconButton } from '../../components/ui/IconButton';
 import { Touchable } from '../../components/ui/Touchable';
@@ -11,13 +12,10 @@ import { useMotionStore } from '../../stores/motion-store';
 import { GUTTER, MIN_TOUCH_SIZE } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
 
-/** The tabs cover the bottom padding of the screen's header, so the list scrolls up to their rule. */
-export const HEADER_PADDING = 12;
-
 const useStyles = createThemedStyles(({ palette, tones }) => ({
     frame: {
         marginHorizontal: -GUTTER,
-        marginBottom: -HEADER_PADDING,
+        marginBottom: -HEADER_BOTTOM_PADDING,
         borderBottomWidth: 1,
         borderColor: palette.outline,
     },

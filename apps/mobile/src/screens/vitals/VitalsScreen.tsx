@@ -1,7 +1,11 @@
 import { toLocalDate } from '@marva/domain/time/zoned-time';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { getContentStyle, Screen } from '../../components/layout/Screen';
+import {
+    getContentStyle,
+    HEADER_BOTTOM_PADDING,
+    Screen,
+} from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
@@ -17,12 +21,12 @@ import type { ScreenProps } from '../../navigation/area';
 import { ChartCard } from './ChartCard';
 import { LatestReadingCard } from './LatestReadingCard';
 import { ReadingRow } from './ReadingRow';
-import { HEADER_PADDING, TypeTabs } from './TypeTabs';
+import { TypeTabs } from './TypeTabs';
 import { usePeriodSelection } from './use-period-selection';
 import { parseVitalType, VITAL_ICONS } from './vital-types';
 
 const styles = StyleSheet.create({
-    content: { paddingTop: HEADER_PADDING },
+    content: { paddingTop: HEADER_BOTTOM_PADDING },
     footer: { paddingTop: 12 },
 });
 

@@ -1,5 +1,5 @@
 import { ROLES } from '@marva/domain/permissions';
-import { vitalDescriptions } from '../../features/vitals/mutations';
+import { vitalDescriptions } from '../../features/vitals/descriptions';
 import type { Area } from '../../navigation/area';
 import { CorrectReadingSheet, NewReadingSheet } from './ReadingSheet';
 import { ShareVitalsSheet } from './ShareVitalsSheet';

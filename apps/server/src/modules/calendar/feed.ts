@@ -1,6 +1,6 @@
 import { listEventsFrom } from '@marva/domain/calendar/occurrences';
-import { addMonthsToDate } from '@marva/domain/calendar/views';
 import { createNotFoundError } from '@marva/domain/errors';
+import { addMonthsToDate } from '@marva/domain/time/local-date';
 import { toLocalDate } from '@marva/domain/time/zoned-time';
 import {
     createObjectSchema,

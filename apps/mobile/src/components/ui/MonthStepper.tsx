@@ -1,8 +1,8 @@
 import { addMonths, type LocalMonth } from '@marva/domain/time/local-date';
 import type { ReactNode } from 'react';
-import { PeriodStepper } from '../../components/ui/PeriodStepper';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ColorName } from '../../styles/theme';
+import { PeriodStepper } from './PeriodStepper';
 
 interface MonthStepperProps {
     month: LocalMonth;
@@ -25,8 +25,8 @@ export function MonthStepper({
         <PeriodStepper
             title={joinParts(formatMonth(month), suffix)}
             color={color}
-            previousLabel={t('payroll.previousMonth')}
-            nextLabel={t('payroll.nextMonth')}
+            previousLabel={t('common.previousMonth')}
+            nextLabel={t('common.nextMonth')}
             onPrevious={() => onChange(addMonths(month, -1))}
             onNext={
                 lastMonth && month >= lastMonth

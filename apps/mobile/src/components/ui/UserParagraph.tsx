@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { AppText, type AppTextProps } from '../../components/ui/AppText';
 import { detectDirection } from '../../i18n/bidi';
 import { getStartAlignment } from '../../lib/layout-direction';
 import { useIsRtl } from '../../stores/locale-store';
+import { AppText, type AppTextProps } from './AppText';
 
 /** A paragraph written against the layout's direction is aligned to its own start. */
 export function UserParagraph(
