@@ -1,12 +1,10 @@
 import {
-    addEvent,
     editEvent,
     eventDeletion,
     setHolidayTradition,
     takeEvent,
 } from '@marva/domain/calendar/mutations';
-import { requireSuccess } from '@marva/server/testing/test-server';
-import { randomUUID } from 'node:crypto';
+import { createEvent } from '@marva/server/testing/calendar';
 import { readFile } from 'node:fs/promises';
 import { applyDisplay, findLayoutFaults } from '../support/displays';
 import { expect, test } from '../support/fixtures';
@@ -17,19 +15,6 @@ const MONDAYS = {
     end: '2027-01-04T09:00:00Z',
     recurrence: { frequency: 'weekly', interval: 1 },
 };
-
-async function createEvent(circle, fields = {}) {
-    const input = {
-        id: randomUUID(),
-        title: 'Eye clinic',
-        type: 'appointment',
-        start: '2027-01-12T12:15:00Z',
-        end: '2027-01-12T13:00:00Z',
-        ...fields,
-    };
-    requireSuccess(await circle.admin.submitMutation(addEvent, input));
-    return input.id;
-}
 
 function getButton(page, name) {
     return page

@@ -10,14 +10,11 @@ import {
     postChatAction,
 } from '@marva/server/testing/chat-fixtures';
 import { randomUUID } from 'node:crypto';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { openRecordingApp } from '../support/notifications';
 
 const DESKTOP = { width: 1280 };
-
-function clickButton(scope, name) {
-    return scope.getByRole('button', { name, exact: true }).click();
-}
 
 async function sendText(page, text) {
     await page.getByRole('textbox', { name: 'Write a message' }).fill(text);

@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@marva/domain/time/local-date';
 import { addMinutes } from '@marva/domain/time/zoned-time';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
@@ -89,7 +90,7 @@ test('an 8-day-old code shows "Code expired"', async ({
     circle,
 }) => {
     const [{ code }] = await circle.admin.listItems('/invites');
-    server.clock.setNow(addMinutes(server.clock.getNow(), 8 * 24 * 60));
+    server.clock.setNow(addMinutes(server.clock.getNow(), 8 * MINUTES_PER_DAY));
     const page = await openApp(await server.signIn());
     await joinWithCode(page, code);
     await expect(page.getByRole('alert')).toContainText('Code expired');

@@ -1,11 +1,9 @@
 import { markDose } from '@marva/domain/medications/dose-mutations';
 import { createMedication } from '@marva/server/testing/medications';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 const NAMES = ['Aspirin', 'Bisoprolol', 'Metformin', 'Ramipril'];
-
-const getButton = (scope, name) =>
-    scope.getByRole('button', { name, exact: true });
 
 function createGroup({ admin }, times = ['12:00']) {
     return Promise.all(

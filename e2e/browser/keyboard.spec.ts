@@ -1,11 +1,9 @@
 import { createMedication } from '@marva/server/testing/medications';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { logReadings } from '../support/vitals';
 
 const MAX_TAB_COUNT = 80;
-
-const getButton = (scope, name) =>
-    scope.getByRole('button', { name, exact: true });
 
 /** Presses Tab until `locator` has the focus, and asserts that it is in view with a focus ring. */
 async function tabToControl(locator) {

@@ -1,12 +1,9 @@
 import { markDose } from '@marva/domain/medications/dose-mutations';
 import { createMedication } from '@marva/server/testing/medications';
+import { confirmDialog, getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
-const getButton = (scope, name) =>
-    scope.getByRole('button', { name, exact: true });
 const getTopSheet = (page) => page.getByRole('dialog').last();
-const confirmDialog = (page, name) =>
-    getButton(page.getByRole('alertdialog'), name).click();
 
 test('a medication added for 08:00 and 20:00 has two pending doses tomorrow', async ({
     openApp,

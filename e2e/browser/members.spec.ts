@@ -1,8 +1,5 @@
+import { confirmDialog } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-
-function confirmDialog(page, name) {
-    return page.getByRole('alertdialog').getByRole('button', { name }).click();
-}
 
 async function expectCircleCleared(page, circle) {
     await expect(

@@ -8,11 +8,10 @@ import {
     createFinalPayslip,
     postRecord,
 } from '@marva/server/testing/payroll-api';
+import { clickButton } from '../support/controls';
 import { openPrintedDocument, readVisualOrder } from '../support/documents';
 import { expect, test } from '../support/fixtures';
 
-const clickButton = (page, name) =>
-    page.getByRole('button', { name, exact: true }).last().click();
 const fillField = (page, name, text) =>
     page.getByRole('textbox', { name }).fill(text);
 const getFigure = (page, name) => page.getByTestId(`figure-${name}`);

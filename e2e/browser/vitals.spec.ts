@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@marva/domain/time/local-date';
 import { addMinutes } from '@marva/domain/time/zoned-time';
 import { TEST_NOW } from '@marva/server/testing/test-server';
 import { readFile } from 'node:fs/promises';
@@ -9,7 +10,7 @@ function buildPressure(dayOffset, value1, value2 = 80) {
     return {
         value1,
         value2,
-        takenAt: addMinutes(TEST_NOW, dayOffset * 24 * 60),
+        takenAt: addMinutes(TEST_NOW, dayOffset * MINUTES_PER_DAY),
     };
 }
 

@@ -1,6 +1,7 @@
 import { CHAT_PRODUCT_ID } from '@marva/domain/chat/credit';
 import { findMutation, MUTATIONS } from '@marva/domain/mutation-registry';
 import { RECORD_TYPES } from '@marva/domain/sync/records';
+import { MINUTES_PER_DAY } from '@marva/domain/time/local-date';
 import { addMinutes, toLocalDate } from '@marva/domain/time/zoned-time';
 import { StartupError } from '@marva/server/config';
 import { sendMessage } from '@marva/server/modules/chat/messages';
@@ -143,7 +144,7 @@ async function captureSnapshot(server, circle, device, outputDirectory) {
     );
     await device.submitWrite('expense.edit', { id: deletedId, amount: 110 });
 
-    const now = addMinutes(TEST_NOW, 24 * 60);
+    const now = addMinutes(TEST_NOW, MINUTES_PER_DAY);
     freezeClock(server, now);
     await server.runSweeps();
     await device.synchronizeDevice();

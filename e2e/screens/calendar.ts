@@ -1,6 +1,5 @@
-import { addEvent } from '@marva/domain/calendar/mutations';
-import { requireSuccess } from '@marva/server/testing/test-server';
-import { randomUUID } from 'node:crypto';
+import { createEvent } from '@marva/server/testing/calendar';
+import { createPathResolver } from '../support/paths';
 
 const LONG_TITLE =
     'Overnight sleep study and a consultation with the pulmonologist';
@@ -26,23 +25,19 @@ async function createBusyDay({ circle }) {
         },
         { title: 'غداء العائلة', type: 'family', isAllDay: true },
     ])
-        requireSuccess(
-            await circle.admin.submitMutation(addEvent, {
-                id: randomUUID(),
-                type: 'appointment',
-                start: '2027-01-07T15:00:00Z',
-                end: '2027-01-07T16:00:00Z',
-                ...fields,
-            }),
-        );
+        await createEvent(circle, {
+            start: '2027-01-07T15:00:00Z',
+            end: '2027-01-07T16:00:00Z',
+            ...fields,
+        });
 }
 
-function createEventPathReader(title, suffix = '') {
-    return async (member) => {
-        const events = await member.listItems('/events');
-        return `/calendar/events/${events.find((event) => event.title === title).id}${suffix}`;
-    };
-}
+const createEventResolver = (title, suffix = '') =>
+    createPathResolver(
+        '/events',
+        (event) => event.title === title,
+        ({ id }) => `/calendar/events/${id}${suffix}`,
+    );
 
 export const screens = [
     { name: 'month', path: '/calendar?date=2027-01-12' },
@@ -102,18 +97,18 @@ export const screens = [
     },
     {
         name: 'event',
-        path: createEventPathReader('Physiotherapy', '?date=2027-01-11'),
+        path: createEventResolver('Physiotherapy', '?date=2027-01-11'),
         role: 'family',
     },
     {
         name: 'long-event',
-        path: createEventPathReader(LONG_TITLE),
+        path: createEventResolver(LONG_TITLE),
         isEmpty: true,
         setUp: createBusyDay,
     },
     {
         name: 'assign',
-        path: createEventPathReader('Eye clinic'),
+        path: createEventResolver('Eye clinic'),
         interact: ({ page, t }) =>
             page
                 .getByRole('button', {
@@ -124,7 +119,7 @@ export const screens = [
     },
     {
         name: 'scope',
-        path: createEventPathReader('Physiotherapy', '?date=2027-01-18'),
+        path: createEventResolver('Physiotherapy', '?date=2027-01-18'),
         interact: ({ page, t }) =>
             page.getByRole('button', { name: t('calendar.editEvent') }).click(),
     },
@@ -136,14 +131,14 @@ export const screens = [
     },
     {
         name: 'edit-series',
-        path: createEventPathReader(
+        path: createEventResolver(
             'Physiotherapy',
             '/edit?date=2027-01-18&scope=following',
         ),
     },
     {
         name: 'duplicate-monthly',
-        path: createEventPathReader('Wheelchair delivery', '/duplicate'),
+        path: createEventResolver('Wheelchair delivery', '/duplicate'),
         async interact({ page, t }) {
             for (const key of ['frequencies.monthly', 'ends.date'])
                 await page

@@ -1,11 +1,12 @@
 import { createExpense, createImage } from '@marva/server/testing/receipts';
+import { createPathResolver } from '../support/paths';
 
-function createPathBuilder(suffix) {
-    return async (member) => {
-        const expenses = await member.listItems('/expenses');
-        return `/expenses/${expenses.find((expense) => expense.receiptPath).id}/${suffix}`;
-    };
-}
+const createExpenseResolver = (suffix) =>
+    createPathResolver(
+        '/expenses',
+        (expense) => expense.receiptPath,
+        ({ id }) => `/expenses/${id}/${suffix}`,
+    );
 
 export const screens = [
     { name: 'month', role: 'family', path: '/expenses' },
@@ -62,7 +63,7 @@ export const screens = [
         interact: ({ page, t }) =>
             page.getByRole('button', { name: t('expenses.currency') }).click(),
     },
-    { name: 'edit', path: createPathBuilder('edit') },
+    { name: 'edit', path: createExpenseResolver('edit') },
     {
         name: 'edit-payslip',
         async path(member) {
@@ -70,6 +71,6 @@ export const screens = [
             return `/expenses/${expenses.find((expense) => expense.payslipId).id}/edit`;
         },
     },
-    { name: 'receipt', path: createPathBuilder('receipt') },
+    { name: 'receipt', path: createExpenseResolver('receipt') },
     { name: 'export', path: '/expenses/export' },
 ];

@@ -1,32 +1,29 @@
 import { markDose } from '@marva/domain/medications/dose-mutations';
 import { setMedicationStatus } from '@marva/domain/medications/mutations';
 import { createMedication } from '@marva/server/testing/medications';
+import { clickButton } from '../support/controls';
+import { createPathResolver } from '../support/paths';
 
 const LONG_NAME = 'Levodopa with Carbidopa and Entacapone';
 
-const buildMedicationPath =
-    (name, suffix = '') =>
-    async (member) => {
-        const medications = await member.listItems('/medications');
-        return `/medications/${medications.find((medication) => medication.name === name).id}${suffix}`;
-    };
+const createMedicationResolver = (name, suffix = '') =>
+    createPathResolver(
+        '/medications',
+        (medication) => medication.name === name,
+        ({ id }) => `/medications/${id}${suffix}`,
+    );
 
-const buildDosePath =
-    (name, buildSuffix = (_dose) => '') =>
-    async (member) => {
-        const dose = (await member.listItems('/dose-events')).find(
-            (item) => item.name === name,
-        );
-        return `/doses/${dose.date}/${dose.id}${buildSuffix(dose)}`;
-    };
+const createDoseResolver = (name, buildSuffix = (_dose) => '') =>
+    createPathResolver(
+        '/dose-events',
+        (dose) => dose.name === name,
+        (dose) => `/doses/${dose.date}/${dose.id}${buildSuffix(dose)}`,
+    );
 
 const buildButtonClick =
     (labelKey) =>
     ({ page, t }) =>
-        page
-            .getByRole('button', { name: t(labelKey), exact: true })
-            .last()
-            .click();
+        clickButton(page, t(labelKey));
 
 async function createInactiveMedications({ circle: { admin } }) {
     for (const [status, fields] of Object.entries({
@@ -71,11 +68,11 @@ export const screens = [
     },
     {
         name: 'detail-paused',
-        path: buildMedicationPath(LONG_NAME),
+        path: createMedicationResolver(LONG_NAME),
         isEmpty: true,
         setUp: createInactiveMedications,
     },
-    { name: 'detail', path: buildMedicationPath('Metformin') },
+    { name: 'detail', path: createMedicationResolver('Metformin') },
     { name: 'new', path: '/medications/new' },
     {
         name: 'new-invalid',
@@ -91,44 +88,51 @@ export const screens = [
     },
     {
         name: 'edit',
-        path: buildMedicationPath('Vitamin D', '/edit'),
+        path: createMedicationResolver('Vitamin D', '/edit'),
         interact: buildButtonClick('medications.form.addTime'),
     },
     {
         name: 'give-now',
-        path: buildMedicationPath('Paracetamol', '/give'),
+        path: createMedicationResolver('Paracetamol', '/give'),
         role: 'caregiver',
     },
-    { name: 'dose-due', path: buildDosePath('Metformin'), role: 'caregiver' },
+    {
+        name: 'dose-due',
+        path: createDoseResolver('Metformin'),
+        role: 'caregiver',
+    },
     {
         name: 'dose-early',
-        path: buildDosePath('Atorvastatin'),
+        path: createDoseResolver('Atorvastatin'),
         interact: buildButtonClick('medications.states.given'),
     },
-    { name: 'dose-give', path: buildDosePath('Metformin', () => '/give') },
+    { name: 'dose-give', path: createDoseResolver('Metformin', () => '/give') },
     {
         name: 'dose-skip',
-        path: buildDosePath('Metformin', () => '/skip'),
+        path: createDoseResolver('Metformin', () => '/skip'),
         role: 'caregiver',
     },
     {
         name: 'dose-move',
-        path: buildDosePath('Metformin', () => '/move'),
+        path: createDoseResolver('Metformin', () => '/move'),
         role: 'caregiver',
     },
     {
         name: 'dose-undo',
-        path: buildDosePath('Ramipril'),
+        path: createDoseResolver('Ramipril'),
         interact: buildButtonClick('common.undo'),
     },
     {
         name: 'dose-time',
-        path: buildDosePath('Ramipril', ({ marks }) => `/marks/${marks[0].id}`),
+        path: createDoseResolver(
+            'Ramipril',
+            ({ marks }) => `/marks/${marks[0].id}`,
+        ),
     },
     {
         name: 'dose-given-twice',
         isEmpty: true,
-        path: buildDosePath('Ramipril'),
+        path: createDoseResolver('Ramipril'),
         async setUp({ circle }) {
             const slot = await createMedication(circle.admin);
             await circle.caregiver.submitMutation(markDose, {

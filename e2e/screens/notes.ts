@@ -1,6 +1,7 @@
-async function getNotePath(member) {
-    return `/notes/${(await member.listItems('/notes'))[0].id}`;
-}
+import { createPathResolver } from '../support/paths';
+
+const createNoteResolver = (suffix = '') =>
+    createPathResolver('/notes', Boolean, ({ id }) => `/notes/${id}${suffix}`);
 
 export const screens = [
     { name: 'timeline', path: '/notes' },
@@ -19,10 +20,10 @@ export const screens = [
         },
     },
     { name: 'empty', path: '/notes', isEmpty: true },
-    { name: 'note', path: getNotePath },
+    { name: 'note', path: createNoteResolver() },
     { name: 'new', path: '/notes/new', role: 'professional' },
     {
         name: 'edit',
-        path: async (member) => `${await getNotePath(member)}/edit`,
+        path: createNoteResolver('/edit'),
     },
 ];

@@ -1,12 +1,13 @@
 import { addTask } from '@marva/domain/tasks/mutations';
 import { randomUUID } from 'node:crypto';
+import { createPathResolver } from '../support/paths';
 
-async function findTaskPath(member, isMatch) {
-    const { id, date } = (await member.listItems('/task-instances')).find(
+const createTaskResolver = (isMatch, suffix = '') =>
+    createPathResolver(
+        '/task-instances',
         isMatch,
+        ({ id, date }) => `/tasks/day/${date}/${id}${suffix}`,
     );
-    return `/tasks/day/${date}/${id}`;
-}
 
 export const screens = [
     { name: 'today', path: '/tasks', role: 'caregiver' },
@@ -50,18 +51,19 @@ export const screens = [
     },
     {
         name: 'open-task',
-        path: (member) => findTaskPath(member, (task) => !task.assigneeId),
+        path: createTaskResolver((task) => !task.assigneeId),
     },
     {
         name: 'skipped-task',
-        path: (member) =>
-            findTaskPath(member, (task) => task.state === 'skipped'),
+        path: createTaskResolver((task) => task.state === 'skipped'),
     },
     { name: 'new-task', path: '/tasks/new' },
     {
         name: 'edit-one-day',
-        path: async (member) =>
-            `${await findTaskPath(member, (task) => task.templateId && task.state === 'open')}/edit`,
+        path: createTaskResolver(
+            (task) => task.templateId && task.state === 'open',
+            '/edit',
+        ),
     },
     { name: 'new-routine', path: '/tasks/routines/new', isEmpty: true },
     {

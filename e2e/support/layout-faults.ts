@@ -114,9 +114,7 @@ export function listLayoutFaults({ insets, labels }) {
                 first.left < second.right &&
                 second.left < first.right &&
                 first.scroller === second.scroller &&
-                first.element !== second.element &&
-                first.element.closest('[role=tooltip]') ===
-                    second.element.closest('[role=tooltip]')
+                first.element !== second.element
             )
                 addFault('overlapping', `${first.word}, ${second.word}`);
         }

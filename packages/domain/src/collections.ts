@@ -57,3 +57,9 @@ export function pickChangedFields<Value extends object>(
         fields.map((field) => [field, next[field]]),
     ) as Partial<Value>;
 }
+
+export function toggleValue<Value>(values: Value[], value: Value): Value[] {
+    return values.includes(value)
+        ? values.filter((other) => other !== value)
+        : [...values, value];
+}

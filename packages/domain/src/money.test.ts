@@ -7,6 +7,7 @@ import {
     sumAmounts,
     toMinorUnits,
 } from './money';
+import { MINUTES_PER_DAY } from './time/local-date';
 
 test('amounts add without floating-point error', () => {
     expect(sumAmounts([0.1, 0.2])).toBe(0.3);
@@ -24,7 +25,7 @@ test('scaleAmount equals BigInt arithmetic up to the largest rate and month', ()
     fc.assert(
         fc.property(
             fc.nat(100_000_000),
-            fc.nat(31 * 24 * 60 + 60),
+            fc.nat(31 * MINUTES_PER_DAY + 60),
             (rate, minutes) => {
                 const expected =
                     (2n * BigInt(rate) * BigInt(minutes) + 60n) / 120n;

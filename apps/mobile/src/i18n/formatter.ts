@@ -1,4 +1,6 @@
+import { sortBy } from '@marva/domain/collections';
 import type { Locale } from '@marva/domain/locales';
+import { DEFAULT_CURRENCY } from '@marva/domain/money';
 import {
     addDays,
     countDaysBetween,
@@ -89,7 +91,7 @@ export class Formatter {
     };
 
     /** `₪1,250.50`; in Russian `1 250,50 ₪`. */
-    formatMoney = (amount: number, currency = 'ILS'): string => {
+    formatMoney = (amount: number, currency = DEFAULT_CURRENCY): string => {
         const locale = this.locale === 'ru' ? 'ru' : 'en';
         const text = getIntlFormat(Intl.NumberFormat, locale, {
             style: 'currency',
@@ -123,10 +125,10 @@ export class Formatter {
             this.formatDateParts(addDays(SUNDAY, weekday), { weekday: style }),
         );
 
-    /** `Sunday, Wednesday`; more than two are abbreviated. */
-    formatWeekdays = (weekdays: readonly number[]): string =>
+    /** `Sunday, Wednesday`, starting at `weekStart`; more than two are abbreviated. */
+    formatWeekdays = (weekdays: readonly number[], weekStart = 0): string =>
         this.capitalizeText(
-            weekdays
+            sortBy(weekdays, (weekday) => (weekday + 7 - weekStart) % 7)
                 .map((weekday) =>
                     this.formatDateParts(addDays(SUNDAY, weekday), {
                         weekday: weekdays.length > 2 ? 'short' : 'long',

@@ -1,4 +1,5 @@
 import { createAuthenticationError } from '@marva/domain/errors';
+import { MINUTES_PER_DAY } from '@marva/domain/time/local-date';
 import { addMinutes } from '@marva/domain/time/zoned-time';
 import { errors, jwtVerify, SignJWT, type CryptoKey } from 'jose';
 import { sql } from 'kysely';
@@ -10,7 +11,7 @@ export interface Session {
     userId: string;
 }
 
-const SESSION_LIFETIME_MINUTES = 30 * 24 * 60;
+const SESSION_LIFETIME_MINUTES = 30 * MINUTES_PER_DAY;
 const ALGORITHM = 'HS256';
 
 export function importSessionKey(secret: string): Promise<CryptoKey> {

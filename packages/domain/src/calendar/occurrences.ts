@@ -2,6 +2,7 @@ import { sortBy } from '../collections';
 import { listRecords, type RecordReader } from '../sync/reads';
 import type { DateRange } from '../sync/records';
 import { addDays, type LocalDate } from '../time/local-date';
+import type { Period } from '../time/period';
 import { getDayStart, toLocalDate, type Instant } from '../time/zoned-time';
 import { MAX_DATE, MIN_DATE } from '../validation/fields';
 import {
@@ -165,7 +166,7 @@ export function buildOccurrence(
 /** Lists the occurrences of `events` that cover a date from `from` to `to` and satisfy `isMatch`, in order of start. */
 export function expandOccurrences(
     events: readonly CalendarEvent[],
-    { from, to }: Required<DateRange>,
+    { from, to }: Period,
     timezone: string,
     isMatch: DetailsPredicate = () => true,
 ): Occurrence[] {

@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import { MINUTES_PER_DAY } from '../time/local-date';
 import {
     createBooleanField,
     createDateField,
@@ -16,7 +17,7 @@ import { EVENT_TYPES, FREQUENCIES, MONTHLY_MODES } from './records';
 
 export const MAX_REPEAT_INTERVAL = 99;
 export const MAX_OCCURRENCE_COUNT = 730;
-export const MAX_REMINDER_MINUTES = 28 * 24 * 60;
+export const MAX_REMINDER_MINUTES = 28 * MINUTES_PER_DAY;
 
 const recurrenceSchema = createObjectSchema({
     frequency: createEnumField(FREQUENCIES),

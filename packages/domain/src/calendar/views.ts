@@ -1,4 +1,3 @@
-import type { DateRange } from '../sync/records';
 import {
     addDays,
     getMonthEnd,
@@ -8,6 +7,7 @@ import {
     type LocalDate,
     type LocalMonth,
 } from '../time/local-date';
+import type { Period } from '../time/period';
 import type { DetailsPredicate } from './occurrences';
 import type { CoveredDates } from './period';
 import type { EventType } from './records';
@@ -38,7 +38,7 @@ export function createFilterPredicate({
 export function getMonthGridRange(
     month: LocalMonth,
     weekStart: number,
-): Required<DateRange> {
+): Period {
     return {
         from: getWeekStartDate(getMonthStart(month), weekStart),
         to: addDays(getWeekStartDate(getMonthEnd(month), weekStart), 6),
@@ -48,7 +48,7 @@ export function getMonthGridRange(
 /** Lists each of `items` under every date of `range` that it covers, preserving order. */
 export function groupByCoveredDate<Item extends CoveredDates>(
     items: readonly Item[],
-    { from, to }: Required<DateRange>,
+    { from, to }: Period,
 ): Map<LocalDate, Item[]> {
     const groups = new Map<LocalDate, Item[]>();
     for (const item of items) {

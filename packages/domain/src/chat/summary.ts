@@ -7,6 +7,7 @@ import {
 } from '../medications/mutations';
 import { FREQUENCIES, type Medication } from '../medications/records';
 import { isWithinCourse } from '../medications/schedule';
+import { MINUTES_PER_DAY } from '../time/local-date';
 import { addMinutes, toLocalDate, type Instant } from '../time/zoned-time';
 import {
     createEnumField,
@@ -84,7 +85,10 @@ export function buildPatientSummary(
     }: SummarySources,
     sections: readonly SummarySection[],
 ): PatientSummary {
-    const earliestInstant = addMinutes(now, -RECENT_READING_DAYS * 24 * 60);
+    const earliestInstant = addMinutes(
+        now,
+        -RECENT_READING_DAYS * MINUTES_PER_DAY,
+    );
     const latestReadings = findLatestReadings(
         readings.filter(({ takenAt }) => takenAt >= earliestInstant),
     );

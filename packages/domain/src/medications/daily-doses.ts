@@ -1,4 +1,4 @@
-import { addDays } from '../time/local-date';
+import { addDays, MINUTES_PER_DAY } from '../time/local-date';
 import {
     addMinutes,
     countMinutesBetween,
@@ -12,10 +12,10 @@ import type { DoseEvent, DoseMark } from './records';
 
 /** A mark made longer than this before the dose's time needs a confirmation. */
 const EARLY_MARK_MINUTES = 120;
-const DAY_MINUTES = 24 * 60;
+const RECENT_GIVEN_MINUTES = 120;
 const NIGHT_START_TIME = '18:00';
 
-export interface GivenDose {
+export interface MarkedDose {
     dose: DoseEvent;
     mark: DoseMark;
 }
@@ -58,15 +58,15 @@ export function selectLastNightDoses<Dose extends DoseEvent>(
             dose.scheduledAt >= nightStart &&
             dose.scheduledAt < midnight &&
             countMinutesBetween(dose.scheduledAt, now) <
-                DAY_MINUTES - EARLY_MARK_MINUTES &&
+                MINUTES_PER_DAY - EARLY_MARK_MINUTES &&
             listActiveMarks(dose).every((mark) => mark.recordedAt >= midnight),
     );
 }
 
 export function findLastGivenDose(
     doseEvents: readonly DoseEvent[],
-): GivenDose | undefined {
-    let last: GivenDose | undefined;
+): MarkedDose | undefined {
+    let last: MarkedDose | undefined;
     for (const dose of doseEvents) {
         for (const mark of listGivenMarks(dose)) {
             if (!last || mark.actedAt > last.mark.actedAt)
@@ -81,7 +81,7 @@ export function countRecentGivenMarks(
     doseEvents: readonly DoseEvent[],
     now: Instant,
 ): number {
-    const start = addMinutes(now, -DAY_MINUTES);
+    const start = addMinutes(now, -MINUTES_PER_DAY);
     return doseEvents
         .flatMap(listGivenMarks)
         .filter((mark) => mark.actedAt > start).length;
@@ -93,7 +93,7 @@ export function findRecentGivenMark(
     medicationId: string,
     now: Instant,
 ): DoseMark | undefined {
-    const start = addMinutes(now, -EARLY_MARK_MINUTES);
+    const start = addMinutes(now, -RECENT_GIVEN_MINUTES);
     const isRecent = ({ actedAt }: DoseMark): boolean => actedAt > start;
     const mark = findLastGivenDose(
         doseEvents.filter(

@@ -4,7 +4,7 @@ import type { NotificationRequest } from '../notifications/notification';
 import type { Role } from '../permissions';
 import type { MutationContext } from '../sync/mutation';
 import { listRecords, type RecordReader } from '../sync/reads';
-import { MINUTE_MS } from '../time/local-date';
+import { MINUTE_MS, MINUTES_PER_DAY } from '../time/local-date';
 import {
     addMinutes,
     toLocalDate,
@@ -23,7 +23,7 @@ import {
 import type { DoseEvent, MarkState, Medication } from './records';
 
 const RECIPIENT_ROLES: readonly Role[] = ['admin', 'family'];
-const SEPARATE_ALERT_MAX_AGE_MINUTES = 24 * 60;
+const SEPARATE_ALERT_MAX_AGE_MINUTES = MINUTES_PER_DAY;
 
 function getRequestFields(
     scheduledAt: Instant,

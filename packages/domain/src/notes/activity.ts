@@ -1,6 +1,7 @@
 import { groupBy, sortBy } from '../collections';
+import type { MarkedDose } from '../medications/daily-doses';
 import { listActiveMarks } from '../medications/marks';
-import type { DoseEvent, DoseMark, MarkState } from '../medications/records';
+import type { DoseEvent, MarkState } from '../medications/records';
 import type { TaskInstance } from '../tasks/records';
 import { countMinutesBetween, type Instant } from '../time/zoned-time';
 import type { VitalReading } from '../vitals/records';
@@ -8,11 +9,6 @@ import type { Note } from './records';
 
 /** Doses that one member marks alike within this time form one entry. */
 const DOSE_GROUP_MINUTES = 5;
-
-export interface MarkedDose {
-    dose: DoseEvent;
-    mark: DoseMark;
-}
 
 export type ActivityEntry = {
     key: string;

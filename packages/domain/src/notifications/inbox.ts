@@ -1,10 +1,11 @@
 import { sortBy } from '../collections';
 import type { ListPage } from '../sync/records';
+import { MINUTES_PER_DAY } from '../time/local-date';
 import { addMinutes, type Instant } from '../time/zoned-time';
 import type { NotificationKind } from './notification';
 
 /** Older notifications wait in the inbox without an alert. */
-const MAX_ALERT_AGE_MINUTES = 24 * 60;
+const MAX_ALERT_AGE_MINUTES = MINUTES_PER_DAY;
 
 export interface InboxItem {
     id: string;

@@ -22,7 +22,6 @@ import type { Shift, WorkKind } from './records';
 
 export const MAX_SHIFT_DAYS = 31;
 export const MAX_LEAVE_DAYS = 366;
-export const MINUTES_PER_DAY = 24 * 60;
 
 export type Interval = Pick<Shift, 'start' | 'end'>;
 

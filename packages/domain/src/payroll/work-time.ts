@@ -5,6 +5,7 @@ import {
     getMonthEnd,
     getMonthStart,
     getWeekday,
+    MINUTES_PER_DAY,
     type LocalDate,
     type LocalMonth,
 } from '../time/local-date';
@@ -22,7 +23,6 @@ import {
     countOverlapMinutes,
     getMonthInterval,
     MAX_SHIFT_DAYS,
-    MINUTES_PER_DAY,
 } from './shift-time';
 
 /** The start dates of all work shifts that can affect `month`: a long earlier one, and the rest of a rest day that begins on its last date. */

@@ -5,6 +5,7 @@ import { addMember } from '../circles/membership';
 import { markDose, moveDose } from '../medications/dose-mutations';
 import { addMedication } from '../medications/mutations';
 import { createTestCircle } from '../testing/test-circle';
+import { MINUTES_PER_DAY } from '../time/local-date';
 import { addMinutes, toLocalDateTime } from '../time/zoned-time';
 import { planReminders } from './planner';
 
@@ -45,7 +46,7 @@ test('8 medications at 3 times and 30 events give one reminder per time, at most
     for (let index = 0; index < 8; index++)
         addMedicationAt(circle, ['08:00', '14:00', '20:00']);
     for (let index = 0; index < 30; index++) {
-        const start = addMinutes(NOW, index * 24 * 60 + 180);
+        const start = addMinutes(NOW, index * MINUTES_PER_DAY + 180);
         circle.applyMutation('admin', addEvent, {
             id: randomUUID(),
             title: 'Dialysis',

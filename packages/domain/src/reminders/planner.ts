@@ -7,6 +7,7 @@ import {
     readTables,
     type RecordTables,
 } from '../sync/record-tables';
+import { MINUTES_PER_DAY } from '../time/local-date';
 import { addMinutes, type Instant } from '../time/zoned-time';
 import type { Reminder, ReminderSource } from './reminder';
 
@@ -59,7 +60,7 @@ export function planReminders({
                     member,
                     timezone,
                     now,
-                    until: addMinutes(now, dayCount * 24 * 60),
+                    until: addMinutes(now, dayCount * MINUTES_PER_DAY),
                 }),
             );
         return [

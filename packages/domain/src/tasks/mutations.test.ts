@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { deleteRecord } from '../sync/mutation';
 import { createTestCircle } from '../testing/test-circle';
-import { addDays, listDates } from '../time/local-date';
+import { addDays, listDates, MINUTES_PER_DAY } from '../time/local-date';
 import { addMinutes, toLocalDate } from '../time/zoned-time';
 import { addTask, takeTask, taskDeletion, updateTask } from './mutations';
 import {
@@ -131,7 +131,10 @@ describe('routines', () => {
                 (edits) => {
                     const { circle, templateId, listTasks } = createRoutine();
                     for (const [dayCount, patch] of edits) {
-                        circle.now = addMinutes(circle.now, dayCount * 24 * 60);
+                        circle.now = addMinutes(
+                            circle.now,
+                            dayCount * MINUTES_PER_DAY,
+                        );
                         const today = toLocalDate(circle.now, circle.timezone);
                         const listPastTasks = () =>
                             listDates(TODAY, today).map((date) =>

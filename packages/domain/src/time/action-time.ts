@@ -1,6 +1,7 @@
+import { MINUTES_PER_DAY } from './local-date';
 import { addMinutes, type Instant } from './zoned-time';
 
-const MAX_QUEUE_AGE_MINUTES = 90 * 24 * 60;
+const MAX_QUEUE_AGE_MINUTES = 90 * MINUTES_PER_DAY;
 
 /** Returns when the user acted: `deviceTime`, clamped to the 90 days up to `now`, so a wrong device clock never causes a refusal. */
 export function resolveActionTime(

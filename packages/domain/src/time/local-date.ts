@@ -7,6 +7,7 @@ export type LocalMonth = string;
 /** `HH:mm`, 24-hour. */
 export type LocalTime = string;
 
+export const MINUTES_PER_DAY = 24 * 60;
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { createTestCircle } from '../testing/test-circle';
+import { MINUTES_PER_DAY } from '../time/local-date';
 import { addMinutes } from '../time/zoned-time';
 import { addVital, correctVital, vitalDeletion } from './mutations';
 
@@ -55,7 +56,7 @@ describe('addVital', () => {
         ).toEqual([]);
         expect(
             listIssueCodes(
-                { ...input, takenAt: addMinutes(circle.now, 24 * 60) },
+                { ...input, takenAt: addMinutes(circle.now, MINUTES_PER_DAY) },
                 circle,
             ),
         ).toEqual(['takenAt:future_time']);

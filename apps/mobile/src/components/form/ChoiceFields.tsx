@@ -1,3 +1,4 @@
+import { toggleValue } from '@marva/domain/collections';
 import { hasPermission, type Permission } from '@marva/domain/permissions';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
@@ -30,10 +31,6 @@ export function ChoiceField<Values extends FieldValues, Value>({
     const selectedValues: Value[] = group.isMultiple
         ? field.value
         : [field.value];
-    const toggleValue = (value: Value): Value[] =>
-        selectedValues.includes(value)
-            ? selectedValues.filter((other) => other !== value)
-            : [...selectedValues, value];
     return (
         <Field
             label={group.label}
@@ -46,7 +43,9 @@ export function ChoiceField<Values extends FieldValues, Value>({
                 selectedValues={selectedValues}
                 onSelect={(value) => {
                     field.onChange(
-                        group.isMultiple ? toggleValue(value) : value,
+                        group.isMultiple
+                            ? toggleValue(selectedValues, value)
+                            : value,
                     );
                     onSelect?.(value);
                 }}

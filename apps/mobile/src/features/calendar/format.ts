@@ -6,6 +6,7 @@ import { getWeekdayOrdinal } from '@marva/domain/calendar/recurrence';
 import {
     getMonthDay,
     getWeekday,
+    MINUTES_PER_DAY,
     type LocalDate,
 } from '@marva/domain/time/local-date';
 import type { Formatter } from '../../i18n/formatter';
@@ -26,7 +27,7 @@ const WEEKDAY_GENDERS = [
 ] as const;
 
 const REMINDER_UNITS = [
-    ['days', 24 * 60],
+    ['days', MINUTES_PER_DAY],
     ['hours', 60],
 ] as const;
 

@@ -15,12 +15,12 @@ import {
     type EventFilter,
 } from '@marva/domain/calendar/views';
 import { readTables } from '@marva/domain/sync/record-tables';
-import type { DateRange } from '@marva/domain/sync/records';
 import {
     addDays,
     listDates,
     type LocalDate,
 } from '@marva/domain/time/local-date';
+import type { Period } from '@marva/domain/time/period';
 import type { Instant } from '@marva/domain/time/zoned-time';
 import { useMemo } from 'react';
 import { useFormatter } from '../../i18n/use-formatter';
@@ -44,7 +44,7 @@ export interface CalendarDay {
 
 /** Every day of a range. Events older than the cache are fetched, and `history` reports on that. */
 export function useCalendarDays(
-    { from, to }: Required<DateRange>,
+    { from, to }: Period,
     filter: EventFilter,
 ): { days: CalendarDay[]; history: HistoryStatus } {
     const { timezone } = useFormatter();

@@ -1,4 +1,5 @@
 import { addExpense } from '@marva/domain/expenses/mutations';
+import { MINUTES_PER_DAY } from '@marva/domain/time/local-date';
 import { countMinutesBetween } from '@marva/domain/time/zoned-time';
 import { useEffect } from 'react';
 import { sendRequest } from '../../api/client';
@@ -24,7 +25,7 @@ import { getReceiptRoute } from './queries';
 const UPLOAD_TIMEOUT_MS = 180_000;
 const RETRY_DELAY_MS = 15_000;
 /** How long a photo is retained for an expense that does not exist or that the user may no longer change. */
-const ORPHAN_RETENTION_MINUTES = 30 * 24 * 60;
+const ORPHAN_RETENTION_MINUTES = 30 * MINUTES_PER_DAY;
 
 async function uploadReceipt(
     { name, circleId, expenseId, idempotencyKey }: PendingReceipt,

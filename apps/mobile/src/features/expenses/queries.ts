@@ -30,7 +30,7 @@ export interface ReceiptSource {
 export function useExpenses(
     from: LocalDate,
     to: LocalDate,
-): { expenses: ViewExpense[]; history: HistoryStatus; isComplete: boolean } {
+): { expenses: ViewExpense[]; history: HistoryStatus } {
     const history = useRecordHistory('expense', { from, to });
     const records = useRecords('expense');
     const expenses = useMemo(
@@ -42,11 +42,7 @@ export function useExpenses(
             ),
         [records, from, to],
     );
-    return {
-        expenses,
-        history,
-        isComplete: !history.isLoading && !history.error,
-    };
+    return { expenses, history };
 }
 
 /** The month of `today`, or of the latest expense if that is later. */

@@ -14,8 +14,9 @@ type Recurrence = Pick<
 export function formatFrequency(
     { t, formatWeekdays }: Formatter,
     { frequency, repeatDays, intervalDays }: Recurrence,
+    weekStart?: number,
 ): string {
-    if (frequency === 'weekdays') return formatWeekdays(repeatDays);
+    if (frequency === 'weekdays') return formatWeekdays(repeatDays, weekStart);
     if (frequency === 'interval' && intervalDays !== null)
         return t('medications.everyDays', { count: intervalDays });
     return t(`medications.frequencies.${frequency}`);
@@ -25,9 +26,10 @@ export function formatFrequency(
 export function formatSchedule(
     formatter: Formatter,
     schedule: Recurrence,
+    weekStart?: number,
 ): string {
     return formatter.joinParts(
-        formatFrequency(formatter, schedule),
+        formatFrequency(formatter, schedule, weekStart),
         ...schedule.times,
     );
 }

@@ -2,7 +2,7 @@ import { sortBy } from '@marva/domain/collections';
 import {
     countRecentGivenMarks,
     findLastGivenDose,
-    type GivenDose,
+    type MarkedDose,
 } from '@marva/domain/medications/daily-doses';
 import type { DoseContext } from '@marva/domain/medications/dose-warnings';
 import { listDoses } from '@marva/domain/medications/doses';
@@ -95,7 +95,7 @@ export function useDose(params: DoseParams): Dose | undefined {
 
 /** The latest Given and the count of the last 24 hours, of one medication or of all. */
 export function useGivenSummary(medicationId?: string): {
-    last?: GivenDose;
+    last?: MarkedDose;
     recentCount: number;
 } {
     const now = useNow();

@@ -11,6 +11,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { getNow } from '../../lib/clock';
 import { useCircle, useCurrentMember } from '../circles/queries';
 import {
+    mergeHistories,
     useHistoryStart,
     useRecordHistory,
     useRecords,
@@ -33,12 +34,12 @@ export function useActivity(hasNotesOnly: boolean): Activity {
     const from = addDays(useHistoryStart() ?? today, -extraDayCount);
     const range = { from, to: today };
     const otherRange = hasNotesOnly ? { from: today, to: today } : range;
-    const histories = [
+    const history = mergeHistories(
         useRecordHistory('note', range),
         useRecordHistory('taskInstance', otherRange),
         useRecordHistory('vital', otherRange),
         useRecordHistory('doseEvent', otherRange),
-    ];
+    );
     const notes = useRecords('note');
     const tasks = useRecords('taskInstance');
     const readings = useRecords('vital');
@@ -54,19 +55,14 @@ export function useActivity(hasNotesOnly: boolean): Activity {
     );
     // The circle's age is known only from its members; without its creator it may be older than all of them.
     const members = useRecords('member');
-    const isComplete =
+    const isExhausted =
         members.some(({ id }) => id === createdBy) &&
         members.every(({ joinedAt }) => joinedAt >= start);
     return {
         entries,
         from,
-        isLoading: histories.some((history) => history.isLoading),
-        error: histories.find((history) => history.error)?.error ?? null,
-        retry: () =>
-            Promise.all(
-                histories.map((history) => history.error && history.retry()),
-            ),
-        loadEarlier: isComplete
+        ...history,
+        loadEarlier: isExhausted
             ? undefined
             : () => setExtraDayCount(extraDayCount + CACHED_HISTORY_DAYS),
     };

@@ -6,6 +6,7 @@ import type { Period } from '@marva/domain/time/period';
 import type { Instant } from '@marva/domain/time/zoned-time';
 import { useNow } from '../../stores/clock-store';
 import {
+    mergeHistories,
     useRecordHistory,
     useRecords,
     type HistoryStatus,
@@ -42,11 +43,6 @@ export function useReportSource(
             doseEvents: useRecords('doseEvent'),
             now: useNow(),
         },
-        history: {
-            isLoading: vitals.history.isLoading || doseHistory.isLoading,
-            error: vitals.history.error ?? doseHistory.error,
-            retry: () =>
-                Promise.all([vitals.history.retry(), doseHistory.retry()]),
-        },
+        history: mergeHistories(vitals.history, doseHistory),
     };
 }

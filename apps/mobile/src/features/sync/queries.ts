@@ -31,6 +31,8 @@ export interface SyncStatus {
 export interface HistoryStatus {
     isLoading: boolean;
     error: Error | null;
+    /** Neither loading nor failed. */
+    isComplete: boolean;
     retry(): Promise<unknown>;
 }
 
@@ -104,7 +106,22 @@ export function useRecordHistory(
             return records.length;
         },
     });
-    return { isLoading: isFetching, error, retry: refetch };
+    return {
+        isLoading: isFetching,
+        error,
+        isComplete: !isFetching && !error,
+        retry: refetch,
+    };
+}
+
+export function mergeHistories(...histories: HistoryStatus[]): HistoryStatus {
+    const failures = histories.filter(({ error }) => error);
+    return {
+        isLoading: histories.some(({ isLoading }) => isLoading),
+        error: failures[0]?.error ?? null,
+        isComplete: histories.every(({ isComplete }) => isComplete),
+        retry: () => Promise.all(failures.map(({ retry }) => retry())),
+    };
 }
 
 export function useSyncStatus(): SyncStatus {

@@ -1,4 +1,3 @@
-import { sortBy } from '@marva/domain/collections';
 import { countDoneTasks } from '@marva/domain/tasks/schedule';
 import type { Formatter } from '../../i18n/formatter';
 import type { Task } from './queries';
@@ -10,9 +9,7 @@ export function formatRepeatDays(
     weekStart = 0,
 ): string {
     if (repeatDays.length === 7) return t('tasks.everyDay');
-    return formatWeekdays(
-        sortBy(repeatDays, (weekday) => (weekday + 7 - weekStart) % 7),
-    );
+    return formatWeekdays(repeatDays, weekStart);
 }
 
 /** `2 of 5 done`; undefined without tasks. */

@@ -4,6 +4,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { ChoiceDialog } from '../../components/ui/ChoiceDialog';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 import { IconTile } from '../../components/ui/IconTile';
 import { Column, Row } from '../../components/ui/Stack';
@@ -22,7 +23,6 @@ import {
 import { useFormatter } from '../../i18n/use-formatter';
 import { useNow } from '../../stores/clock-store';
 import { useIsStackedLayout } from '../../styles/use-layout';
-import { ChoiceDialog } from './ChoiceDialog';
 import { ConflictBanner } from './ConflictBanner';
 
 /** Who takes `occurrence`; every action here leaves the rest of its series as it is. */
@@ -60,7 +60,7 @@ export function AssigneeCard({
                     <Avatar name={getMemberName(assigneeId)} size={40} />
                 ) : (
                     <IconTile
-                        icon='hand-left-outline'
+                        icon='hand-right-outline'
                         tone={needsAssignee ? 'warning' : 'neutral'}
                     />
                 )}
@@ -90,7 +90,7 @@ export function AssigneeCard({
             {canTake && !assigneeId && (
                 <Button
                     isCompact
-                    icon='hand-left-outline'
+                    icon='hand-right-outline'
                     label={t('calendar.take')}
                     onPress={() => takeOccurrence(occurrence)}
                 />

@@ -54,7 +54,7 @@ export function AssigneeStatus({
     return canTake ? (
         <Pill
             tone='brand'
-            icon='hand-left-outline'
+            icon='hand-right-outline'
             label={t('calendar.take')}
             accessibilityLabel={joinParts(t('calendar.take'), occurrence.title)}
             onPress={() => takeOccurrence(occurrence)}

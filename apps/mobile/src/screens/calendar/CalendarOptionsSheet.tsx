@@ -1,4 +1,5 @@
 import { HOLIDAY_TRADITIONS } from '@marva/domain/calendar/holidays';
+import { toggleValue } from '@marva/domain/collections';
 import type { ReactNode } from 'react';
 import { Field } from '../../components/form/Field';
 import { Sheet } from '../../components/layout/Sheet';
@@ -22,12 +23,6 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { goBack, openScreen } from '../../navigation/actions';
 import { listTypeChoices } from './event-types';
 import { useAssigneeFilterLabels } from './use-assignee-filter-labels';
-
-function toggleValue<Value>(values: Value[], value: Value): Value[] {
-    return values.includes(value)
-        ? values.filter((other) => other !== value)
-        : [...values, value];
-}
 
 function OptionGroup<Value>({
     hint,

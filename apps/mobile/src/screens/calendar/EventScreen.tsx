@@ -7,6 +7,7 @@ import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
+import { ChoiceDialog } from '../../components/ui/ChoiceDialog';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
 import { Column } from '../../components/ui/Stack';
@@ -28,7 +29,6 @@ import { goBack, openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
 import { confirmAction } from '../../stores/feedback-store';
 import { AssigneeCard } from './AssigneeCard';
-import { ChoiceDialog } from './ChoiceDialog';
 import { EventSummaryCard } from './EventSummaryCard';
 import { NextTurnsSection } from './NextTurnsSection';
 

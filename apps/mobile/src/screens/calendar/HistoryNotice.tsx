@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
+import { HistoryBanner } from '../../components/layout/HistoryBanner';
 import { Banner } from '../../components/ui/Banner';
 import type { HistoryStatus } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 
 /** Reports on the fetch of events that are older than the device's cache. */
 export function HistoryNotice({
-    history: { isLoading, error, retry },
+    history,
 }: {
     history: HistoryStatus;
 }): ReactNode {
     const { t } = useFormatter();
-    if (isLoading)
+    if (history.isLoading)
         return (
             <Banner
                 tone='neutral'
@@ -19,13 +20,6 @@ export function HistoryNotice({
             />
         );
     return (
-        error && (
-            <Banner
-                tone='warning'
-                icon='cloud-offline-outline'
-                text={t('calendar.historyFailed')}
-                action={{ label: t('common.retry'), onPress: retry }}
-            />
-        )
+        <HistoryBanner history={history} text={t('calendar.historyFailed')} />
     );
 }

@@ -1,10 +1,10 @@
 import { addMonths, type LocalMonth } from '@marva/domain/time/local-date';
 import { isSupportedDate } from '@marva/domain/validation/fields';
 import { useState, type ReactNode } from 'react';
+import { ChoiceDialog } from '../../components/ui/ChoiceDialog';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 import { PeriodStepper } from '../../components/ui/PeriodStepper';
 import { useFormatter } from '../../i18n/use-formatter';
-import { ChoiceDialog } from './ChoiceDialog';
 
 interface MonthPickerDialogProps {
     month: LocalMonth;

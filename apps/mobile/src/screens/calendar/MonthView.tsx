@@ -80,7 +80,7 @@ function UnassignedBanner(): ReactNode {
     return (
         <Banner
             tone='warning'
-            icon='hand-left-outline'
+            icon='hand-right-outline'
             text={t('calendar.unassignedCount', { count })}
             action={{
                 label: t('calendar.show'),
@@ -113,7 +113,6 @@ export function MonthView({
         filter,
     );
     const selectedDay = days.find(({ date }) => date === selectedDate);
-    const isComplete = !history.isLoading && !history.error;
 
     const selectMonth = (nextMonth: LocalMonth): void => {
         const date =
@@ -189,9 +188,10 @@ export function MonthView({
                                 date={selectedDate}
                             />
                         ))}
-                        {selectedDay.occurrences.length === 0 && isComplete && (
-                            <EmptyDay date={selectedDate} filter={filter} />
-                        )}
+                        {selectedDay.occurrences.length === 0 &&
+                            history.isComplete && (
+                                <EmptyDay date={selectedDate} filter={filter} />
+                            )}
                         {!isFilterActive(filter) && <UnassignedBanner />}
                     </Column>
                 </View>

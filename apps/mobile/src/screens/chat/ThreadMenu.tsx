@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { AppDialog } from '../../components/ui/AppDialog';
 import { Button } from '../../components/ui/Button';
+import { ChoiceDialog } from '../../components/ui/ChoiceDialog';
 import { IconButton } from '../../components/ui/IconButton';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { Action } from '../../stores/feedback-store';
@@ -17,7 +17,7 @@ export function ThreadMenu({ actions }: { actions: Action[] }): ReactNode {
                 onPress={() => setIsOpen(true)}
             />
             {isOpen && (
-                <AppDialog title={t('chat.options')} onDismiss={closeMenu}>
+                <ChoiceDialog title={t('chat.options')} onDismiss={closeMenu}>
                     {actions.map(({ label, onPress }) => (
                         <Button
                             key={label}
@@ -30,12 +30,7 @@ export function ThreadMenu({ actions }: { actions: Action[] }): ReactNode {
                             }}
                         />
                     ))}
-                    <Button
-                        variant='text'
-                        label={t('common.cancel')}
-                        onPress={closeMenu}
-                    />
-                </AppDialog>
+                </ChoiceDialog>
             )}
         </>
     );

@@ -2,8 +2,8 @@ import { DEFAULT_CURRENCY } from '@marva/domain/money';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { AppDialog } from '../../components/ui/AppDialog';
 import { Button } from '../../components/ui/Button';
+import { ChoiceDialog } from '../../components/ui/ChoiceDialog';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 
 /** The same in each language's font, so that the button matches the input and its border. */
@@ -49,7 +49,7 @@ export function CurrencyButton({
                 }}
             />
             {isOpen && (
-                <AppDialog title={label} onDismiss={() => setIsOpen(false)}>
+                <ChoiceDialog title={label} onDismiss={() => setIsOpen(false)}>
                     <ChoiceGroup<string>
                         label={label}
                         columnCount={2}
@@ -63,7 +63,7 @@ export function CurrencyButton({
                             setIsOpen(false);
                         }}
                     />
-                </AppDialog>
+                </ChoiceDialog>
             )}
         </>
     );

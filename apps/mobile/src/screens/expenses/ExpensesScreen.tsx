@@ -68,14 +68,14 @@ export function ExpensesScreen({ params }: ScreenProps<'Expenses'>): ReactNode {
     const month = useMonthParameter(params);
     const lastMonth = useLastExpenseMonth(today);
     const [view, setView] = useState<(typeof VIEWS)[number]>('all');
-    const { expenses, history, isComplete } = useExpenses(
+    const { expenses, history } = useExpenses(
         getMonthStart(month),
         getMonthEnd(month),
     );
     // A partly cached month lists its expenses, but shows no total.
     const totals = useMemo(
-        () => (isComplete ? calculateTotals(expenses) : []),
-        [expenses, isComplete],
+        () => (history.isComplete ? calculateTotals(expenses) : []),
+        [expenses, history.isComplete],
     );
     const addAction = {
         label: t('expenses.add'),
@@ -107,7 +107,7 @@ export function ExpensesScreen({ params }: ScreenProps<'Expenses'>): ReactNode {
                     <ErrorCard error={history.error} onRetry={history.retry} />
                 )
             )}
-            {isComplete && expenses.length === 0 && (
+            {history.isComplete && expenses.length === 0 && (
                 <MessageCard
                     icon='wallet-outline'
                     title={t('expenses.emptyTitle')}
@@ -143,7 +143,9 @@ export function ExpensesScreen({ params }: ScreenProps<'Expenses'>): ReactNode {
                     onPress={() => openScreen('ExportExpenses', { month })}
                 />
             }
-            addAction={(!isComplete || expenses.length > 0) && addAction}
+            addAction={
+                (!history.isComplete || expenses.length > 0) && addAction
+            }
             hasOwnScroll
         >
             <FlatList

@@ -35,8 +35,8 @@ export function ExportExpensesSheet({
     };
     const [periodName, setPeriodName] = useState<keyof typeof periods>('month');
     const { label, from, to } = periods[periodName];
-    const { expenses, history, isComplete } = useExpenses(from, to);
-    const countText = isComplete
+    const { expenses, history } = useExpenses(from, to);
+    const countText = history.isComplete
         ? t('expenses.count', { count: expenses.length })
         : undefined;
 
@@ -48,7 +48,7 @@ export function ExportExpensesSheet({
                 <Button
                     icon='download-outline'
                     label={t('expenses.exportCsv')}
-                    disabled={!isComplete || expenses.length === 0}
+                    disabled={!history.isComplete || expenses.length === 0}
                     onPress={() =>
                         shareTextFile(
                             buildExpenseCsv(

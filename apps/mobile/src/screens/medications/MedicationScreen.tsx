@@ -6,10 +6,8 @@ import {
 } from '@marva/domain/medications/schedule';
 import { hasDeferredSchedule } from '@marva/domain/medications/schedule-change';
 import { addDays } from '@marva/domain/time/local-date';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useEditedRecord } from '../../components/form/use-edited-record';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
@@ -21,6 +19,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { PendingPill, Pill } from '../../components/ui/Pill';
 import { Section } from '../../components/ui/Section';
 import { Row } from '../../components/ui/Stack';
+import { useSession } from '../../features/auth/queries';
 import {
     useCircle,
     useMemberNames,
@@ -35,6 +34,7 @@ import { useRecord } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { goBack, openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
+import { useLeaveOnDeletion } from '../../navigation/use-leave-on-deletion';
 import { useIsNarrowLayout } from '../../styles/use-layout';
 import { AdherenceCard } from './AdherenceCard';
 import { getMedicationTone } from './dose-styles';
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
 
 function SummaryCard({ medication }: { medication: Medication }): ReactNode {
     const formatter = useFormatter();
+    const { weekStart } = useSession().user;
     const { t, joinParts, formatDate } = formatter;
     const { doseText, times, startDate, endDate, notifyOnMiss } = medication;
     const tone = getMedicationTone(medication, formatter.today);
@@ -76,7 +77,7 @@ function SummaryCard({ medication }: { medication: Medication }): ReactNode {
                 tone={tone}
                 title={doseText}
                 subtitle={joinParts(
-                    formatFrequency(formatter, medication),
+                    formatFrequency(formatter, medication, weekStart),
                     t('medications.from', { date: formatDate(startDate) }),
                     endDate &&
                         t('medications.until', { date: formatDate(endDate) }),
@@ -245,12 +246,7 @@ export function MedicationScreen({
 }: ScreenProps<'Medication'>): ReactNode {
     const { t } = useFormatter();
     const medication = useRecord('medication', params.id);
-    const isDeleted =
-        useEditedRecord(medication)?.id === params.id && !medication;
-    const isFocused = useIsFocused();
-    useEffect(() => {
-        if (isDeleted && isFocused) goBack();
-    }, [isDeleted, isFocused]);
+    useLeaveOnDeletion(medication, goBack);
     return medication ? (
         <MedicationDetails medication={medication} />
     ) : (

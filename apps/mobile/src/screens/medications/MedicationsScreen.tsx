@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { MessageCard } from '../../components/ui/MessageCard';
 import { PendingPill } from '../../components/ui/Pill';
 import { Section } from '../../components/ui/Section';
+import { useSession } from '../../features/auth/queries';
 import {
     useCircle,
     useMemberNames,
@@ -28,6 +29,7 @@ import { StatusButton } from './StatusButton';
 
 function MedicationRow({ medication }: { medication: Medication }): ReactNode {
     const formatter = useFormatter();
+    const { weekStart } = useSession().user;
     const inactiveStatus = formatInactiveStatus(
         formatter,
         medication,
@@ -43,7 +45,8 @@ function MedicationRow({ medication }: { medication: Medication }): ReactNode {
             onPress={() => openScreen('Medication', { id: medication.id })}
         >
             <AppText variant='caption'>
-                {inactiveStatus ?? formatSchedule(formatter, medication)}
+                {inactiveStatus ??
+                    formatSchedule(formatter, medication, weekStart)}
             </AppText>
             {medication.isPending && <PendingPill />}
         </ListRow>

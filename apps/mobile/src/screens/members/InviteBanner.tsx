@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@marva/domain/time/local-date';
 import { countMinutesBetween } from '@marva/domain/time/zoned-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { useCurrentMember, useMembers } from '../../features/circles/queries';
 import { openScreen } from '../../navigation/actions';
 import { useNow } from '../../stores/clock-store';
 
-const MAX_MEMBERSHIP_AGE_MINUTES = 3 * 24 * 60;
+const MAX_MEMBERSHIP_AGE_MINUTES = 3 * MINUTES_PER_DAY;
 
 /** Offers the first invitation to the only member of a new circle. */
 export function InviteBanner(): ReactNode {

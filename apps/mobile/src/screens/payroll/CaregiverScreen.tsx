@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
-import { useEditedRecord } from '../../components/form/use-edited-record';
+import type { ReactNode } from 'react';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { Screen } from '../../components/layout/Screen';
 import { IconButton } from '../../components/ui/IconButton';
@@ -11,9 +9,11 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
 import { useMonthParameter } from '../../navigation/parameters';
+import { useLeaveOnDeletion } from '../../navigation/use-leave-on-deletion';
 import { DocumentBanners } from './CaregiverBanners';
 import { HoursList } from './HoursList';
 import { LeaveTab } from './LeaveTab';
+import { openCaregivers } from './navigation';
 import { PayslipsTab } from './PayslipsTab';
 
 const TABS = ['hours', 'leave', 'payslips'] as const;
@@ -25,12 +25,7 @@ export function CaregiverScreen({
     const { t } = formatter;
     const month = useMonthParameter(params);
     const caregiver = useRecord('caregiver', params.id);
-    const isDeleted = useEditedRecord(caregiver) !== undefined && !caregiver;
-    useFocusEffect(
-        useCallback(() => {
-            if (isDeleted) openScreen('Caregivers');
-        }, [isDeleted]),
-    );
+    useLeaveOnDeletion(caregiver, openCaregivers);
     if (!caregiver)
         return <MissingRecord title={t('payroll.caregivers.title')} />;
 

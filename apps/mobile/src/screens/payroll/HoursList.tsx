@@ -40,8 +40,10 @@ export function HoursList({
     const isNarrow = useIsNarrowLayout();
     const caregiverId = profile.id;
     const shifts = useShifts(caregiverId);
-    const { isLoading, error, retry } = useShiftHistory(caregiverId, month);
-    const isComplete = !isLoading && !error;
+    const { isLoading, isComplete, error, retry } = useShiftHistory(
+        caregiverId,
+        month,
+    );
     const monthShifts = useMemo(
         () => listMonthShifts(shifts, month, timezone),
         [shifts, month, timezone],

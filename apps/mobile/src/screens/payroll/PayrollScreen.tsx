@@ -35,7 +35,10 @@ function MonthPayslip({
     const [defaultMonth] = useState(useMonthToPay(caregiver));
     const month = chosenMonth ?? defaultMonth;
     const { draft, final, calculation } = usePayrollMonth(caregiver, month);
-    const { isLoading, error, retry } = useShiftHistory(caregiver.id, month);
+    const { isLoading, isComplete, error, retry } = useShiftHistory(
+        caregiver.id,
+        month,
+    );
     const stored =
         payslips.find(({ id }) => id === payslipId) ?? draft ?? final;
     const status = stored ? getPayslipStatus(stored, payslips) : 'draft';
@@ -48,7 +51,7 @@ function MonthPayslip({
                 payslip={stored}
                 status={status}
                 previous={previous}
-                isIncomplete={false}
+                isComplete
                 footer={
                     status === 'final' && (
                         <FinalFooter
@@ -66,16 +69,15 @@ function MonthPayslip({
         );
     }
 
-    const isIncomplete = isLoading || error !== null;
     return (
         <PayslipFrame
             caregiver={caregiver}
             payslip={calculation}
             status={status}
             previous={previous}
-            isIncomplete={isIncomplete}
+            isComplete={isComplete}
             footer={
-                !isIncomplete && (
+                isComplete && (
                     <DraftFooter calculation={calculation} draft={draft} />
                 )
             }
@@ -85,7 +87,7 @@ function MonthPayslip({
             ) : (
                 error && <ErrorCard error={error} onRetry={retry} />
             )}
-            {!isIncomplete && (
+            {isComplete && (
                 <DraftContent
                     caregiver={caregiver}
                     calculation={calculation}

@@ -23,15 +23,15 @@ interface PayslipFrameProps {
     status: PayslipStatus;
     /** The payslip that `payslip` corrects. */
     previous?: Payslip;
-    /** Some of the month's shifts are not on the device, so the amount is withheld. */
-    isIncomplete: boolean;
+    /** All of the month's shifts are on the device; otherwise the amount is withheld. */
+    isComplete: boolean;
     footer: ReactNode;
     children: ReactNode;
 }
 
 /** The header, month and amount due of a payslip, around `children`. */
 export function PayslipFrame({
-    isIncomplete,
+    isComplete,
     footer,
     children,
     ...subject
@@ -47,7 +47,7 @@ export function PayslipFrame({
             title={t('payroll.payslip.title')}
             subtitle={payslip.caregiverName}
             actions={
-                !isIncomplete && (
+                isComplete && (
                     <IconButton
                         icon='share-outline'
                         label={t('payroll.payslip.share')}
@@ -72,7 +72,7 @@ export function PayslipFrame({
                     color='onGradient'
                     isCentered
                 >
-                    {isIncomplete ? '…' : formatMoney(payslip.amountDue)}
+                    {isComplete ? formatMoney(payslip.amountDue) : '…'}
                 </AppText>
                 <AppText variant='caption' color='onGradient' isCentered>
                     {joinParts(
@@ -81,7 +81,7 @@ export function PayslipFrame({
                     )}
                 </AppText>
             </BrandCard>
-            {previous && !isIncomplete && (
+            {previous && isComplete && (
                 <FigureList
                     rows={buildCorrectionRows(formatter, payslip, previous)}
                 />

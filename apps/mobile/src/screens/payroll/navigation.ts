@@ -1,5 +1,9 @@
-import { openPath } from '../../navigation/actions';
+import { openScreen } from '../../navigation/actions';
 
 export function openLaborExpert(): void {
-    openPath('/chat?topic=labor');
+    openScreen('Chat', { topic: 'labor' });
+}
+
+export function openCaregivers(): void {
+    openScreen('Caregivers');
 }

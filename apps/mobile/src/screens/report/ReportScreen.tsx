@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Field } from '../../components/form/Field';
+import { HistoryBanner } from '../../components/layout/HistoryBanner';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { CARD_PADDING, ListCard } from '../../components/ui/Card';
@@ -16,7 +17,6 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { sharePdf } from '../../lib/share';
 import { openScreen } from '../../navigation/actions';
 import { DocumentFields } from '../vitals/DocumentFields';
-import { HistoryBanner } from '../vitals/HistoryBanner';
 import { usePeriodSelection } from '../vitals/use-period-selection';
 
 export function ReportScreen(): ReactNode {
@@ -32,11 +32,14 @@ export function ReportScreen(): ReactNode {
             subtitle={source.circle.patientName}
             footer={
                 <>
-                    <HistoryBanner history={history} />
+                    <HistoryBanner
+                        history={history}
+                        text={t('vitals.incompletePeriod')}
+                    />
                     <Button
                         icon='share-outline'
                         label={t('vitals.share.pdf')}
-                        disabled={history.isLoading || history.error !== null}
+                        disabled={!history.isComplete}
                         onPress={() =>
                             sharePdf(
                                 buildFileName(source, 'report.title'),

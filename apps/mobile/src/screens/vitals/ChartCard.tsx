@@ -1,6 +1,7 @@
 import type { LocalDate } from '@marva/domain/time/local-date';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { HistoryBanner } from '../../components/layout/HistoryBanner';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -14,7 +15,6 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { useIsRtl } from '../../stores/locale-store';
 import { useAppTheme } from '../../styles/theme';
 import { useIsWideLayout } from '../../styles/use-layout';
-import { HistoryBanner } from './HistoryBanner';
 import { PeriodTabs } from './PeriodTabs';
 import { StatisticsTable } from './StatisticsTable';
 import type { PeriodSelection } from './use-period-selection';
@@ -122,7 +122,10 @@ export function ChartCard({
                 )}
             </View>
             {hasChart && <StatisticsTable data={data} />}
-            <HistoryBanner history={history} />
+            <HistoryBanner
+                history={history}
+                text={t('vitals.incompletePeriod')}
+            />
         </Card>
     );
 }

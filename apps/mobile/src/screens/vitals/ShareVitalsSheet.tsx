@@ -1,6 +1,7 @@
 import { PERIOD_DAY_COUNTS } from '@marva/domain/vitals/periods';
 import { useState, type ReactNode } from 'react';
 import { Field } from '../../components/form/Field';
+import { HistoryBanner } from '../../components/layout/HistoryBanner';
 import { Sheet } from '../../components/layout/Sheet';
 import { Button } from '../../components/ui/Button';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
@@ -16,7 +17,6 @@ import { sharePdf, shareTextFile } from '../../lib/share';
 import type { ScreenProps } from '../../navigation/area';
 import { parseDateParameter } from '../../navigation/parameters';
 import { DocumentFields } from './DocumentFields';
-import { HistoryBanner } from './HistoryBanner';
 import { usePeriodSelection } from './use-period-selection';
 import { parseVitalType } from './vital-types';
 
@@ -42,10 +42,7 @@ export function ShareVitalsSheet({
             (chart) => hasAllTypes || chart.type === type,
         ),
     };
-    const isDisabled =
-        source.charts.length === 0 ||
-        history.isLoading ||
-        history.error !== null;
+    const isDisabled = source.charts.length === 0 || !history.isComplete;
 
     return (
         <Sheet
@@ -53,7 +50,10 @@ export function ShareVitalsSheet({
             subtitle={source.circle.patientName}
             footer={
                 <>
-                    <HistoryBanner history={history} />
+                    <HistoryBanner
+                        history={history}
+                        text={t('vitals.incompletePeriod')}
+                    />
                     <Button
                         icon='document-text-outline'
                         label={t('vitals.share.pdf')}

@@ -38,7 +38,6 @@ export function VitalsScreen({ params }: ScreenProps<'Vitals'>): ReactNode {
     const latestReading = latestReadings[type];
     const { data, history } = useChartData(type, selection.period);
     const { readings, isExhausted, loadEarlierPage } = useReadingPages(data);
-    const isPeriodComplete = !history.isLoading && !history.error;
 
     const listRef = useRef<FlatList>(null);
     useEffect(
@@ -127,7 +126,7 @@ export function VitalsScreen({ params }: ScreenProps<'Vitals'>): ReactNode {
                 windowSize={5}
                 ListHeaderComponent={header}
                 ListFooterComponent={
-                    latestReading && isPeriodComplete ? footer : null
+                    latestReading && history.isComplete ? footer : null
                 }
                 ListFooterComponentStyle={styles.footer}
                 renderItem={({ item, index }) => (

@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@marva/domain/time/local-date';
 import { addMinutes } from '@marva/domain/time/zoned-time';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
@@ -18,7 +19,7 @@ async function postSession(claims, body = {}) {
 }
 
 function setClockToDay(dayCount) {
-    server.clock.setNow(addMinutes(TEST_NOW, dayCount * 24 * 60));
+    server.clock.setNow(addMinutes(TEST_NOW, dayCount * MINUTES_PER_DAY));
 }
 
 describe('sign-in', () => {

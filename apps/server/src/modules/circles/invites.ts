@@ -8,6 +8,7 @@ import {
 } from '@marva/domain/circles/invites';
 import { DomainError } from '@marva/domain/errors';
 import type { ListPage } from '@marva/domain/sync/records';
+import { MINUTES_PER_DAY } from '@marva/domain/time/local-date';
 import { addMinutes, type Instant } from '@marva/domain/time/zoned-time';
 import { emptySchema } from '@marva/domain/validation/fields';
 import { randomInt } from 'node:crypto';
@@ -93,7 +94,7 @@ async function replaceInvite(
 ): Promise<Invite | undefined> {
     const values = {
         code: generateInviteCode(),
-        expires_at: addMinutes(now, INVITE_LIFETIME_DAYS * 24 * 60),
+        expires_at: addMinutes(now, INVITE_LIFETIME_DAYS * MINUTES_PER_DAY),
         idempotency_key: idempotencyKey,
     };
     await db

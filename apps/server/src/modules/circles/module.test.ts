@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@marva/domain/time/local-date';
 import { addMinutes } from '@marva/domain/time/zoned-time';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
@@ -115,7 +116,9 @@ describe('invites', () => {
     test('a code works for 7 days', async () => {
         const { admin } = await server.createCircle();
         const { code } = await createInvite(admin, 'family');
-        server.clock.setNow(addMinutes(server.clock.getNow(), 7 * 24 * 60 - 5));
+        server.clock.setNow(
+            addMinutes(server.clock.getNow(), 7 * MINUTES_PER_DAY - 5),
+        );
         expect((await joinCircle(code)).status).toBe(200);
         server.clock.setNow(addMinutes(server.clock.getNow(), 5));
         expect(await joinCircle(code)).toMatchObject({

@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@marva/domain/time/local-date';
 import { addMinutes } from '@marva/domain/time/zoned-time';
 import { exportPKCS8, generateKeyPair, jwtVerify } from 'jose';
 import { randomUUID } from 'node:crypto';
@@ -97,6 +98,6 @@ test('an outage at Apple does not block the deletion, and the revocation is retr
 test('a grant that Apple keeps refusing is erased after 7 days', async () => {
     await deleteAppleAccount(400);
     expect(await listStoredGrants()).toHaveLength(1);
-    await runSweepsAfter(7 * 24 * 60);
+    await runSweepsAfter(7 * MINUTES_PER_DAY);
     expect(await listStoredGrants()).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@marva/domain/time/local-date';
 import { addMinutes, type Instant } from '@marva/domain/time/zoned-time';
 import type { Generated } from 'kysely';
 import type { ServerContext } from '../../context';
@@ -16,7 +17,7 @@ declare module '../../db/tables' {
 }
 
 const RETRY_DELAY_MINUTES = 15;
-const RETRY_PERIOD_MINUTES = 7 * 24 * 60;
+const RETRY_PERIOD_MINUTES = 7 * MINUTES_PER_DAY;
 
 export async function scheduleGrantRevocation(
     db: Database,

@@ -2,6 +2,7 @@ import { addNote } from '@marva/domain/notes/mutations';
 import { deleteRecord, putRecord } from '@marva/domain/sync/mutation';
 import { requireRecord } from '@marva/domain/sync/reads';
 import { addTask } from '@marva/domain/tasks/mutations';
+import { MINUTES_PER_DAY } from '@marva/domain/time/local-date';
 import { addMinutes } from '@marva/domain/time/zoned-time';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -151,7 +152,7 @@ test('notifications are deleted after 90 days', async () => {
         [89, ['note']],
         [91, []],
     ]) {
-        server.clock.setNow(addMinutes(TEST_NOW, dayCount * 24 * 60));
+        server.clock.setNow(addMinutes(TEST_NOW, dayCount * MINUTES_PER_DAY));
         await server.runSweeps();
         expect(
             await listCategories(await server.signIn(family.name, family)),

@@ -1,4 +1,5 @@
 import { LOCALES } from '@marva/domain/locales';
+import { MINUTES_PER_DAY } from '@marva/domain/time/local-date';
 import { addMinutes } from '@marva/domain/time/zoned-time';
 import {
     createEnumField,
@@ -61,7 +62,10 @@ export const notificationsModule: ServerModule = {
                 .where(
                     'created_at',
                     '<',
-                    addMinutes(clock.getNow(), -RETENTION_DAYS * 24 * 60),
+                    addMinutes(
+                        clock.getNow(),
+                        -RETENTION_DAYS * MINUTES_PER_DAY,
+                    ),
                 )
                 .execute();
         },

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { AppDialog } from '../../components/ui/AppDialog';
-import { Button } from '../../components/ui/Button';
 import { useFormatter } from '../../i18n/use-formatter';
+import { AppDialog } from './AppDialog';
+import { Button } from './Button';
 
 /** A dialog in which a choice applies at once, so its only button is Cancel. */
 export function ChoiceDialog({

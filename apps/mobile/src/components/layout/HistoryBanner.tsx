@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { Banner } from '../../components/ui/Banner';
 import type { HistoryStatus } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
+import { Banner } from '../ui/Banner';
 
 /** Says that the part of a period that precedes the cache failed to load. */
 export function HistoryBanner({
     history: { error, retry },
+    text,
 }: {
     history: HistoryStatus;
+    text: string;
 }): ReactNode {
     const { t } = useFormatter();
     return (
@@ -15,7 +17,7 @@ export function HistoryBanner({
             <Banner
                 tone='warning'
                 icon='cloud-offline-outline'
-                text={t('vitals.incompletePeriod')}
+                text={text}
                 action={{ label: t('common.retry'), onPress: retry }}
             />
         )
