@@ -1,4 +1,4 @@
-export interface SeededRandom {
+interface SeededRandom {
     /** Returns an integer from `min` to `max`, inclusive. */
     pickInteger(min: number, max: number): number;
     pickItem<Item>(items: readonly Item[]): Item | undefined;

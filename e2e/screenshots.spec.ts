@@ -4,7 +4,7 @@ import { listPageErrors } from './support/app-page';
 import { applyDisplay, DISPLAYS, findLayoutFaults } from './support/displays';
 import { SCREEN_CASES, screenTest } from './support/screen-cases';
 
-const MAX_PICTURE_HEIGHT = 2200;
+const MAX_SCREENSHOT_HEIGHT = 2200;
 /** On these displays the window grows to show what would scroll. */
 const FULL_LENGTH_DISPLAY_NAMES = ['390', 'large-text'];
 
@@ -49,7 +49,7 @@ for (const screenCase of SCREEN_CASES) {
                         ...display,
                         height: Math.min(
                             display.height + scrollRange,
-                            MAX_PICTURE_HEIGHT,
+                            MAX_SCREENSHOT_HEIGHT,
                         ),
                     });
                 await page.screenshot({

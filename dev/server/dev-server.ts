@@ -5,7 +5,7 @@ import { getDatabaseUrl } from './database';
 import { createDevModule } from './dev-module';
 import { createDevServices, type DevServices } from './services';
 
-export type DevServer = RunningServer & DevServices;
+type DevServer = RunningServer & DevServices;
 
 export function readDevConfig(): ServerConfig {
     const { HOST, PORT, PUBLIC_URL, RECEIPT_DIRECTORY, LOG_LEVEL } =

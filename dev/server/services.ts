@@ -15,7 +15,7 @@ const ISSUER = 'marva-dev-issuer';
 const AUDIENCE = 'marva-dev-app';
 const ID_TOKEN_LIFETIME_SECONDS = 3600;
 
-export interface SettableClock extends Clock {
+interface SettableClock extends Clock {
     /** The clock continues from `now`; null returns it to the system time. */
     setNow(now: Instant | null): void;
 }

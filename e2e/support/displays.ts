@@ -5,7 +5,7 @@ import { waitUntilRendered } from './screen-cases';
 const NO_INSETS = { top: 0, bottom: 0 };
 const NOTCH_INSETS = { top: 47, bottom: 34 };
 
-/** The displays on which every screen is audited and photographed. */
+/** The displays on which every screen is audited and captured. */
 export const DISPLAYS = [
     { name: '390', width: 390, height: 844, insets: NOTCH_INSETS },
     { name: 'dark', width: 390, height: 844, colorScheme: 'dark' },

@@ -8,7 +8,7 @@ export interface ValidationIssue {
     params?: MessageParameters;
 }
 
-export interface ErrorDetails {
+interface ErrorDetails {
     issues?: ValidationIssue[];
     /** The member whose earlier write won a conflict. */
     actorId?: string;

@@ -4,7 +4,7 @@ import { createNumberField } from './validation/fields';
 /** A decimal with at most two fraction digits, as records and JSON carry it: `481.6`. */
 export type Amount = number;
 /** An integer count of hundredths: `48160`. All arithmetic uses these. */
-export type MinorUnits = number;
+type MinorUnits = number;
 
 export const DEFAULT_CURRENCY = 'ILS';
 export const MIN_AMOUNT = 0.01;

@@ -12,7 +12,7 @@ import { LANGUAGE_NAMES } from '../i18n/translator';
 import { useFormatter } from '../i18n/use-formatter';
 import { ThreadMenu } from '../screens/chat/ThreadMenu';
 import { ThreadView } from '../screens/chat/ThreadView';
-import { TOPIC_STYLES } from '../screens/chat/topics';
+import { TOPIC_APPEARANCES } from '../screens/chat/topics';
 import { useCloseChat } from '../screens/chat/use-close-chat';
 import { confirmAction, type Action } from '../stores/feedback-store';
 import { GUTTER } from '../styles/theme';
@@ -67,7 +67,7 @@ export function ConsoleThread({
                             <IconTile
                                 size={44}
                                 {...(chat
-                                    ? TOPIC_STYLES[chat.topic]
+                                    ? TOPIC_APPEARANCES[chat.topic]
                                     : { icon: 'chatbubbles-outline' })}
                             />
                         ) : (

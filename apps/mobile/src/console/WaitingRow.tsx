@@ -6,7 +6,7 @@ import { ListRow } from '../components/ui/ListRow';
 import { Pill } from '../components/ui/Pill';
 import { LANGUAGE_NAMES } from '../i18n/translator';
 import { useFormatter } from '../i18n/use-formatter';
-import { TOPIC_STYLES } from '../screens/chat/topics';
+import { TOPIC_APPEARANCES } from '../screens/chat/topics';
 import { useNow } from '../stores/clock-store';
 
 export function WaitingRow({
@@ -26,7 +26,7 @@ export function WaitingRow({
         hours > 0 ? 'hours' : minuteCount > 0 ? 'minutes' : 'new';
     return (
         <ListRow
-            {...TOPIC_STYLES[chat.topic]}
+            {...TOPIC_APPEARANCES[chat.topic]}
             testID='waiting-row'
             title={t(`chat.topics.${chat.topic}`)}
             subtitle={joinParts(

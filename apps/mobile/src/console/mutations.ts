@@ -1,7 +1,7 @@
 import { queryClient, sendRequest } from '../api/client';
 import {
     CHAT_LIST_QUERY_KEY,
-    getChatPath,
+    getChatApiPath,
     getThreadQueryKey,
     refreshQueries,
 } from '../features/chat/chat-cache';
@@ -14,7 +14,7 @@ async function changeAssignment(
     try {
         await sendRequest({
             method: 'POST',
-            path: `${getChatPath(sessionId)}/${action}`,
+            path: `${getChatApiPath(sessionId)}/${action}`,
         });
         queryClient.removeQueries({ queryKey: getThreadQueryKey(sessionId) });
     } finally {

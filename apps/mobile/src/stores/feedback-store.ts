@@ -7,11 +7,11 @@ export interface Action {
     onPress(): unknown;
 }
 
-export type Toast = { id: number; action?: Action } & (
+type Toast = { id: number; action?: Action } & (
     { text: string } | { error: unknown }
 );
 
-export interface Confirmation {
+interface Confirmation {
     title: string;
     message?: string;
     confirmLabel: string;

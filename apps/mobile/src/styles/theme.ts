@@ -11,7 +11,7 @@ export type Tone =
     | 'rose'
     | 'neutral';
 
-export interface Palette {
+interface Palette {
     page: string;
     card: string;
     text: string;

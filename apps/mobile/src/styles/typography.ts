@@ -15,7 +15,7 @@ import { Platform } from 'react-native';
 import { toScalableLength } from '../lib/font-scale';
 
 const FONT_WEIGHTS = [400, 600, 700, 900] as const;
-export type FontWeight = (typeof FONT_WEIGHTS)[number];
+type FontWeight = (typeof FONT_WEIGHTS)[number];
 
 const INTER_FONTS = {
     Inter_400Regular,

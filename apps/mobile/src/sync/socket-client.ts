@@ -6,7 +6,7 @@ const HANDSHAKE_RETRY_DELAY_MS = 3_000;
 /** Events between server instances can be lost while the socket stays connected. */
 const PERIODIC_PULL_INTERVAL_MS = 60_000;
 
-export interface LiveConnection {
+interface LiveConnection {
     socket: Socket;
     /** Skips the reconnection backoff. */
     reconnectNow(): void;

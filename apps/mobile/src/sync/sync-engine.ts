@@ -24,7 +24,7 @@ const MAX_SERVER_ERROR_COUNT = 5;
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 15_000;
 
-export interface SyncEngineOptions {
+interface SyncEngineOptions {
     userId: string;
     storage: KeyValueStorage;
     sendRequest: SendRequest;

@@ -8,7 +8,7 @@ export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
-/** With the system's keep-alive defaults, a host that vanishes in a transaction holds a circle's lock for two hours. */
+/** With the system's keep-alive defaults, a host that becomes unreachable in a transaction holds a circle's lock for two hours. */
 const SESSION_OPTIONS =
     '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3';
 const MAX_PREPARED_STATEMENT_COUNT = 500;

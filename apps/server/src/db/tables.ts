@@ -1,6 +1,6 @@
 import type { ErrorBody } from '@marva/domain/errors';
 import type { Locale } from '@marva/domain/locales';
-import type { NotificationCategory } from '@marva/domain/notifications/notification';
+import type { NotificationPreference } from '@marva/domain/notifications/notification';
 import type { AnyRecord, RecordType } from '@marva/domain/sync/records';
 import type { Instant } from '@marva/domain/time/zoned-time';
 import type { ColumnType, Generated } from 'kysely';
@@ -25,7 +25,7 @@ export interface Tables {
         display_name: string;
         locale: Locale;
         week_start: Generated<number>;
-        muted_notifications: Generated<NotificationCategory[]>;
+        muted_notifications: Generated<NotificationPreference[]>;
         push_id: string | null;
         /** Opaque value from `GrantService.exchangeCode`. */
         provider_grant: string | null;

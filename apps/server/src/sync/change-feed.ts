@@ -19,7 +19,7 @@ import { RECORD_COLUMNS, toChange } from './record-store';
 
 const PAGE_SIZE = 1000;
 
-export interface FeedRequest {
+interface FeedRequest {
     circleId: string;
     userId: string;
     sessionId: string;

@@ -28,7 +28,7 @@ import {
     type StoredCommit,
 } from './write-circle';
 
-export interface MutationCall<Input extends object> {
+interface MutationCall<Input extends object> {
     mutation: Mutation<Input>;
     /** Already parsed by `mutation.schema`. */
     input: Input;

@@ -1,7 +1,7 @@
 import { groupBy } from '@marva/domain/collections';
 import type { Locale } from '@marva/domain/locales';
 import {
-    getMutingCategory,
+    getMutingPreference,
     type NotificationRequest,
 } from '@marva/domain/notifications/notification';
 import type { Instant } from '@marva/domain/time/zoned-time';
@@ -45,7 +45,7 @@ export async function storeNotification(
                 CASE WHEN id <> ALL(${userIds}::uuid[]) THEN ${roles}::text[] END
             FROM users
             WHERE id IN (${audience}) AND id IS DISTINCT FROM ${actorId}
-                AND array_position(muted_notifications, ${getMutingCategory(category)}::text) IS NULL
+                AND array_position(muted_notifications, ${getMutingPreference(category)}::text) IS NULL
             ON CONFLICT DO NOTHING
             RETURNING user_id
         )

@@ -79,7 +79,7 @@ export interface CalendarEvent extends EventDetails, ChangeStamp {
     createdAt: Instant;
 }
 
-export interface CalendarSettings {
+interface CalendarSettings {
     /** Equal to the circle's id. */
     id: string;
     holidayTraditions: HolidayTradition[];

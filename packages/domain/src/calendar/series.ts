@@ -23,7 +23,7 @@ import type { EventPatch } from './schemas';
 /** Bounds the size of one record. */
 const MAX_OVERRIDE_COUNT = 1000;
 
-export type OverridePatch = Omit<OccurrenceOverride, keyof ChangeStamp>;
+type OverridePatch = Omit<OccurrenceOverride, keyof ChangeStamp>;
 
 export function isFirstOccurrence(
     event: CalendarEvent,

@@ -68,7 +68,7 @@ export const summarySchema = createObjectSchema({
 /** A snapshot that names neither the patient nor any member. */
 export type PatientSummary = InferType<typeof summarySchema>;
 
-export interface SummarySources {
+interface SummarySources {
     circle: Circle;
     medications: readonly Medication[];
     readings: readonly VitalReading[];

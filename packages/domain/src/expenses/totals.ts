@@ -2,7 +2,7 @@ import { groupBy, sortBy } from '../collections';
 import { DEFAULT_CURRENCY, sumAmounts, type Amount } from '../money';
 import type { Expense, ExpenseCategory } from './records';
 
-export interface Subtotal<Key> {
+interface Subtotal<Key> {
     key: Key;
     amount: Amount;
     expenseCount: number;

@@ -24,7 +24,7 @@ import {
 export const MISSED_AFTER_MINUTES = 60;
 
 /** Inclusive local dates in `timezone`. */
-export interface DoseRange {
+interface DoseRange {
     from: LocalDate;
     to: LocalDate;
     timezone: string;

@@ -17,7 +17,7 @@ import {
 } from './notifications';
 import { getMedicationStatus } from './schedule';
 
-export interface MissedDoseOutcome extends MutationOutcome {
+interface MissedDoseOutcome extends MutationOutcome {
     /** No dose becomes missed before this instant; null if none is scheduled. */
     nextCheckAt: Instant | null;
 }

@@ -19,7 +19,7 @@ import {
     normalizeSchedule,
 } from './schedule';
 
-export interface ScheduleChange {
+interface ScheduleChange {
     medication: Medication;
     schedule: Schedule;
     /** The stored doses of `medication`, at least from the date of `changedAt`. */

@@ -21,7 +21,7 @@ export type ActivityEntry = {
     | { kind: 'doses'; state: MarkState; doses: MarkedDose[] }
 );
 
-export interface ActivitySources {
+interface ActivitySources {
     notes: readonly Note[];
     tasks?: readonly TaskInstance[];
     readings?: readonly VitalReading[];

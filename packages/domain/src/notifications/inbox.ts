@@ -2,7 +2,7 @@ import { sortBy } from '../collections';
 import type { ListPage } from '../sync/records';
 import { MINUTES_PER_DAY } from '../time/local-date';
 import { addMinutes, type Instant } from '../time/zoned-time';
-import type { NotificationKind } from './notification';
+import type { NotificationCategory } from './notification';
 
 /** Older notifications wait in the inbox without an alert. */
 const MAX_ALERT_AGE_MINUTES = MINUTES_PER_DAY;
@@ -11,7 +11,7 @@ export interface InboxItem {
     id: string;
     /** Null for a notification about the account, such as an expert's reply. */
     circleId: string | null;
-    category: NotificationKind;
+    category: NotificationCategory;
     /** Null if no member caused it, or that member has left. */
     actorName: string | null;
     path: string;

@@ -1,8 +1,8 @@
 import type { Locale } from '../locales';
 import type { Role } from '../permissions';
 
-/** Each category has its own switch in Settings. */
-export const NOTIFICATION_CATEGORIES = [
+/** The categories that have a switch in Settings. */
+export const NOTIFICATION_PREFERENCES = [
     'missedDose',
     'doseMarked',
     'assignment',
@@ -11,25 +11,25 @@ export const NOTIFICATION_CATEGORIES = [
     'documentExpiry',
     'chatReply',
 ] as const;
-export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
+export type NotificationPreference = (typeof NOTIFICATION_PREFERENCES)[number];
 
-/** What a notification is about: a category, or one of the two kinds without a switch of their own. */
-export type NotificationKind =
-    NotificationCategory | 'doseCorrected' | 'duplicateDose';
+/** What a notification is about; two categories have no switch of their own. */
+export type NotificationCategory =
+    NotificationPreference | 'doseCorrected' | 'duplicateDose';
 
-/** Returns the category that mutes `kind`. Nothing mutes the alert about a dose that was given twice. */
-export function getMutingCategory(
-    kind: NotificationKind,
-): NotificationCategory | null {
-    if (kind === 'duplicateDose') return null;
-    return kind === 'doseCorrected' ? 'missedDose' : kind;
+/** Returns the preference that mutes `category`. Nothing mutes the alert about a dose that was given twice. */
+export function getMutingPreference(
+    category: NotificationCategory,
+): NotificationPreference | null {
+    if (category === 'duplicateDose') return null;
+    return category === 'doseCorrected' ? 'missedDose' : category;
 }
 
 /** Shown on lock screens and stored: names no member, medication or condition. */
 export type NotificationText = Record<Locale, { title: string; body: string }>;
 
 export interface NotificationRequest {
-    category: NotificationKind;
+    category: NotificationCategory;
     /** A recipient gets at most one notification per key in a circle. */
     deduplicationKey: string;
     /** The recipients are the members with one of `roles` or `userIds`, except `actorId`. */

@@ -20,7 +20,7 @@ import type {
 } from './records';
 import { calculateWorkTime } from './work-time';
 
-export interface PayslipInputs {
+interface PayslipInputs {
     caregiver: Caregiver;
     patientName: string;
     month: LocalMonth;

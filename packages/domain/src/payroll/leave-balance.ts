@@ -9,7 +9,7 @@ import { toLocalDate } from '../time/zoned-time';
 import type { Caregiver, Shift } from './records';
 import { isApproved } from './work-time';
 
-export interface LeaveBalance {
+interface LeaveBalance {
     completedMonthCount: number;
     earnedDays: number;
     /** Approved leave and `priorLeaveDays`. */

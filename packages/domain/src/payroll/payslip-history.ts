@@ -26,7 +26,7 @@ export interface MonthPayslips {
     final?: Payslip;
 }
 
-export interface QuarterTotal {
+interface QuarterTotal {
     firstMonth: LocalMonth;
     monthCount: number;
     gross: Amount;

@@ -15,12 +15,12 @@ export const SHIFT_KINDS = [...WORK_KINDS, 'leave'] as const;
 export const ADJUSTMENT_KINDS = ['addition', 'deduction', 'advance'] as const;
 
 export type CaregiverOrigin = (typeof CAREGIVER_ORIGINS)[number];
-export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 export type WorkKind = (typeof WORK_KINDS)[number];
 export type PremiumKind = Exclude<WorkKind, 'regular'>;
 export type ShiftKind = (typeof SHIFT_KINDS)[number];
-export type ShiftState = 'logged' | 'approved' | 'rejected';
-export type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number];
+type ShiftState = 'logged' | 'approved' | 'rejected';
+type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number];
 
 export interface CaregiverDocument {
     kind: DocumentKind;

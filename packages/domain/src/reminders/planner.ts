@@ -23,7 +23,7 @@ export interface PlannedReminder extends Reminder {
     circleId: string;
 }
 
-export interface PlanInput {
+interface PlanInput {
     userId: string;
     circles: readonly { circleId: string; tables: RecordTables }[];
     choices: DoseReminderChoices;

@@ -13,7 +13,7 @@ export interface Reminder {
     text: NotificationText;
 }
 
-export interface ReminderWindow {
+interface ReminderWindow {
     member: Member;
     timezone: string;
     now: Instant;

@@ -9,7 +9,7 @@ import type { Period } from '../time/period';
 
 export const COUNTED_STATES = ['given', 'skipped', 'missed'] as const;
 
-export interface DoseTotals extends MedicationLabel, Period {
+interface DoseTotals extends MedicationLabel, Period {
     isAsNeeded: boolean;
     counts: Record<(typeof COUNTED_STATES)[number], number>;
 }

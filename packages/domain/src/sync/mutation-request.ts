@@ -1,6 +1,6 @@
 import type { Mutation } from './mutation';
 
-export interface MutationRequest {
+interface MutationRequest {
     method: Mutation['method'];
     path: string;
     body: Record<string, unknown>;

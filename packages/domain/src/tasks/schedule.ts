@@ -129,10 +129,7 @@ export function listUpcomingTasks(
     return listOneOffTasks(storedTasks, ({ date }) => date > today);
 }
 
-export interface TaskHistoryRow extends Pick<
-    TaskInstance,
-    'id' | 'title' | 'time'
-> {
+interface TaskHistoryRow extends Pick<TaskInstance, 'id' | 'title' | 'time'> {
     tasks: TaskInstance[];
 }
 

@@ -21,7 +21,7 @@ import { buildInstance, getInstanceId, isScheduled } from './schedule';
 const ID_SEARCH_DAYS = 90;
 
 /** `templateId` and `date` locate a routine's untouched instance without a search. */
-export interface TaskReference {
+interface TaskReference {
     id: string;
     templateId?: string | null;
     date?: LocalDate;

@@ -1,8 +1,8 @@
 import type { InferType } from 'yup';
 import { LOCALES, type Locale } from '../locales';
 import {
-    NOTIFICATION_CATEGORIES,
-    type NotificationCategory,
+    NOTIFICATION_PREFERENCES,
+    type NotificationPreference,
 } from '../notifications/notification';
 import type { Instant } from '../time/zoned-time';
 import {
@@ -26,7 +26,7 @@ export interface User {
     locale: Locale;
     /** 0 is Sunday. */
     weekStart: number;
-    mutedNotifications: NotificationCategory[];
+    mutedNotifications: NotificationPreference[];
     createdAt: Instant;
 }
 
@@ -48,8 +48,8 @@ export const signInSchema = createObjectSchema({
 export type SignInInput = InferType<typeof signInSchema>;
 
 const categoriesField = createListField(
-    createEnumField(NOTIFICATION_CATEGORIES),
-    { max: NOTIFICATION_CATEGORIES.length },
+    createEnumField(NOTIFICATION_PREFERENCES),
+    { max: NOTIFICATION_PREFERENCES.length },
 );
 
 export const userPatchSchema = createObjectSchema(

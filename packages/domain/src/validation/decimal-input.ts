@@ -1,7 +1,7 @@
 import type { Locale } from '../locales';
 import { normalizeTypedText } from './typed-text';
 
-export type DecimalInputResult =
+type DecimalInputResult =
     | { value: number }
     | { errorCode: 'required' | 'not_a_number' | 'ambiguous_number' };
 

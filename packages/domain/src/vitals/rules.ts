@@ -1,7 +1,7 @@
 import { createValidationError, type ValidationIssue } from '../errors';
 import type { VitalReading, VitalType } from './records';
 
-export interface ValueRange {
+interface ValueRange {
     min: number;
     max: number;
 }

@@ -7,7 +7,7 @@ import { Icon } from '../ui/Icon';
 import { Column, Row, StackableRow } from '../ui/Stack';
 import { useInvalidFieldRef } from './error-scrolling';
 
-export interface FieldProps {
+interface FieldProps {
     label: string;
     hint?: string;
     error?: string;

@@ -9,8 +9,8 @@ import { TimezoneNote } from '../layout/TimezoneNote';
 import { IconButton } from '../ui/IconButton';
 import { Row, StackableRow } from '../ui/Stack';
 import { Field, type BoundFieldProps } from './Field';
-import type { PickerInputProps } from './PickerFace';
 import { PickerInput } from './PickerInput';
+import type { PickerInputProps } from './PickerValue';
 
 interface PickerFieldProps<Values extends FieldValues>
     extends

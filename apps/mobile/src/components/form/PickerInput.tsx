@@ -13,7 +13,7 @@ import { AppDialog } from '../ui/AppDialog';
 import { Button } from '../ui/Button';
 import { Touchable } from '../ui/Touchable';
 import { useInputStyles } from './Field';
-import { PICKER_FLEX, PickerFace, type PickerInputProps } from './PickerFace';
+import { PICKER_FLEX, PickerValue, type PickerInputProps } from './PickerValue';
 
 /** A date on which no timezone changes its clock, so every wall time exists on the device. */
 const TIME_REFERENCE_DATE = '2021-01-13';
@@ -65,7 +65,7 @@ export function PickerInput(props: PickerInputProps): ReactNode {
                     isInvalid && styles.invalid,
                 ]}
             >
-                <PickerFace {...props} />
+                <PickerValue {...props} />
             </Touchable>
             {draft && (
                 <AppDialog title={label} onDismiss={() => setDraft(null)}>

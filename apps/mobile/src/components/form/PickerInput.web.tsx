@@ -5,7 +5,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { RADIUS, useAppTheme } from '../../styles/theme';
 import { getFontFamily, getTextMetrics } from '../../styles/typography';
 import { useInputStyles } from './Field';
-import { PICKER_FLEX, PickerFace, type PickerInputProps } from './PickerFace';
+import { PICKER_FLEX, PickerValue, type PickerInputProps } from './PickerValue';
 
 /** The browser's own input. It formats in the browser's language, so it stays invisible over the localized value until a key is pressed. */
 export function PickerInput(props: PickerInputProps): ReactNode {
@@ -27,7 +27,7 @@ export function PickerInput(props: PickerInputProps): ReactNode {
                 isInvalid && styles.invalid,
             ]}
         >
-            <PickerFace {...props} />
+            <PickerValue {...props} />
             <input
                 type={mode}
                 aria-label={label}

@@ -2,13 +2,23 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo, type ReactNode } from 'react';
 import { useIsRtl } from '../../stores/locale-store';
-import { resolveColor, useAppTheme, type ColorName } from '../../styles/theme';
+import {
+    resolveColor,
+    useAppTheme,
+    type ColorName,
+    type Tone,
+} from '../../styles/theme';
 
 type IoniconName = keyof typeof Ionicons.glyphMap;
 type MaterialIconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 /** An Ionicons name, or a MaterialCommunityIcons name where Ionicons has none. */
 export type IconName = IoniconName | MaterialIconName;
+
+export interface Appearance {
+    icon: IconName;
+    tone: Tone;
+}
 
 export const ICON_FONTS = { ...Ionicons.font, ...MaterialCommunityIcons.font };
 

@@ -30,13 +30,13 @@ const useStyles = createThemedStyles(({ palette }) => ({
     },
     wrappingTrack: { flexWrap: 'wrap' },
     equalSegment: { flexBasis: 0 },
-    face: {
+    segmentContent: {
         flexGrow: 1,
         justifyContent: 'center',
         paddingHorizontal: 4,
         borderRadius: RADIUS.control - 3,
     },
-    selectedFace: { backgroundColor: palette.card, boxShadow: CARD_SHADOW },
+    selectedContent: { backgroundColor: palette.card, boxShadow: CARD_SHADOW },
 }));
 
 /** Switches between the views of one screen. */
@@ -69,8 +69,8 @@ export function SegmentedControl<Value>({
                     >
                         <View
                             style={[
-                                styles.face,
-                                isSelected && styles.selectedFace,
+                                styles.segmentContent,
+                                isSelected && styles.selectedContent,
                             ]}
                         >
                             <AppText

@@ -5,7 +5,7 @@ import { showErrorToast } from '../../stores/feedback-store';
 
 let hasStartedAction = false;
 
-/** Runs `onPress`, unless `event` is the second tap on a control that started an action: the layout may have put another control under the finger. */
+/** Runs `onPress`, unless `event` is the second tap on a control that started an action: the layout may have put another control under the touch point. */
 function dispatchPress(
     onPress: (() => unknown) | undefined,
     event?: GestureResponderEvent,

@@ -13,7 +13,7 @@ import { startSessionRuntime } from './session-runtime';
 
 const STORAGE_RETRY_DELAY_MS = 500;
 
-export interface SessionEnd {
+interface SessionEnd {
     userId: string;
     /** The user chose to discard their unsent writes, or deleted their account. */
     shouldDiscardUnsent: boolean;

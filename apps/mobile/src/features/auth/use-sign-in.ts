@@ -4,7 +4,7 @@ import type { SignInButtonsProps, SignInCredential } from '../../services';
 import { signIn } from './session';
 
 /** `unreachable` retains the credential, so a retry does not repeat the provider's flow. */
-export type SignInState =
+type SignInState =
     | { status: 'idle' | 'pending' | 'refused' }
     | {
           status: 'unreachable';

@@ -3,18 +3,11 @@ import type {
     HolidayTradition,
 } from '@marva/domain/calendar/holidays';
 import { groupBy } from '@marva/domain/collections';
-import {
-    getMonth,
-    type LocalDate,
-    type LocalMonth,
-} from '@marva/domain/time/local-date';
+import { type LocalDate, type LocalMonth } from '@marva/domain/time/local-date';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { fetchAllItems } from '../../api/client';
-import { useFormatter } from '../../i18n/use-formatter';
 import { useRecords } from '../sync/queries';
 
 interface HolidayState {
@@ -24,32 +17,13 @@ interface HolidayState {
 
 const NO_TRADITIONS: HolidayTradition[] = [];
 
-const useHolidayStore = create<HolidayState>()(
+export const useHolidayStore = create<HolidayState>()(
     persist((): HolidayState => ({ holidays: [], fetchMonth: null }), {
         name: 'marva/holidays',
         storage: createJSONStorage(() => AsyncStorage),
         skipHydration: true,
     }),
 );
-
-/** Stores the holidays of every tradition on the device and renews them monthly, so any choice works offline. */
-export function HolidayLoader(): null {
-    const month = getMonth(useFormatter().today);
-    useQuery({
-        queryKey: ['holidays', month],
-        staleTime: Infinity,
-        refetchOnReconnect: true,
-        async queryFn() {
-            await useHolidayStore.persist.rehydrate();
-            if (useHolidayStore.getState().fetchMonth !== month) {
-                const holidays = await fetchAllItems<Holiday>('/v1/holidays');
-                await useHolidayStore.setState({ holidays, fetchMonth: month });
-            }
-            return null;
-        },
-    });
-    return null;
-}
 
 export function useHolidayTraditions(): HolidayTradition[] {
     return (

@@ -17,7 +17,7 @@ export function getThreadQueryKey(sessionId: string): string[] {
     return [THREAD_QUERY_NAME, sessionId];
 }
 
-export function getChatPath(sessionId: string): string {
+export function getChatApiPath(sessionId: string): string {
     return `/v1/chat-sessions/${encodeURIComponent(sessionId)}`;
 }
 

@@ -15,7 +15,7 @@ import { getServices } from '../../services';
 import { requireSession } from '../../stores/session-store';
 import { refreshInbox } from '../notifications/inbox';
 import {
-    getChatPath,
+    getChatApiPath,
     invalidateChat,
     invalidateCredit,
     receiveChat,
@@ -98,7 +98,7 @@ export async function closeChat(sessionId: string): Promise<void> {
     receiveChat(
         await sendRequest<ChatSession>({
             method: 'POST',
-            path: `${getChatPath(sessionId)}/close`,
+            path: `${getChatApiPath(sessionId)}/close`,
         }),
     );
 }
@@ -109,7 +109,7 @@ export async function markMessagesRead(
 ): Promise<void> {
     await sendRequest({
         method: 'POST',
-        path: `${getChatPath(sessionId)}/read`,
+        path: `${getChatApiPath(sessionId)}/read`,
         body: { sequence },
     });
     // The server has marked the reply notifications as read too.

@@ -17,7 +17,7 @@ import { useStoredQuery } from '../sync/use-stored-query';
 import {
     CHAT_LIST_QUERY_KEY,
     CREDIT_QUERY_KEY,
-    getChatPath,
+    getChatApiPath,
     getThreadQueryKey,
     THREAD_QUERY_NAME,
     type ChatThread,
@@ -59,7 +59,7 @@ function fetchMessagePage(
     cursor?: number,
 ): Promise<ListPage<ChatMessage>> {
     return sendRequest({
-        path: `${getChatPath(sessionId)}/messages`,
+        path: `${getChatApiPath(sessionId)}/messages`,
         params: { cursor },
     });
 }
@@ -78,7 +78,7 @@ export function useChatThread(sessionId: string): UseQueryResult<ChatThread> {
         selectStoredValue: selectStoredThread,
         async fetchValue() {
             const [chat, { items }] = await Promise.all([
-                sendRequest<ChatSession>({ path: getChatPath(sessionId) }),
+                sendRequest<ChatSession>({ path: getChatApiPath(sessionId) }),
                 fetchMessagePage(sessionId),
             ]);
             return {

@@ -5,7 +5,7 @@ import { getNow } from '../../lib/clock';
 
 const MAX_RESULT_COUNT = 6;
 
-export interface TimezoneOption {
+interface TimezoneOption {
     timezone: string;
     /** In the reader's language. */
     name: string;

@@ -19,9 +19,9 @@ import {
     type PendingReceipt,
 } from './pending-receipts';
 
-export type ViewExpense = ViewRecord<'expense'>;
+export type ExpenseView = ViewRecord<'expense'>;
 
-export interface ReceiptSource {
+interface ReceiptSource {
     uri: string;
     headers?: Record<string, string>;
 }
@@ -30,7 +30,7 @@ export interface ReceiptSource {
 export function useExpenses(
     from: LocalDate,
     to: LocalDate,
-): { expenses: ViewExpense[]; history: HistoryStatus } {
+): { expenses: ExpenseView[]; history: HistoryStatus } {
     const history = useRecordHistory('expense', { from, to });
     const records = useRecords('expense');
     const expenses = useMemo(
@@ -63,7 +63,7 @@ export function usePendingReceipt(
     );
 }
 
-export function getReceiptRoute(circleId: string, expenseId: string): string {
+export function getReceiptApiPath(circleId: string, expenseId: string): string {
     return `/v1/circles/${circleId}/expenses/${expenseId}/receipt`;
 }
 
@@ -80,7 +80,7 @@ export function useReceiptSource(
         if (!receiptPath) return null;
         return {
             // The query gives a replaced receipt another key in the image cache.
-            uri: `${getServices().apiUrl}${getReceiptRoute(circleId, id)}?file=${receiptPath}`,
+            uri: `${getServices().apiUrl}${getReceiptApiPath(circleId, id)}?file=${receiptPath}`,
             headers: { Authorization: `Bearer ${token}` },
         };
     }, [pendingUri, receiptPath, circleId, id, token]);

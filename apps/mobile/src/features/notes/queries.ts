@@ -19,7 +19,7 @@ import {
     type HistoryStatus,
 } from '../sync/queries';
 
-export interface Activity extends HistoryStatus {
+interface Activity extends HistoryStatus {
     entries: ActivityEntry[];
     from: LocalDate;
     /** Absent once `from` precedes the circle. */

@@ -25,7 +25,7 @@ export async function syncInBackground(): Promise<void> {
     const { session } = useSessionStore.getState();
     if (!session) return;
     const userId = session.user.id;
-    // Each half runs to its end although the other fails, since the system suspends the app on return.
+    // Both promises settle even if one rejects, since the system suspends the app on return.
     const results = await Promise.allSettled([
         fetchInboxPage().then(({ items }) => showNewAlerts(userId, items)),
         session.engine.resumeSync().then(() => replanReminders(userId)),

@@ -4,7 +4,7 @@ import { createMutex } from '../../sync/mutex';
 /** Serializes changes to the device's notifications, so that none follows the cleanup of a sign-out. */
 export const runDeviceTask = createMutex();
 
-/** Runs `task` in its turn, unless `userId` has signed out by then. */
+/** Runs `task` under `runDeviceTask`, unless `userId` has signed out by then. */
 export function runUserTask(
     userId: string,
     task: (session: Session) => Promise<void>,

@@ -1,4 +1,4 @@
-import type { NotificationCategory } from '@marva/domain/notifications/notification';
+import type { NotificationPreference } from '@marva/domain/notifications/notification';
 import type { UserPatch } from '@marva/domain/users/user';
 import { useMutation } from '@tanstack/react-query';
 import { showErrorToast } from '../../stores/feedback-store';
@@ -7,9 +7,9 @@ import { useSession } from '../auth/queries';
 
 /** A change shows at once, and reverts with an error if the server cannot store it. */
 export function useMutedCategories(): {
-    mutedCategories: NotificationCategory[];
+    mutedCategories: NotificationPreference[];
     setCategoryEnabled(
-        category: NotificationCategory,
+        category: NotificationPreference,
         isEnabled: boolean,
     ): void;
 } {
@@ -19,7 +19,7 @@ export function useMutedCategories(): {
             patch,
         }: {
             patch: UserPatch;
-            mutedCategories: NotificationCategory[];
+            mutedCategories: NotificationPreference[];
         }) => updateUser(patch),
         onError: showErrorToast,
     });

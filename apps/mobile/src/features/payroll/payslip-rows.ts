@@ -31,7 +31,7 @@ export const ADJUSTMENT_TYPES = [
     'deduction',
     'unpaid',
 ] as const;
-export type AdjustmentType = (typeof ADJUSTMENT_TYPES)[number];
+type AdjustmentType = (typeof ADJUSTMENT_TYPES)[number];
 
 export function getAdjustmentType({
     kind,

@@ -7,7 +7,7 @@ import type { Session } from '../../stores/session-store';
 import { selectView } from '../../sync/optimistic-view';
 import type { SyncState } from '../../sync/sync-state';
 
-export interface ActiveCircle {
+interface ActiveCircle {
     circle: Circle;
     member: Member;
 }

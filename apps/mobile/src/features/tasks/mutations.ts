@@ -40,7 +40,7 @@ export function reopenTask(task: Task): Promise<void> {
     });
 }
 
-export function claimTask(task: Task): Promise<void> {
+export function saveTaskTake(task: Task): Promise<void> {
     return submitMutation(takeTask, toTaskReference(task));
 }
 

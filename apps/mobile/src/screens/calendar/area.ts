@@ -1,6 +1,6 @@
 import { ROLES } from '@marva/domain/permissions';
 import { calendarDescriptions } from '../../features/calendar/descriptions';
-import { HolidayLoader } from '../../features/calendar/holidays';
+import { HolidayLoader } from '../../features/calendar/HolidayLoader';
 import type { Area } from '../../navigation/area';
 import { CalendarOptionsSheet } from './CalendarOptionsSheet';
 import { CalendarScreen } from './CalendarScreen';

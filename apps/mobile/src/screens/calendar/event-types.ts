@@ -1,13 +1,9 @@
 import { EVENT_TYPES, type EventType } from '@marva/domain/calendar/records';
 import type { TFunction } from 'i18next';
 import type { Choice } from '../../components/ui/ChoiceGroup';
-import type { IconName } from '../../components/ui/Icon';
-import type { Tone } from '../../styles/theme';
+import type { Appearance } from '../../components/ui/Icon';
 
-export const EVENT_APPEARANCES: Record<
-    EventType,
-    { icon: IconName; tone: Tone }
-> = {
+export const EVENT_APPEARANCES: Record<EventType, Appearance> = {
     appointment: { icon: 'medkit-outline', tone: 'blue' },
     treatment: { icon: 'fitness-outline', tone: 'violet' },
     visit: { icon: 'home-outline', tone: 'brand' },

@@ -6,7 +6,7 @@ import { PendingPill, Pill } from '../../components/ui/Pill';
 import { useOutboxEntries } from '../../features/chat/queries';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/use-formatter';
-import { TOPIC_STYLES } from './topics';
+import { TOPIC_APPEARANCES } from './topics';
 
 /** Names the other participant, or says why there is none. */
 export function describeCounterpart(
@@ -32,7 +32,7 @@ export function ChatRow({
     );
     return (
         <ListRow
-            {...TOPIC_STYLES[chat.topic]}
+            {...TOPIC_APPEARANCES[chat.topic]}
             testID='chat-row'
             title={t(`chat.topics.${chat.topic}`)}
             subtitle={joinParts(

@@ -49,7 +49,7 @@ function ChatSection({
     );
 }
 
-/** Opens the purchase sheet if `shouldOffer` holds when the server's state first arrives, and the user has not moved on. */
+/** Opens the purchase sheet if `shouldOffer` holds when the server's state first arrives, and the screen is still focused. */
 function usePurchaseOffer(isCurrent: boolean, shouldOffer: boolean): void {
     const isFocused = useIsFocused();
     const isDecidedRef = useRef(false);

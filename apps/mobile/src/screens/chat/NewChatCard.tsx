@@ -9,7 +9,7 @@ import { Card } from '../../components/ui/Card';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 import { openChat } from '../../features/chat/mutations';
 import { openScreen } from '../../navigation/actions';
-import { TOPIC_STYLES } from './topics';
+import { TOPIC_APPEARANCES } from './topics';
 
 interface NewChatCardProps {
     circleId: string;
@@ -40,7 +40,7 @@ export function NewChatCard({
                 choices={CHAT_TOPICS.map((value) => ({
                     value,
                     label: t(`chat.topics.${value}`),
-                    icon: TOPIC_STYLES[value].icon,
+                    icon: TOPIC_APPEARANCES[value].icon,
                 }))}
                 selectedValues={[topic]}
                 onSelect={setTopic}

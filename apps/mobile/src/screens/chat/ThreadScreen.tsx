@@ -12,7 +12,7 @@ import { describeCounterpart } from './ChatRow';
 import { EmergencyBanner } from './EmergencyBanner';
 import { ThreadMenu } from './ThreadMenu';
 import { ThreadView } from './ThreadView';
-import { TOPIC_STYLES } from './topics';
+import { TOPIC_APPEARANCES } from './topics';
 import { useCloseChat } from './use-close-chat';
 
 export function ThreadScreen({
@@ -67,7 +67,7 @@ export function ThreadScreen({
                     !hasUnsentMessage &&
                     (query.data?.messages.length === 0 ? (
                         <MessageCard
-                            {...TOPIC_STYLES[chat.topic]}
+                            {...TOPIC_APPEARANCES[chat.topic]}
                             title={t('chat.emptyThreadTitle')}
                             message={t('chat.emptyThreadMessage')}
                         />

@@ -1,6 +1,6 @@
 import { ChatConnection } from '../../features/chat/ChatConnection';
 import type { Area } from '../../navigation/area';
-import { ChatEntry } from './ChatEntry';
+import { ChatMoreEntry } from './ChatMoreEntry';
 import { ChatScreen } from './ChatScreen';
 import { PurchaseSheet } from './PurchaseSheet';
 import { SummarySheet } from './SummarySheet';
@@ -39,7 +39,7 @@ export const chatArea: Area = {
         },
     },
     moreEntries: [
-        { group: 'help', permission: 'care.read', component: ChatEntry },
+        { group: 'help', permission: 'care.read', component: ChatMoreEntry },
     ],
     sessionEffect: ChatConnection,
 };

@@ -1,8 +1,7 @@
 import type { ChatTopic } from '@marva/domain/chat/chat-session';
-import type { IconName } from '../../components/ui/Icon';
-import type { Tone } from '../../styles/theme';
+import type { Appearance } from '../../components/ui/Icon';
 
-export const TOPIC_STYLES: Record<ChatTopic, { icon: IconName; tone: Tone }> = {
+export const TOPIC_APPEARANCES: Record<ChatTopic, Appearance> = {
     medical: { icon: 'medkit-outline', tone: 'blue' },
     nursing: { icon: 'bandage-outline', tone: 'rose' },
     legal: { icon: 'scale-balance', tone: 'violet' },

@@ -16,7 +16,7 @@ import { useSession } from '../../features/auth/queries';
 import { selectCircle } from '../../features/circles/mutations';
 import { useCircleListRefresh } from '../../features/circles/queries';
 import { goBack, openScreen } from '../../navigation/actions';
-import { ChatEntry } from '../chat/ChatEntry';
+import { ChatMoreEntry } from '../chat/ChatMoreEntry';
 
 export function CirclesScreen(): ReactNode {
     const { t } = useTranslation();
@@ -93,7 +93,7 @@ export function CirclesScreen(): ReactNode {
                 label={t('circles.joinWithCode')}
                 onPress={() => openScreen('JoinCircle')}
             />
-            {circles?.length === 0 && <ChatEntry isHiddenWhenEmpty />}
+            {circles?.length === 0 && <ChatMoreEntry isHiddenWhenEmpty />}
         </Screen>
     );
 }

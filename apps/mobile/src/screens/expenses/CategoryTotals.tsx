@@ -6,7 +6,7 @@ import { Column, Row } from '../../components/ui/Stack';
 import { useFormatter } from '../../i18n/use-formatter';
 import { RADIUS, useAppTheme } from '../../styles/theme';
 import { AmountText } from './AmountText';
-import { CATEGORY_STYLES } from './category-styles';
+import { CATEGORY_APPEARANCES } from './category-appearances';
 
 const styles = StyleSheet.create({
     bar: { borderRadius: RADIUS.pill, overflow: 'hidden', marginBottom: 4 },
@@ -27,7 +27,8 @@ export function CategoryTotals({
     const subtotals = byCategory.map((subtotal) => ({
         ...subtotal,
         fill: {
-            backgroundColor: tones[CATEGORY_STYLES[subtotal.key].tone].color,
+            backgroundColor:
+                tones[CATEGORY_APPEARANCES[subtotal.key].tone].color,
         },
     }));
     return (

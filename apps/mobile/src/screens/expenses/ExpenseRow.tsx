@@ -10,12 +10,12 @@ import { useMemberNames } from '../../features/circles/queries';
 import type { PendingReceipt } from '../../features/expenses/pending-receipts';
 import {
     usePendingReceipt,
-    type ViewExpense,
+    type ExpenseView,
 } from '../../features/expenses/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { AmountText } from './AmountText';
-import { CATEGORY_STYLES } from './category-styles';
+import { CATEGORY_APPEARANCES } from './category-appearances';
 
 function UploadPill({
     receipt: { error, progress },
@@ -49,7 +49,7 @@ function UploadPill({
 export const ExpenseRow = memo(function ExpenseRow({
     expense,
 }: {
-    expense: ViewExpense;
+    expense: ExpenseView;
 }): ReactNode {
     const { t, joinParts, formatDate } = useFormatter();
     const { id, category, payerId } = expense;
@@ -61,7 +61,7 @@ export const ExpenseRow = memo(function ExpenseRow({
             onPress={() => openScreen('EditExpense', { id })}
         >
             <ListRow
-                {...CATEGORY_STYLES[category]}
+                {...CATEGORY_APPEARANCES[category]}
                 title={
                     expense.note ??
                     t(

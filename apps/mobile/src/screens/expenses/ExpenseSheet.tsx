@@ -39,7 +39,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { goBack, openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
 import { useIsNarrowLayout } from '../../styles/use-layout';
-import { CATEGORY_STYLES } from './category-styles';
+import { CATEGORY_APPEARANCES } from './category-appearances';
 import { AMOUNT_INPUT_HEIGHT, CurrencyButton } from './CurrencyButton';
 import { ReceiptField } from './ReceiptField';
 
@@ -144,7 +144,7 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
                 choices={EXPENSE_CATEGORIES.map((value) => ({
                     value,
                     label: t(`expenses.categories.${value}`),
-                    icon: CATEGORY_STYLES[value].icon,
+                    icon: CATEGORY_APPEARANCES[value].icon,
                 }))}
             />
             <TextField

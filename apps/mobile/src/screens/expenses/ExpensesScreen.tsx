@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     totals: { padding: CARD_PADDING, paddingTop: 0 },
 });
 
-export function ExpensesEntry(): ReactNode {
+export function ExpensesMoreEntry(): ReactNode {
     const { t, today, joinParts, formatMoney } = useFormatter();
     const month = getMonth(today);
     const { expenses } = useExpenses(getMonthStart(month), getMonthEnd(month));

@@ -2,7 +2,7 @@ import { expenseDescriptions } from '../../features/expenses/descriptions';
 import { ReceiptUploader } from '../../features/expenses/ReceiptUploader';
 import type { Area } from '../../navigation/area';
 import { EditExpenseSheet, NewExpenseSheet } from './ExpenseSheet';
-import { ExpensesEntry, ExpensesScreen } from './ExpensesScreen';
+import { ExpensesMoreEntry, ExpensesScreen } from './ExpensesScreen';
 import { ExportExpensesSheet } from './ExportExpensesSheet';
 import { ReceiptScreen } from './ReceiptScreen';
 
@@ -56,7 +56,7 @@ export const expensesArea: Area = {
         },
     },
     moreEntries: [
-        { group: 'money', permission: access, component: ExpensesEntry },
+        { group: 'money', permission: access, component: ExpensesMoreEntry },
     ],
     mutationDescriptions: expenseDescriptions,
     sessionEffect: ReceiptUploader,

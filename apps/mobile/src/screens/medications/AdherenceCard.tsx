@@ -11,7 +11,7 @@ import { Column, Row } from '../../components/ui/Stack';
 import type { Dose } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useAppTheme } from '../../styles/theme';
-import { DOSE_STATE_STYLES } from './dose-styles';
+import { DOSE_STATE_APPEARANCES } from './dose-appearances';
 
 const styles = StyleSheet.create({
     total: { alignItems: 'baseline' },
@@ -30,7 +30,7 @@ function DoseCell({ dose }: { dose?: Dose }): ReactNode {
     const { tones, palette } = useAppTheme();
     if (!dose)
         return <View style={[styles.cell, { borderColor: palette.divider }]} />;
-    const { icon, tone } = DOSE_STATE_STYLES[getEffectiveState(dose)];
+    const { icon, tone } = DOSE_STATE_APPEARANCES[getEffectiveState(dose)];
     return (
         <View
             style={[

@@ -55,7 +55,7 @@ function splitIntoCards(doses: Dose[], footerIds: string[]): DoseCard[] {
     return cards;
 }
 
-/** A marked row keeps its footer while the screen is in view. Otherwise another dose's Given would move under the finger. */
+/** A marked row keeps its footer while the screen is in view. Otherwise another dose's Given would move under the touch point. */
 export function DoseList({
     doses,
     isReadOnly,

@@ -15,7 +15,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { useNow } from '../../stores/clock-store';
 import type { Tone } from '../../styles/theme';
-import { DOSE_STATE_STYLES } from './dose-styles';
+import { DOSE_STATE_APPEARANCES } from './dose-appearances';
 
 export function openDose({ date, id }: Dose): void {
     openScreen('Dose', { date, id });
@@ -27,7 +27,7 @@ export function useDoseTone(dose: Dose): Tone {
     if (listGivenMarks(dose).length > 1) return 'danger';
     return state === 'pending' && isEarly(dose, now)
         ? 'neutral'
-        : DOSE_STATE_STYLES[state].tone;
+        : DOSE_STATE_APPEARANCES[state].tone;
 }
 
 export function DosePill({ dose }: { dose: Dose }): ReactNode {
@@ -46,7 +46,7 @@ export function DosePill({ dose }: { dose: Dose }): ReactNode {
     return (
         <Pill
             tone={tone}
-            icon={DOSE_STATE_STYLES[state].icon}
+            icon={DOSE_STATE_APPEARANCES[state].icon}
             label={
                 state === 'pending'
                     ? formatTime(dose.scheduledAt)

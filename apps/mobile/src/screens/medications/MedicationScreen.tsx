@@ -37,7 +37,7 @@ import type { ScreenProps } from '../../navigation/area';
 import { useLeaveOnDeletion } from '../../navigation/use-leave-on-deletion';
 import { useIsNarrowLayout } from '../../styles/use-layout';
 import { AdherenceCard } from './AdherenceCard';
-import { getMedicationTone } from './dose-styles';
+import { getMedicationTone } from './dose-appearances';
 import { DoseHistoryRow } from './DoseHistoryRow';
 import { StatusButton } from './StatusButton';
 

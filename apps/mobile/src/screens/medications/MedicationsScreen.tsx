@@ -24,7 +24,7 @@ import {
 } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
-import { getMedicationTone } from './dose-styles';
+import { getMedicationTone } from './dose-appearances';
 import { StatusButton } from './StatusButton';
 
 function MedicationRow({ medication }: { medication: Medication }): ReactNode {
@@ -123,7 +123,7 @@ export function MedicationsScreen(): ReactNode {
     );
 }
 
-export function MedicationsMoreRow(): ReactNode {
+export function MedicationsMoreEntry(): ReactNode {
     const { t, today } = useFormatter();
     const count = useMedications().filter(
         (medication) => getMedicationStatus(medication, today) === 'active',

@@ -12,7 +12,7 @@ import { DosesSection } from './DosesSection';
 import { GiveAsNeededSheet } from './GiveAsNeededSheet';
 import { MedicationScreen } from './MedicationScreen';
 import { EditMedicationSheet, NewMedicationSheet } from './MedicationSheet';
-import { MedicationsMoreRow, MedicationsScreen } from './MedicationsScreen';
+import { MedicationsMoreEntry, MedicationsScreen } from './MedicationsScreen';
 
 declare module '../../navigation/area' {
     interface RouteParams {
@@ -97,7 +97,7 @@ export const medicationsArea: Area = {
         {
             group: 'care',
             permission: 'care.read',
-            component: MedicationsMoreRow,
+            component: MedicationsMoreEntry,
         },
     ],
     todayParts: [{ slot: 'section', component: DosesSection }],

@@ -16,7 +16,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { confirmAction } from '../../stores/feedback-store';
 
-export function MembersEntry(): ReactNode {
+export function MembersMoreEntry(): ReactNode {
     const { t } = useFormatter();
     return (
         <ListRow

@@ -4,7 +4,7 @@ import { DeleteCircleSheet } from './DeleteCircleSheet';
 import { InviteBanner } from './InviteBanner';
 import { InviteSheet } from './InviteSheet';
 import { MemberSheet } from './MemberSheet';
-import { MembersEntry, MembersScreen } from './MembersScreen';
+import { MembersMoreEntry, MembersScreen } from './MembersScreen';
 
 declare module '../../navigation/area' {
     interface RouteParams {
@@ -44,6 +44,10 @@ export const membersArea: Area = {
     todayParts: [{ slot: 'section', component: InviteBanner }],
     sessionEffect: CircleExitNotice,
     moreEntries: [
-        { group: 'circle', permission: 'care.read', component: MembersEntry },
+        {
+            group: 'circle',
+            permission: 'care.read',
+            component: MembersMoreEntry,
+        },
     ],
 };

@@ -124,7 +124,7 @@ export function NotesScreen({ params }: ScreenProps<'Notes'>): ReactNode {
     );
 }
 
-export function NotesMoreRow(): ReactNode {
+export function NotesMoreEntry(): ReactNode {
     const { t, formatInlineTimestamp } = useFormatter();
     const getMemberName = useMemberNames();
     const latest = sortBy(useRecords('note'), (note) => note.writtenAt).at(-1);

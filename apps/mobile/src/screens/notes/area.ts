@@ -1,7 +1,7 @@
 import { noteDescriptions } from '../../features/notes/descriptions';
 import type { Area } from '../../navigation/area';
 import { EditNoteSheet, NewNoteSheet, NoteSheet } from './NoteSheets';
-import { NotesMoreRow, NotesScreen } from './NotesScreen';
+import { NotesMoreEntry, NotesScreen } from './NotesScreen';
 
 declare module '../../navigation/area' {
     interface RouteParams {
@@ -36,6 +36,6 @@ export const notesArea: Area = {
     },
     mutationDescriptions: noteDescriptions,
     moreEntries: [
-        { group: 'care', permission: 'care.read', component: NotesMoreRow },
+        { group: 'care', permission: 'care.read', component: NotesMoreEntry },
     ],
 };

@@ -1,10 +1,10 @@
 import type { InboxItem } from '@marva/domain/notifications/inbox';
-import type { NotificationKind } from '@marva/domain/notifications/notification';
+import type { NotificationCategory } from '@marva/domain/notifications/notification';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { DayGroupedList } from '../../components/layout/DayGroupedList';
 import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
-import type { IconName } from '../../components/ui/Icon';
+import type { Appearance } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
@@ -19,13 +19,12 @@ import { markAsRead, useInbox } from '../../features/notifications/inbox';
 import { openTarget } from '../../features/notifications/open-target';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
-import type { Tone } from '../../styles/theme';
 import { useIsStackedLayout } from '../../styles/use-layout';
 
 /** `hasDetails`: the body says more than "open the app". */
 const CATEGORY_APPEARANCES: Record<
-    NotificationKind,
-    { icon: IconName; tone: Tone; hasDetails?: boolean }
+    NotificationCategory,
+    Appearance & { hasDetails?: boolean }
 > = {
     missedDose: {
         icon: 'alert-circle-outline',

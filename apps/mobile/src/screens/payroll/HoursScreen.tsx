@@ -16,7 +16,7 @@ import type { ScreenProps } from '../../navigation/area';
 import { useMonthParameter } from '../../navigation/parameters';
 import { HoursList } from './HoursList';
 
-export function HoursEntry(): ReactNode {
+export function HoursMoreEntry(): ReactNode {
     const { t } = useFormatter();
     const count = useRecords('shift').filter(isAwaitingApproval).length;
     return (

@@ -6,7 +6,7 @@ import { CaregiverScreen } from './CaregiverScreen';
 import { EditCaregiverSheet, NewCaregiverSheet } from './CaregiverSheet';
 import { CaregiversScreen } from './CaregiversScreen';
 import { ChecklistScreen } from './ChecklistScreen';
-import { HoursEntry, HoursScreen } from './HoursScreen';
+import { HoursMoreEntry, HoursScreen } from './HoursScreen';
 import { PayrollScreen, PayslipScreen } from './PayrollScreen';
 import { EditShiftSheet, NewShiftSheet } from './ShiftSheet';
 
@@ -116,6 +116,10 @@ export const payrollArea: Area = {
     },
     mutationDescriptions: payrollDescriptions,
     moreEntries: [
-        { group: 'money', permission: 'payroll.manage', component: HoursEntry },
+        {
+            group: 'money',
+            permission: 'payroll.manage',
+            component: HoursMoreEntry,
+        },
     ],
 };

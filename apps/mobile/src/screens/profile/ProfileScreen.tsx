@@ -92,7 +92,7 @@ export function ProfileScreen(): ReactNode {
     );
 }
 
-export function ProfileEntry(): ReactNode {
+export function ProfileMoreEntry(): ReactNode {
     const { t } = useFormatter();
     const { patientName } = useCircle();
     return (

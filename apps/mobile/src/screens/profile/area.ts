@@ -1,7 +1,7 @@
 import { profileDescriptions } from '../../features/profile/descriptions';
 import type { Area } from '../../navigation/area';
 import { EditContactSheet, NewContactSheet } from './ContactSheet';
-import { ProfileEntry, ProfileScreen } from './ProfileScreen';
+import { ProfileMoreEntry, ProfileScreen } from './ProfileScreen';
 import { ProfileSheet } from './ProfileSheet';
 
 declare module '../../navigation/area' {
@@ -41,6 +41,10 @@ export const profileArea: Area = {
     },
     mutationDescriptions: profileDescriptions,
     moreEntries: [
-        { group: 'circle', permission: 'care.read', component: ProfileEntry },
+        {
+            group: 'circle',
+            permission: 'care.read',
+            component: ProfileMoreEntry,
+        },
     ],
 };

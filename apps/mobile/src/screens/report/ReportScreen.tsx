@@ -102,7 +102,7 @@ export function ReportScreen(): ReactNode {
     );
 }
 
-export function ReportEntry(): ReactNode {
+export function ReportMoreEntry(): ReactNode {
     const { t } = useFormatter();
     return (
         <ListRow

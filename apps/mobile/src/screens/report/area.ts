@@ -1,5 +1,5 @@
 import type { Area } from '../../navigation/area';
-import { ReportEntry, ReportScreen } from './ReportScreen';
+import { ReportMoreEntry, ReportScreen } from './ReportScreen';
 
 declare module '../../navigation/area' {
     interface RouteParams {
@@ -16,6 +16,6 @@ export const reportArea: Area = {
         },
     },
     moreEntries: [
-        { group: 'care', permission: 'care.read', component: ReportEntry },
+        { group: 'care', permission: 'care.read', component: ReportMoreEntry },
     ],
 };

@@ -16,9 +16,9 @@ import {
     usePermission,
 } from '../../features/circles/queries';
 import {
-    claimTask,
     markTask,
     reopenTask,
+    saveTaskTake,
 } from '../../features/tasks/mutations';
 import { useIsUnassigned, type Task } from '../../features/tasks/queries';
 import { useFormatter } from '../../i18n/use-formatter';
@@ -98,12 +98,12 @@ function TaskCheckbox({
     const { state } = task;
     const toggleTask = (): Promise<void> | void => {
         if (state === 'open') return markTask(task, { state: 'done' });
-        // A stray tap must erase neither a note nor another member's mark.
+        // An accidental tap must erase neither a note nor another member's mark.
         return task.doneBy === member.id && !task.note
             ? reopenTask(task)
             : openTask(task);
     };
-    const face = (
+    const indicator = (
         <View
             style={[
                 styles.check,
@@ -128,7 +128,7 @@ function TaskCheckbox({
             onPress={toggleTask}
             style={areaStyle}
         >
-            {face}
+            {indicator}
         </Touchable>
     ) : (
         <View
@@ -137,7 +137,7 @@ function TaskCheckbox({
             aria-label={t(`tasks.states.${state}`)}
             style={areaStyle}
         >
-            {face}
+            {indicator}
         </View>
     );
 }
@@ -170,7 +170,7 @@ function TaskStatus({
                 icon='hand-right-outline'
                 label={t('tasks.take')}
                 accessibilityLabel={joinParts(t('tasks.take'), task.title)}
-                onPress={() => claimTask(task)}
+                onPress={() => saveTaskTake(task)}
             />
         )
     );

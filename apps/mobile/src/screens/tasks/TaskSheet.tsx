@@ -22,10 +22,10 @@ import {
     usePermission,
 } from '../../features/circles/queries';
 import {
-    claimTask,
     markTask,
     releaseTask,
     reopenTask,
+    saveTaskTake,
 } from '../../features/tasks/mutations';
 import {
     useIsUnassigned,
@@ -49,7 +49,7 @@ function AssigneeRow({ task }: { task: Task }): ReactNode {
             tone='brand'
             icon='hand-right-outline'
             label={t('tasks.take')}
-            onPress={() => claimTask(task)}
+            onPress={() => saveTaskTake(task)}
         />
     ) : (
         isOwn && (

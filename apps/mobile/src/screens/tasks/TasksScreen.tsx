@@ -168,7 +168,7 @@ export function TasksScreen({ params }: ScreenProps<'Tasks'>): ReactNode {
     );
 }
 
-export function TasksMoreRow(): ReactNode {
+export function TasksMoreEntry(): ReactNode {
     const { t } = useFormatter();
     const count = useRoutines().filter((routine) => routine.active).length;
     return (

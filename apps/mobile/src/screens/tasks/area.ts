@@ -4,7 +4,7 @@ import { TodayTasksSection } from './DayTaskList';
 import { EditRoutineSheet, NewRoutineSheet } from './RoutineFormSheets';
 import { EditTaskSheet, NewTaskSheet } from './TaskFormSheets';
 import { TaskSheet } from './TaskSheet';
-import { TasksMoreRow, TasksScreen } from './TasksScreen';
+import { TasksMoreEntry, TasksScreen } from './TasksScreen';
 
 declare module '../../navigation/area' {
     interface RouteParams {
@@ -53,7 +53,7 @@ export const tasksArea: Area = {
     },
     mutationDescriptions: taskDescriptions,
     moreEntries: [
-        { group: 'care', permission: 'care.read', component: TasksMoreRow },
+        { group: 'care', permission: 'care.read', component: TasksMoreEntry },
     ],
     todayParts: [{ slot: 'section', component: TodayTasksSection }],
 };

@@ -12,7 +12,7 @@ import { SubmitContext } from '../../components/form/FormSheet';
 import { NumberField } from '../../components/form/TextField';
 import type { EntryForm } from '../../components/form/use-entry-form';
 
-export interface ReadingFormValues {
+interface ReadingFormValues {
     type: VitalType;
     value1: string;
     value2: string;

@@ -29,7 +29,7 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
     endArrow: { end: 0 },
     list: { flexDirection: 'row' },
     tab: { paddingHorizontal: GUTTER, outlineOffset: -2 },
-    face: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+    tabContent: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
     underline: {
         position: 'absolute',
         bottom: 0,
@@ -119,7 +119,7 @@ export function TypeTabs({
                             }
                             style={styles.tab}
                         >
-                            <View style={styles.face}>
+                            <View style={styles.tabContent}>
                                 <AppText
                                     variant='row'
                                     color={type === value ? 'brand' : 'caption'}

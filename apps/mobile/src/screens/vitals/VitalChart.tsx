@@ -23,7 +23,7 @@ import { ChartCursor, ChartPlot } from './ChartPlot';
 import { ChartTooltip } from './ChartTooltip';
 
 export const TOOLTIP_AREA_HEIGHT = 46;
-/** The tooltip keeps two lines, so the plot does not move under a dragging finger. The table scales fully. */
+/** The tooltip keeps two lines, so the plot does not move under the touch point during a drag. The table scales fully. */
 const MAX_FONT_SCALE = 1.3;
 const PAGE_POINT_COUNT = 7;
 /** A slow press still selects. */

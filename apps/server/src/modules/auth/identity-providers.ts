@@ -26,7 +26,7 @@ export interface IdentityProvider {
     grants?: GrantService;
 }
 
-export interface Identity {
+interface Identity {
     subject: string;
     audience: string;
     name: string | undefined;

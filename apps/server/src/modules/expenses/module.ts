@@ -52,7 +52,7 @@ const uploadReceiptRoute = defineCircleRoute({
     },
 });
 
-const getReceiptRoute = defineCircleRoute({
+const getReceiptApiPath = defineCircleRoute({
     method: 'GET',
     path: attachReceipt.path,
     permission: 'expenses.manage',
@@ -79,7 +79,7 @@ const getReceiptRoute = defineCircleRoute({
 });
 
 export const expensesModule: ServerModule = {
-    routes: [uploadReceiptRoute, getReceiptRoute],
+    routes: [uploadReceiptRoute, getReceiptApiPath],
     sweeps: { deleteUnreferencedReceipts },
     onCircleWrite: updateReceiptReferences,
 };

@@ -1,7 +1,7 @@
 import type { Locale } from '@marva/domain/locales';
 import type { InboxItem, InboxPage } from '@marva/domain/notifications/inbox';
 import type {
-    NotificationKind,
+    NotificationCategory,
     NotificationText,
 } from '@marva/domain/notifications/notification';
 import type { Role } from '@marva/domain/permissions';
@@ -21,7 +21,7 @@ declare module '../../db/tables' {
             id: Generated<string>;
             user_id: string;
             circle_id: string | null;
-            category: NotificationKind;
+            category: NotificationCategory;
             deduplication_key: string;
             actor_id: string | null;
             /** The recipient reads it only while holding one of these roles; null if it is addressed to them by id. */

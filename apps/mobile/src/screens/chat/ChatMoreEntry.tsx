@@ -24,7 +24,7 @@ const useStyles = createThemedStyles(({ palette }) => ({
 }));
 
 /** The "Ask an expert" card. With `isHiddenWhenEmpty`, it appears only for a user who has conversations. */
-export function ChatEntry({
+export function ChatMoreEntry({
     isHiddenWhenEmpty,
 }: {
     isHiddenWhenEmpty?: boolean;

@@ -18,7 +18,7 @@ export interface PickerInputProps {
 export const PICKER_FLEX = { date: 4, time: 3 };
 
 /** The icon and localized value inside a closed picker. */
-export function PickerFace({
+export function PickerValue({
     mode,
     value,
     placeholder,

@@ -20,7 +20,7 @@ import {
     usePendingReceiptStore,
     type PendingReceipt,
 } from './pending-receipts';
-import { getReceiptRoute } from './queries';
+import { getReceiptApiPath } from './queries';
 
 const UPLOAD_TIMEOUT_MS = 180_000;
 const RETRY_DELAY_MS = 15_000;
@@ -38,7 +38,7 @@ async function uploadReceipt(
         updatePendingReceipt(name, { progress: 0 });
         await sendRequest({
             method: 'POST',
-            path: getReceiptRoute(circleId, expenseId),
+            path: getReceiptApiPath(circleId, expenseId),
             body,
             idempotencyKey,
             signal,

@@ -1,13 +1,10 @@
 import type { DoseState, Medication } from '@marva/domain/medications/records';
 import { getMedicationStatus } from '@marva/domain/medications/schedule';
 import type { LocalDate } from '@marva/domain/time/local-date';
-import type { IconName } from '../../components/ui/Icon';
+import type { Appearance } from '../../components/ui/Icon';
 import type { Tone } from '../../styles/theme';
 
-export const DOSE_STATE_STYLES: Record<
-    DoseState,
-    { icon: IconName; tone: Tone }
-> = {
+export const DOSE_STATE_APPEARANCES: Record<DoseState, Appearance> = {
     given: { icon: 'checkmark', tone: 'success' },
     skipped: { icon: 'remove', tone: 'neutral' },
     missed: { icon: 'close', tone: 'danger' },

@@ -1,11 +1,7 @@
 import type { ExpenseCategory } from '@marva/domain/expenses/records';
-import type { IconName } from '../../components/ui/Icon';
-import type { Tone } from '../../styles/theme';
+import type { Appearance } from '../../components/ui/Icon';
 
-export const CATEGORY_STYLES: Record<
-    ExpenseCategory,
-    { icon: IconName; tone: Tone }
-> = {
+export const CATEGORY_APPEARANCES: Record<ExpenseCategory, Appearance> = {
     medical: { icon: 'medkit-outline', tone: 'blue' },
     caregiver: { icon: 'people-outline', tone: 'brand' },
     equipment: { icon: 'accessibility-outline', tone: 'violet' },
