@@ -100,6 +100,7 @@ function StoreDialog(): ReactNode {
                         isCompact
                         variant='outline'
                         tone='danger'
+                        testID='fail-payment'
                         label={labels.fail}
                         onPress={() => finishPurchase({ error: 'failed' })}
                     />

@@ -203,6 +203,20 @@ test('the form starts on the selected day, keeps the duration, warns of a clash 
         ]);
 });
 
+test('a relative abroad sees the start of an event in their own time too', async ({
+    openApp,
+    circle,
+}) => {
+    await createEvent(circle, MONDAYS);
+    const page = await openApp(circle.family, '/calendar?date=2027-01-11', {
+        timezoneId: 'Pacific/Honolulu',
+    });
+    await page.getByText('Eye clinic').click();
+    await expect(page.getByTestId('event-summary')).toContainText(
+        /10:00–11:00.*Your time: 10 Jan, 22:00/,
+    );
+});
+
 test('an all-day event entered in Los Angeles is on the same single day in Manila', async ({
     openApp,
     circle,

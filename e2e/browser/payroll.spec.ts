@@ -553,4 +553,8 @@ test('a correction after a raise keeps the rates of its month unless the admin s
     ).toBeVisible();
     await page.getByRole('switch', { name: 'Use today’s rates' }).click();
     await expect.poll(getDraftGross).toBe(6500);
+    await clickButton(page, 'Finalize payslip');
+    await expect(page.getByRole('alertdialog')).toContainText(
+        'Difference: ₪450.00',
+    );
 });

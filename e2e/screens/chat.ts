@@ -8,6 +8,7 @@ import {
     postChatAction,
 } from '@marva/server/testing/chat-fixtures';
 import { randomUUID } from 'node:crypto';
+import { clickButton } from '../support/controls';
 
 const OPEN_CHAT_ID = deriveId('demo-chat', 'labor');
 const CLOSED_CHAT_ID = deriveId('demo-chat', 'nursing');
@@ -34,8 +35,8 @@ export const screens = [
         isEmpty: true,
         path: '/chat',
         async interact({ page, t }) {
-            for (const name of [t('chat.purchase.buy'), 'Fail the payment'])
-                await page.getByRole('button', { name }).last().click();
+            await clickButton(page, t('chat.purchase.buy'));
+            await page.getByTestId('fail-payment').click();
             await page.getByText(t('chat.purchase.failed')).waitFor();
         },
     },

@@ -32,12 +32,13 @@ export function PickerInput(props: PickerInputProps): ReactNode {
                 type={mode}
                 aria-label={label}
                 aria-invalid={isInvalid}
-                required
                 {...(mode === 'date' && { min: MIN_DATE, max: MAX_DATE })}
                 value={draft ?? value ?? ''}
                 onChange={({ target }) => {
-                    setDraft(target.validity.valid ? null : target.value);
-                    if (target.validity.valid) onChange(target.value);
+                    const isComplete =
+                        target.value !== '' && target.validity.valid;
+                    setDraft(isComplete ? null : target.value);
+                    if (isComplete) onChange(target.value);
                 }}
                 onClick={({ currentTarget }) => currentTarget.showPicker()}
                 onKeyUp={() => setIsTyping(true)}

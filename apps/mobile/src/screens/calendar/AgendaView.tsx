@@ -3,8 +3,9 @@ import { isFilterActive, type EventFilter } from '@marva/domain/calendar/views';
 import { addDays, countDaysBetween } from '@marva/domain/time/local-date';
 import { getDayStart } from '@marva/domain/time/zoned-time';
 import { useMemo, useState, type ReactNode } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getContentStyle } from '../../components/layout/Screen';
+import { StickySectionList } from '../../components/layout/StickySectionList';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import {
@@ -64,10 +65,10 @@ export function AgendaView({ filter }: { filter: EventFilter }): ReactNode {
     );
 
     return (
-        <SectionList<Occurrence | null, { day: CalendarDay }>
+        <StickySectionList<Occurrence | null, { day: CalendarDay }>
             testID='agenda'
             sections={sections}
-            stickySectionHeadersEnabled
+
             initialNumToRender={12}
             windowSize={5}
             contentContainerStyle={getContentStyle()}

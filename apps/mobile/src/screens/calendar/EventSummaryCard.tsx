@@ -1,4 +1,5 @@
 import type { Occurrence } from '@marva/domain/calendar/occurrences';
+import { toLocalDateTime } from '@marva/domain/time/zoned-time';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Card, Divider } from '../../components/ui/Card';
@@ -13,7 +14,9 @@ import {
     formatTimeOnDate,
 } from '../../features/calendar/format';
 import { useHolidays } from '../../features/calendar/holidays';
+import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/use-formatter';
+import { getDeviceTimezone } from '../../lib/clock';
 import { useIsStackedLayout } from '../../styles/use-layout';
 import { EVENT_APPEARANCES } from './event-types';
 import { OccurrencePendingPill } from './OccurrencePendingPill';
@@ -40,6 +43,17 @@ function DetailLine({
             </AppText>
         </Row>
     );
+}
+
+/** Returns null if the device's clock shows the circle's time at the start. */
+function formatDeviceStart(
+    { t, formatTime, formatDate }: Formatter,
+    { start, isAllDay }: Occurrence,
+): string | null {
+    const { date, time } = toLocalDateTime(start, getDeviceTimezone());
+    return isAllDay || time === formatTime(start)
+        ? null
+        : t('calendar.deviceTime', { date: formatDate(date, 'short'), time });
 }
 
 export function EventSummaryCard({
@@ -92,6 +106,10 @@ export function EventSummaryCard({
                     text={formatTimeOnDate(formatter, occurrence, firstDate)}
                 />
             )}
+            <DetailLine
+                icon='globe-outline'
+                text={formatDeviceStart(formatter, occurrence)}
+            />
             <DetailLine
                 icon='sparkles-outline'
                 text={formatHolidays(formatter, holidays)}

@@ -14,6 +14,7 @@ import {
 } from '../../features/expenses/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
+import { useIsNarrowLayout } from '../../styles/use-layout';
 import { AmountText } from './AmountText';
 import { CATEGORY_APPEARANCES } from './category-appearances';
 
@@ -61,7 +62,7 @@ export const ExpenseRow = memo(function ExpenseRow({
             onPress={() => openScreen('EditExpense', { id })}
         >
             <ListRow
-                {...CATEGORY_APPEARANCES[category]}
+                {...(!useIsNarrowLayout() && CATEGORY_APPEARANCES[category])}
                 title={
                     expense.note ??
                     t(

@@ -15,6 +15,7 @@ import {
     saveFinalPayslip,
 } from '../../features/payroll/mutations';
 import {
+    buildCorrectionRows,
     buildPayslipRows,
     type PayslipRow,
 } from '../../features/payroll/payslip-rows';
@@ -132,16 +133,32 @@ export function DraftContent({
 }
 
 /** Saves the calculation; once the stored draft equals it, finalizes that draft. */
-export function DraftFooter({ calculation, draft }: DraftProps): ReactNode {
-    const { t, formatMoney } = useFormatter();
+export function DraftFooter({
+    calculation,
+    draft,
+    previous,
+}: DraftProps & {
+    /** The payslip that the draft corrects. */
+    previous?: Payslip;
+}): ReactNode {
+    const formatter = useFormatter();
+    const { t, formatMoney } = formatter;
     const isSaved = draft !== undefined && isPayslipCurrent(draft, calculation);
 
     async function finalizeDraft({ id, amountDue }: Payslip): Promise<void> {
+        const amount = formatMoney(amountDue);
         const isConfirmed = await confirmAction({
             title: t('payroll.payslip.finalizeTitle'),
-            message: t('payroll.payslip.finalizeMessage', {
-                amount: formatMoney(amountDue),
-            }),
+            message: previous
+                ? [
+                      t('payroll.payslip.correctedTotal', { amount }),
+                      ...buildCorrectionRows(
+                          formatter,
+                          calculation,
+                          previous,
+                      ).map(({ label, value }) => `${label}: ${value}`),
+                  ].join('\n')
+                : t('payroll.payslip.finalizeMessage', { amount }),
             confirmLabel: t('payroll.payslip.finalizeConfirm'),
         });
         if (isConfirmed) await saveFinalPayslip(id, amountDue);

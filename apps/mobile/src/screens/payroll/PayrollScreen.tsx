@@ -78,7 +78,11 @@ function MonthPayslip({
             isComplete={isComplete}
             footer={
                 isComplete && (
-                    <DraftFooter calculation={calculation} draft={draft} />
+                    <DraftFooter
+                        previous={previous}
+                        calculation={calculation}
+                        draft={draft}
+                    />
                 )
             }
         >
