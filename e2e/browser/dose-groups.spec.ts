@@ -1,4 +1,5 @@
 import { markDose } from '@marva/domain/medications/dose-mutations';
+import { editMedication } from '@marva/domain/medications/mutations';
 import { createMedication } from '@marva/server/testing/medications';
 import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
@@ -140,7 +141,7 @@ for (const time of ['12:00', '08:00']) {
         ).boundingBox();
 
         await page.mouse.click(x + width - 10, y + 20);
-        await expect(getButton(rows.first(), 'Undo')).toBeVisible();
+        await expect(getButton(rows.first(), 'Undo mark')).toBeVisible();
         await page.mouse.click(x + width - 10, y + 20);
         for (const slot of slots.slice(1, 3))
             await circle.admin.submitMutation(markDose, {
@@ -155,10 +156,10 @@ for (const time of ['12:00', '08:00']) {
         ]);
         expect(await listRowPositions(page)).toEqual(expectedPositions);
         await expect(page.getByTestId('toast')).toHaveCount(0);
-        await expect(getButton(page, 'Undo')).toHaveCount(1);
+        await expect(getButton(page, 'Undo mark')).toHaveCount(1);
 
         await page.clock.fastForward('11:00');
-        await expect(getButton(page, 'Undo')).toHaveCount(0);
+        await expect(getButton(page, 'Undo mark')).toHaveCount(0);
         await page.getByRole('tab', { name: 'More' }).click();
         await page.getByRole('tab', { name: 'Today' }).click();
         await expect(page.getByTestId('dose-group')).toHaveCount(0);
@@ -193,4 +194,114 @@ test('marks undone offline leave no warning about another member’s marks', asy
         .toHaveLength(4);
     await expect(page.getByText('Pending sync')).toHaveCount(0);
     await expect(getButton(page, 'Review')).toBeHidden();
+});
+
+test('a changed dose leaves the action and is dated, and a stopped medication is named', async ({
+    openApp,
+    circle,
+}) => {
+    const { admin, caregiver } = circle;
+    const [aspirin] = await createGroup(circle);
+    const slot = await createMedication(admin, {
+        name: 'Eliquis',
+        doseText: '2.5 mg',
+        times: ['08:00', '12:00'],
+        startDate: '2027-01-05',
+    });
+    await admin.submitMutation(markDose, {
+        ...slot,
+        state: 'given',
+        actedAt: '2027-01-07T08:05+02:00',
+    });
+    await admin.submitMutation(editMedication, {
+        id: slot.medicationId,
+        doseText: '5 mg',
+    });
+    await admin.submitMutation(editMedication, {
+        id: aspirin.medicationId,
+        active: false,
+    });
+    const page = await openApp(caregiver, '/today');
+    await expect(page.getByText('Dose changed, was 2.5 mg')).toBeVisible();
+    await expect(page.getByText('Check separately: Eliquis')).toBeVisible();
+    await expect(page.getByText('Recently stopped')).toContainText(
+        'Aspirin · 5 mg',
+    );
+    await page.goto(`/medications/${slot.medicationId}`);
+    await expect(
+        page.getByText('from 5 January · this dose since 7 January'),
+    ).toBeVisible();
+});
+
+test('a time whose doses are all given collapses when Today is next opened, unlike one with a skip or a duplicate', async ({
+    openApp,
+    circle,
+}) => {
+    const slots = await createGroup(circle, ['07:00', '08:00', '12:00']);
+    const submitMark = (member, slot, time, state = 'given') =>
+        member.submitMutation(markDose, {
+            ...slot,
+            time,
+            state,
+            actedAt: `2027-01-07T${time}+02:00`,
+        });
+    for (const slot of slots) {
+        await submitMark(
+            circle.admin,
+            slot,
+            '07:00',
+            slot === slots[0] ? 'skipped' : 'given',
+        );
+        await submitMark(circle.admin, slot, '08:00');
+    }
+    await submitMark(circle.family, slots[0], '08:00');
+    const page = await openApp(circle.caregiver, '/today');
+    const rows = page.getByTestId('dose-row');
+    const reopenToday = async () => {
+        await page.getByRole('tab', { name: 'More' }).click();
+        await page.getByRole('tab', { name: 'Today' }).click();
+    };
+    await getButton(page, 'Mark all 4 as given').waitFor();
+    await page.context().setOffline(true);
+    await getButton(page, 'Mark all 4 as given').click();
+    await reopenToday();
+    await expect(rows.getByText('Pending sync')).toHaveCount(4);
+    await page.context().setOffline(false);
+    await expect(rows.getByText('Pending sync')).toHaveCount(0);
+    await expect(rows).toHaveCount(12);
+
+    await reopenToday();
+    await expect(rows).toHaveCount(8);
+    await page
+        .getByRole('button', {
+            name: /12:00 · 4 of 4 given Maria at 12:0\d/,
+            expanded: false,
+        })
+        .click();
+    await expect(rows).toHaveCount(12);
+});
+
+test('the conflict banner names the day of an earlier dose', async ({
+    openApp,
+    circle,
+}) => {
+    const slot = await createMedication(circle.admin, {
+        times: ['22:00'],
+        changedAt: '2027-01-06T21:00+02:00',
+    });
+    const page = await openApp(circle.caregiver, '/today');
+    await page.route('**/dose-events/mark', async (route) => {
+        await circle.admin.submitMutation(markDose, {
+            ...slot,
+            date: '2027-01-06',
+            state: 'given',
+        });
+        await route.continue();
+    });
+    await getButton(page, 'Given').click();
+    await expect(
+        page.getByText('Already marked by Dana Levi: Ramipril (6 Jan).'),
+    ).toBeVisible();
+    await getButton(page, 'Review').click();
+    await expect(page.getByText('Don’t give this dose again')).toBeVisible();
 });

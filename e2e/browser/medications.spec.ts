@@ -93,7 +93,7 @@ test('a caregiver’s Given shows on a family member’s device within 5 seconds
         /Last dose: Metformin, 12:0\d, by Maria/,
     );
     await expect(page.getByText('Doses · 1 of 2 given')).toBeVisible();
-    await getButton(page, 'Undo').click();
+    await getButton(page, 'Undo mark').click();
     await expect(familyPage.getByText('Doses · 0 of 2 given')).toBeVisible();
 });
 
@@ -116,10 +116,10 @@ test('an offline Given that loses names the winner and stays on the dose', async
     await circle.admin.submitMutation(markDose, { ...slot, state: 'skipped' });
     await page.context().setOffline(false);
     const banner = page.getByText(
-        'Already marked by Dana Levi. Your “Given” is saved too.',
+        'Already marked by Dana Levi: Ramipril. Your “Given” is saved too.',
     );
     await expect(banner).toBeVisible();
-    await expect(getButton(page, 'Undo')).toHaveCount(0);
+    await expect(getButton(page, 'Undo mark')).toHaveCount(0);
     await page.reload();
     await expect(banner).toBeVisible();
     await expect(page.getByText('not saved')).toHaveCount(0);
@@ -220,7 +220,7 @@ test('a dose is moved, skipped early after a question, undone, given and retimed
     await sheet.getByLabel('Reason').fill('Fasting');
     await getButton(sheet, 'Mark as skipped').click();
     await expect(sheet).toContainText(/Skipped · Maria.*Fasting/);
-    await getButton(sheet, 'Undo').click();
+    await getButton(sheet, 'Undo mark').click();
 
     await getButton(sheet, 'Given at another time').click();
     await confirmDialog(page, 'Mark early');

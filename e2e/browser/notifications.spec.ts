@@ -150,6 +150,7 @@ test('a dose is announced at its time and 30 minutes later, unless it is marked 
     const { medicationId } = await createMedication(circle.admin, {
         times: ['12:10', '13:00', '14:00'],
     });
+    await circle.caregiver.sendRequest('POST', '/v1/notifications/read', {});
     const { page, listTitles } = await openRecordingApp(
         openApp,
         circle.caregiver,
@@ -187,7 +188,7 @@ test('a family member turns dose reminders on, sends a test and mutes a category
     openApp,
     circle,
 }) => {
-    await createMedication(circle.admin, { times: ['12:10'] });
+    await createMedication(circle.family, { times: ['12:10'] });
     const { page, listTitles } = await openRecordingApp(
         openApp,
         circle.family,
@@ -239,4 +240,18 @@ test('without permission, Today says that reminders are off and still lists the 
     await page.context().grantPermissions(['notifications']);
     await page.getByRole('button', { name: 'Turn on' }).click();
     await expect(page.getByText('Reminders are off')).toHaveCount(0);
+});
+
+test('the alert about a second Given opens the sheet of that dose', async ({
+    openApp,
+    circle,
+}) => {
+    const slot = await createMedication(circle.admin);
+    for (const member of [circle.caregiver, circle.family])
+        await member.submitMutation(markDose, { ...slot, state: 'given' });
+    const page = await openApp(circle.admin, '/notifications');
+    await page.getByRole('button', { name: /given twice/ }).click();
+    await expect(page.getByRole('dialog', { name: 'Dose' })).toContainText(
+        /Ramipril.*Given ×2/,
+    );
 });

@@ -35,6 +35,9 @@ test('the report has the profile, medications, doses and charts in the reader’
         });
     }
     server.clock.setNow(TEST_NOW);
+    await sendRequest('PATCH', `/medications/${medicationId}`, {
+        doseText: '<10 mg>',
+    });
     await sendRequest('PATCH', '', { allergies: 'Penicillin' });
     await logReadings(circle.caregiver, [
         { value1: 120, value2: 80, pulse: 70 },
@@ -57,9 +60,9 @@ test('the report has the profile, medications, doses and charts in the reader’
     await expect(report.locator('dl')).toContainText('Penicillin');
     await expect(getCells(0)).toHaveText([
         'Ramipril',
-        '<5 mg>',
+        '<10 mg>',
         /08:00/,
-        /4 января 2027/,
+        /4 января 2027.*эта дозировка с 7 января 2027/,
     ]);
     await expect(getCells(1)).toHaveText([
         'Ramipril',

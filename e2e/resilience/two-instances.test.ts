@@ -103,7 +103,7 @@ test('concurrent sweeps on both instances mark a dose missed once and send one p
             ),
         );
     requireSuccess(
-        await circle.admin.sendCircleRequest('POST', '/medications', {
+        await circle.family.sendCircleRequest('POST', '/medications', {
             id: randomUUID(),
             name: 'Ramipril',
             doseText: '5 mg',

@@ -120,7 +120,7 @@ export const screens = [
     {
         name: 'dose-undo',
         path: createDoseResolver('Ramipril'),
-        interact: buildButtonClick('common.undo'),
+        interact: buildButtonClick('medications.dose.undoMark'),
     },
     {
         name: 'dose-time',

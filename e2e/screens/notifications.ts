@@ -1,4 +1,5 @@
 import { markDose } from '@marva/domain/medications/dose-mutations';
+import { undoDoseMark } from '@marva/domain/medications/mark-mutations';
 import { addNote } from '@marva/domain/notes/mutations';
 import { addTask } from '@marva/domain/tasks/mutations';
 import { createMedication } from '@marva/server/testing/medications';
@@ -11,7 +12,21 @@ export const screens = [
         // Opening the inbox marks it as read, so this case does not share the demo.
         isEmpty: true,
         async setUp({ circle: { admin, family, caregiver, professional } }) {
-            const slot = await createMedication(admin, { times: ['12:00'] });
+            const slot = await createMedication(family, {
+                times: ['12:00'],
+                changedAt: '2027-01-06T06:00+02:00',
+            });
+            const earlierMark = {
+                ...slot,
+                date: '2027-01-06',
+                state: 'skipped',
+            };
+            const markId = randomUUID();
+            await caregiver.submitMutation(markDose, earlierMark, markId);
+            await caregiver.submitMutation(undoDoseMark, {
+                ...earlierMark,
+                markId,
+            });
             for (const member of [caregiver, family])
                 await member.submitMutation(markDose, {
                     ...slot,

@@ -1,3 +1,5 @@
+import { markDose } from '@marva/domain/medications/dose-mutations';
+import { editMedication } from '@marva/domain/medications/mutations';
 import { createMedication } from '@marva/server/testing/medications';
 
 const MEDICATIONS = [
@@ -30,6 +32,34 @@ export const screens = [
     { name: 'empty', path: '/today', isEmpty: true },
     { name: 'group-given', ...buildGroupCase('12:00') },
     { name: 'group-missed', ...buildGroupCase('08:00') },
+    {
+        name: 'changed',
+        path: '/today',
+        role: 'caregiver',
+        isEmpty: true,
+        async setUp({ circle: { admin, caregiver } }) {
+            for (const [name, patch] of [
+                ['Eliquis', { doseText: '10 mg' }],
+                ['Ramipril', { active: false }],
+            ]) {
+                const slot = await createMedication(admin, {
+                    name,
+                    times: ['08:00', '13:00'],
+                });
+                await caregiver.submitMutation(markDose, {
+                    ...slot,
+                    state: 'given',
+                    actedAt: '2027-01-07T08:05+02:00',
+                });
+                await admin.submitMutation(editMedication, {
+                    id: slot.medicationId,
+                    ...patch,
+                });
+            }
+        },
+        interact: ({ page }) =>
+            page.getByTestId('dose-row').scrollIntoViewIfNeeded(),
+    },
     { name: 'status-note', path: '/today/status' },
     { name: 'yesterday', path: '/today?date=2027-01-06', role: 'professional' },
     {

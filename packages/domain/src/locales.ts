@@ -1,6 +1,14 @@
 export const LOCALES = ['he', 'ar', 'ru', 'en'] as const;
 export type Locale = (typeof LOCALES)[number];
 
+/** Arabic uses Western digits and the Levantine month names. */
+export const LANGUAGE_TAGS: Record<Locale, string> = {
+    he: 'he-IL',
+    ar: 'ar-JO-u-nu-latn',
+    ru: 'ru-RU',
+    en: 'en-GB',
+};
+
 export function isRtlLocale(locale: Locale): boolean {
     return locale === 'he' || locale === 'ar';
 }

@@ -1,5 +1,5 @@
 import { sortBy } from '@marva/domain/collections';
-import type { Locale } from '@marva/domain/locales';
+import { LANGUAGE_TAGS, type Locale } from '@marva/domain/locales';
 import { DEFAULT_CURRENCY } from '@marva/domain/money';
 import {
     addDays,
@@ -14,14 +14,6 @@ import { toLocalDateTime, type Instant } from '@marva/domain/time/zoned-time';
 import type { TFunction } from 'i18next';
 import { isolateLtr, isolateText } from './bidi';
 import { getI18n } from './translator';
-
-/** Arabic uses Western digits and the Levantine month names. */
-export const LANGUAGE_TAGS: Record<Locale, string> = {
-    he: 'he-IL',
-    ar: 'ar-JO-u-nu-latn',
-    ru: 'ru-RU',
-    en: 'en-GB',
-};
 
 const SUNDAY = '2023-01-01';
 const RELATIVE_DAY_KEYS = [

@@ -4,7 +4,7 @@ import {
     getMutingPreference,
     type NotificationRequest,
 } from '@marva/domain/notifications/notification';
-import type { Instant } from '@marva/domain/time/zoned-time';
+import { addMinutes, type Instant } from '@marva/domain/time/zoned-time';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
@@ -28,6 +28,7 @@ export async function storeNotification(
     const {
         category,
         deduplicationKey,
+        coalescingMinutes,
         path,
         text,
         roles = [],
@@ -38,6 +39,14 @@ export async function storeNotification(
         ? sql`SELECT id FROM members WHERE circle_id = ${circleId} AND NOT is_deleted
               AND (data->>'role' = ANY(${roles}::text[]) OR id = ANY(${userIds}::uuid[]))`
         : sql`SELECT unnest(${userIds}::uuid[])`;
+    const coalescingFilter = coalescingMinutes
+        ? sql`AND (
+              SELECT read_at IS NULL AND actor_id = ${actorId} AND path = ${path} AND text = ${JSON.stringify(text)}::jsonb
+              FROM notifications
+              WHERE user_id = users.id AND circle_id = ${circleId} AND created_at > ${addMinutes(now, -coalescingMinutes)}
+              ORDER BY created_at DESC LIMIT 1
+          ) IS NOT TRUE`
+        : sql``;
     const { rows } = await sql<{ id: string; locale: Locale }>`
         WITH inserted AS (
             INSERT INTO notifications (user_id, circle_id, category, deduplication_key, actor_id, path, text, created_at, required_roles)
@@ -46,6 +55,7 @@ export async function storeNotification(
             FROM users
             WHERE id IN (${audience}) AND id IS DISTINCT FROM ${actorId}
                 AND array_position(muted_notifications, ${getMutingPreference(category)}::text) IS NULL
+                ${coalescingFilter}
             ON CONFLICT DO NOTHING
             RETURNING user_id
         )

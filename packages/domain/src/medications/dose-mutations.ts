@@ -33,7 +33,7 @@ import { isMarkable } from './daily-doses';
 import { buildDose, getDeadline, getDoseId, isCancelled } from './doses';
 import { applyMarks, assertActedAt, listActiveMarks } from './marks';
 import {
-    buildMarkedNotification,
+    buildAsNeededNotification,
     buildMarkNotification,
 } from './notifications';
 import {
@@ -265,7 +265,7 @@ export const giveAsNeededDose = defineMutation({
                     ),
                 ),
             ],
-            notifications: [buildMarkedNotification(dose, 'given', context)],
+            notifications: [buildAsNeededNotification(dose, context)],
         };
     },
 });

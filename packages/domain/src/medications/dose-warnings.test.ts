@@ -4,10 +4,12 @@ import {
     createMedicationCircle,
     getInstant,
     TODAY,
+    TOMORROW,
 } from '../testing/medication-circle';
 import { moveDose } from './dose-mutations';
-import { selectBatchDoses } from './dose-warnings';
+import { findDoseWarnings, selectBatchDoses } from './dose-warnings';
 import { addMedication } from './mutations';
+import { selectRecentlyStopped } from './schedule';
 
 test.each([
     ['unchanged', () => undefined, ['Aspirin', 'Ramipril']],
@@ -72,5 +74,55 @@ test.each([
                 now: circle.now,
             }).map(({ name }) => name),
         ).toEqual(expectedNames);
+    },
+);
+
+test('a new dose text warns from the first Given with the old text until the first with the new one', () => {
+    const circle = createMedicationCircle({
+        doseText: '25 mg',
+        times: ['08:00', '10:00', '20:00'],
+    });
+    const findWarning = () =>
+        findDoseWarnings(circle.listDoses(TOMORROW)[0], {
+            medications: circle.listRecords('medication'),
+            doseEvents: circle.listRecords('doseEvent'),
+            now: circle.now,
+        }).previousDoseText;
+    circle.editMedication({ doseText: '2.5 mg' });
+    expect(findWarning()).toBeUndefined();
+
+    circle.setClock('08:00');
+    circle.markDose('caregiver');
+    circle.setClock('13:00');
+    circle.editMedication({ doseText: '50 mg' });
+    circle.editMedication({ doseText: '5 mg' });
+    expect(findWarning()).toBe('2.5 mg');
+
+    circle.setClock('20:00');
+    circle.markDose('caregiver', { time: '20:00', state: 'skipped' });
+    expect(findWarning()).toBe('2.5 mg');
+    circle.markDose('caregiver', { time: '20:00' });
+    circle.setClock('20:05');
+    circle.markDose('caregiver', { time: '10:00' });
+    expect(findWarning()).toBeUndefined();
+});
+
+test.each([
+    [{ active: false }, '2027-01-09', '05:59', 1],
+    [{ active: false }, '2027-01-09', '06:00', 0],
+    [{ endDate: '2027-01-06' }, TODAY, '07:00', 1],
+    [{ endDate: TODAY }, TOMORROW, '07:00', 0],
+])(
+    'after %o, on %s at %s, %i medications count as recently stopped',
+    (patch, date, time, expectedCount) => {
+        const circle = createMedicationCircle({ startDate: '2027-01-01' });
+        circle.editMedication(patch);
+        expect(
+            selectRecentlyStopped(
+                circle.listRecords('medication'),
+                getInstant(time, date),
+                circle.timezone,
+            ),
+        ).toHaveLength(expectedCount);
     },
 );

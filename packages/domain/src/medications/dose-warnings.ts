@@ -1,7 +1,8 @@
 import type { Instant } from '../time/zoned-time';
-import { findRecentGivenMark, isEarly } from './daily-doses';
+import { findLastGivenDose, findRecentGivenMark, isEarly } from './daily-doses';
+import { listGivenMarks } from './marks';
 import type { DoseEvent, DoseMark, Interruption, Medication } from './records';
-import { findOpenInterruption } from './schedule';
+import { findDoseChangeTime, findOpenInterruption } from './schedule';
 
 export interface DoseContext {
     medications: readonly Medication[];
@@ -14,7 +15,27 @@ interface DoseWarnings {
     interruption?: Interruption;
     /** The medication's current dose text, if it differs from that of the dose. */
     changedDoseText?: string;
+    previousDoseText?: string;
     recentMark?: DoseMark;
+}
+
+/** Returns the dose text of the last Given, until `medication` has been given with the text that replaced it. */
+export function findPreviousDoseText(
+    medication: Medication,
+    doseEvents: readonly DoseEvent[],
+): string | undefined {
+    const changedAt = findDoseChangeTime(medication);
+    if (!changedAt) return undefined;
+    const { id, doseText } = medication;
+    const doses = doseEvents.filter(({ medicationId }) => medicationId === id);
+    const lastText = findLastGivenDose(doses)?.mark.doseText;
+    const isGivenSince = doses
+        .flatMap(listGivenMarks)
+        .some(
+            (mark) =>
+                mark.doseText === doseText && mark.recordedAt >= changedAt,
+        );
+    return isGivenSince || lastText === doseText ? undefined : lastText;
 }
 
 export function findDoseWarnings(
@@ -22,13 +43,16 @@ export function findDoseWarnings(
     { medications, doseEvents, now }: DoseContext,
 ): DoseWarnings {
     const medication = medications.find(({ id }) => id === dose.medicationId);
-    if (!medication || isEarly(dose, now)) return {};
+    if (!medication) return {};
+    const isCurrent = medication.doseText === dose.doseText;
+    const previousDoseText = isCurrent
+        ? findPreviousDoseText(medication, doseEvents)
+        : undefined;
+    if (isEarly(dose, now)) return { previousDoseText };
     return {
         interruption: findOpenInterruption(medication),
-        changedDoseText:
-            medication.doseText === dose.doseText
-                ? undefined
-                : medication.doseText,
+        changedDoseText: isCurrent ? undefined : medication.doseText,
+        previousDoseText,
         recentMark: findRecentGivenMark(doseEvents, medication.id, now),
     };
 }

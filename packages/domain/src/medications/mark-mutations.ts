@@ -21,10 +21,9 @@ import {
     applyMarks,
     assertActedAt,
     isWithinUndoWindow,
-    listGivenMarks,
     UNDO_WINDOW_HOURS,
 } from './marks';
-import { buildDuplicateCorrections } from './notifications';
+import { buildRetractionNotifications } from './notifications';
 import type { DoseEvent, DoseMark } from './records';
 
 /** Has no dose id: the server may have stored a queued mark under another slot (see `resolveSlotTime`). */
@@ -81,14 +80,14 @@ function* retractMark(
         item === mark ? replacements : [item],
     );
     const updatedDose = applyMarks(dose, marks);
-    const isDuplicateResolved =
-        listGivenMarks(dose).length === 2 &&
-        listGivenMarks(updatedDose).length === 1;
     return {
         writes: [putRecord('doseEvent', updatedDose)],
-        notifications: isDuplicateResolved
-            ? yield* buildDuplicateCorrections(dose, context)
-            : [],
+        notifications: yield* buildRetractionNotifications(
+            dose,
+            updatedDose,
+            mark.state,
+            context,
+        ),
     };
 }
 

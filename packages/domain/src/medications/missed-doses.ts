@@ -80,6 +80,7 @@ export function* markMissedDoses(
         notifications: [
             ...buildPartialCorrections(
                 selectLiveDoses(doseEvents, medications),
+                now,
                 timezone,
             ),
             ...buildMissedNotifications(

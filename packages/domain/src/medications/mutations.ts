@@ -30,6 +30,10 @@ import {
     createWeekdayField,
     makeOptional,
 } from '../validation/fields';
+import {
+    buildChangeNotification,
+    type MedicationChange,
+} from './change-notification';
 import { doseMutations } from './dose-mutations';
 import { assertNoUnseenEdit } from './edit-conflict';
 import { markMutations } from './mark-mutations';
@@ -149,18 +153,36 @@ function applyActiveFlag(
         : applyStatus(medication, active ? 'active' : 'stopped', stamp);
 }
 
+/** Returns undefined if at most `notifyOnMiss` differs, which affects no dose. */
+function classifyChange(
+    previous: Medication,
+    next: Medication,
+): MedicationChange | undefined {
+    const status = findOpenInterruption(next)?.status;
+    if (status !== findOpenInterruption(previous)?.status)
+        return status ?? 'resumed';
+    return isDeepEqual(previous, {
+        ...next,
+        notifyOnMiss: previous.notifyOnMiss,
+    })
+        ? undefined
+        : 'changed';
+}
+
 function writeIfChanged(
     previous: Medication,
     next: Medication,
     { changedAt, changedBy }: ChangeStamp,
+    context: MutationContext,
 ): MutationOutcome {
-    return isDeepEqual(previous, next)
-        ? NO_WRITES
-        : {
-              writes: [
-                  putRecord('medication', { ...next, changedAt, changedBy }),
-              ],
-          };
+    if (isDeepEqual(previous, next)) return NO_WRITES;
+    const change = classifyChange(previous, next);
+    return {
+        writes: [putRecord('medication', { ...next, changedAt, changedBy })],
+        notifications: change && [
+            buildChangeNotification(next.id, change, context),
+        ],
+    };
 }
 
 export const addMedication = defineMutation({
@@ -222,6 +244,9 @@ export const addMedication = defineMutation({
                     'medication',
                     applyActiveFlag(medication, input.active, stamp),
                 ),
+            ],
+            notifications: [
+                buildChangeNotification(input.id, 'added', context),
             ],
         };
     },
@@ -286,6 +311,7 @@ export const editMedication = defineMutation({
             medication,
             applyActiveFlag(edited, active, stamp),
             stamp,
+            context,
         );
     },
 });
@@ -323,6 +349,7 @@ export const setMedicationStatus = defineMutation({
             medication,
             applyStatus(medication, status, stamp),
             stamp,
+            context,
         );
     },
 });
@@ -331,6 +358,9 @@ export const medicationDeletion = defineDeletionMutations({
     type: 'medication',
     path: '/medications',
     permission: 'routines.edit',
+    buildNotifications: ({ id }, isDeleted, context) => [
+        buildChangeNotification(id, isDeleted ? 'deleted' : 'added', context),
+    ],
 });
 
 export const medicationMutations = [

@@ -1,24 +1,50 @@
+import { LANGUAGE_TAGS, LOCALES, type Locale } from '../locales';
 import type { NotificationText } from '../notifications/notification';
 import type { LocalTime } from '../time/local-date';
-import type { MarkState } from './records';
+import { toLocalDate, toLocalDateTime, type Instant } from '../time/zoned-time';
+import type { DoseState, MarkState } from './records';
 
-export function buildMissedText(time: LocalTime): NotificationText {
+type TimeLabel = Record<Locale, string>;
+
+/** `22:00`, or `22:00 (30 January)` if `instant` is not on the local date of `now`. */
+export function buildTimeLabel(
+    instant: Instant,
+    now: Instant,
+    timezone: string,
+): TimeLabel {
+    const { date, time } = toLocalDateTime(instant, timezone);
+    const isToday = date === toLocalDate(now, timezone);
+    const formatDate = (locale: Locale): string =>
+        new Date(date).toLocaleDateString(LANGUAGE_TAGS[locale], {
+            day: 'numeric',
+            month: 'long',
+            timeZone: 'UTC',
+        });
+    return Object.fromEntries(
+        LOCALES.map((locale) => [
+            locale,
+            isToday ? time : `${time} (${formatDate(locale)})`,
+        ]),
+    ) as TimeLabel;
+}
+
+export function buildMissedText(time: TimeLabel): NotificationText {
     return {
         en: {
             title: 'Missed dose',
-            body: `A dose due at ${time} was not recorded. Ask before giving it.`,
+            body: `A dose due at ${time.en} was not recorded. Ask before giving it.`,
         },
         he: {
             title: 'מנה הוחמצה',
-            body: `מנה של ${time} לא נרשמה. יש לברר לפני שנותנים.`,
+            body: `מנה של ${time.he} לא נרשמה. יש לברר לפני שנותנים.`,
         },
         ar: {
             title: 'جرعة فائتة',
-            body: `لم تُسجَّل جرعة الساعة ${time}. يُرجى السؤال قبل إعطائها.`,
+            body: `لم تُسجَّل جرعة الساعة ${time.ar}. يُرجى السؤال قبل إعطائها.`,
         },
         ru: {
             title: 'Приём не отмечен',
-            body: `Приём в ${time} не отмечен. Уточните, прежде чем давать лекарство.`,
+            body: `Приём в ${time.ru} не отмечен. Уточните, прежде чем давать лекарство.`,
         },
     };
 }
@@ -44,57 +70,102 @@ export const EARLIER_MISSED_TEXT: NotificationText = {
 
 export function buildMarkedText(
     state: MarkState,
-    time: LocalTime,
+    time: TimeLabel,
 ): NotificationText {
     return state === 'given'
         ? {
               en: {
                   title: 'Dose given',
-                  body: `A dose for ${time} was recorded as given.`,
+                  body: `A dose for ${time.en} was recorded as given.`,
               },
-              he: { title: 'מנה ניתנה', body: `נרשם שמנה של ${time} ניתנה.` },
+              he: {
+                  title: 'מנה ניתנה',
+                  body: `נרשם שמנה של ${time.he} ניתנה.`,
+              },
               ar: {
                   title: 'أُعطيت جرعة',
-                  body: `سُجِّل إعطاء جرعة الساعة ${time}.`,
+                  body: `سُجِّل إعطاء جرعة الساعة ${time.ar}.`,
               },
               ru: {
                   title: 'Лекарство дано',
-                  body: `Дано лекарство, назначенное на ${time}.`,
+                  body: `Дано лекарство, назначенное на ${time.ru}.`,
               },
           }
         : {
               en: {
                   title: 'Dose skipped',
-                  body: `A dose for ${time} was recorded as skipped.`,
+                  body: `A dose for ${time.en} was recorded as skipped.`,
               },
               he: {
                   title: 'דילוג על מנה',
-                  body: `נרשם דילוג על מנה של ${time}.`,
+                  body: `נרשם דילוג על מנה של ${time.he}.`,
               },
               ar: {
                   title: 'تم تخطي جرعة',
-                  body: `سُجِّل تخطي جرعة الساعة ${time}.`,
+                  body: `سُجِّل تخطي جرعة الساعة ${time.ar}.`,
               },
               ru: {
-                  title: 'Приём пропущен',
-                  body: `Приём в ${time} отмечен как пропущенный.`,
+                  title: 'Отмечен пропуск',
+                  body: `Приём в ${time.ru} решили пропустить.`,
               },
           };
 }
 
+export function buildAsNeededText(time: TimeLabel): NotificationText {
+    const { en, he, ar, ru } = buildMarkedText('given', time);
+    return {
+        en: { ...en, body: `An as-needed dose was given at ${time.en}.` },
+        he: { ...he, body: `מנה לפי הצורך ניתנה ב־${time.he}.` },
+        ar: { ...ar, body: `أُعطيت جرعة عند الحاجة الساعة ${time.ar}.` },
+        ru: { ...ru, body: `Лекарство по необходимости дано в ${time.ru}.` },
+    };
+}
+
+export function buildUndoneText(
+    state: MarkState,
+    time: TimeLabel,
+): NotificationText {
+    const isGiven = state === 'given';
+    return {
+        en: {
+            title: 'A mark was undone',
+            body: `A ${time.en} dose is no longer recorded as ${state}. Ask before giving it.`,
+        },
+        he: {
+            title: 'סימון בוטל',
+            body: `בוטל הסימון ״${isGiven ? 'ניתנה' : 'דילוג'}״ למנה של ${time.he}. יש לברר לפני שנותנים.`,
+        },
+        ar: {
+            title: 'أُلغي تسجيل',
+            body: `أُلغي تسجيل ${isGiven ? 'إعطاء' : 'تخطي'} جرعة الساعة ${time.ar}. يُرجى السؤال قبل إعطائها.`,
+        },
+        ru: {
+            title: 'Отметка снята',
+            body: `С приёма в ${time.ru} снята отметка «${isGiven ? 'Дано' : 'Пропуск'}». Уточните, прежде чем давать лекарство.`,
+        },
+    };
+}
+
 export function buildCorrectionText({
     time,
-    state,
-    doseCount,
+    states,
     hasOtherMissedDose,
 }: {
-    time: LocalTime;
-    /** Named only when `doseCount` is 1. */
-    state: MarkState;
-    doseCount: number;
+    time: TimeLabel;
+    /** One per marked dose. */
+    states: DoseState[];
     hasOtherMissedDose?: boolean;
 }): NotificationText {
-    const marked = buildMarkedText(state, time);
+    const doseCount = states.length;
+    const skippedCount = states.filter((state) => state === 'skipped').length;
+    const marked = buildMarkedText(
+        skippedCount > 0 ? 'skipped' : 'given',
+        time,
+    );
+    const formatCounts = (givenLabel: string, skippedLabel: string): string =>
+        skippedCount > 0
+            ? ` ${givenLabel}: ${doseCount - skippedCount}. ${skippedLabel}: ${skippedCount}.`
+            : '';
     const { en, he, ar, ru } =
         doseCount === 1
             ? {
@@ -106,19 +177,19 @@ export function buildCorrectionText({
             : {
                   en: {
                       title: 'Correction: doses recorded',
-                      body: `${doseCount} doses for ${time} are now recorded.`,
+                      body: `${doseCount} doses for ${time.en} are now recorded.${formatCounts('Given', 'Skipped')}`,
                   },
                   he: {
                       title: 'תיקון: נרשמו מנות',
-                      body: `נרשמו ${doseCount} מנות של ${time}.`,
+                      body: `נרשמו ${doseCount} מנות של ${time.he}.${formatCounts('ניתנו', 'דילוג')}`,
                   },
                   ar: {
                       title: 'تصحيح: سُجِّلت جرعات',
-                      body: `سُجِّلت ${doseCount} من جرعات الساعة ${time}.`,
+                      body: `سُجِّلت ${doseCount} من جرعات الساعة ${time.ar}.${formatCounts('أُعطيت', 'تخطٍّ')}`,
                   },
                   ru: {
                       title: 'Уточнение: лекарства отмечены',
-                      body: `Приём в ${time}, отмечено лекарств: ${doseCount}.`,
+                      body: `Приём в ${time.ru}, отмечено лекарств: ${doseCount}.${formatCounts('Дано', 'Пропуск')}`,
                   },
               };
     const appendWarning = (text: typeof en, warning: string): typeof en =>
@@ -133,46 +204,46 @@ export function buildCorrectionText({
     };
 }
 
-export function buildDuplicateText(time: LocalTime): NotificationText {
+export function buildDuplicateText(time: TimeLabel): NotificationText {
     return {
         en: {
             title: 'A dose may have been given twice',
-            body: `Two people recorded the same ${time} dose as given. Check every dose of that time with them now.`,
+            body: `Two people recorded the same ${time.en} dose as given. Check every dose of that time with them now.`,
         },
         he: {
             title: 'ייתכן שמנה ניתנה פעמיים',
-            body: `שני אנשים רשמו שנתנו את אותה מנה של ${time}. יש לברר איתם עכשיו לגבי כל המנות של אותה שעה.`,
+            body: `שני אנשים רשמו שנתנו את אותה מנה של ${time.he}. יש לברר איתם עכשיו לגבי כל המנות של אותה שעה.`,
         },
         ar: {
             title: 'ربما أُعطيت جرعة مرتين',
-            body: `سجّل شخصان إعطاء جرعة الساعة ${time} نفسها. يُرجى مراجعة كل جرعات هذا الموعد معهما الآن.`,
+            body: `سجّل شخصان إعطاء جرعة الساعة ${time.ar} نفسها. يُرجى مراجعة كل جرعات هذا الموعد معهما الآن.`,
         },
         ru: {
             title: 'Возможно, лекарство дали дважды',
-            body: `Два человека отметили «Дано» для одного приёма в ${time}. Срочно сверьте с ними все лекарства этого приёма.`,
+            body: `Два человека отметили «Дано» для одного приёма в ${time.ru}. Срочно сверьте с ними все лекарства этого приёма.`,
         },
     };
 }
 
 export function buildDuplicateCorrectionText(
-    time: LocalTime,
+    time: TimeLabel,
 ): NotificationText {
     return {
         en: {
             title: 'Correction: a mark was undone',
-            body: `No ${time} dose is recorded as given twice any more.`,
+            body: `No ${time.en} dose is recorded as given twice any more.`,
         },
         he: {
             title: 'תיקון: סימון בוטל',
-            body: `כבר אין מנה של ${time} שרשום שניתנה פעמיים.`,
+            body: `כבר אין מנה של ${time.he} שרשום שניתנה פעמיים.`,
         },
         ar: {
             title: 'تصحيح: أُلغي تسجيل',
-            body: `لم تعد أي من جرعات الساعة ${time} مسجَّلة مرتين.`,
+            body: `لم تعد أي من جرعات الساعة ${time.ar} مسجَّلة مرتين.`,
         },
         ru: {
-            title: 'Уточнение: отметка отменена',
-            body: `У приёма в ${time} больше нет двойных отметок.`,
+            title: 'Уточнение: отметка снята',
+            body: `У приёма в ${time.ru} больше нет двойных отметок.`,
         },
     };
 }

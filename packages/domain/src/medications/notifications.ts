@@ -5,19 +5,17 @@ import type { Role } from '../permissions';
 import type { MutationContext } from '../sync/mutation';
 import { listRecords, type RecordReader } from '../sync/reads';
 import { MINUTE_MS, MINUTES_PER_DAY } from '../time/local-date';
+import { addMinutes, toLocalDate, type Instant } from '../time/zoned-time';
+import { getEffectiveState, listGivenMarks } from './marks';
 import {
-    addMinutes,
-    toLocalDate,
-    toLocalDateTime,
-    type Instant,
-} from '../time/zoned-time';
-import { listGivenMarks } from './marks';
-import {
+    buildAsNeededText,
     buildCorrectionText,
     buildDuplicateCorrectionText,
     buildDuplicateText,
     buildMarkedText,
     buildMissedText,
+    buildTimeLabel,
+    buildUndoneText,
     EARLIER_MISSED_TEXT,
 } from './notification-texts';
 import type { DoseEvent, MarkState, Medication } from './records';
@@ -36,6 +34,25 @@ function getRequestFields(
     };
 }
 
+function readDosesAt(
+    scheduledAt: Instant,
+    timezone: string,
+): RecordReader<DoseEvent[]> {
+    const date = toLocalDate(scheduledAt, timezone);
+    return listRecords('doseEvent', {
+        from: date,
+        to: date,
+        where: { scheduledAt },
+    });
+}
+
+/** Part of a deduplication key, so that the mark after an undo is announced. */
+function countRetractions(doses: readonly DoseEvent[]): number {
+    return doses
+        .flatMap(({ marks }) => marks)
+        .filter(({ retractedAt }) => retractedAt).length;
+}
+
 /** Builds one alert per scheduled time of `doses`, which are in time order. After downtime, those older than 24 hours share one. */
 export function buildMissedNotifications(
     doses: readonly DoseEvent[],
@@ -48,7 +65,7 @@ export function buildMissedNotifications(
         scheduledAt < cutoff ? earliest : scheduledAt,
     );
     return [...groups].map(([scheduledAt, group]) => {
-        const { time } = toLocalDateTime(scheduledAt, timezone);
+        const time = buildTimeLabel(scheduledAt, now, timezone);
         return {
             ...getRequestFields(scheduledAt, timezone),
             // The mark count distinguishes a dose that is missed again after an undo.
@@ -78,13 +95,15 @@ export function selectLiveDoses(
 /** Builds one correction per scheduled time at which some of the alerted `doseEvents` are marked and others are still missed. */
 export function buildPartialCorrections(
     doseEvents: readonly DoseEvent[],
+    now: Instant,
     timezone: string,
 ): NotificationRequest[] {
-    const groups = groupBy(
-        doseEvents.filter(({ isAlerted }) => isAlerted),
-        ({ scheduledAt }) => scheduledAt,
-    );
-    return [...groups].flatMap(([scheduledAt, group]) => {
+    const groups = groupBy(doseEvents, ({ scheduledAt }) => scheduledAt);
+    return [...groups].flatMap(([scheduledAt, doses]) => {
+        const group = doses.filter(({ isAlerted }) => isAlerted);
+        const skippedCount = doses.filter(
+            ({ state }) => state === 'skipped',
+        ).length;
         const [dose, ...others] = group.filter(isAwaitingCorrection);
         if (!dose?.actedBy || !group.some(({ state }) => state === 'missed'))
             return [];
@@ -94,11 +113,10 @@ export function buildPartialCorrections(
             actorId: others.every(({ actedBy }) => actedBy === dose.actedBy)
                 ? dose.actedBy
                 : undefined,
-            deduplicationKey: `dose.partlyCorrected:${scheduledAt}`,
+            deduplicationKey: `dose.partlyCorrected:${scheduledAt}:${skippedCount}:${countRetractions(doses)}`,
             text: buildCorrectionText({
-                time: toLocalDateTime(scheduledAt, timezone).time,
-                state: listGivenMarks(dose).length > 0 ? 'given' : 'skipped',
-                doseCount: others.length + 1,
+                time: buildTimeLabel(scheduledAt, now, timezone),
+                states: [dose, ...others].map(getEffectiveState),
                 hasOtherMissedDose: true,
             }),
         };
@@ -116,7 +134,7 @@ export function* buildMarkNotification(
     { actor, now, timezone, mutationId }: MutationContext,
 ): RecordReader<NotificationRequest | null> {
     const { id, scheduledAt } = dose;
-    const { date, time } = toLocalDateTime(scheduledAt, timezone);
+    const time = buildTimeLabel(scheduledAt, now, timezone);
     const request = getRequestFields(scheduledAt, timezone);
 
     if (listGivenMarks(dose).length > 0) {
@@ -125,23 +143,31 @@ export function* buildMarkNotification(
         return {
             ...request,
             category: 'duplicateDose',
+            path: `/doses/${dose.date}/${id}`,
             deduplicationKey: `dose.duplicate:${scheduledAt}:${actor.id}:${arrivalMinute}`,
             text: buildDuplicateText(time),
         };
     }
-    if (!dose.isAlerted)
-        return buildMarkedNotification(dose, state, { actor, timezone });
+    const doses = yield* readDosesAt(scheduledAt, timezone);
+    if (!dose.isAlerted) {
+        // A mark that reverses an announced state is announced too.
+        const reversalCount = dose.marks.filter(
+            (mark) => mark.state !== state,
+        ).length;
+        return {
+            ...request,
+            category: state === 'given' ? 'doseMarked' : 'doseSkipped',
+            actorId: actor.id,
+            deduplicationKey: `dose.marked:${scheduledAt}:${state}:${reversalCount}:${countRetractions(doses)}`,
+            text: buildMarkedText(state, time),
+        };
+    }
 
-    const alertedDoses = selectLiveDoses(
-        yield* listRecords('doseEvent', {
-            from: date,
-            to: date,
-            where: { scheduledAt, isAlerted: true },
-        }),
+    const otherDoses = selectLiveDoses(
+        doses.filter((other) => other.isAlerted && other.id !== id),
         yield* listRecords('medication'),
     );
-    if (alertedDoses.some((other) => other.id !== id && !other.actedAt))
-        return null;
+    if (otherDoses.some(({ actedAt }) => !actedAt)) return null;
     return {
         ...request,
         category: 'doseCorrected',
@@ -149,50 +175,66 @@ export function* buildMarkNotification(
         deduplicationKey: `dose.corrected:${mutationId}`,
         text: buildCorrectionText({
             time,
-            state,
-            doseCount: alertedDoses.length,
+            states: [state, ...otherDoses.map(getEffectiveState)],
         }),
     };
 }
 
-/** Builds the correction of a duplicate alert; `dose` has just lost its second Given. Returns none while another dose of that time has two. */
-export function* buildDuplicateCorrections(
-    { id, scheduledAt }: DoseEvent,
-    { timezone, mutationId }: MutationContext,
+/**
+ * Builds the notification for the retraction of a mark with `state`, which turned `dose` into `updatedDose`.
+ * A duplicate alert is corrected once no dose of that time has two Givens.
+ */
+export function* buildRetractionNotifications(
+    dose: DoseEvent,
+    updatedDose: DoseEvent,
+    state: MarkState,
+    { actor, now, timezone, mutationId }: MutationContext,
 ): RecordReader<NotificationRequest[]> {
-    const { date, time } = toLocalDateTime(scheduledAt, timezone);
-    const doses = yield* listRecords('doseEvent', {
-        from: date,
-        to: date,
-        where: { scheduledAt },
-    });
-    if (doses.some((dose) => dose.id !== id && listGivenMarks(dose).length > 1))
+    const { id, scheduledAt } = dose;
+    const time = buildTimeLabel(scheduledAt, now, timezone);
+    const request = {
+        ...getRequestFields(scheduledAt, timezone),
+        deduplicationKey: `dose.retracted:${mutationId}`,
+    };
+    if (getEffectiveState(dose) !== getEffectiveState(updatedDose)) {
+        return [
+            {
+                ...request,
+                category: 'doseUndone',
+                actorId: actor.id,
+                coalescingMinutes: 1,
+                text: buildUndoneText(state, time),
+            },
+        ];
+    }
+    if (
+        listGivenMarks(dose).length !== 2 ||
+        listGivenMarks(updatedDose).length !== 1
+    )
         return [];
-    return [
-        {
-            ...getRequestFields(scheduledAt, timezone),
-            category: 'doseCorrected',
-            deduplicationKey: `dose.duplicateCorrected:${mutationId}`,
-            text: buildDuplicateCorrectionText(time),
-        },
-    ];
+    const doses = yield* readDosesAt(scheduledAt, timezone);
+    return doses.some(
+        (other) => other.id !== id && listGivenMarks(other).length > 1,
+    )
+        ? []
+        : [
+              {
+                  ...request,
+                  category: 'doseCorrected',
+                  text: buildDuplicateCorrectionText(time),
+              },
+          ];
 }
 
-export function buildMarkedNotification(
-    { scheduledAt, marks }: DoseEvent,
-    state: MarkState,
-    { actor, timezone }: Pick<MutationContext, 'actor' | 'timezone'>,
+export function buildAsNeededNotification(
+    { id, scheduledAt }: DoseEvent,
+    { actor, now, timezone }: MutationContext,
 ): NotificationRequest {
-    // A mark that reverses an announced state is announced too.
-    const reversalCount = marks.filter((mark) => mark.state !== state).length;
     return {
         ...getRequestFields(scheduledAt, timezone),
         category: 'doseMarked',
         actorId: actor.id,
-        deduplicationKey: `dose.marked:${scheduledAt}:${state}:${reversalCount}`,
-        text: buildMarkedText(
-            state,
-            toLocalDateTime(scheduledAt, timezone).time,
-        ),
+        deduplicationKey: `dose.marked:${id}`,
+        text: buildAsNeededText(buildTimeLabel(scheduledAt, now, timezone)),
     };
 }

@@ -7,7 +7,12 @@ import {
     type LocalDate,
     type LocalTime,
 } from '../time/local-date';
-import { toInstant, type Instant } from '../time/zoned-time';
+import {
+    addMinutes,
+    toInstant,
+    toLocalDate,
+    type Instant,
+} from '../time/zoned-time';
 import type {
     Interruption,
     Medication,
@@ -18,6 +23,7 @@ import type {
 } from './records';
 
 export const MAX_INTERVAL_DAYS = 365;
+const RECENT_STOP_MINUTES = 48 * 60;
 
 /** Returns only the schedule fields of `source`, sorted, deduplicated and cleared where its frequency does not use them. */
 export function normalizeSchedule(source: Schedule): Schedule {
@@ -98,6 +104,15 @@ export function getLabel(
     return { name, doseText };
 }
 
+/** Returns the instant at which the current dose text replaced another. */
+export function findDoseChangeTime({
+    doseText,
+    previousLabels,
+}: Medication): Instant | undefined {
+    return previousLabels.filter((label) => label.doseText !== doseText).at(-1)
+        ?.until;
+}
+
 export function isInterrupted(
     medication: Medication,
     instant: Instant,
@@ -135,6 +150,35 @@ export function isCurrentMedication(
     return ['active', 'paused'].includes(
         getMedicationStatus(medication, today),
     );
+}
+
+/** Selects the `medications` that were stopped, or given a past end date, in the last 48 hours, unless a current one has the same label. */
+export function selectRecentlyStopped(
+    medications: readonly Medication[],
+    now: Instant,
+    timezone: string,
+): Medication[] {
+    const today = toLocalDate(now, timezone);
+    const cutoff = addMinutes(now, -RECENT_STOP_MINUTES);
+    return medications.filter((medication) => {
+        const { name, doseText, changedAt } = medication;
+        const interruption = findOpenInterruption(medication);
+        const stoppedAt =
+            interruption?.status === 'stopped' ? interruption.from : changedAt;
+        return (
+            stoppedAt > cutoff &&
+            !isCurrentMedication(
+                medication,
+                toLocalDate(stoppedAt, timezone),
+            ) &&
+            !medications.some(
+                (other) =>
+                    other.name === name &&
+                    other.doseText === doseText &&
+                    isCurrentMedication(other, today),
+            )
+        );
+    });
 }
 
 export function isAvailableAsNeeded(

@@ -5,6 +5,7 @@ import type { Role } from '../permissions';
 export const NOTIFICATION_PREFERENCES = [
     'missedDose',
     'doseMarked',
+    'medicationChanged',
     'assignment',
     'note',
     'memberJoined',
@@ -13,15 +14,21 @@ export const NOTIFICATION_PREFERENCES = [
 ] as const;
 export type NotificationPreference = (typeof NOTIFICATION_PREFERENCES)[number];
 
-/** What a notification is about; two categories have no switch of their own. */
+/** What a notification is about; some categories have no switch of their own. */
 export type NotificationCategory =
-    NotificationPreference | 'doseCorrected' | 'duplicateDose';
+    | NotificationPreference
+    | 'doseSkipped'
+    | 'doseUndone'
+    | 'doseCorrected'
+    | 'duplicateDose';
 
 /** Returns the preference that mutes `category`. Nothing mutes the alert about a dose that was given twice. */
 export function getMutingPreference(
     category: NotificationCategory,
 ): NotificationPreference | null {
     if (category === 'duplicateDose') return null;
+    if (category === 'doseSkipped' || category === 'doseUndone')
+        return 'doseMarked';
     return category === 'doseCorrected' ? 'missedDose' : category;
 }
 
@@ -32,6 +39,8 @@ export interface NotificationRequest {
     category: NotificationCategory;
     /** A recipient gets at most one notification per key in a circle. */
     deduplicationKey: string;
+    /** Omits a recipient whose latest notification in the circle is identical, unread and younger than this. */
+    coalescingMinutes?: number;
     /** The recipients are the members with one of `roles` or `userIds`, except `actorId`. */
     roles?: readonly Role[];
     userIds?: readonly string[];

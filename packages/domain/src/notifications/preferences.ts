@@ -9,6 +9,7 @@ const RECIPIENT_ROLES: Record<NotificationPreference, readonly Role[] | null> =
     {
         missedDose: ['admin', 'family'],
         doseMarked: ['admin', 'family'],
+        medicationChanged: ['admin', 'family', 'caregiver'],
         assignment: ROLES,
         note: ROLES,
         memberJoined: ['admin'],

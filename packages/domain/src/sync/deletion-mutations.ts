@@ -1,4 +1,5 @@
 import { createNotFoundError } from '../errors';
+import type { NotificationRequest } from '../notifications/notification';
 import type { Permission } from '../permissions';
 import { idSchema } from '../validation/fields';
 import {
@@ -17,6 +18,11 @@ interface DeletionOptions<Type extends RecordType> {
     permission: Permission;
     /** Throws when the actor may not delete or restore `record`. */
     assertAllowed?(record: RecordOf<Type>, context: MutationContext): void;
+    buildNotifications?(
+        record: RecordOf<Type>,
+        isDeleted: boolean,
+        context: MutationContext,
+    ): NotificationRequest[];
 }
 
 export interface DeletionMutations {
@@ -30,6 +36,7 @@ export function defineDeletionMutations<Type extends RecordType>({
     path,
     permission,
     assertAllowed,
+    buildNotifications,
 }: DeletionOptions<Type>): DeletionMutations {
     const defineTransition = (isDeleted: boolean): Mutation<{ id: string }> =>
         defineMutation({
@@ -45,7 +52,14 @@ export function defineDeletionMutations<Type extends RecordType>({
                 assertAllowed?.(stored.record, context);
                 return stored.isDeleted === isDeleted
                     ? NO_WRITES
-                    : { writes: [{ type, record: stored.record, isDeleted }] };
+                    : {
+                          writes: [{ type, record: stored.record, isDeleted }],
+                          notifications: buildNotifications?.(
+                              stored.record,
+                              isDeleted,
+                              context,
+                          ),
+                      };
             },
         });
     return { remove: defineTransition(true), restore: defineTransition(false) };

@@ -1,3 +1,4 @@
+import { LANGUAGE_TAGS } from '@marva/domain/locales';
 import DateTimePicker, {
     DateTimePickerAndroid,
     type AndroidNativeProps,
@@ -7,7 +8,6 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useSession } from '../../features/auth/queries';
-import { LANGUAGE_TAGS } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/use-formatter';
 import { AppDialog } from '../ui/AppDialog';
 import { Button } from '../ui/Button';

@@ -4,6 +4,7 @@ import {
     isRefusedMutation,
     isRetainedMark,
 } from '../../features/sync/queue-status';
+import { useRetainedDoseLabel } from '../../features/sync/use-retained-dose-label';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { Banner } from '../ui/Banner';
@@ -17,6 +18,7 @@ export function SyncBanners({
     const { t, formatInlineTimestamp } = useFormatter();
     const { isOffline, outdatedSince } = useSyncStatus();
     const queue = useQueuedMutations();
+    const doseLabel = useRetainedDoseLabel();
     const refusedCount = queue.filter(isRefusedMutation).length;
     const winnerNames = new Set(
         queue
@@ -57,6 +59,7 @@ export function SyncBanners({
                     tone='warning'
                     icon='warning-outline'
                     text={t('sync.alreadyMarked', {
+                        doses: doseLabel,
                         names: [...winnerNames].join(t('common.listSeparator')),
                     })}
                     action={reviewAction}

@@ -1,8 +1,15 @@
-import type { Medication, Schedule } from '@marva/domain/medications/records';
+import type {
+    DoseEvent,
+    DoseMark,
+    Medication,
+    Schedule,
+} from '@marva/domain/medications/records';
 import {
+    findDoseChangeTime,
     findOpenInterruption,
     getMedicationStatus,
 } from '@marva/domain/medications/schedule';
+import { toLocalDate } from '@marva/domain/time/zoned-time';
 import type { Formatter } from '../../i18n/formatter';
 
 type Recurrence = Pick<
@@ -32,6 +39,36 @@ export function formatSchedule(
         formatFrequency(formatter, schedule, weekStart),
         ...schedule.times,
     );
+}
+
+/** `from 26 January · until 9 February · this dose since 28 January`. */
+export function formatCourse(
+    { t, timezone, joinParts, formatDate }: Formatter,
+    medication: Medication,
+    style?: 'full',
+): string {
+    const { startDate, endDate } = medication;
+    const changedAt = findDoseChangeTime(medication);
+    const changeDate = changedAt ? toLocalDate(changedAt, timezone) : startDate;
+    return joinParts(
+        t('medications.from', { date: formatDate(startDate, style) }),
+        endDate && t('medications.until', { date: formatDate(endDate, style) }),
+        changeDate > startDate &&
+            t('medications.doseSince', { date: formatDate(changeDate, style) }),
+    );
+}
+
+/** `Maria at 08:05`, with the day if `mark` is not of the day of `dose`. */
+export function formatMarkAuthor(
+    { t, timezone, joinParts, formatTime, formatDateTime }: Formatter,
+    dose: DoseEvent,
+    { actedAt }: DoseMark,
+    name: string,
+): string {
+    return toLocalDate(actedAt, timezone) ===
+        toLocalDate(dose.scheduledAt, timezone)
+        ? t('medications.dose.markedBy', { name, time: formatTime(actedAt) })
+        : joinParts(name, formatDateTime(actedAt));
 }
 
 /** `Paused · Dana · 5 Jan, 10:30` or `Ended · 5 January`; undefined for an active medication. */

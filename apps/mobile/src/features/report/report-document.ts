@@ -16,7 +16,7 @@ import {
     renderTable,
     type HtmlValue,
 } from '../../lib/documents/html';
-import { formatSchedule } from '../medications/format';
+import { formatCourse, formatSchedule } from '../medications/format';
 import { formatContact } from '../profile/format';
 import { renderChartFigure } from '../vitals/chart-html';
 import { renderPatientDocument, renderReadingTable } from '../vitals/documents';
@@ -55,11 +55,11 @@ function renderMedications({
     formatter,
     currentMedications,
 }: ReportSource): HtmlValue {
-    const { t, timezone, joinParts, formatDate } = formatter;
+    const { t, timezone, formatDate } = formatter;
     const formatStart = (date: string): string =>
         t('medications.from', { date: formatDate(date, 'full') });
     const rows = currentMedications.map((medication) => {
-        const { name, doseText, startDate, endDate } = medication;
+        const { name, doseText } = medication;
         const pause = findOpenInterruption(medication);
         return [
             renderHtml`<b>${name}</b>`,
@@ -69,13 +69,7 @@ function renderMedications({
                 pause &&
                     renderHtml`<br><b>${t('medications.statuses.paused')} ${formatStart(toLocalDate(pause.from, timezone))}</b>`,
             ],
-            joinParts(
-                formatStart(startDate),
-                endDate &&
-                    t('medications.until', {
-                        date: formatDate(endDate, 'full'),
-                    }),
-            ),
+            formatCourse(formatter, medication, 'full'),
         ];
     });
     return renderSection(

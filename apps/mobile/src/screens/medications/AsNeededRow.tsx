@@ -1,3 +1,4 @@
+import { findPreviousDoseText } from '@marva/domain/medications/dose-warnings';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { ListRow } from '../../components/ui/ListRow';
@@ -7,6 +8,7 @@ import {
     useGivenSummary,
     type Medication,
 } from '../../features/medications/queries';
+import { useRecords } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { useIsNarrowLayout } from '../../styles/use-layout';
@@ -24,6 +26,10 @@ export function AsNeededRow({
     const canMark = usePermission('care.mark');
     const { id, name, doseText } = medication;
     const { last, recentCount } = useGivenSummary(id);
+    const previousDoseText = findPreviousDoseText(
+        medication,
+        useRecords('doseEvent'),
+    );
     return (
         <ListRow
             testID={isInSheet ? undefined : 'as-needed-row'}
@@ -49,6 +55,13 @@ export function AsNeededRow({
                 ) : undefined
             }
         >
+            {previousDoseText ? (
+                <AppText variant='caption' color='danger'>
+                    {t('medications.dose.changedFrom', {
+                        doseText: previousDoseText,
+                    })}
+                </AppText>
+            ) : null}
             {last && (
                 <AppText variant='caption'>
                     {t('medications.lastGiven', {

@@ -1,5 +1,6 @@
 import { groupBy } from '@marva/domain/collections';
 import { isDue } from '@marva/domain/medications/dose-warnings';
+import { listActiveMarks } from '@marva/domain/medications/marks';
 import type { Instant } from '@marva/domain/time/zoned-time';
 import { useFocusEffect } from '@react-navigation/native';
 import isDeepEqual from 'fast-deep-equal';
@@ -8,6 +9,7 @@ import { ListCard } from '../../components/ui/Card';
 import { usePermission } from '../../features/circles/queries';
 import { useDoseContext, type Dose } from '../../features/medications/queries';
 import { subscribeToForeground } from '../../lib/app-activity';
+import { CollapsedDoses } from './CollapsedDoses';
 import { DoseGroupHeader } from './DoseGroupHeader';
 import { DoseRow } from './DoseRow';
 
@@ -55,7 +57,16 @@ function splitIntoCards(doses: Dose[], footerIds: string[]): DoseCard[] {
     return cards;
 }
 
-/** A marked row keeps its footer while the screen is in view. Otherwise another dose's Given would move under the touch point. */
+function isCollapsible(dose: Dose): boolean {
+    return (
+        dose.state === 'given' &&
+        dose.time !== null &&
+        !dose.isPending &&
+        listActiveMarks(dose).length === 1
+    );
+}
+
+/** A marked row neither collapses nor loses its footer while the screen is in view. Otherwise another dose's Given would move under the touch point. */
 export function DoseList({
     doses,
     isReadOnly,
@@ -69,19 +80,35 @@ export function DoseList({
         .filter((dose) => canMark && isDue(dose, context))
         .map(({ id }) => id);
     const footerIds = useAccumulatedIds(dueIds);
+    const expandedIds = useAccumulatedIds(
+        doses.filter((dose) => !isCollapsible(dose)).map(({ id }) => id),
+    );
     return splitIntoCards(doses, footerIds).map(({ isGroup, ...card }) => (
         <ListCard key={card.scheduledAt}>
             {isGroup && <DoseGroupHeader {...card} />}
-            {card.doses.map((dose) => (
-                <MemoizedDoseRow
-                    key={dose.id}
-                    dose={dose}
-                    hasFooter={(dose.actedAt ? footerIds : dueIds).includes(
-                        dose.id,
-                    )}
-                    isInGroup={isGroup}
-                />
-            ))}
+            {[...groupBy(card.doses, (dose) => dose.scheduledAt)].flatMap(
+                ([scheduledAt, group]) =>
+                    group.length > 1 &&
+                    !group.some(({ id }) => expandedIds.includes(id)) ? (
+                        <CollapsedDoses
+                            key={scheduledAt}
+                            doses={group}
+                            scheduledAt={scheduledAt}
+                        />
+                    ) : (
+                        group.map((dose) => (
+                            <MemoizedDoseRow
+                                key={dose.id}
+                                dose={dose}
+                                hasFooter={(dose.actedAt
+                                    ? footerIds
+                                    : dueIds
+                                ).includes(dose.id)}
+                                isInGroup={isGroup}
+                            />
+                        ))
+                    ),
+            )}
         </ListCard>
     ));
 }

@@ -4,12 +4,11 @@ import {
     listActiveMarks,
     listGivenMarks,
 } from '@marva/domain/medications/marks';
-import type { DoseMark } from '@marva/domain/medications/records';
-import { toLocalDate } from '@marva/domain/time/zoned-time';
 import { Fragment, type ReactNode } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Pill } from '../../components/ui/Pill';
 import { useMemberNames } from '../../features/circles/queries';
+import { formatMarkAuthor } from '../../features/medications/format';
 import type { Dose } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
@@ -58,24 +57,21 @@ export function DosePill({ dose }: { dose: Dose }): ReactNode {
 
 /** Who marked the dose and when, one line per mark. */
 export function MarkLines({ dose }: { dose: Dose }): ReactNode {
-    const { t, timezone, joinParts, formatTime, formatDateTime } =
-        useFormatter();
+    const formatter = useFormatter();
+    const { t, joinParts } = formatter;
     const getMemberName = useMemberNames();
     const marks = listActiveMarks(dose);
-    const formatActor = ({ actedBy, actedAt }: DoseMark): string =>
-        toLocalDate(actedAt, timezone) ===
-        toLocalDate(dose.scheduledAt, timezone)
-            ? t('medications.dose.markedBy', {
-                  name: getMemberName(actedBy),
-                  time: formatTime(actedAt),
-              })
-            : joinParts(getMemberName(actedBy), formatDateTime(actedAt));
     return marks.map((mark) => (
         <Fragment key={mark.id}>
             <AppText variant='caption'>
                 {joinParts(
                     marks.length > 1 && t(`medications.states.${mark.state}`),
-                    formatActor(mark),
+                    formatMarkAuthor(
+                        formatter,
+                        dose,
+                        mark,
+                        getMemberName(mark.actedBy),
+                    ),
                     mark.doseText !== dose.doseText && mark.doseText,
                 )}
             </AppText>

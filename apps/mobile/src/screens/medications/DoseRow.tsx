@@ -24,16 +24,16 @@ const styles = StyleSheet.create({
 function WarningLines({ dose }: { dose: Dose }): ReactNode {
     const { t, formatTime } = useFormatter();
     const getMemberName = useMemberNames();
-    const { interruption, changedDoseText, recentMark } = findDoseWarnings(
-        dose,
-        useDoseContext(),
-    );
+    const { interruption, changedDoseText, previousDoseText, recentMark } =
+        findDoseWarnings(dose, useDoseContext());
     const warnings = [
         dose.state === 'missed' && t('medications.dose.missedHint'),
         interruption &&
             t(`medications.dose.interrupted.${interruption.status}`),
         changedDoseText &&
             t('medications.dose.changedSince', { doseText: changedDoseText }),
+        previousDoseText &&
+            t('medications.dose.changedFrom', { doseText: previousDoseText }),
         recentMark &&
             t('medications.lastGiven', {
                 time: formatTime(recentMark.actedAt),

@@ -123,7 +123,7 @@ function MarkCard({ dose, mark }: { dose: Dose; mark: DoseMark }): ReactNode {
                         />
                     )}
                     <Button
-                        label={t('common.undo')}
+                        label={t('medications.dose.undoMark')}
                         variant='outline'
                         isCompact
                         isFlexible

@@ -6,6 +6,7 @@ import {
 import {
     getMedicationStatus,
     isAvailableAsNeeded,
+    selectRecentlyStopped,
 } from '@marva/domain/medications/schedule';
 import { addDays, type LocalDate } from '@marva/domain/time/local-date';
 import type { ReactNode } from 'react';
@@ -87,8 +88,21 @@ function TodaySections(): ReactNode {
             (medication) => getMedicationStatus(medication, today) === 'paused',
         )
         .map(({ name }) => name);
+    const stoppedLabels = selectRecentlyStopped(medications, now, timezone).map(
+        ({ name, doseText }) => joinParts(name, doseText),
+    );
     return (
         <>
+            {stoppedLabels.length > 0 && (
+                <Banner
+                    tone='warning'
+                    icon='stop-circle-outline'
+                    text={[
+                        t('medications.recentlyStopped'),
+                        ...stoppedLabels,
+                    ].join('\n')}
+                />
+            )}
             {pausedNames.length > 0 && (
                 <Banner
                     tone='warning'

@@ -52,7 +52,7 @@ export function MarkSummary({ dose }: { dose: Dose }): ReactNode {
             {mark && (
                 <Button
                     variant='text'
-                    label={t('common.undo')}
+                    label={t('medications.dose.undoMark')}
                     accessibilityHint={dose.name}
                     onPress={() => undoMark(dose, mark)}
                 />

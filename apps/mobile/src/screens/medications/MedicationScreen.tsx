@@ -26,6 +26,7 @@ import {
     usePermission,
 } from '../../features/circles/queries';
 import {
+    formatCourse,
     formatFrequency,
     formatInactiveStatus,
 } from '../../features/medications/format';
@@ -64,8 +65,8 @@ const styles = StyleSheet.create({
 function SummaryCard({ medication }: { medication: Medication }): ReactNode {
     const formatter = useFormatter();
     const { weekStart } = useSession().user;
-    const { t, joinParts, formatDate } = formatter;
-    const { doseText, times, startDate, endDate, notifyOnMiss } = medication;
+    const { t, joinParts } = formatter;
+    const { doseText, times, notifyOnMiss } = medication;
     const tone = getMedicationTone(medication, formatter.today);
     const isTitleTruncated =
         useIsNarrowLayout() && medication.name.length > MAX_NARROW_TITLE_LENGTH;
@@ -78,9 +79,7 @@ function SummaryCard({ medication }: { medication: Medication }): ReactNode {
                 title={doseText}
                 subtitle={joinParts(
                     formatFrequency(formatter, medication, weekStart),
-                    t('medications.from', { date: formatDate(startDate) }),
-                    endDate &&
-                        t('medications.until', { date: formatDate(endDate) }),
+                    formatCourse(formatter, medication),
                 )}
             >
                 {medication.isPending && <PendingPill />}

@@ -37,11 +37,26 @@ const CATEGORY_APPEARANCES: Record<
         hasDetails: true,
     },
     doseCorrected: {
-        icon: 'checkmark-circle-outline',
+        icon: 'information-circle-outline',
         tone: 'info',
         hasDetails: true,
     },
     doseMarked: { icon: 'pill', tone: 'success', hasDetails: true },
+    doseSkipped: {
+        icon: 'remove-circle-outline',
+        tone: 'neutral',
+        hasDetails: true,
+    },
+    doseUndone: {
+        icon: 'arrow-undo-outline',
+        tone: 'warning',
+        hasDetails: true,
+    },
+    medicationChanged: {
+        icon: 'medkit-outline',
+        tone: 'warning',
+        hasDetails: true,
+    },
     assignment: { icon: 'hand-right-outline', tone: 'brand' },
     note: { icon: 'reader-outline', tone: 'info' },
     memberJoined: { icon: 'people-outline', tone: 'violet' },

@@ -13,6 +13,10 @@ let circle;
 beforeEach(async () => {
     await server.context.db.deleteFrom('circles').execute();
     circle = await server.createCircle();
+    for (const member of [circle.family, circle.caregiver])
+        await member.sendRequest('PATCH', '/v1/me', {
+            muteCategories: ['medicationChanged'],
+        });
     server.pushMessages.length = 0;
 });
 
