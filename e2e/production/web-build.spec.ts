@@ -1,4 +1,7 @@
+import { LOCALES } from '@marva/domain/locales';
 import path from 'node:path';
+import { getI18n } from '../../apps/mobile/src/i18n/translator';
+import { applyDisplay, DISPLAYS, findLayoutFaults } from '../support/displays';
 import { expect, test } from '../support/fixtures';
 
 test.use({
@@ -46,3 +49,19 @@ test('the production web app reloads without a connection, and sends what was wr
         )
         .toBe('Resting');
 });
+
+for (const locale of LOCALES) {
+    test(`without a store, the purchase sheet says so in ${locale} and fits every display`, async ({
+        openApp,
+        circle,
+    }) => {
+        const page = await openApp(circle.admin, '/chat', { locale });
+        await expect(page.getByRole('dialog')).toContainText(
+            getI18n(locale).t('chat.purchase.unavailableTitle'),
+        );
+        for (const display of DISPLAYS) {
+            await applyDisplay(page, display);
+            expect(await findLayoutFaults(page, display, locale)).toEqual([]);
+        }
+    });
+}

@@ -36,5 +36,9 @@ export const screens = [
     { name: 'more-admin', path: '/more' },
     { name: 'more-professional', role: 'professional', path: '/more' },
     { name: 'no-access', role: 'professional', path: '/members/invite' },
-    { name: 'not-found', path: `/members/${randomUUID()}/edit` },
+    {
+        name: 'not-found',
+        isMissing: true,
+        path: `/members/${randomUUID()}/edit`,
+    },
 ];

@@ -15,6 +15,7 @@ const loadModule = createRequire(__filename);
  * - `path`: a URL, or an async function from the member to one;
  * - `role`: a demo account (default `admin`), `newUser` or `signedOut`;
  * - `isEmpty`: use a new, empty circle instead of the demo, which all cases share and must not change;
+ * - `isMissing`: the URL names a record that does not exist;
  * - `setUp({member, circle, server})`: writes data before the page opens;
  * - `interact({page, t, member, circle, server})`: brings the page to the state to look at.
  */

@@ -224,7 +224,8 @@ describe('the subscription feed', () => {
         });
         await createEvent({
             title: 'a\\b\nEND:VEVENT\nBEGIN:VEVENT',
-            end: '2027-01-11T08:00:00Z',
+            start: '2027-01-12T08:00:00Z',
+            end: '2027-01-12T08:00:00Z',
         });
 
         const { text, entries } = await readFeed(
