@@ -11,6 +11,26 @@ const RAW_TEXT_PATTERN = new RegExp(
     'g',
 );
 
+/** Runs in the page. Lists what reacts to a click but has no Tab stop, of its own or in its group. */
+function listUnreachableControls() {
+    return [
+        ...document.querySelectorAll(
+            '#root *:not([inert] *, [aria-hidden=true], [aria-disabled=true])',
+        ),
+    ]
+        .filter(
+            (element) =>
+                getComputedStyle(element).cursor === 'pointer' &&
+                !element.closest(
+                    '[tabindex="0"], input, a[href], [aria-disabled=true]',
+                ) &&
+                !element
+                    .closest('[role=radiogroup]')
+                    ?.querySelector('[tabindex="0"]'),
+        )
+        .map((element) => element.outerHTML.slice(0, 160));
+}
+
 /** What a keyboard leaves of a small phone's window. */
 const KEYBOARD_DISPLAY = { width: 360, height: 340 };
 
@@ -67,6 +87,10 @@ SCREEN_CASES.forEach((screenCase, index) => {
                             .match(RAW_TEXT_PATTERN),
                     )
                     .toBeNull();
+
+                expect
+                    .soft(await page.evaluate(listUnreachableControls))
+                    .toEqual([]);
 
                 for (const display of DISPLAYS) {
                     if (display.colorScheme) continue;

@@ -8,6 +8,7 @@ async function listOtherPaths(admin) {
         (await admin.listItems(listPath)).find(isMatch).id;
     return [
         `/members/${await findId('/members', (member) => member.role === 'family')}/edit`,
+        `/payslips/${await findId('/payslips')}`,
         `/hours/${await findId(`/shifts?from=2026-12-01`)}/edit`,
     ];
 }
