@@ -305,3 +305,25 @@ test('the conflict banner names the day of an earlier dose', async ({
     await getButton(page, 'Review').click();
     await expect(page.getByText('Don’t give this dose again')).toBeVisible();
 });
+
+test('the longest Undo label neither covers Given nor moves a row on a small phone', async ({
+    openApp,
+    circle,
+}) => {
+    await createGroup(circle);
+    const page = await openApp(circle.caregiver, '/today', {
+        locale: 'ru',
+        width: 320,
+        height: 1400,
+    });
+    const row = page.getByTestId('dose-row').first();
+    const givenBox = await getButton(row, 'Дано').boundingBox();
+    const { height: expectedHeight } = await row.boundingBox();
+    await page.route('**/dose-events/mark', () => undefined);
+    await getButton(row, 'Дано').click();
+    await expect(row).toContainText('Ждёт отправки');
+    expect(
+        (await getButton(row, 'Снять отметку').boundingBox()).x,
+    ).toBeGreaterThan(givenBox.x + givenBox.width);
+    expect((await row.boundingBox()).height).toBe(expectedHeight);
+});

@@ -142,3 +142,11 @@ test('every error and validation code in the domain and the server has a transla
         ),
     ).toEqual([]);
 });
+
+test('no full stop or comma follows a dose text, since right-to-left layout shows "5 mg." as ".5 mg"', () => {
+    expect(
+        flattenTexts([TRANSLATIONS.he, TRANSLATIONS.ar]).filter(([, text]) =>
+            /doseText\}\}[.,،]/i.test(text),
+        ),
+    ).toEqual([]);
+});

@@ -129,7 +129,7 @@ export function buildUndoneText(
     return {
         en: {
             title: 'A mark was undone',
-            body: `A ${time.en} dose is no longer recorded as ${state}. Ask before giving it.`,
+            body: `A dose for ${time.en} is no longer recorded as ${state}. Ask before giving it.`,
         },
         he: {
             title: 'סימון בוטל',

@@ -58,7 +58,8 @@ export function AsNeededRow({
             {previousDoseText ? (
                 <AppText variant='caption' color='danger'>
                     {t('medications.dose.changedFrom', {
-                        doseText: previousDoseText,
+                        previousDoseText,
+                        doseText,
                     })}
                 </AppText>
             ) : null}

@@ -33,7 +33,10 @@ function WarningLines({ dose }: { dose: Dose }): ReactNode {
         changedDoseText &&
             t('medications.dose.changedSince', { doseText: changedDoseText }),
         previousDoseText &&
-            t('medications.dose.changedFrom', { doseText: previousDoseText }),
+            t('medications.dose.changedFrom', {
+                previousDoseText,
+                doseText: dose.doseText,
+            }),
         recentMark &&
             t('medications.lastGiven', {
                 time: formatTime(recentMark.actedAt),

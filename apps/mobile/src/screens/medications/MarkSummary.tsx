@@ -11,6 +11,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { useNow } from '../../stores/clock-store';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
+import { useIsStackedLayout } from '../../styles/use-layout';
 import { MarkLines } from './DoseParts';
 
 const useStyles = createThemedStyles(({ tones }) => ({
@@ -23,6 +24,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
         paddingVertical: 3,
         alignContent: 'center',
     },
+    undo: { maxWidth: '46%', paddingHorizontal: 12, paddingVertical: 0 },
     pending: { marginVertical: -4 },
     markLines: { flexShrink: 1, paddingStart: 12 },
 }));
@@ -31,6 +33,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
 export function MarkSummary({ dose }: { dose: Dose }): ReactNode {
     const { t } = useFormatter();
     const styles = useStyles();
+    const isStacked = useIsStackedLayout();
     const mark = findQuickUndoMark(dose, useCurrentMember().id, useNow());
     return (
         <StackableRow
@@ -53,6 +56,7 @@ export function MarkSummary({ dose }: { dose: Dose }): ReactNode {
                 <Button
                     variant='text'
                     label={t('medications.dose.undoMark')}
+                    style={!isStacked && styles.undo}
                     accessibilityHint={dose.name}
                     onPress={() => undoMark(dose, mark)}
                 />
