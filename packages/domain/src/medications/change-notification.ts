@@ -23,7 +23,7 @@ const TITLES = {
     },
     resumed: {
         en: 'Medication resumed',
-        he: 'טיפול תרופתי חודש',
+        he: 'חידוש טיפול תרופתי',
         ar: 'استُؤنف علاج',
         ru: 'Приём возобновлён',
     },

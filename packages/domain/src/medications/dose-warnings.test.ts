@@ -126,3 +126,18 @@ test.each([
         ).toHaveLength(expectedCount);
     },
 );
+
+test('a stop is hidden only by a current entry with the same label and times', () => {
+    const circle = createMedicationCircle({ startDate: '2027-01-01' });
+    const [current] = circle.listRecords('medication');
+    circle.editMedication({ active: false });
+    const countStopped = (other) =>
+        selectRecentlyStopped(
+            [...circle.listRecords('medication'), other],
+            circle.now,
+            circle.timezone,
+        ).length;
+    expect(
+        [current, { ...current, times: ['23:00'] }].map(countStopped),
+    ).toEqual([0, 1]);
+});

@@ -13,7 +13,6 @@ import {
     buildMissedNotifications,
     buildPartialCorrections,
     isAwaitingCorrection,
-    selectLiveDoses,
 } from './notifications';
 import { getMedicationStatus } from './schedule';
 
@@ -78,11 +77,7 @@ export function* markMissedDoses(
             putRecord('doseEvent', dose),
         ),
         notifications: [
-            ...buildPartialCorrections(
-                selectLiveDoses(doseEvents, medications),
-                now,
-                timezone,
-            ),
+            ...buildPartialCorrections(doseEvents, medications, now, timezone),
             ...buildMissedNotifications(
                 missedDoses.filter(({ isAlerted }) => isAlerted),
                 now,

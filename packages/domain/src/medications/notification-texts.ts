@@ -146,6 +146,22 @@ export function buildUndoneText(
     };
 }
 
+export function buildAsNeededUndoneText(time: TimeLabel): NotificationText {
+    const { en, he, ar, ru } = buildUndoneText('given', time);
+    return {
+        en: {
+            ...en,
+            body: `The as-needed dose at ${time.en} is no longer recorded.`,
+        },
+        he: { ...he, body: `בוטל הרישום של המנה לפי הצורך מ־${time.he}.` },
+        ar: { ...ar, body: `أُلغي تسجيل جرعة عند الحاجة الساعة ${time.ar}.` },
+        ru: {
+            ...ru,
+            body: `Снята отметка о лекарстве по необходимости в ${time.ru}.`,
+        },
+    };
+}
+
 export function buildCorrectionText({
     time,
     states,
@@ -216,7 +232,7 @@ export function buildDuplicateText(time: TimeLabel): NotificationText {
         },
         ar: {
             title: 'ربما أُعطيت جرعة مرتين',
-            body: `سجّل شخصان إعطاء جرعة الساعة ${time.ar} نفسها. يُرجى مراجعة كل جرعات هذا الموعد معهما الآن.`,
+            body: `سجّل شخصان إعطاء جرعة الساعة ${time.ar} نفسها. يُرجى مراجعة كل جرعات هذا الوقت معهما الآن.`,
         },
         ru: {
             title: 'Возможно, лекарство дали дважды',
@@ -264,7 +280,7 @@ export function buildReminderText(
         },
         ar: {
             title: 'حان وقت الدواء',
-            body: `موعد الساعة ${time}، عدد الجرعات: ${doseCount}. يُرجى التحقق في مارفا قبل الإعطاء.`,
+            body: `الساعة ${time}، عدد الجرعات: ${doseCount}. يُرجى التحقق في مارفا قبل الإعطاء.`,
         },
         ru: {
             title: 'Пора дать лекарства',

@@ -9,6 +9,7 @@ import { addMinutes, toLocalDate, type Instant } from '../time/zoned-time';
 import { getEffectiveState, listGivenMarks } from './marks';
 import {
     buildAsNeededText,
+    buildAsNeededUndoneText,
     buildCorrectionText,
     buildDuplicateCorrectionText,
     buildDuplicateText,
@@ -53,6 +54,10 @@ function countRetractions(doses: readonly DoseEvent[]): number {
         .filter(({ retractedAt }) => retractedAt).length;
 }
 
+function countMarks(doses: readonly DoseEvent[]): number {
+    return doses.flatMap(({ marks }) => marks).length;
+}
+
 /** Builds one alert per scheduled time of `doses`, which are in time order. After downtime, those older than 24 hours share one. */
 export function buildMissedNotifications(
     doses: readonly DoseEvent[],
@@ -84,7 +89,7 @@ export function isAwaitingCorrection(dose: DoseEvent): boolean {
 }
 
 /** Omits the doses of deleted medications, which can no longer be marked. */
-export function selectLiveDoses(
+function selectLiveDoses(
     doses: readonly DoseEvent[],
     medications: readonly Medication[],
 ): DoseEvent[] {
@@ -95,6 +100,7 @@ export function selectLiveDoses(
 /** Builds one correction per scheduled time at which some of the alerted `doseEvents` are marked and others are still missed. */
 export function buildPartialCorrections(
     doseEvents: readonly DoseEvent[],
+    medications: readonly Medication[],
     now: Instant,
     timezone: string,
 ): NotificationRequest[] {
@@ -104,20 +110,28 @@ export function buildPartialCorrections(
         const skippedCount = doses.filter(
             ({ state }) => state === 'skipped',
         ).length;
-        const [dose, ...others] = group.filter(isAwaitingCorrection);
-        if (!dose?.actedBy || !group.some(({ state }) => state === 'missed'))
-            return [];
+        const [dose, ...others] = selectLiveDoses(
+            group.filter(isAwaitingCorrection),
+            medications,
+        );
+        const missedDoses = group.filter(({ state }) => state === 'missed');
+        if (!dose?.actedBy || missedDoses.length === 0) return [];
+        const hasOtherMissedDose =
+            selectLiveDoses(missedDoses, medications).length > 0;
         return {
             ...getRequestFields(scheduledAt, timezone),
             category: 'doseCorrected',
             actorId: others.every(({ actedBy }) => actedBy === dose.actedBy)
                 ? dose.actedBy
                 : undefined,
-            deduplicationKey: `dose.partlyCorrected:${scheduledAt}:${skippedCount}:${countRetractions(doses)}`,
+            // If the other medications were deleted before the last mark, that mark has already used the second key.
+            deduplicationKey: hasOtherMissedDose
+                ? `dose.partlyCorrected:${scheduledAt}:${skippedCount}:${countRetractions(doses)}`
+                : `dose.corrected:${scheduledAt}:${countMarks(doses)}`,
             text: buildCorrectionText({
                 time: buildTimeLabel(scheduledAt, now, timezone),
                 states: [dose, ...others].map(getEffectiveState),
-                hasOtherMissedDose: true,
+                hasOtherMissedDose,
             }),
         };
     });
@@ -131,11 +145,12 @@ export function buildPartialCorrections(
 export function* buildMarkNotification(
     dose: DoseEvent,
     state: MarkState,
-    { actor, now, timezone, mutationId }: MutationContext,
+    { actor, now, timezone }: MutationContext,
 ): RecordReader<NotificationRequest | null> {
     const { id, scheduledAt } = dose;
     const time = buildTimeLabel(scheduledAt, now, timezone);
     const request = getRequestFields(scheduledAt, timezone);
+    const doses = yield* readDosesAt(scheduledAt, timezone);
 
     if (listGivenMarks(dose).length > 0) {
         // Only the marks of one synchronization share an alert: the family may already have read an earlier one.
@@ -144,11 +159,10 @@ export function* buildMarkNotification(
             ...request,
             category: 'duplicateDose',
             path: `/doses/${dose.date}/${id}`,
-            deduplicationKey: `dose.duplicate:${scheduledAt}:${actor.id}:${arrivalMinute}`,
+            deduplicationKey: `dose.duplicate:${scheduledAt}:${actor.id}:${arrivalMinute}:${countRetractions(doses)}`,
             text: buildDuplicateText(time),
         };
     }
-    const doses = yield* readDosesAt(scheduledAt, timezone);
     if (!dose.isAlerted) {
         // A mark that reverses an announced state is announced too.
         const reversalCount = dose.marks.filter(
@@ -172,7 +186,7 @@ export function* buildMarkNotification(
         ...request,
         category: 'doseCorrected',
         actorId: actor.id,
-        deduplicationKey: `dose.corrected:${mutationId}`,
+        deduplicationKey: `dose.corrected:${scheduledAt}:${countMarks(doses) + 1}`,
         text: buildCorrectionText({
             time,
             states: [state, ...otherDoses.map(getEffectiveState)],
@@ -203,7 +217,10 @@ export function* buildRetractionNotifications(
                 category: 'doseUndone',
                 actorId: actor.id,
                 coalescingMinutes: 1,
-                text: buildUndoneText(state, time),
+                text:
+                    dose.time === null
+                        ? buildAsNeededUndoneText(time)
+                        : buildUndoneText(state, time),
             },
         ];
     }

@@ -152,7 +152,7 @@ export function isCurrentMedication(
     );
 }
 
-/** Selects the `medications` that were stopped, or given a past end date, in the last 48 hours, unless a current one has the same label. */
+/** Selects the `medications` that were stopped, or given a past end date, in the last 48 hours, unless a current one has the same label, times and days. */
 export function selectRecentlyStopped(
     medications: readonly Medication[],
     now: Instant,
@@ -175,6 +175,8 @@ export function selectRecentlyStopped(
                 (other) =>
                     other.name === name &&
                     other.doseText === doseText &&
+                    other.times.join() === medication.times.join() &&
+                    other.repeatDays.join() === medication.repeatDays.join() &&
                     isCurrentMedication(other, today),
             )
         );

@@ -62,6 +62,7 @@ function isCollapsible(dose: Dose): boolean {
         dose.state === 'given' &&
         dose.time !== null &&
         !dose.isPending &&
+        !dose.note &&
         listActiveMarks(dose).length === 1
     );
 }

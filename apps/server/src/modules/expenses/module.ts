@@ -52,7 +52,7 @@ const uploadReceiptRoute = defineCircleRoute({
     },
 });
 
-const getReceiptApiPath = defineCircleRoute({
+const getReceiptRoute = defineCircleRoute({
     method: 'GET',
     path: attachReceipt.path,
     permission: 'expenses.manage',
@@ -79,7 +79,7 @@ const getReceiptApiPath = defineCircleRoute({
 });
 
 export const expensesModule: ServerModule = {
-    routes: [uploadReceiptRoute, getReceiptApiPath],
+    routes: [uploadReceiptRoute, getReceiptRoute],
     sweeps: { deleteUnreferencedReceipts },
     onCircleWrite: updateReceiptReferences,
 };

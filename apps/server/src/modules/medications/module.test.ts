@@ -205,6 +205,39 @@ describe('late marks of four doses of one time', () => {
         ]);
     });
 
+    test('deleting the last missed medication completes the correction at the next sweep', async () => {
+        await markGiven(circle.caregiver, slots.slice(0, 3));
+        await circle.admin.submitMutation(medicationDeletion.remove, {
+            id: slots[3].medicationId,
+        });
+        await runSweepAt('2027-01-07T10:01');
+        await runSweepAt('2027-01-07T10:02');
+        expect(listCorrectionBodies()).toEqual([
+            '3 doses for 08:00 are now recorded.',
+        ]);
+    });
+
+    test('a second Given that is undone and repeated within a minute ends in an alert', async () => {
+        const markId = randomUUID();
+        await markGiven(circle.admin, slots);
+        server.pushMessages.length = 0;
+        await circle.caregiver.submitMutation(
+            markDose,
+            { ...slots[0], state: 'given' },
+            markId,
+        );
+        await circle.caregiver.submitMutation(undoDoseMark, {
+            ...slots[0],
+            markId,
+        });
+        await markGiven(circle.caregiver, [slots[0]]);
+        expect(listPushTitles(circle.family)).toEqual([
+            DUPLICATE_TITLE,
+            'Correction: a mark was undone',
+            DUPLICATE_TITLE,
+        ]);
+    });
+
     test('the undo of the last second Given corrects the duplicate alert', async () => {
         await markGiven(circle.admin, slots);
         await markGiven(circle.caregiver, slots);

@@ -206,6 +206,18 @@ describe('a dose notification', () => {
         expect((await listInboxValues(circle.family, 'body')).at(-1)).toBe(
             'An as-needed dose was given at 08:00.',
         );
+
+        const [{ date, marks }] = await circle.admin.listItems(
+            `/dose-records?medicationId=${medicationId}`,
+        );
+        await circle.caregiver.submitMutation(undoDoseMark, {
+            medicationId,
+            date,
+            markId: marks[0].id,
+        });
+        expect(await listInboxValues(circle.family, 'body')).toContain(
+            'The as-needed dose at 08:00 is no longer recorded.',
+        );
     });
 
     test('words a skip as deliberate in Russian', async () => {
