@@ -319,7 +319,7 @@ test('Give now shows who gave the last dose and the count in 24 hours', async ({
         await memberPage.getByRole('button', { name: 'Give now' }).click();
     await getButton(page, 'Mark as given').dblclick();
     await expect(getTopSheet(familyPage)).toContainText(
-        /Last given: 12:0\d, by MariaIn the last 24 hours: 1/,
+        /Last given: 12:0\d, by MariaDoses in the last 24 hours: 1/,
     );
 });
 

@@ -394,7 +394,7 @@ test('a month older than the cache is finalized, added to expenses, and correcte
         page.getByText('Shifts changed after this month was finalized.'),
     ).toBeVisible();
     await expect(getFigure(page, 'gross')).toContainText('₪400.00');
-    for (const name of ['Correct payslip', 'Finalize payslip', 'Finalize'])
+    for (const name of ['Make a correction', 'Finalize payslip', 'Finalize'])
         await clickButton(page, name);
     await expect(page.getByText('March 2026 · Final')).toBeVisible();
     await expect(getFigure(page, 'difference')).toContainText('₪360.00');
@@ -541,7 +541,7 @@ test('a correction after a raise keeps the rates of its month unless the admin s
         admin,
         `/caregivers/${caregiverId}/payroll?month=2026-11`,
     );
-    await page.getByRole('button', { name: 'Correct payslip' }).click();
+    await page.getByRole('button', { name: 'Make a correction' }).click();
     await expect.poll(getDraftGross).toBe(6000);
     await page.getByRole('button', { name: 'Monthly salary' }).click();
     await expect(page.getByLabel('Salary for this month')).toHaveValue('6000');

@@ -47,7 +47,7 @@ test('name, week start and language are saved, and a change of direction leaves 
 
 for (const [choice, expectedCount] of [
     ['Keep and sign out', 1],
-    ['Discard and sign out', 0],
+    ['Sign out without saving', 0],
 ]) {
     test(`"${choice}" revokes the token and clears the cache; the next sign-in sends ${expectedCount} writes`, async ({
         openApp,

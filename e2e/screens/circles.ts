@@ -9,7 +9,9 @@ export const screens = [
         role: 'newUser',
         path: '/circles/new',
         async interact({ page, t }) {
-            await page.getByRole('button', { name: /Jerusalem/ }).click();
+            await page
+                .getByRole('button', { name: /Israel|Израиль|ישראל|إسرائيل/ })
+                .click();
             await page.getByLabel(t('circles.searchTimezone')).fill('new');
             await page.getByText(/New York/).waitFor();
         },

@@ -9,6 +9,13 @@ export function isolateLtr(text: string, locale: Locale): string {
 
 /** Lets embedded `text` keep its own direction without reordering its surroundings. */
 export function isolateText(text: string, locale: Locale): string {
+    // A text made of isolates has no first letter, so it would resolve to left-to-right.
+    if (
+        isRtlLocale(locale) &&
+        text.includes('\u2069') &&
+        !detectDirection(text)
+    )
+        return `\u2067${text}\u2069`;
     return isRtlLocale(locale) || RTL_CHARACTER_PATTERN.test(text)
         ? `\u2068${text}\u2069`
         : text;

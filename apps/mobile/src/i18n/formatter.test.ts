@@ -75,3 +75,10 @@ test.each([
 ])('a list of weekdays in %s is "%s"', (locale, expected) => {
     expect(createFormatter(locale).formatWeekdays([0, 3])).toBe(expected);
 });
+
+test('joined parts keep their right-to-left order inside another join', () => {
+    const { joinParts } = new Formatter('he', 'Asia/Jerusalem', '2027-01-07');
+    expect(joinParts(joinParts('a', 'b'))).toBe(
+        '\u2067\u2068a\u2069 · \u2068b\u2069\u2069',
+    );
+});

@@ -80,7 +80,7 @@ export function buildMarkedText(
               },
               he: {
                   title: 'מנה ניתנה',
-                  body: `נרשם שמנה של ${time.he} ניתנה.`,
+                  body: `נרשם שניתנה מנה של ${time.he}.`,
               },
               ar: {
                   title: 'أُعطيت جرعة',
@@ -227,7 +227,7 @@ export function buildDuplicateText(time: TimeLabel): NotificationText {
             body: `Two people recorded the same ${time.en} dose as given. Check every dose of that time with them now.`,
         },
         he: {
-            title: 'ייתכן שמנה ניתנה פעמיים',
+            title: 'ייתכן שאותה מנה ניתנה פעמיים',
             body: `שני אנשים רשמו שנתנו את אותה מנה של ${time.he}. יש לברר איתם עכשיו לגבי כל המנות של אותה שעה.`,
         },
         ar: {

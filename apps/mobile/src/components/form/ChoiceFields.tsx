@@ -95,7 +95,7 @@ export function MemberField<Values extends FieldValues>({
     return (
         <ChoiceField<Values, string | null>
             {...props}
-            choices={[{ value: null, label: emptyLabel }, ...choices]}
+            choices={[...choices, { value: null, label: emptyLabel }]}
         />
     );
 }

@@ -84,7 +84,7 @@ export function DateTimeField<Values extends FieldValues>({
     };
     return (
         <Field {...field} error={error}>
-            <StackableRow>
+            <StackableRow style={{ alignItems: 'stretch' }}>
                 <PickerInput
                     mode='date'
                     label={t('common.dateOf', { label: field.label })}

@@ -30,7 +30,11 @@ export function PickerValue({
                 name={mode === 'date' ? 'calendar-outline' : 'time-outline'}
                 size={18}
             />
-            <AppText variant='input' color={value ? 'text' : 'caption'}>
+            <AppText
+                style={{ paddingVertical: 8 }}
+                variant='input'
+                color={value ? 'text' : 'caption'}
+            >
                 {value
                     ? mode === 'date'
                         ? formatDay(value)

@@ -69,7 +69,7 @@ export function TimezoneField<Values extends FieldValues>({
                             icon='globe-outline'
                             tone='info'
                             title={option.name}
-                            subtitle={option.location}
+                            subtitle={query ? option.location : null}
                             onPress={() => {
                                 field.onChange(option.timezone);
                                 setQuery(query === null ? '' : null);

@@ -68,10 +68,15 @@ const useStyles = createThemedStyles(({ palette }) => ({
         paddingStart: SHEET_PADDING,
         paddingEnd: 8,
         paddingTop: 14,
-        paddingBottom: 4,
+        paddingBottom: 8,
     },
     scroll: { flexGrow: 0 },
-    content: { paddingHorizontal: SHEET_PADDING, paddingVertical: 8, gap: 16 },
+    content: {
+        paddingHorizontal: SHEET_PADDING,
+        paddingTop: 4,
+        paddingBottom: 8,
+        gap: 16,
+    },
     footer: { paddingHorizontal: SHEET_PADDING, paddingTop: 8 },
 }));
 

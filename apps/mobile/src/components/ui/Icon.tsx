@@ -23,7 +23,7 @@ export interface Appearance {
 export const ICON_FONTS = { ...Ionicons.font, ...MaterialCommunityIcons.font };
 
 const DIRECTIONAL_NAME_PATTERN =
-    /-(back|forward|undo|redo)\b|^(send|log-out|log-in|enter|exit)\b/;
+    /-(back|forward|undo|redo)\b|^(list|send|log-out|log-in|enter|exit)\b/;
 const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
 
 interface IconProps {

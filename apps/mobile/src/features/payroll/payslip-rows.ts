@@ -191,7 +191,10 @@ export function buildPayslipRows(
                       ),
                   ]
                 : []),
-            buildTotalRow('totalCost'),
+            {
+                ...buildTotalRow('totalCost'),
+                detail: t('payroll.rows.includesGross'),
+            },
         ],
         leave: [
             {

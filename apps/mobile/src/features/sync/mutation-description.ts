@@ -66,7 +66,9 @@ export function useMutationSummary(
         ...summary,
         caption: formatter.joinParts(
             circle?.patientName,
-            formatter.formatDateTime(entry.queuedAt),
+            formatter.t('sync.enteredAt', {
+                time: formatter.formatInlineTimestamp(entry.queuedAt),
+            }),
         ),
     };
 }

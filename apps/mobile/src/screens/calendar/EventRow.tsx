@@ -85,14 +85,14 @@ export const EventRow = memo(function EventRow({
                 {!isNarrow && <IconTile {...appearance} size={36} />}
                 <Column gap={0} isFlexible>
                     <Row gap={6}>
-                        <AppText variant='row' numberOfLines={3} isUserText>
+                        <AppText variant='row' isUserText>
                             {title}
                         </AppText>
                         {event.recurrence && (
                             <Icon name='repeat' size={15} color='caption' />
                         )}
                     </Row>
-                    <AppText variant='caption' numberOfLines={3}>
+                    <AppText variant='caption'>
                         {formatter.joinParts(
                             dayName,
                             formatTimeOnDate(formatter, occurrence, date),

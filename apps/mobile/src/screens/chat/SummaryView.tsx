@@ -12,8 +12,6 @@ import { formatReading } from '../../features/vitals/format';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/use-formatter';
 
-const LINE_STYLE = { justifyContent: 'space-between', columnGap: 12 } as const;
-
 interface SummaryLine {
     /** Emphasized before `text`. */
     label?: string;
@@ -41,8 +39,8 @@ function listSectionLines(
             ].flatMap((text) => (text ? { text } : []));
         case 'medications':
             return medications.map((medication) => ({
-                label: joinParts(medication.name, medication.doseText),
-                text: formatSchedule(formatter, medication),
+                label: joinParts(medication.name),
+                text: `${joinParts(medication.doseText)}\n${formatSchedule(formatter, medication)}`,
             }));
         case 'vitals':
             return vitals.map((reading) => ({
@@ -74,7 +72,7 @@ export function SummaryLines({
     return (
         <Column gap={6}>
             {lines.map(({ label, text }, index) => (
-                <Row key={index} gap={0} isWrapping style={LINE_STYLE}>
+                <Column key={index} gap={0}>
                     {label ? (
                         <AppText variant='pill' selectable>
                             {label}
@@ -83,7 +81,7 @@ export function SummaryLines({
                     <AppText variant='caption' color='secondary' selectable>
                         {text}
                     </AppText>
-                </Row>
+                </Column>
             ))}
         </Column>
     );

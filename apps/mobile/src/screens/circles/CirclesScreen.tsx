@@ -62,7 +62,9 @@ export function CirclesScreen(): ReactNode {
                                 />
                             }
                             title={patientName}
-                            subtitle={t(`circles.roles.${role}`)}
+                            subtitle={t('circles.ownRole', {
+                                role: t(`circles.roles.${role}`),
+                            })}
                             trailing={
                                 id === activeCircleId ? (
                                     <Pill

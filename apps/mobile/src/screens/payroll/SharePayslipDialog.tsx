@@ -9,7 +9,7 @@ import { Field } from '../../components/form/Field';
 import { AppDialog } from '../../components/ui/AppDialog';
 import { Button } from '../../components/ui/Button';
 import { LanguagePicker } from '../../components/ui/LanguagePicker';
-import { StackableRow } from '../../components/ui/Stack';
+import { Column } from '../../components/ui/Stack';
 import { savePayslipLocale } from '../../features/payroll/mutations';
 import { renderPayslipDocument } from '../../features/payroll/payslip-document';
 import { Formatter } from '../../i18n/formatter';
@@ -56,21 +56,19 @@ export function SharePayslipDialog({
                     onChange={setPayslipLocale}
                 />
             </Field>
-            <StackableRow style={{ marginTop: 8 }}>
-                <Button
-                    variant='outline'
-                    isCompact
-                    isFlexible
-                    label={t('common.cancel')}
-                    onPress={onDismiss}
-                />
+            <Column gap={8} style={{ marginTop: 8 }}>
                 <Button
                     isCompact
-                    isFlexible
                     label={t('common.share')}
                     onPress={sharePayslip}
                 />
-            </StackableRow>
+                <Button
+                    variant='outline'
+                    isCompact
+                    label={t('common.cancel')}
+                    onPress={onDismiss}
+                />
+            </Column>
         </AppDialog>
     );
 }

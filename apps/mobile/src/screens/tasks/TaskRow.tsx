@@ -59,6 +59,7 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
     unavailable: { borderStyle: 'dotted' },
     content: { columnGap: 8 },
     lines: {
+        paddingEnd: 8,
         flexGrow: 1,
         flexShrink: 1,
         flexBasis: 128,

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { Banner } from '../../components/ui/Banner';
 import { IconButton } from '../../components/ui/IconButton';
+import { useCircle } from '../../features/circles/queries';
 import { useRecords } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useAreas, type ScreenProps } from '../../navigation/area';
@@ -12,7 +13,9 @@ import { StatusCard } from './StatusCard';
 import { useShownDate } from './use-shown-date';
 
 export function TodayScreen({ params }: ScreenProps<'Today'>): ReactNode {
-    const { t, today, formatDay, formatDateWithWeekday } = useFormatter();
+    const { t, today, formatDay, formatDateWithWeekday, joinParts } =
+        useFormatter();
+    const { patientName } = useCircle();
     const [date, setDate] = useShownDate(params?.date);
     const [isSwitcherRequested, setIsSwitcherRequested] = useState(false);
     const isSwitcherOpen = isSwitcherRequested || date !== today;
@@ -34,7 +37,10 @@ export function TodayScreen({ params }: ScreenProps<'Today'>): ReactNode {
             // Resets the scroll position when the date changes.
             key={today}
             title={formatDay(date)}
-            subtitle={formatDateWithWeekday(date)}
+            subtitle={joinParts(
+                date !== today && patientName,
+                formatDateWithWeekday(date),
+            )}
             hasTimes
             syncBanners={hasMedications ? 'refused' : 'all'}
             actions={
