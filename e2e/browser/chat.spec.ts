@@ -213,7 +213,7 @@ test('the expert gets only the previewed parts of the summary', async ({
     const page = await openApp(admin, `/chat/${sessionId}`);
     await clickButton(page, 'Attach a health summary');
     await expect(page.getByRole('dialog')).toContainText(
-        /Dementia.*Ramipril.*128\/79/,
+        /Dementia.*Ramipril.*128\/79/s,
     );
     await page
         .getByRole('switch', { name: 'Conditions and allergies' })
@@ -222,7 +222,7 @@ test('the expert gets only the previewed parts of the summary', async ({
 
     const consolePage = await openApp(expert, `/console/${sessionId}`, DESKTOP);
     await expectMessages(consolePage, [
-        /Ramipril · 5 mg.*Every day.*08:00.*128\/79 mmHg/,
+        /Ramipril5 mg\nEvery day.*08:00.*128\/79 mmHg/,
     ]);
     await expect(consolePage.locator('body')).not.toContainText(
         /Dementia|Rivka|Levi/,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { getCircleRoom } from '../../sync/rooms';
 import { connectSocket, setUpTestServer } from '../../testing/server-suite';
 import { requireSuccess } from '../../testing/test-server';
 
@@ -141,6 +142,16 @@ test('only an admin who gives its name deletes a circle', async () => {
     expect((await family.sendRequest('GET', '/v1/circles')).body.items).toEqual(
         [],
     );
+});
+
+test('a deletion reaches a member whose socket has already left the room of the circle', async () => {
+    const { id, admin, family } = await server.createCircle();
+    const { events } = await connectSocket(server.url, family.token);
+    server.context.io.local.socketsLeave(getCircleRoom(id));
+    await admin.sendCircleRequest('DELETE', '', { patientName: 'Rivka Levi' });
+    await expect
+        .poll(() => events)
+        .toMatchObject([{ name: 'circle.changed', payload: { circleId: id } }]);
 });
 
 test("a last admin's account deletion names the circle and leaves none of their circles", async () => {

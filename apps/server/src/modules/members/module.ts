@@ -3,11 +3,11 @@ import {
     circleDeletionSchema,
 } from '@marva/domain/members/circle-deletion';
 import { listExposedInviteRoles } from '@marva/domain/members/rules';
-import { requireRecord } from '@marva/domain/sync/reads';
+import { listRecords, requireRecord } from '@marva/domain/sync/reads';
 import type { ServerModule } from '../../context';
 import { defineCircleRoute } from '../../http/route';
 import { runReader } from '../../sync/record-store';
-import { getCircleRoom } from '../../sync/rooms';
+import { getCircleRoom, getUserRoom } from '../../sync/rooms';
 import { withMemberLock } from '../../sync/write-circle';
 import { deleteUnreferencedReceipts } from '../expenses/receipt-files';
 import { deleteAccountRoute } from './account-deletion';
@@ -20,7 +20,7 @@ const deleteCircleRoute = defineCircleRoute({
     schema: circleDeletionSchema,
     async handle({ context, input, access }) {
         const { circleId } = access;
-        const version = await withMemberLock(
+        const { version, members } = await withMemberLock(
             context,
             access,
             'circle.manage',
@@ -32,17 +32,25 @@ const deleteCircleRoute = defineCircleRoute({
                     requireRecord('circle', circleId),
                 );
                 assertNameConfirmed(input.patientName, circle.patientName);
+                const members = await runReader(
+                    db,
+                    access,
+                    listRecords('member'),
+                );
                 await db
                     .deleteFrom('circles')
                     .where('id', '=', circleId)
                     .execute();
-                return transaction.version;
+                return { version: transaction.version, members };
             },
         );
 
         // The pull that this triggers is refused, which clears each device's cache.
+        // The adapter may reorder the two calls, so the event does not go to the circle's room.
+        context.io
+            .to(members.map(({ id }) => getUserRoom(id)))
+            .emit('circle.changed', { circleId, version });
         const room = getCircleRoom(circleId);
-        context.io.to(room).emit('circle.changed', { circleId, version });
         context.io.in(room).socketsLeave(room);
         await deleteUnreferencedReceipts(context).catch((error: unknown) =>
             context.logger.error(
