@@ -17,6 +17,7 @@ module.exports = {
     testTimeout: 120_000,
     maxWorkers: 2,
     globalSetup: require.resolve('./src/testing/global-setup.js'),
+    globalTeardown: require.resolve('./src/testing/global-teardown.js'),
     projects: ['ios', 'android'].map((platform) => ({
         displayName: platform,
         preset: `jest-expo/${platform}`,

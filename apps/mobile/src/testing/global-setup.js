@@ -1,17 +1,16 @@
 const { fork } = require('node:child_process');
 
-module.exports = async function startDemoServer() {
-    const child = fork(require.resolve('./demo-server.ts'), {
+module.exports = async function startDemoProcess() {
+    const child = fork(require.resolve('./demo-servers.ts'), {
         execArgv: ['--import', 'tsx'],
     });
-    const demo = await new Promise((resolve, reject) => {
+    const message = await new Promise((resolve, reject) => {
         child
             .once('message', resolve)
             .once('exit', (code) =>
-                reject(new Error(`the demo server exited with code ${code}`)),
+                reject(new Error(`demo-servers.ts exited with code ${code}`)),
             );
     });
-    process.env.DEMO_SERVER = JSON.stringify(demo);
-    child.unref();
-    child.channel.unref();
+    process.env.DEMO_SERVERS = JSON.stringify(message);
+    globalThis.demoProcess = child;
 };

@@ -64,12 +64,18 @@ export { mockInsets as SAFE_AREA_INSETS };
 
 configure({ asyncUtilTimeout: 30_000 });
 
-export const demo = JSON.parse(process.env.DEMO_SERVER);
-const sendDevRequest = createHttpClient(demo.url, () => null);
+const { controlUrl, screens } = JSON.parse(process.env.DEMO_SERVERS);
+const sendControlRequest = createHttpClient(controlUrl, () => null);
+
+/** `url` is the current test's own server, which starts from a copy of the demo database. */
+export const demo = { screens, url: '' };
 
 export async function issueIdToken(subject) {
     return (
-        await sendDevRequest({
+        await createHttpClient(
+            demo.url,
+            () => null,
+        )({
             method: 'POST',
             path: '/dev/id-tokens',
             body: { subject },
@@ -109,7 +115,12 @@ export async function renderSignedInApp(role) {
     await waitForRoute('Today');
 }
 
-beforeAll(() => {
+beforeEach(async () => {
+    ({ url: demo.url } = await sendControlRequest({
+        method: 'POST',
+        path: '/servers',
+        timeout: 0,
+    }));
     // The clock runs from the time of the demo; timers stay real, since the network is.
     jest.useFakeTimers({
         now: new Date('2027-01-07T10:00:00.000Z'),
@@ -129,9 +140,6 @@ beforeAll(() => {
             'clearTimeout',
         ],
     });
-});
-
-beforeEach(() => {
     // Socket events and responses update the app at any time, outside `act`.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
@@ -141,6 +149,12 @@ afterEach(async () => {
     queryClient.clear();
     await AsyncStorage.clear();
     useSessionStore.setState(useSessionStore.getInitialState());
+    await sendControlRequest({
+        method: 'DELETE',
+        path: '/servers',
+        params: { url: demo.url },
+        timeout: 0,
+    });
 });
 
 afterAll(() => jest.useRealTimers());

@@ -153,10 +153,10 @@ export function createApiFixtures(url) {
     return { url, sendRequest, signIn, bindToCircle, addMember, createCircle };
 }
 
-export async function createTestDatabase() {
+export async function createTestDatabase(templateName = 'template0') {
     const name = `marva_test_${randomUUID().replaceAll('-', '')}`;
     await executeAdminStatement(
-        `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`,
+        `CREATE DATABASE ${name} TEMPLATE ${templateName} ENCODING 'UTF8'`,
     );
     return {
         name,
@@ -165,9 +165,9 @@ export async function createTestDatabase() {
     };
 }
 
-/** Starts the real server on a free port and a new database, with its clock running from `TEST_NOW`. */
-export async function startTestServer(overrides = {}) {
-    const database = await createTestDatabase();
+/** Starts the real server on a free port and a new database, empty or copied from `templateName`, with its clock running from `TEST_NOW`. */
+export async function startTestServer({ templateName, ...overrides } = {}) {
+    const database = await createTestDatabase(templateName);
     const receiptDirectory = await mkdtemp(
         path.join(tmpdir(), 'marva-receipts-'),
     );

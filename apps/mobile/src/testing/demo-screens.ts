@@ -1,5 +1,3 @@
-import { startTestServer } from '@marva/server/testing/test-server';
-import { createDemoCircle } from '../../../../e2e/support/app-page';
 import { SCREEN_CASES } from '../../../../e2e/support/screen-cases';
 
 /** The URLs of the routes that the browser's screen cases reach by tapping, or not with the demo circle. */
@@ -13,11 +11,8 @@ async function listOtherPaths(admin) {
     ];
 }
 
-/** A child process of the Jest run: serves the demo circle, reports how to reach it, and ends with its parent. */
-async function serveDemo() {
-    const server = await startTestServer();
-    process.once('disconnect', () => server.close());
-    const circle = await createDemoCircle(server);
+/** Lists `{role, urlPath}` for each screen of the phone app that the demo `circle` can show. */
+export async function listDemoScreens(circle) {
     const screens = new Map();
     for (const { path, role = 'admin', isEmpty, isMissing } of SCREEN_CASES) {
         if (
@@ -34,7 +29,5 @@ async function serveDemo() {
     }
     for (const urlPath of await listOtherPaths(circle.admin))
         screens.set(`admin${urlPath}`, { role: 'admin', urlPath });
-    process.send({ url: server.url, screens: [...screens.values()] });
+    return [...screens.values()];
 }
-
-void serveDemo();
