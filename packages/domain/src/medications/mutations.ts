@@ -6,6 +6,7 @@ import {
     type ValidationIssue,
 } from '../errors';
 import { defineDeletionMutations } from '../sync/deletion-mutations';
+import { assertNoUnseenEdit } from '../sync/edit-conflict';
 import {
     defineMutation,
     NO_WRITES,
@@ -35,7 +36,6 @@ import {
     type MedicationChange,
 } from './change-notification';
 import { doseMutations } from './dose-mutations';
-import { assertNoUnseenEdit } from './edit-conflict';
 import { markMutations } from './mark-mutations';
 import {
     FREQUENCIES,
@@ -280,6 +280,10 @@ export const editMedication = defineMutation({
             medication,
             { ...patched, ...schedule },
             expectedValues,
+            () => ({
+                code: 'medication_changed',
+                actorId: medication.changedBy,
+            }),
         );
 
         const doseEvents = yield* listRecords('doseEvent', {

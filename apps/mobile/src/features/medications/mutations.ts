@@ -19,6 +19,7 @@ import type {
     MedicationStatus,
 } from '@marva/domain/medications/records';
 import { findOpenInterruption } from '@marva/domain/medications/schedule';
+import { pickExpectedValues } from '@marva/domain/sync/edit-conflict';
 import type { InputOf } from '@marva/domain/sync/mutation';
 import { getNow } from '../../lib/clock';
 import { playLightHaptic } from '../../lib/haptics';
@@ -41,9 +42,7 @@ export function saveMedication(
     ]);
     return submitMutation(editMedication, {
         ...patch,
-        expectedValues: Object.fromEntries(
-            Object.entries(original).filter(([field]) => field in patch),
-        ),
+        expectedValues: pickExpectedValues(original, patch),
         id: original.id,
         changedAt,
     });
