@@ -8,6 +8,7 @@ import {
     createFinalPayslip,
     postRecord,
 } from '@marva/server/testing/payroll-api';
+import { randomUUID } from 'node:crypto';
 import { clickButton } from '../support/controls';
 import { openPrintedDocument, readVisualOrder } from '../support/documents';
 import { expect, test } from '../support/fixtures';
@@ -195,6 +196,111 @@ test('a shift logged offline over one that the admin logged is listed as not sav
     ])
         await expect(page.getByText(text)).toBeVisible();
 });
+
+test('an offline edit of times that the admin has changed is listed as not saved, with its input and the editor', async ({
+    openApp,
+    circle,
+}) => {
+    const { id } = await postRecord(
+        circle.caregiver,
+        '/shifts',
+        buildShiftInput(
+            await createCaregiver(circle),
+            '2027-01-04 08:00',
+            '2027-01-04 16:00',
+        ),
+    );
+    const page = await openApp(circle.caregiver, '/hours');
+    const row = page.getByTestId('shift-row');
+    await row.getByRole('button').click();
+    await page.getByLabel('End: time').fill('18:00');
+    await page.context().setOffline(true);
+    await clickButton(page, 'Save shift');
+    await expect(row).toContainText('Pending sync');
+    await circle.admin.sendCircleRequest('PATCH', `/shifts/${id}`, {
+        end: '2027-01-04T15:00:00+02:00',
+    });
+
+    await page.context().setOffline(false);
+    await expect(row).toContainText('08:00–15:00');
+    await clickButton(page, 'Review');
+    await expect(page.getByText('08:00–18:00')).toBeVisible();
+    await expect(
+        page.getByRole('alert').getByText('Dana Levi changed this entry'),
+    ).toBeVisible();
+});
+
+test('End shift offline retains the kind that the admin chose meanwhile', async ({
+    openApp,
+    circle,
+}) => {
+    const { id } = await postRecord(
+        circle.caregiver,
+        '/shifts/start',
+        buildShiftInput(
+            await createCaregiver(circle),
+            '2027-01-07 06:00',
+            '2027-01-07 07:00',
+        ),
+    );
+    const page = await openApp(circle.caregiver, '/hours');
+    const row = page.getByTestId('shift-row');
+    await expect(row).toContainText('On shift');
+    await page.context().setOffline(true);
+    await clickButton(page, 'End shift');
+    await expect(row).toContainText('Pending sync');
+    await circle.admin.sendCircleRequest('PATCH', `/shifts/${id}`, {
+        kind: 'holiday',
+    });
+
+    await page.context().setOffline(false);
+    await expect
+        .poll(() => circle.admin.listItems('/shifts'))
+        .toMatchObject([{ kind: 'holiday', end: expect.any(String) }]);
+});
+
+for (const [lineName, fieldName, expectedGross] of [
+    ['Bus pass', 'Amount', 6300],
+    ['Monthly salary', 'Salary for this month', 500],
+]) {
+    test(`the second edit of the payslip line "${lineName}" is refused in its form, with its input and the editor`, async ({
+        openApp,
+        circle,
+    }) => {
+        const { id } = await postRecord(circle.admin, '/payslips', {
+            id: randomUUID(),
+            caregiverId: await createCaregiver(circle, {
+                payType: 'monthly',
+                baseRate: 6000,
+            }),
+            month: '2026-12',
+            adjustments: [{ label: 'Bus pass', amount: 200, kind: 'addition' }],
+        });
+        async function openLine(amountText) {
+            const page = await openApp(circle.admin, `/payslips/${id}`);
+            await page.getByRole('button', { name: lineName }).click();
+            await fillField(page, fieldName, amountText);
+            return page;
+        }
+        const firstPage = await openLine('300');
+        const secondPage = await openLine('250');
+        await clickButton(firstPage, 'Save');
+        await expect(
+            firstPage.getByRole('button', { name: lineName }),
+        ).toContainText('₪300.00');
+
+        await clickButton(secondPage, 'Save');
+        await expect(secondPage.getByRole('alert')).toContainText(
+            'Dana Levi changed this line',
+        );
+        await expect(
+            secondPage.getByRole('textbox', { name: fieldName }),
+        ).toHaveValue('250');
+        expect(await circle.admin.listItems('/payslips')).toMatchObject([
+            { gross: expectedGross },
+        ]);
+    });
+}
 
 test('the shift form suggests the rest day, refuses an overlap and an early end, and an edit voids approval', async ({
     openApp,

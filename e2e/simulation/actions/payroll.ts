@@ -92,8 +92,9 @@ export const actions = [
             start: now,
         }),
     ),
-    buildRecordAction(editShift, 'shift', ({ id, start }, { random }) => ({
+    buildRecordAction(editShift, 'shift', ({ id, start, end }, { random }) => ({
         id,
+        expectedValues: { end },
         end: addMinutes(start, random.pickInteger(30, 700)),
     })),
     ...buildDeletionActions('shift', shiftDeletion),

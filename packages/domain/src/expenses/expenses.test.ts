@@ -111,6 +111,26 @@ test('edits to different fields both survive', () => {
     expect(getExpense()).toMatchObject({ amount: 110, note: 'Pharmacy' });
 });
 
+test('the second of two edits of an amount is refused with the first editor', () => {
+    const { circle, id, input, getExpense } = createExpense();
+    const expectedValues = { amount: input.amount };
+    circle.applyMutation('admin', editExpense, {
+        id,
+        amount: 110,
+        expectedValues,
+    });
+    const { error } = circle.applyMutation('family', editExpense, {
+        id,
+        amount: 120,
+        expectedValues,
+    });
+    expect(error).toMatchObject({
+        code: 'expense_edited',
+        details: { actorId: circle.userIds.admin },
+    });
+    expect(getExpense().amount).toBe(110);
+});
+
 test('a queued removal of a receipt retains its replacement', () => {
     const { circle, id, getExpense } = createExpense();
     circle.applyMutation('admin', attachReceipt, {

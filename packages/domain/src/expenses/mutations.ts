@@ -1,9 +1,9 @@
 import isDeepEqual from 'fast-deep-equal';
 import type { InferType } from 'yup';
-import { applyPatch } from '../collections';
 import { createNotFoundError, createValidationError } from '../errors';
 import { createAmountField, DEFAULT_CURRENCY } from '../money';
 import { defineDeletionMutations } from '../sync/deletion-mutations';
+import { applyEdit } from '../sync/edit-conflict';
 import {
     defineMutation,
     NO_WRITES,
@@ -74,6 +74,7 @@ export function buildExpense(
         payslipId: input.payslipId ?? null,
         createdBy: actor.id,
         createdAt: now,
+        editorIds: {},
     };
 }
 
@@ -109,10 +110,18 @@ export const editExpense = defineMutation({
     schema: createObjectSchema({
         id: createIdField(),
         ...makeOptional(expenseFields),
+        /** The values that the actor saw in the edited fields. */
+        expectedValues: createObjectSchema(
+            makeOptional(expenseFields),
+        ).optional(),
     }),
-    *apply(patch) {
+    *apply({ expectedValues, ...patch }, { actor }) {
         const expense = yield* requireRecord('expense', patch.id);
-        const edited = applyPatch(expense, patch);
+        const edited = applyEdit(expense, patch, {
+            actorId: actor.id,
+            expectedValues,
+            conflictCode: 'expense_edited',
+        });
         if (isDeepEqual(edited, expense)) return NO_WRITES;
         if (edited.payerId !== expense.payerId)
             yield* assertPayer(edited.payerId);

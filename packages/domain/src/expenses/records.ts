@@ -1,4 +1,5 @@
 import type { Amount } from '../money';
+import type { EditedRecord } from '../sync/edit-conflict';
 import { defineRecord } from '../sync/record-definition';
 import type { LocalDate } from '../time/local-date';
 import type { Instant } from '../time/zoned-time';
@@ -16,7 +17,7 @@ export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 export const MAX_RECEIPT_MEGABYTES = 15;
 export const MAX_RECEIPT_MEGAPIXELS = 50;
 
-export interface Expense {
+export interface Expense extends EditedRecord {
     id: string;
     circleId: string;
     amount: Amount;

@@ -90,10 +90,25 @@ test('an hourly rate is refused after a concurrent change to daily rates', () =>
         dailyRates,
         { restDayRate: 65 },
     ]);
-    expect(outcomes[1].error.code).toBe('premium_unit_changed');
+    expect(outcomes[1].error.code).toBe('caregiver_edited');
     expect(circle.getRecord('caregiver', circle.caregiverId)).toMatchObject(
         dailyRates,
     );
+});
+
+test.each([
+    [{ baseRate: 42 }, { baseRate: 45 }],
+    [{ payType: 'monthly', baseRate: 6000 }, { baseRate: 45 }],
+    [{ holidayRate: 90 }, { premiumUnit: 'day', restDayRate: 420 }],
+])('after the edit %o, the concurrent edit %o is refused', (first, second) => {
+    const circle = createPayrollCircle();
+    expect(applyConcurrentEdits(circle, [first, second])[1]).toMatchObject({
+        writes: [],
+        error: {
+            code: 'caregiver_edited',
+            details: { actorId: circle.userIds.admin },
+        },
+    });
 });
 
 test('deleting a caregiver deletes the shifts, drafts and link', () => {

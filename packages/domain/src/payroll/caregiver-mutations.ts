@@ -1,10 +1,11 @@
 import isDeepEqual from 'fast-deep-equal';
 import { assertMemberReference } from '../circles/membership';
-import { applyPatch, pickChangedFields } from '../collections';
+import { pickChangedFields } from '../collections';
 import { createConflictError, createValidationError } from '../errors';
 import { LOCALES } from '../locales';
 import { createAmountField } from '../money';
 import { defineDeletionMutations } from '../sync/deletion-mutations';
+import { applyEdit, pickExpectedValues } from '../sync/edit-conflict';
 import {
     defineMutation,
     deleteRecord,
@@ -47,10 +48,9 @@ const premiumRateField = createAmountField({ min: 0 });
 const optionalDateField = createDateField().nullable().optional();
 const percentField = createNumberField({ min: 0, max: 100, decimalCount: 2 });
 
-const caregiverFields = {
+const employmentFields = {
     name: createTextField(100),
     origin: createEnumField(CAREGIVER_ORIGINS),
-    userId: createIdField().nullable().optional(),
     startDate: createDateField(),
     payType: createEnumField(PAY_TYPES),
     baseRate: createAmountField(),
@@ -74,6 +74,10 @@ const caregiverFields = {
     visaExpiryDate: optionalDateField,
     insuranceExpiryDate: optionalDateField,
     payslipLocale: createEnumField(LOCALES).nullable().optional(),
+};
+const caregiverFields = {
+    ...employmentFields,
+    userId: createIdField().nullable().optional(),
 };
 
 function toProfile({
@@ -155,6 +159,7 @@ export const addCaregiver = defineMutation({
             payslipLocale: input.payslipLocale ?? null,
             documentCheckAt: null,
             createdAt: now,
+            editorIds: {},
         };
         return yield* writeCaregiver(caregiver, now);
     },
@@ -168,21 +173,18 @@ export const editCaregiver = defineMutation({
     schema: createObjectSchema({
         id: createIdField(),
         ...makeOptional(caregiverFields),
-        /** The unit in which `restDayRate` or `holidayRate` was entered. */
-        expectedPremiumUnit: caregiverFields.premiumUnit,
+        /** The values that the actor saw in the edited fields. `userId` is exempt: the removal of a member clears it without an editor. */
+        expectedValues: createObjectSchema(
+            makeOptional(employmentFields),
+        ).optional(),
     }),
-    *apply({ expectedPremiumUnit, ...patch }, { now }) {
+    *apply({ expectedValues, ...patch }, { actor, now }) {
         const previous = yield* requireRecord('caregiver', patch.id);
-        if (
-            expectedPremiumUnit &&
-            expectedPremiumUnit !== previous.premiumUnit
-        ) {
-            throw createConflictError(
-                'premium_unit_changed',
-                `premiumUnit is "${previous.premiumUnit}", but expectedPremiumUnit is "${expectedPremiumUnit}"`,
-            );
-        }
-        const caregiver = applyPatch(previous, patch);
+        const caregiver = applyEdit(previous, patch, {
+            actorId: actor.id,
+            expectedValues,
+            conflictCode: 'caregiver_edited',
+        });
         return isDeepEqual(caregiver, previous)
             ? NO_WRITES
             : yield* writeCaregiver(caregiver, now, previous);
@@ -197,14 +199,21 @@ export function buildCaregiverPatch(
     input: CaregiverInput,
 ): InputOf<typeof editCaregiver> {
     const { id, restDayRate, holidayRate } = input;
+    const changes = pickChangedFields(original, input, [
+        ['payType', 'baseRate'],
+    ]);
     const patch = {
-        ...pickChangedFields(original, input, [['payType', 'baseRate']]),
-        id,
+        ...(('restDayRate' in changes || 'holidayRate' in changes) && {
+            premiumUnit: original.premiumUnit,
+        }),
+        ...(changes.premiumUnit && { restDayRate, holidayRate }),
+        ...changes,
     };
-    if (patch.premiumUnit) return { ...patch, restDayRate, holidayRate };
-    return 'restDayRate' in patch || 'holidayRate' in patch
-        ? { ...patch, expectedPremiumUnit: original.premiumUnit }
-        : patch;
+    return {
+        ...patch,
+        id,
+        expectedValues: pickExpectedValues(original, patch),
+    };
 }
 
 const { remove } = defineDeletionMutations({

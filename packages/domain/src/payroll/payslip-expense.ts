@@ -1,6 +1,7 @@
 import { createConflictError } from '../errors';
 import { buildExpense } from '../expenses/mutations';
 import { DEFAULT_CURRENCY } from '../money';
+import { updateEditorIds } from '../sync/edit-conflict';
 import {
     defineMutation,
     deleteRecord,
@@ -74,6 +75,7 @@ export const addPayslipExpense = defineMutation({
 /** Moves the month's expense to `correction`. A deleted one is updated too, so that a restore has the corrected amount. */
 export function* updatePayslipExpense(
     correction: Payslip,
+    actorId: string,
 ): RecordReader<RecordWrite[]> {
     const stored = yield* findStoredRecord(
         'expense',
@@ -83,10 +85,16 @@ export function* updatePayslipExpense(
     if (!stored?.record.payslipId) return [];
     if (correction.totalCost === 0)
         return [deleteRecord('expense', stored.record)];
+    const cost = { amount: correction.totalCost, currency: DEFAULT_CURRENCY };
     const record = {
         ...stored.record,
-        amount: correction.totalCost,
-        currency: DEFAULT_CURRENCY,
+        ...cost,
+        editorIds: updateEditorIds(
+            stored.record.editorIds,
+            stored.record,
+            cost,
+            actorId,
+        ),
         payslipId: correction.id,
     };
     return [{ type: 'expense', record, isDeleted: stored.isDeleted }];

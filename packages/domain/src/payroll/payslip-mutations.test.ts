@@ -134,7 +134,12 @@ test('a final payslip becomes one expense, which a correction updates even while
         circle.applyMutation('admin', addPayslipExpense, correction),
     ).toEqual({ writes: [] });
     expect(circle.listRecords('expense')).toEqual([
-        { ...expense, amount: 6634, payslipId: correction.id },
+        {
+            ...expense,
+            amount: 6634,
+            payslipId: correction.id,
+            editorIds: { amount: circle.userIds.admin },
+        },
     ]);
 
     circle.addFinal('2026-12', { basePay: 0, adjustments: [] });

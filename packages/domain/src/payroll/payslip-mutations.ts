@@ -21,6 +21,7 @@ import {
     createOptionalTextField,
 } from '../validation/fields';
 import { calculatePayslip, isAddition } from './calculate-payslip';
+import { attributeLineEdits } from './payslip-edits';
 import { updatePayslipExpense } from './payslip-expense';
 import { findMonthPayslips, matchesFinalTerms } from './payslip-history';
 import {
@@ -43,6 +44,9 @@ const adjustmentFields = {
 };
 export const adjustmentSchema = createObjectSchema(adjustmentFields);
 type AdjustmentInput = InferType<typeof adjustmentSchema>;
+const adjustmentListField = createListField(adjustmentSchema, {
+    max: MAX_ADJUSTMENT_COUNT,
+}).optional();
 
 const basePayField = createAmountField({ min: 0 }).nullable().optional();
 export const basePaySchema = createObjectSchema({ basePay: basePayField });
@@ -135,17 +139,20 @@ export const savePayslip = defineMutation({
         )
             .nullable()
             .optional(),
-        changedAdjustments: createListField(adjustmentSchema, {
-            max: MAX_ADJUSTMENT_COUNT,
-        }).optional(),
+        changedAdjustments: adjustmentListField,
         removedAdjustmentId: createIdField().optional(),
         basePay: basePayField,
         /** A correction uses the terms of the month's final payslip instead of the caregiver's current ones. */
         hasFrozenTerms: createBooleanField().optional(),
+        /** The lines that the actor saw. An omitted one is expected not to exist. */
+        expectedValues: createObjectSchema({
+            adjustments: adjustmentListField,
+            basePay: basePayField,
+        }).optional(),
     }),
     *apply(
-        { id, caregiverId, month, ...changes },
-        { circleId, now, timezone },
+        { id, caregiverId, month, expectedValues, ...changes },
+        { circleId, actor, now, timezone },
     ) {
         const stored = (yield* findStoredRecord('payslip', id))?.record;
         if (stored) assertDraft(stored);
@@ -170,6 +177,30 @@ export const savePayslip = defineMutation({
             basePay = previous?.basePay,
             hasFrozenTerms = matchesFinalTerms(draft, final),
         } = changes;
+        const edited = {
+            adjustments: mergeAdjustments(
+                (adjustments ?? []).map((adjustment, index) => ({
+                    ...adjustment,
+                    id: adjustment.id ?? deriveId(id, String(index)),
+                })),
+                changes.changedAdjustments,
+                changes.removedAdjustmentId,
+            ),
+            basePay,
+        };
+        const editorIds = attributeLineEdits(
+            {
+                stored: previous,
+                edited,
+                expected: expectedValues && {
+                    ...expectedValues,
+                    adjustments: mergeAdjustments(
+                        expectedValues.adjustments ?? [],
+                    ),
+                },
+            },
+            actor.id,
+        );
         const calculation = calculatePayslip({
             caregiver: {
                 ...(yield* requireRecord('caregiver', caregiverId)),
@@ -182,15 +213,7 @@ export const savePayslip = defineMutation({
             ),
             month,
             timezone,
-            adjustments: mergeAdjustments(
-                (adjustments ?? []).map((adjustment, index) => ({
-                    ...adjustment,
-                    id: adjustment.id ?? deriveId(id, String(index)),
-                })),
-                changes.changedAdjustments,
-                changes.removedAdjustmentId,
-            ),
-            basePay,
+            ...edited,
         });
         assertAmounts(calculation);
 
@@ -200,6 +223,7 @@ export const savePayslip = defineMutation({
             circleId,
             state: 'draft',
             supersedesId: final?.id ?? null,
+            editorIds,
             createdAt: stored?.createdAt ?? now,
             finalizedBy: null,
             finalizedAt: null,
@@ -246,7 +270,7 @@ export const finalizePayslip = defineMutation({
                     finalizedBy: actor.id,
                     finalizedAt: now,
                 }),
-                ...(yield* updatePayslipExpense(payslip)),
+                ...(yield* updatePayslipExpense(payslip, actor.id)),
             ],
         };
     },

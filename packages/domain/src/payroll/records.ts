@@ -2,6 +2,7 @@ import type { Member } from '../circles/records';
 import type { Locale } from '../locales';
 import type { Amount } from '../money';
 import { hasPermission } from '../permissions';
+import type { EditedRecord } from '../sync/edit-conflict';
 import { defineRecord } from '../sync/record-definition';
 import type { LocalDate, LocalMonth } from '../time/local-date';
 import type { Instant } from '../time/zoned-time';
@@ -54,7 +55,8 @@ export interface CaregiverProfile {
     active: boolean;
 }
 
-export interface Caregiver extends CaregiverProfile, PayTerms, ExpiryDates {
+export interface Caregiver
+    extends CaregiverProfile, PayTerms, ExpiryDates, EditedRecord {
     origin: CaregiverOrigin;
     userId: string | null;
     startDate: LocalDate;
@@ -69,7 +71,7 @@ export interface Caregiver extends CaregiverProfile, PayTerms, ExpiryDates {
     createdAt: Instant;
 }
 
-export interface Shift {
+export interface Shift extends EditedRecord {
     id: string;
     circleId: string;
     caregiverId: string;
@@ -141,7 +143,8 @@ export interface PayslipCalculation {
     leaveBalance: number;
 }
 
-export interface Payslip extends PayslipCalculation {
+/** The keys of its `editorIds` are `basePay` and the ids of adjustments, removed ones included. */
+export interface Payslip extends PayslipCalculation, EditedRecord {
     id: string;
     circleId: string;
     state: 'draft' | 'final';

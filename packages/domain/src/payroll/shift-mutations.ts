@@ -1,10 +1,10 @@
 import isDeepEqual from 'fast-deep-equal';
-import { applyPatch } from '../collections';
 import { createAccessError, createValidationError } from '../errors';
 import {
     defineDeletionMutations,
     type DeletionMutations,
 } from '../sync/deletion-mutations';
+import { applyEdit } from '../sync/edit-conflict';
 import {
     defineMutation,
     NO_WRITES,
@@ -90,6 +90,7 @@ function* createShift(
         leaveDates: [],
         note,
         revision: 1,
+        editorIds: {},
         loggedBy: actor.id,
         loggedAt: now,
         reviewedBy: null,
@@ -132,11 +133,19 @@ export const editShift = defineMutation({
     schema: createObjectSchema({
         id: createIdField(),
         ...makeOptional(shiftFields),
+        /** The values that the actor saw in the edited fields. */
+        expectedValues: createObjectSchema(
+            makeOptional({ ...shiftFields, end: shiftFields.end.nullable() }),
+        ).optional(),
     }),
-    *apply(patch, { actor, timezone }) {
+    *apply({ expectedValues, ...patch }, { actor, timezone }) {
         const previous = yield* requireRecord('shift', patch.id);
         assertHoursAccess(actor, previous.caregiverId);
-        const edited = applyPatch(previous, patch);
+        const edited = applyEdit(previous, patch, {
+            actorId: actor.id,
+            expectedValues,
+            conflictCode: 'shift_edited',
+        });
         if (isDeepEqual(edited, previous)) return NO_WRITES;
 
         const { restWeekday } = yield* requireRecord(
@@ -150,7 +159,8 @@ export const editShift = defineMutation({
             reviewedBy: null,
             reviewedAt: null,
         };
-        if (isDeepEqual(edited, { ...previous, note: edited.note }))
+        const { note, editorIds } = edited;
+        if (isDeepEqual(edited, { ...previous, note, editorIds }))
             return { writes: [putRecord('shift', shift)] };
         return yield* writeShift(shift, restWeekday, timezone);
     },

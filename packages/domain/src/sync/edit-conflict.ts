@@ -1,5 +1,11 @@
 import isDeepEqual from 'fast-deep-equal';
+import { applyPatch, pickChangedFields } from '../collections';
 import { createConflictError } from '../errors';
+
+export interface EditedRecord {
+    /** The member who last changed each field that has been edited. */
+    editorIds: Record<string, string>;
+}
 
 interface Conflict {
     code: string;
@@ -38,4 +44,43 @@ export function assertNoUnseenEdit<Value extends object>(
         `the stored value of "${field}" differs from the one in expectedValues`,
         details,
     );
+}
+
+/** Returns `editorIds` with `actorId` for each field in which `edited` differs from `stored`. */
+export function updateEditorIds(
+    editorIds: EditedRecord['editorIds'],
+    stored: object,
+    edited: object,
+    actorId: string,
+): EditedRecord['editorIds'] {
+    const fields = Object.keys(pickChangedFields(stored, edited));
+    return {
+        ...editorIds,
+        ...Object.fromEntries(fields.map((field) => [field, actorId])),
+    };
+}
+
+/** Returns `stored` with `patch` applied by `actorId`. Throws `conflictCode` with the editor of a field that differs from `expectedValues`. */
+export function applyEdit<Value extends EditedRecord>(
+    stored: Value,
+    patch: NoInfer<Partial<Value>>,
+    {
+        actorId,
+        expectedValues,
+        conflictCode,
+    }: {
+        actorId: string;
+        expectedValues: NoInfer<Partial<Value>> | undefined;
+        conflictCode: string;
+    },
+): Value {
+    const edited = applyPatch(stored, patch);
+    assertNoUnseenEdit(stored, edited, expectedValues, (field) => ({
+        code: conflictCode,
+        actorId: stored.editorIds[field],
+    }));
+    return {
+        ...edited,
+        editorIds: updateEditorIds(stored.editorIds, stored, edited, actorId),
+    };
 }

@@ -7,6 +7,7 @@ import {
     type NewExpenseInput,
 } from '@marva/domain/expenses/mutations';
 import type { Expense } from '@marva/domain/expenses/records';
+import { pickExpectedValues } from '@marva/domain/sync/edit-conflict';
 import { deleteWithUndo, submitMutation } from '../sync/mutations';
 import { discardPendingReceipts, saveWithReceipt } from './pending-receipts';
 
@@ -29,7 +30,11 @@ export async function saveExpense(
             ['amount', 'currency'],
         ]);
         if (Object.keys(patch).length > 0)
-            await submitMutation(editExpense, { ...patch, id });
+            await submitMutation(editExpense, {
+                ...patch,
+                id,
+                expectedValues: pickExpectedValues(original, patch),
+            });
     };
     if (photoUri) return saveWithReceipt(id, photoUri, submitExpense);
 

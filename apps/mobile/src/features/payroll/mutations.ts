@@ -27,6 +27,7 @@ import {
     startShift,
 } from '@marva/domain/payroll/shift-mutations';
 import { suggestShiftKind } from '@marva/domain/payroll/shift-time';
+import { pickExpectedValues } from '@marva/domain/sync/edit-conflict';
 import type { InputOf } from '@marva/domain/sync/mutation';
 import { v4 as createUuid } from 'uuid';
 import { getNow } from '../../lib/clock';
@@ -50,8 +51,10 @@ export function saveShiftChanges(
     input: InputOf<typeof editShift>,
     original: Shift,
 ): Promise<void> {
+    const patch = pickChangedFields(original, input, [['start', 'end']]);
     return submitMutation(editShift, {
-        ...pickChangedFields(original, input, [['start', 'end']]),
+        ...patch,
+        expectedValues: pickExpectedValues(original, patch),
         id: original.id,
     });
 }
@@ -82,13 +85,10 @@ export function endShiftNow(
     const end = getNow();
     const isKindSuggested =
         shift.kind === suggestShiftKind(shift, restWeekday, timezone);
-    return submitMutation(editShift, {
-        id: shift.id,
-        end,
-        kind: isKindSuggested
-            ? suggestShiftKind({ ...shift, end }, restWeekday, timezone)
-            : undefined,
-    });
+    const kind = isKindSuggested
+        ? suggestShiftKind({ ...shift, end }, restWeekday, timezone)
+        : shift.kind;
+    return saveShiftChanges({ id: shift.id, end, kind }, shift);
 }
 
 /** Has the server apply `changes` to a month's draft and recalculate it. Without `id` the draft is new, and a correction starts with the terms of its month. */

@@ -36,6 +36,7 @@ function AdjustmentForm({
     const newId = useNewId();
     const id = original?.id ?? newId;
     const isLeavePay = original?.isLeavePay ?? params.preset === 'leavePay';
+    const expectedValues = { adjustments: original ? [original] : [] };
 
     async function deleteAdjustment(): Promise<boolean> {
         const isConfirmed = await confirmAction({
@@ -44,7 +45,10 @@ function AdjustmentForm({
             isDestructive: true,
         });
         if (isConfirmed)
-            await saveDraft(draft ?? calculation, { removedAdjustmentId: id });
+            await saveDraft(draft ?? calculation, {
+                removedAdjustmentId: id,
+                expectedValues,
+            });
         return isConfirmed;
     }
 
@@ -69,6 +73,7 @@ function AdjustmentForm({
         onSubmit: (adjustment) =>
             saveDraft(draft ?? calculation, {
                 changedAdjustments: [adjustment],
+                expectedValues,
             }),
     });
     const { control } = form;

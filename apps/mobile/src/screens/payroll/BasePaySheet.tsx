@@ -6,6 +6,7 @@ import { basePaySchema } from '@marva/domain/payroll/payslip-mutations';
 import type { ReactNode } from 'react';
 import { FormSheet } from '../../components/form/FormSheet';
 import { NumberField, toNumberText } from '../../components/form/TextField';
+import { useEditedRecord } from '../../components/form/use-edited-record';
 import { useEntryForm } from '../../components/form/use-entry-form';
 import { saveDraft } from '../../features/payroll/mutations';
 import { usePayrollMonth } from '../../features/payroll/queries';
@@ -24,6 +25,7 @@ function BasePayForm({
         { ...caregiver, ...calculation.terms },
         month,
     );
+    const expectedValues = useEditedRecord({ basePay: calculation.basePay });
     const form = useEntryForm({
         defaultValues: {
             basePay: toNumberText(calculation.basePay ?? suggestion.amount),
@@ -35,7 +37,8 @@ function BasePayForm({
                 basePay: basePay === suggestion.amount ? null : basePay,
             };
         },
-        onSubmit: (changes) => saveDraft(draft ?? calculation, changes),
+        onSubmit: (changes) =>
+            saveDraft(draft ?? calculation, { ...changes, expectedValues }),
     });
     return (
         <FormSheet

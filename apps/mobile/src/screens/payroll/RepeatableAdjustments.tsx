@@ -29,7 +29,10 @@ export function RepeatableAdjustments({
     if (adjustments.length === 0) return null;
 
     const addAdjustments = (changedAdjustments: Adjustment[]): Promise<void> =>
-        saveDraft(payslip, { changedAdjustments });
+        saveDraft(payslip, {
+            changedAdjustments,
+            expectedValues: { adjustments: [] },
+        });
     return (
         <ListCard>
             <AppText
