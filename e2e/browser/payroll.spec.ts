@@ -413,6 +413,39 @@ test('leave skips the rest day, shows a negative balance in red, and prompts for
     await expect(page.getByText('Add leave pay')).toHaveCount(0);
 });
 
+test('a caregiver sees their own leave balance once prior leave is entered, offline too, and stores no pay terms', async ({
+    openApp,
+    circle,
+}) => {
+    const id = await createCaregiver(circle, { visaExpiryDate: '2028-02-01' });
+    await createCaregiver(circle, { name: 'Anita Rai', userId: null });
+    await createApprovedShifts(circle, [
+        buildShiftInput(id, '2026-03-01 00:00', '2026-03-04 00:00', 'leave'),
+    ]);
+    const page = await openApp(circle.caregiver, '/hours');
+    const balance = page.getByTestId('leave-balance');
+    await page.getByRole('tab', { name: 'Leave' }).click();
+    await expect(page.getByText('No leave balance yet')).toBeVisible();
+    await circle.admin.sendCircleRequest('PATCH', `/caregivers/${id}`, {
+        priorLeaveDays: 4,
+    });
+    await expect(balance).toHaveText('5');
+
+    await page.context().setOffline(true);
+    for (const name of ['Add leave', 'Save leave'])
+        await clickButton(page, name);
+    await expect(page.getByTestId('shift-row')).toContainText([
+        'Waiting',
+        'Approved',
+    ]);
+    await expect(balance).toHaveText('5');
+
+    const readStorage = () =>
+        page.evaluate(() => Object.values(localStorage).join());
+    await expect.poll(readStorage).toContain('"priorLeaveDays":4');
+    expect(await readStorage()).not.toMatch(/Rate"|Pct"|ExpiryDate|Anita/);
+});
+
 test('a partial month takes last month’s payment, an advance and an edited base; offline, the input is kept', async ({
     openApp,
     circle,

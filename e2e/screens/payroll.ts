@@ -112,6 +112,7 @@ export const screens = [
             ]);
         },
     },
+    { name: 'leave-own', path: '/hours?tab=leave', role: 'caregiver' },
     { name: 'leave-prior', path: `${LIVE_IN_PATH}/edit?section=leave` },
     { name: 'leave-new', path: '/hours/new?kind=leave', role: 'caregiver' },
     { name: 'payslips', path: `${LIVE_IN_PATH}?tab=payslips` },

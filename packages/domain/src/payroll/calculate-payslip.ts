@@ -158,10 +158,11 @@ export function calculatePayslip(inputs: PayslipInputs): PayslipCalculation {
         employerSs,
         setAside,
         totalCost: sumAmounts([gross, employerSs, setAside]),
-        leaveBalance: calculateLeaveBalance(
-            caregiver,
-            shifts,
-            getMonthStart(addMonths(month, 1)),
-        ).balanceDays,
+        leaveBalance:
+            calculateLeaveBalance(
+                caregiver,
+                shifts,
+                getMonthStart(addMonths(month, 1)),
+            )?.balanceDays ?? null,
     };
 }

@@ -12,6 +12,7 @@ import {
     NO_WRITES,
     putRecord,
     type InputOf,
+    type MutationContext,
     type MutationOutcome,
     type RecordWrite,
 } from '../sync/mutation';
@@ -22,7 +23,6 @@ import {
     requireRecord,
     type RecordReader,
 } from '../sync/reads';
-import type { Instant } from '../time/zoned-time';
 import {
     createBooleanField,
     createDateField,
@@ -34,6 +34,7 @@ import {
     createWeekdayField,
     makeOptional,
 } from '../validation/fields';
+import { buildCaregiverProfile } from './caregiver-profile';
 import { listRenewableDocuments } from './document-expiry';
 import { unlinkCaregiverAccount } from './member-removal';
 import {
@@ -41,7 +42,6 @@ import {
     PAY_TYPES,
     PREMIUM_UNITS,
     type Caregiver,
-    type CaregiverProfile,
 } from './records';
 
 const premiumRateField = createAmountField({ min: 0 });
@@ -57,7 +57,11 @@ const employmentFields = {
     restDayRate: premiumRateField,
     holidayRate: premiumRateField,
     restWeekday: createWeekdayField(),
-    leaveDaysPerYear: createNumberField({ min: 0, max: 366, decimalCount: 2 }),
+    leaveDaysPerYear: createNumberField({
+        min: 0,
+        max: 366,
+        decimalCount: 2,
+    }).nullable(),
     employeeDeductPct: percentField,
     employerSsPct: percentField,
     active: createBooleanField().optional(),
@@ -80,16 +84,6 @@ const caregiverFields = {
     userId: createIdField().nullable().optional(),
 };
 
-function toProfile({
-    id,
-    circleId,
-    name,
-    restWeekday,
-    active,
-}: Caregiver): CaregiverProfile {
-    return { id, circleId, name, restWeekday, active };
-}
-
 function assertEmploymentPeriod({ startDate, endDate }: Caregiver): void {
     if (endDate && endDate < startDate) {
         throw createValidationError({
@@ -111,7 +105,7 @@ function* setMemberLink(
 /** Writes `caregiver` with its profile, and moves the account link if it differs from that of `previous`. */
 function* writeCaregiver(
     caregiver: Caregiver,
-    now: Instant,
+    context: MutationContext,
     previous?: Caregiver,
 ): RecordReader<MutationOutcome> {
     assertEmploymentPeriod(caregiver);
@@ -120,9 +114,15 @@ function* writeCaregiver(
         putRecord('caregiver', {
             ...caregiver,
             documentCheckAt:
-                listRenewableDocuments(caregiver).length > 0 ? now : null,
+                caregiver.endDate ||
+                listRenewableDocuments(caregiver).length > 0
+                    ? context.now
+                    : null,
         }),
-        putRecord('caregiverProfile', toProfile(caregiver)),
+        putRecord(
+            'caregiverProfile',
+            buildCaregiverProfile(caregiver, context),
+        ),
     ];
     if (userId !== previous?.userId) {
         yield* assertMemberReference('userId', userId);
@@ -141,11 +141,11 @@ export const addCaregiver = defineMutation({
     path: '/caregivers',
     permission: 'payroll.manage',
     schema: createObjectSchema({ id: createIdField(), ...caregiverFields }),
-    *apply(input, { circleId, now }) {
+    *apply(input, context) {
         if (yield* findStoredRecord('caregiver', input.id)) return NO_WRITES;
         const caregiver: Caregiver = {
             ...input,
-            circleId,
+            circleId: context.circleId,
             userId: input.userId ?? null,
             active: input.active ?? true,
             endDate: input.endDate ?? null,
@@ -158,10 +158,10 @@ export const addCaregiver = defineMutation({
             insuranceExpiryDate: input.insuranceExpiryDate ?? null,
             payslipLocale: input.payslipLocale ?? null,
             documentCheckAt: null,
-            createdAt: now,
+            createdAt: context.now,
             editorIds: {},
         };
-        return yield* writeCaregiver(caregiver, now);
+        return yield* writeCaregiver(caregiver, context);
     },
 });
 
@@ -178,16 +178,16 @@ export const editCaregiver = defineMutation({
             makeOptional(employmentFields),
         ).optional(),
     }),
-    *apply({ expectedValues, ...patch }, { actor, now }) {
+    *apply({ expectedValues, ...patch }, context) {
         const previous = yield* requireRecord('caregiver', patch.id);
         const caregiver = applyEdit(previous, patch, {
-            actorId: actor.id,
+            actorId: context.actor.id,
             expectedValues,
             conflictCode: 'caregiver_edited',
         });
         return isDeepEqual(caregiver, previous)
             ? NO_WRITES
-            : yield* writeCaregiver(caregiver, now, previous);
+            : yield* writeCaregiver(caregiver, context, previous);
     },
 });
 
@@ -241,7 +241,10 @@ export const deleteCaregiver = defineMutation<{ id: string }>({
         return {
             writes: [
                 deleteRecord('caregiver', caregiver),
-                deleteRecord('caregiverProfile', toProfile(caregiver)),
+                deleteRecord(
+                    'caregiverProfile',
+                    buildCaregiverProfile(caregiver, context),
+                ),
                 ...payslips.map((payslip) => deleteRecord('payslip', payslip)),
                 ...shifts.map((shift) => deleteRecord('shift', shift)),
                 ...(yield* setMemberLink(caregiver.userId, null)),

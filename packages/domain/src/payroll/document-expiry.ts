@@ -7,6 +7,7 @@ import { NO_WRITES, putRecord, type MutationOutcome } from '../sync/mutation';
 import { findRecord, type RecordReader } from '../sync/reads';
 import { addDays, countDaysBetween, type LocalDate } from '../time/local-date';
 import { toInstant, toLocalDate, type Instant } from '../time/zoned-time';
+import { buildCaregiverProfile } from './caregiver-profile';
 import {
     DOCUMENT_KINDS,
     type Caregiver,
@@ -63,7 +64,7 @@ export function listExpiringDocuments(
     );
 }
 
-/** Requests the latest due notice of each document, and moves `documentCheckAt` to the next notice. */
+/** Requests the latest due notice of each document, writes a past `endDate` to the profile, and moves `documentCheckAt` to the next of these. */
 export function* checkDocumentExpiry(
     caregiverId: string,
     now: Instant,
@@ -97,9 +98,19 @@ export function* checkDocumentExpiry(
             break;
         }
     }
+    const profile = buildCaregiverProfile(caregiver, { now, timezone });
+    if (caregiver.endDate && !profile.endDate)
+        futureInstants.push(
+            toInstant(addDays(caregiver.endDate, 1), '00:00', timezone),
+        );
     const documentCheckAt = futureInstants.sort()[0] ?? null;
     return {
-        writes: [putRecord('caregiver', { ...caregiver, documentCheckAt })],
+        writes: [
+            putRecord('caregiver', { ...caregiver, documentCheckAt }),
+            ...(profile.endDate
+                ? [putRecord('caregiverProfile', profile)]
+                : []),
+        ],
         notifications,
     };
 }

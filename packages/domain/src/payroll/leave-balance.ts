@@ -6,10 +6,11 @@ import {
     type LocalDate,
 } from '../time/local-date';
 import { toLocalDate } from '../time/zoned-time';
-import type { Caregiver, Shift } from './records';
+import type { Caregiver, LeaveTerms, Shift } from './records';
 import { isApproved } from './work-time';
 
 interface LeaveBalance {
+    leaveDaysPerYear: number;
     completedMonthCount: number;
     earnedDays: number;
     /** Approved leave and `priorLeaveDays`. */
@@ -35,18 +36,19 @@ export function isPriorLeaveUnknown(
 ): boolean {
     return (
         priorLeaveDays === null &&
-        leaveDaysPerYear > 0 &&
+        (leaveDaysPerYear ?? 0) > 0 &&
         countCompletedMonths(startDate, toLocalDate(createdAt, timezone)) > 0
     );
 }
 
-/** Returns the balance at the start of `date`. Approved leave from `date` on counts only with `includesFutureLeave`. */
+/** Returns the balance at the start of `date`, or null without `leaveDaysPerYear`. Approved leave from `date` on counts only with `includesFutureLeave`. */
 export function calculateLeaveBalance(
-    { startDate, endDate, leaveDaysPerYear, priorLeaveDays }: Caregiver,
+    { startDate, endDate, leaveDaysPerYear, priorLeaveDays }: LeaveTerms,
     shifts: readonly Shift[],
     date: LocalDate,
     { includesFutureLeave = false }: { includesFutureLeave?: boolean } = {},
-): LeaveBalance {
+): LeaveBalance | null {
+    if (leaveDaysPerYear === null) return null;
     const completedMonthCount = countCompletedMonths(
         startDate,
         endDate && endDate < date ? addDays(endDate, 1) : date,
@@ -59,6 +61,7 @@ export function calculateLeaveBalance(
     const earnedDays = scaleAmount(leaveDaysPerYear, completedMonthCount, 12);
     const takenDays = sumAmounts([priorLeaveDays ?? 0, leaveDates.length]);
     return {
+        leaveDaysPerYear,
         completedMonthCount,
         earnedDays,
         takenDays,

@@ -46,8 +46,17 @@ export interface PayTerms {
     setAsidePct: number | null;
 }
 
-/** The part of a `Caregiver` that logging hours needs, under the same id. It has no pay terms, so the linked account may read it. */
-export interface CaregiverProfile {
+export interface LeaveTerms {
+    startDate: LocalDate;
+    endDate: LocalDate | null;
+    /** Without it there is no balance. */
+    leaveDaysPerYear: number | null;
+    /** Leave taken before the first leave record. */
+    priorLeaveDays: number | null;
+}
+
+/** The part of a `Caregiver` that hours and the leave balance need, under the same id. It has no pay terms, so the linked account may read it. */
+export interface CaregiverProfile extends LeaveTerms {
     id: string;
     circleId: string;
     name: string;
@@ -59,14 +68,9 @@ export interface Caregiver
     extends CaregiverProfile, PayTerms, ExpiryDates, EditedRecord {
     origin: CaregiverOrigin;
     userId: string | null;
-    startDate: LocalDate;
-    endDate: LocalDate | null;
-    leaveDaysPerYear: number;
-    /** Leave taken before the first leave record. */
-    priorLeaveDays: number | null;
     holidaysPerYear: number | null;
     payslipLocale: Locale | null;
-    /** When the expiry sweep next examines the expiry dates. */
+    /** When the expiry sweep next examines the expiry dates and `endDate`. */
     documentCheckAt: Instant | null;
     createdAt: Instant;
 }
@@ -139,8 +143,8 @@ export interface PayslipCalculation {
     employerSs: Amount;
     setAside: Amount;
     totalCost: Amount;
-    /** In days, at the end of the month. */
-    leaveBalance: number;
+    /** In days, at the end of the month; null without `leaveDaysPerYear`. */
+    leaveBalance: number | null;
 }
 
 /** The keys of its `editorIds` are `basePay` and the ids of adjustments, removed ones included. */

@@ -123,7 +123,7 @@ export function buildPayslipRows(
     payslip: PayslipCalculation,
 ): Record<'pay' | 'employer' | 'leave', PayslipRow[]> {
     const { t, formatMoney, formatNumber } = formatter;
-    const { terms, adjustments } = payslip;
+    const { terms, adjustments, leaveBalance } = payslip;
     const buildTotalRow = (
         name: 'gross' | 'net' | 'amountDue' | 'totalCost',
     ): PayslipRow => ({
@@ -202,12 +202,16 @@ export function buildPayslipRows(
                 label: t('payroll.rows.leaveDays'),
                 value: formatNumber(payslip.workTime.leaveDays),
             },
-            {
-                name: 'leaveBalance',
-                label: t('payroll.rows.leaveBalance'),
-                value: formatNumber(payslip.leaveBalance),
-                isOverdrawn: payslip.leaveBalance < 0,
-            },
+            ...(leaveBalance === null
+                ? []
+                : [
+                      {
+                          name: 'leaveBalance',
+                          label: t('payroll.rows.leaveBalance'),
+                          value: formatNumber(leaveBalance),
+                          isOverdrawn: leaveBalance < 0,
+                      },
+                  ]),
         ],
     };
 }

@@ -68,7 +68,9 @@ export function CaregiverScreen({
                     }
                 />
             )}
-            {tab === 'leave' && <LeaveTab caregiver={caregiver} />}
+            {tab === 'leave' && (
+                <LeaveTab profile={caregiver} caregiver={caregiver} />
+            )}
             {tab === 'payslips' && <PayslipsTab caregiver={caregiver} />}
         </Screen>
     );

@@ -4,6 +4,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { MessageCard } from '../../components/ui/MessageCard';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { usePermission } from '../../features/circles/queries';
 import {
     useCaregiverProfile,
@@ -15,6 +16,10 @@ import { openScreen } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/area';
 import { useMonthParameter } from '../../navigation/parameters';
 import { HoursList } from './HoursList';
+import { LeaveTab } from './LeaveTab';
+
+/** A caregiver's own tabs. An admin has them on the caregiver's screen. */
+const TABS = ['hours', 'leave'] as const;
 
 export function HoursMoreEntry(): ReactNode {
     const { t } = useFormatter();
@@ -66,6 +71,7 @@ export function HoursScreen({ params }: ScreenProps<'Hours'>): ReactNode {
         );
     }
 
+    const tab = !isAdmin && params?.tab === 'leave' ? 'leave' : 'hours';
     const choices = profiles
         .filter((item) => item.active || item === profile)
         .map(({ id, name }) => ({ value: id, label: name }));
@@ -74,27 +80,48 @@ export function HoursScreen({ params }: ScreenProps<'Hours'>): ReactNode {
             title={t('payroll.tabs.hours')}
             hasTimes
             subtitle={profile.name}
-            hasOwnScroll
+            toolbar={
+                !isAdmin && (
+                    <SegmentedControl
+                        choices={TABS.map((value) => ({
+                            value,
+                            label: t(`payroll.tabs.${value}`),
+                        }))}
+                        value={tab}
+                        onChange={(value) =>
+                            openScreen('Hours', { ...params, tab: value })
+                        }
+                    />
+                )
+            }
+            hasOwnScroll={tab === 'hours'}
         >
-            <HoursList
-                profile={profile}
-                header={
-                    choices.length > 1 && (
-                        <ChoiceGroup
-                            label={t('payroll.caregivers.title')}
-                            choices={choices}
-                            selectedValues={[profile.id]}
-                            onSelect={(caregiverId) =>
-                                openScreen('Hours', { ...params, caregiverId })
-                            }
-                        />
-                    )
-                }
-                month={month}
-                onMonthChange={(value) =>
-                    openScreen('Hours', { ...params, month: value })
-                }
-            />
+            {tab === 'leave' ? (
+                <LeaveTab profile={profile} />
+            ) : (
+                <HoursList
+                    profile={profile}
+                    header={
+                        choices.length > 1 && (
+                            <ChoiceGroup
+                                label={t('payroll.caregivers.title')}
+                                choices={choices}
+                                selectedValues={[profile.id]}
+                                onSelect={(caregiverId) =>
+                                    openScreen('Hours', {
+                                        ...params,
+                                        caregiverId,
+                                    })
+                                }
+                            />
+                        )
+                    }
+                    month={month}
+                    onMonthChange={(value) =>
+                        openScreen('Hours', { ...params, month: value })
+                    }
+                />
+            )}
         </Screen>
     );
 }

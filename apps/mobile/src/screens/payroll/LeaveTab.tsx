@@ -1,16 +1,14 @@
 import { sortBy } from '@marva/domain/collections';
-import { calculateLeaveBalance } from '@marva/domain/payroll/leave-balance';
 import type { Caregiver } from '@marva/domain/payroll/records';
 import type { ReactNode } from 'react';
-import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { Card, ListCard } from '../../components/ui/Card';
+import { ListCard } from '../../components/ui/Card';
 import { Section } from '../../components/ui/Section';
 import { useHolidayCount, useShifts } from '../../features/payroll/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
-import { PriorLeaveBanner } from './CaregiverBanners';
 import { FigureList } from './FigureList';
+import { LeaveBalanceCards, type LeaveProps } from './LeaveBalanceCards';
 import { ShiftRow } from './ShiftRow';
 
 function HolidayCount({ caregiver }: { caregiver: Caregiver }): ReactNode {
@@ -45,68 +43,18 @@ function HolidayCount({ caregiver }: { caregiver: Caregiver }): ReactNode {
     );
 }
 
-export function LeaveTab({ caregiver }: { caregiver: Caregiver }): ReactNode {
-    const { t, today, formatNumber } = useFormatter();
-    const { id, leaveDaysPerYear, priorLeaveDays } = caregiver;
+export function LeaveTab({ profile, caregiver }: LeaveProps): ReactNode {
+    const { t } = useFormatter();
+    const { id } = profile;
     const leaveShifts = sortBy(
         useShifts(id).filter((shift) => shift.kind === 'leave'),
         (shift) => shift.start,
         'desc',
     );
-    const balance = calculateLeaveBalance(caregiver, leaveShifts, today, {
-        includesFutureLeave: true,
-    });
-    const isOverdrawn = balance.balanceDays < 0;
     return (
         <>
-            <Card style={{ gap: 0 }}>
-                <AppText
-                    testID='leave-balance'
-                    variant='display'
-                    color={isOverdrawn ? 'danger' : 'text'}
-                    isCentered
-                >
-                    {formatNumber(balance.balanceDays)}
-                </AppText>
-                <AppText
-                    variant='label'
-                    color={isOverdrawn ? 'danger' : 'secondary'}
-                    isCentered
-                >
-                    {t(
-                        isOverdrawn
-                            ? 'payroll.leave.overdrawn'
-                            : 'payroll.leave.balance',
-                    )}
-                </AppText>
-            </Card>
-            <PriorLeaveBanner caregiver={caregiver} />
-            <FigureList
-                rows={[
-                    {
-                        name: 'earned',
-                        label: t('payroll.leave.earned'),
-                        detail: t('payroll.leave.earnedDetail', {
-                            days: formatNumber(leaveDaysPerYear),
-                            months: t('payroll.monthCount', {
-                                count: balance.completedMonthCount,
-                            }),
-                        }),
-                        value: formatNumber(balance.earnedDays),
-                    },
-                    {
-                        name: 'taken',
-                        label: t('payroll.leave.taken'),
-                        detail: priorLeaveDays
-                            ? t('payroll.leave.takenDetail', {
-                                  days: formatNumber(priorLeaveDays),
-                              })
-                            : undefined,
-                        value: formatNumber(balance.takenDays),
-                    },
-                ]}
-            />
-            <HolidayCount caregiver={caregiver} />
+            <LeaveBalanceCards profile={profile} caregiver={caregiver} />
+            {caregiver && <HolidayCount caregiver={caregiver} />}
             <Button
                 icon='add'
                 label={t('payroll.leave.add')}

@@ -26,7 +26,8 @@ declare module '../../navigation/area' {
         };
         PayslipBasePay: { id: string; month: string };
         Payslip: { id: string };
-        Hours: { caregiverId?: string; month?: string } | undefined;
+        Hours:
+            { caregiverId?: string; month?: string; tab?: string } | undefined;
         NewShift:
             { caregiverId?: string; month?: string; kind?: string } | undefined;
         EditShift: { id: string };

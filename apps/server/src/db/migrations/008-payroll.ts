@@ -9,7 +9,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
             AND (data->'employerSsPct')::numeric BETWEEN 0 AND 100`,
     });
     await createRecordTable(db, 'caregiverProfile', 'caregiver_profiles', {
-        no_pay_terms: `data - '{id,circleId,name,restWeekday,active}'::text[] = '{}'`,
+        no_pay_terms: `data - '{id,circleId,name,restWeekday,active,startDate,endDate,leaveDaysPerYear,priorLeaveDays}'::text[] = '{}'`,
     });
     await createRecordTable(db, 'shift', 'shifts', {
         kind: `data->>'kind' IN ('regular', 'restDay', 'holiday', 'leave')`,

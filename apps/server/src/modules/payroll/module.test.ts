@@ -205,6 +205,37 @@ describe('confidentiality', () => {
         },
     );
 
+    test('a caregiver reads their leave terms, and endDate only after it has passed', async () => {
+        const circle = await server.createCircle();
+        const endDate = '2027-01-09';
+        const id = await createCaregiver(circle, {
+            priorLeaveDays: 4,
+            endDate,
+        });
+        const expectedProfile = {
+            id,
+            circleId: circle.id,
+            name: 'Maria Santos',
+            restWeekday: 6,
+            active: true,
+            startDate: '2026-01-01',
+            leaveDaysPerYear: 12,
+            priorLeaveDays: 4,
+        };
+        for (const [now, expectedEndDate] of [
+            ['2027-01-09T21:00:00.000Z', null],
+            ['2027-01-09T22:00:00.000Z', endDate],
+        ]) {
+            server.clock.setNow(now);
+            await server.runSweeps();
+            expect(
+                (await listPayrollChanges(circle.caregiver)).map(
+                    ({ record }) => record,
+                ),
+            ).toEqual([{ ...expectedProfile, endDate: expectedEndDate }]);
+        }
+    });
+
     test('a caregiver reads nothing of another caregiver, and nothing after being unlinked', async () => {
         const circle = await server.createCircle();
         const caregiverIds = [
