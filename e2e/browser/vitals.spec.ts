@@ -2,6 +2,7 @@ import { MINUTES_PER_DAY } from '@marva/domain/time/local-date';
 import { addMinutes } from '@marva/domain/time/zoned-time';
 import { TEST_NOW } from '@marva/server/testing/test-server';
 import { readFile } from 'node:fs/promises';
+import { applyDisplay } from '../support/displays';
 import { openPrintedDocument, readVisualOrder } from '../support/documents';
 import { expect, test } from '../support/fixtures';
 import { logReadings } from '../support/vitals';
@@ -138,6 +139,35 @@ test('a point is selected by drag and by touch, and the chart has a text summary
     await page.mouse.up();
     await chart.tap({ position: { x: width - 20, y: 40 } });
     await expect(tooltip).toContainText('120/70');
+});
+
+test('dense readings are stepped by week, and the axis labels follow the text size', async ({
+    openApp,
+    circle,
+}) => {
+    await logReadings(
+        circle.caregiver,
+        Array.from({ length: 28 }, (_, index) =>
+            buildPressure(-index, index === 9 ? 190 : 120),
+        ),
+    );
+    const page = await openApp(circle.family, '/vitals');
+    await page.getByRole('tab', { name: '90 days' }).click();
+    await expect(page.getByText('Weekly range and average')).toBeVisible();
+    await expect(page.getByTestId('chart-band-0')).toBeVisible();
+    const chart = page.getByRole('slider');
+    await chart.press('End');
+    await chart.press('ArrowLeft');
+    await expect(page.getByTestId('chart-tooltip')).toHaveText(
+        /^Average 130\/80\smmHg25\sDec – 31\sDec.*120–190 \/ 80–80$/,
+    );
+    await expect(chart).toHaveAttribute(
+        'aria-valuetext',
+        /^25\sDec – 31\sDec\s2026 · 7 readings\. Systolic: lowest 120\smmHg, average 130\smmHg, highest 190/,
+    );
+
+    await applyDisplay(page, { width: 390, height: 844, fontScale: 2 });
+    await expect(chart.getByText('7 Jan')).toHaveCSS('font-size', '24px');
 });
 
 for (const [locale, arrowName, lastTabName] of [

@@ -51,7 +51,28 @@ export const screens = [
         name: 'year',
         path: '/vitals',
         role: 'professional',
-        interact: selectYear,
+        isEmpty: true,
+        setUp: ({ member, server }) =>
+            logReadings(
+                member,
+                Array.from({ length: 180 }, (_, index) => ({
+                    value1:
+                        index === 70
+                            ? 182
+                            : 118 + Math.round(index / 9) + ((index * 37) % 17),
+                    value2: 72 + Math.round(index / 20) + ((index * 29) % 11),
+                    takenAt: addMinutes(server.clock.getNow(), -index * 2880),
+                })),
+            ),
+        async interact({ page, t }) {
+            await selectYear({ page, t });
+            await page
+                .getByText(t('vitals.readingCount', { count: 180 }))
+                .waitFor();
+            await page
+                .getByRole('slider')
+                .click({ position: { x: 270, y: 60 } });
+        },
     },
     {
         name: 'dense-glucose',

@@ -9,8 +9,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Formatter } from '../../i18n/formatter';
 import { buildChartGeometry, findNearestPoint } from './chart-geometry';
+import { renderChartFigure } from './chart-html';
 import { buildChartPaths } from './chart-paths';
-import { describePoint } from './chart-text';
+import { describePoint, summarizePoint } from './chart-text';
 
 const TIMEZONE = 'Asia/Jerusalem';
 const TODAY = '2027-01-07';
@@ -19,7 +20,13 @@ const COLORS = { series: ['teal', 'blue'], grid: 'grey', background: 'white' };
 /** Each entry is `[dayOffset, value1, time?]`. */
 function buildGeometry(
     entries,
-    { type = 'glucose', dayCount = 30, locale = 'en', width = 328 } = {},
+    {
+        type = 'glucose',
+        dayCount = 30,
+        locale = 'en',
+        width = 328,
+        fontScale = 1,
+    } = {},
 ) {
     const readings = entries.map(
         ([dayOffset, value1, time = '08:00'], index) => ({
@@ -33,8 +40,7 @@ function buildGeometry(
     return buildChartGeometry(
         new Formatter(locale, TIMEZONE, TODAY),
         { type, period: buildPeriod(TODAY, dayCount), readings },
-        width,
-        180,
+        { width, height: 180, fontScale },
     );
 }
 
@@ -118,11 +124,103 @@ test('a dense period has the range and mean of each local day', () => {
         ),
     ).toEqual({
         title: 'Average 120 mg/dL',
-        caption: 'Today · 90–170',
+        captions: ['Today', '90–170'],
     });
     expect(
         buildGeometry(entries.slice(-21), { dayCount: 7 }).points,
     ).toHaveLength(21);
+});
+
+/** 100 on each of the last `dayCount` days, except the `valuesByDayOffset`. */
+function buildDailyEntries(dayCount, valuesByDayOffset = {}) {
+    return Array.from(
+        { length: dayCount },
+        (_, index) => index - dayCount + 1,
+    ).map((dayOffset) => [dayOffset, valuesByDayOffset[dayOffset] ?? 100]);
+}
+
+test.each([
+    [30, 1, 328, 'reading', 30],
+    [90, 1, 328, 'week', 13],
+    [90, 1, 690, 'reading', 90],
+    [365, 1, 328, 'week', 52],
+    [365, 1, 690, 'week', 52],
+    [365, 7, 328, 'reading', 53],
+    [365, 30, 256, 'reading', 13],
+])(
+    '%i days with a reading every %i days at width %i have one point per %s',
+    (dayCount, interval, width, expectedGranularity, expectedCount) => {
+        const { granularity, points } = buildGeometry(
+            buildDailyEntries(dayCount).filter(
+                ([dayOffset]) => dayOffset % interval === 0,
+            ),
+            { dayCount, width },
+        );
+        expect([granularity, points.length]).toEqual([
+            expectedGranularity,
+            expectedCount,
+        ]);
+    },
+);
+
+test('the weekly band reaches both extremes and no further, and a point names its dates, mean and range', () => {
+    const geometry = buildGeometry(
+        buildDailyEntries(365, { [-9]: 300, [-8]: 40 }),
+        { dayCount: 365 },
+    );
+    const { d } = buildChartPaths(geometry, COLORS).find(
+        ({ name }) => name === 'band-0',
+    );
+    const yCoordinates = d
+        .match(/[\d.]+/g)
+        .filter((_, index) => index % 2 === 1);
+    expect(Math.min(...yCoordinates)).toBeCloseTo(geometry.getY(300), 0);
+    expect(Math.max(...yCoordinates)).toBeCloseTo(geometry.getY(40), 0);
+
+    const parameters = [
+        new Formatter('en', TIMEZONE, TODAY),
+        'glucose',
+        geometry.points.at(-2),
+    ];
+    const normalizeSpaces = (text) => text.replace(/\s/g, ' ');
+    const { title, captions } = describePoint(...parameters);
+    expect(
+        [title, ...captions, summarizePoint(...parameters)].map(
+            normalizeSpaces,
+        ),
+    ).toEqual([
+        'Average 120 mg/dL',
+        '25 Dec – 31 Dec',
+        '40–300',
+        '25 Dec – 31 Dec 2026 · 7 readings. Glucose: lowest 40 mg/dL, average 120 mg/dL, highest 300 mg/dL',
+    ]);
+});
+
+test.each([
+    [6, 1],
+    [7, 2],
+])(
+    '%i days without a reading leave the weekly line in %i segments',
+    (gapDayCount, expectedCount) => {
+        const entries = buildDailyEntries(365);
+        entries.splice(100, gapDayCount);
+        expect(buildGeometry(entries, { dayCount: 365 }).segments).toHaveLength(
+            expectedCount,
+        );
+    },
+);
+
+test('the printed year has the weekly band and its legend', () => {
+    const { points } = buildGeometry(buildDailyEntries(365), { dayCount: 365 });
+    const html = JSON.stringify(
+        renderChartFigure(new Formatter('en', TIMEZONE, TODAY), {
+            type: 'glucose',
+            period: buildPeriod(TODAY, 365),
+            readings: points.flatMap((point) => point.readings),
+        }),
+    );
+    expect(html).toContain('365 readings · Weekly range and average');
+    expect(html.match(/<path/g)).toHaveLength(['grid', 'band', 'line'].length);
 });
 
 test('in a year, 40 daily readings are a plain line and a lone reading keeps its marker', () => {
@@ -162,6 +260,7 @@ test('any readings stay inside the plot, under distinct labels that do not overl
         dayCount: fc.constantFrom(...PERIOD_DAY_COUNTS),
         locale: fc.constantFrom(...LOCALES),
         width: fc.integer({ min: 250, max: 700 }),
+        fontScale: fc.constantFrom(1, 1.3, 2),
     });
     const property = fc.property(
         optionsArbitrary,
@@ -197,6 +296,10 @@ test('any readings stay inside the plot, under distinct labels that do not overl
             ).toBe(true);
             expect(new Set(valueTicks.map(({ label }) => label)).size).toBe(
                 valueTicks.length,
+            );
+            expect(valueTicks.length).toBeGreaterThan(1);
+            expect(valueTicks[0].y - valueTicks[1].y).toBeGreaterThan(
+                19.9 * options.fontScale,
             );
             expect(timeTicks.length).toBeGreaterThan(1);
             timeTicks.forEach(({ labelStart, labelWidth }, index) =>

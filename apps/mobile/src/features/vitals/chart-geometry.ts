@@ -1,14 +1,10 @@
-import { groupBy, sortBy } from '@marva/domain/collections';
-import {
-    countDaysBetween,
-    type LocalDate,
-} from '@marva/domain/time/local-date';
+import type { LocalDate } from '@marva/domain/time/local-date';
 import {
     countPeriodDays,
     toInstantRange,
     type Period,
 } from '@marva/domain/time/period';
-import { toInstant, toLocalDate } from '@marva/domain/time/zoned-time';
+import { toInstant } from '@marva/domain/time/zoned-time';
 import type { VitalReading, VitalType } from '@marva/domain/vitals/records';
 import {
     calculateStatistics,
@@ -16,7 +12,22 @@ import {
 } from '@marva/domain/vitals/statistics';
 import { scaleLinear } from 'd3-scale';
 import type { Formatter } from '../../i18n/formatter';
-import { buildTimeTicks, getValueDomain, type TimeTick } from './chart-axes';
+import {
+    aggregateReadings,
+    type Granularity,
+    type ReadingBucket,
+} from './chart-aggregation';
+import {
+    AXIS_LABEL_HEIGHT,
+    buildTimeTicks,
+    buildValueTicks,
+    getValueAxisWidth,
+    getValueDomain,
+    VALUE_TICK_COUNT,
+    type ChartSize,
+    type TimeTick,
+    type ValueTick,
+} from './chart-axes';
 
 export interface ChartData {
     type: VitalType;
@@ -25,20 +36,13 @@ export interface ChartData {
     readings: readonly VitalReading[];
 }
 
-/** One reading, or the readings of one day in a dense period. */
-export interface ChartPoint {
-    /** Stable while other readings are added. */
-    id: string;
-    date: LocalDate;
+export interface ChartPoint extends ReadingBucket {
     x: number;
-    readings: readonly VitalReading[];
     /** One entry per series. */
     statistics: SeriesStatistics[];
 }
 
-export interface ChartGeometry {
-    width: number;
-    height: number;
+export interface ChartGeometry extends ChartSize {
     plot: { left: number; right: number; top: number; bottom: number };
     dayWidth: number;
     /** The usual horizontal distance between points. */
@@ -47,125 +51,75 @@ export interface ChartGeometry {
     points: ChartPoint[];
     /** The runs of `points` that a line connects. */
     segments: ChartPoint[][];
-    /** Some point stands for several readings. */
-    hasDailyRanges: boolean;
-    valueTicks: { y: number; label: string }[];
+    granularity: Granularity;
+    valueTicks: ValueTick[];
     timeTicks: TimeTick[];
     getY(value: number): number;
 }
 
-const MARGINS = { left: 36, top: 10, bottom: 28 };
+const TIME_LABEL_GAP = 8;
 /** Keeps a marker at either end of the period inside the plot. */
 const TIME_AXIS_INSET = 6;
-const VALUE_TICK_COUNT = 4;
-/** Closer markers would overlap. */
-export const MIN_POINT_SPACING = 4.5;
-const MIN_DENSE_READING_COUNT = 20;
-/** The line breaks over this many usual intervals, or over half the period. */
-const GAP_FACTOR = 3;
 
-/** Returns the median number of days from one of `dates` to the next. */
-function getUsualInterval(dates: LocalDate[]): number {
-    const intervals = dates
-        .slice(1)
-        .map((date, index) =>
-            countDaysBetween(dates[index] as LocalDate, date),
-        );
-    return (
-        sortBy(intervals, (interval) => interval)[
-            Math.floor((intervals.length - 1) / 2)
-        ] ?? 1
-    );
-}
-
-function splitAtGaps(
-    points: ChartPoint[],
-    maxDayCount: number,
-): ChartPoint[][] {
-    const startIndexes = points.flatMap((point, index) => {
-        const previous = points[index - 1];
-        return previous &&
-            countDaysBetween(previous.date, point.date) <= maxDayCount
-            ? []
-            : [index];
-    });
-    return startIndexes.map((startIndex, index) =>
-        points.slice(startIndex, startIndexes[index + 1]),
-    );
-}
-
-/** Lays out at least one reading in a `width` by `height` box, left to right in every language. */
+/** Lays out at least one reading in a box of `size`, left to right in every language. */
 export function buildChartGeometry(
     formatter: Formatter,
     { type, period, readings }: ChartData,
-    width: number,
-    height: number,
+    size: ChartSize,
 ): ChartGeometry {
     const { timezone } = formatter;
+    const labelHeight = AXIS_LABEL_HEIGHT * size.fontScale;
+    const top = labelHeight / 2;
+    const bottom = size.height - labelHeight - TIME_LABEL_GAP * size.fontScale;
+    const valueScale = scaleLinear(
+        getValueDomain(type, calculateStatistics(readings)),
+        [bottom, top],
+    ).nice(VALUE_TICK_COUNT);
+    const valueTicks = buildValueTicks(
+        formatter,
+        valueScale,
+        (bottom - top) / labelHeight,
+    );
     const plot = {
-        left: MARGINS.left,
-        right: width,
-        top: MARGINS.top,
-        bottom: height - MARGINS.bottom,
+        left: getValueAxisWidth(valueTicks, size.fontScale),
+        right: size.width,
+        top,
+        bottom,
     };
+
     const { start, end } = toInstantRange(period, timezone);
     const timeScale = scaleLinear(
         [Date.parse(start), Date.parse(end)],
         [plot.left + TIME_AXIS_INSET, plot.right - TIME_AXIS_INSET],
     );
-    const valueScale = scaleLinear(
-        getValueDomain(type, calculateStatistics(readings)),
-        [plot.bottom, plot.top],
-    ).nice(VALUE_TICK_COUNT);
     const getDayX = (date: LocalDate): number =>
         timeScale(Date.parse(toInstant(date, '12:00', timezone)));
-
-    const dayCount = countPeriodDays(period);
-    const dayWidth = (plot.right - plot.left) / dayCount;
-    const readingsByDate = groupBy(readings, (reading) =>
-        toLocalDate(reading.takenAt, timezone),
+    const dayWidth = (plot.right - plot.left) / countPeriodDays(period);
+    const aggregation = aggregateReadings(readings, period, timezone, dayWidth);
+    const getBucketX = ({
+        period: { from, to },
+        readings: [reading],
+    }: ReadingBucket): number =>
+        reading && aggregation.granularity === 'reading'
+            ? timeScale(Date.parse(reading.takenAt))
+            : (getDayX(from) + getDayX(to)) / 2;
+    const segments = aggregation.segments.map((segment) =>
+        segment.map((bucket) => ({
+            ...bucket,
+            x: getBucketX(bucket),
+            statistics: calculateStatistics(bucket.readings),
+        })),
     );
-    const usualInterval = getUsualInterval([...readingsByDate.keys()]);
-    // Two months of daily readings are as crowded in a year's chart as twelve.
-    const occupiedWidth = readingsByDate.size * usualInterval * dayWidth;
-    const isDense =
-        readings.length >= MIN_DENSE_READING_COUNT &&
-        occupiedWidth / readings.length < MIN_POINT_SPACING;
-    const points = [...readingsByDate]
-        .flatMap(([date, dayReadings]) =>
-            isDense
-                ? [{ id: date, date, x: getDayX(date), readings: dayReadings }]
-                : dayReadings.map((reading) => ({
-                      id: reading.id,
-                      date,
-                      x: timeScale(Date.parse(reading.takenAt)),
-                      readings: [reading],
-                  })),
-        )
-        .map((point) => ({
-            ...point,
-            statistics: calculateStatistics(point.readings),
-        }));
 
-    const tickValues = valueScale.ticks(VALUE_TICK_COUNT);
-    const decimalCount = tickValues.every(Number.isInteger) ? 0 : 1;
     return {
-        width,
-        height,
+        ...size,
+        ...aggregation,
         plot,
         dayWidth,
-        pointSpacing: occupiedWidth / points.length,
-        points,
-        segments: splitAtGaps(
-            points,
-            Math.min(GAP_FACTOR * usualInterval, dayCount / 2),
-        ),
-        hasDailyRanges: points.length < readings.length,
-        valueTicks: tickValues.map((value) => ({
-            y: valueScale(value),
-            label: formatter.formatNumber(value, decimalCount, decimalCount),
-        })),
-        timeTicks: buildTimeTicks(formatter, period, width, getDayX),
+        points: segments.flat(),
+        segments,
+        valueTicks,
+        timeTicks: buildTimeTicks(formatter, period, size, getDayX),
         getY: valueScale,
     };
 }

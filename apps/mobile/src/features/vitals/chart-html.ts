@@ -17,8 +17,7 @@ import { buildChartPaths, type ChartColors } from './chart-paths';
 import { listStatisticRows } from './chart-text';
 import { formatReadingValue } from './format';
 
-const CHART_WIDTH = 690;
-const CHART_HEIGHT = 170;
+const CHART_SIZE = { width: 690, height: 170, fontScale: 1 };
 const CHART_COLORS: ChartColors = {
     series: [PRINT_COLORS.brand, PRINT_COLORS.blue],
     grid: PRINT_COLORS.outline,
@@ -49,15 +48,11 @@ export function renderChartFigure(
 ): SafeHtml {
     const { t, joinParts } = formatter;
     const { type, readings } = data;
-    const geometry = buildChartGeometry(
-        formatter,
-        data,
-        CHART_WIDTH,
-        CHART_HEIGHT,
-    );
+    const geometry = buildChartGeometry(formatter, data, CHART_SIZE);
     const caption = joinParts(
         t('vitals.readingCount', { count: readings.length }),
-        geometry.hasDailyRanges && t('vitals.chart.dailyRanges'),
+        geometry.granularity !== 'reading' &&
+            t(`vitals.chart.legends.${geometry.granularity}`),
     );
     const table = renderTable(
         ['', ...STATISTIC_NAMES.map((name) => t(`vitals.statistics.${name}`))],

@@ -8,6 +8,7 @@ import type { ChartData, ChartPoint } from './chart-geometry';
 import {
     formatFullPeriod,
     formatMealContext,
+    formatPeriod,
     formatReading,
     formatReadingValue,
     formatSeriesName,
@@ -42,37 +43,44 @@ export function listStatisticRows(
     ];
 }
 
+function summarizeRow(
+    formatter: Formatter,
+    type: VitalType,
+    { label, statistics: { min, mean, max } }: StatisticRow,
+): string {
+    const formatValue = (value1: number): string =>
+        formatReading(formatter, { type, value1 });
+    return formatter.t('vitals.chart.seriesSummary', {
+        name: label,
+        min: formatValue(min),
+        mean: formatValue(mean),
+        max: formatValue(max),
+    });
+}
+
 /** The chart in words, for screen readers. */
 export function summarizeChart(formatter: Formatter, data: ChartData): string {
     const { t } = formatter;
     const { type, period, readings } = data;
-    const formatValue = (value1: number): string =>
-        formatReading(formatter, { type, value1 });
     return [
         t('vitals.chart.summary', {
             name: t(`vitals.types.${type}`),
             period: formatFullPeriod(formatter, period),
             readings: t('vitals.readingCount', { count: readings.length }),
         }),
-        ...listStatisticRows(formatter, data).map(
-            ({ label, statistics: { min, mean, max } }) =>
-                t('vitals.chart.seriesSummary', {
-                    name: label,
-                    min: formatValue(min),
-                    mean: formatValue(mean),
-                    max: formatValue(max),
-                }),
+        ...listStatisticRows(formatter, data).map((row) =>
+            summarizeRow(formatter, type, row),
         ),
     ].join('. ');
 }
 
-/** A reading's value, time and author; for a merged day, its mean, date and range. */
+/** A reading's value, time and author; for several readings, their mean, dates and range. */
 export function describePoint(
     formatter: Formatter,
     type: VitalType,
-    { date, readings, statistics }: ChartPoint,
+    { period, readings, statistics }: ChartPoint,
     getMemberName: (userId: string) => string,
-): { title: string; caption: string } {
+): { title: string; captions: string[] } {
     const { t, joinParts, isolateLtr } = formatter;
     const [reading] = readings;
     if (reading && readings.length === 1) {
@@ -81,10 +89,10 @@ export function describePoint(
                 formatReading(formatter, reading),
                 formatMealContext(formatter, reading),
             ),
-            caption: joinParts(
+            captions: [
                 formatter.formatDateTime(reading.takenAt),
                 getMemberName(reading.byUser),
-            ),
+            ],
         };
     }
     const [value1 = 0, value2] = statistics.map(({ mean }) => mean);
@@ -96,12 +104,46 @@ export function describePoint(
             .join('–'),
     );
     return {
-        title: t('vitals.chart.dailyMean', {
+        title: t('vitals.chart.mean', {
             value: formatReading(formatter, { type, value1, value2 }),
         }),
-        caption: joinParts(
-            formatter.formatDay(date),
+        captions: [
+            period.from === period.to
+                ? formatter.formatDay(period.to)
+                : formatPeriod(formatter, period, period.to),
             isolateLtr(ranges.join(' / ')),
-        ),
+        ],
     };
+}
+
+/** `describePoint` for screen readers, which names the count and each statistic of several readings. */
+export function summarizePoint(
+    formatter: Formatter,
+    type: VitalType,
+    point: ChartPoint,
+    getMemberName: (userId: string) => string,
+): string {
+    const { t, joinParts } = formatter;
+    const { period, readings, statistics } = point;
+    if (readings.length === 1) {
+        const { title, captions } = describePoint(
+            formatter,
+            type,
+            point,
+            getMemberName,
+        );
+        return joinParts(title, ...captions);
+    }
+    return [
+        joinParts(
+            formatPeriod(formatter, period),
+            t('vitals.readingCount', { count: readings.length }),
+        ),
+        ...statistics.map((seriesStatistics, seriesIndex) =>
+            summarizeRow(formatter, type, {
+                label: formatSeriesName(formatter, type, seriesIndex),
+                statistics: seriesStatistics,
+            }),
+        ),
+    ].join('. ');
 }

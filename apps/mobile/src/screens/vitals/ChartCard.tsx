@@ -14,11 +14,11 @@ import { formatPeriod } from '../../features/vitals/format';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useIsRtl } from '../../stores/locale-store';
 import { useAppTheme } from '../../styles/theme';
-import { useIsWideLayout } from '../../styles/use-layout';
 import { PeriodTabs } from './PeriodTabs';
 import { StatisticsTable } from './StatisticsTable';
+import { useChartLayout } from './use-chart-layout';
 import type { PeriodSelection } from './use-period-selection';
-import { TOOLTIP_AREA_HEIGHT, VitalChart } from './VitalChart';
+import { VitalChart } from './VitalChart';
 
 const styles = StyleSheet.create({
     stepper: { marginHorizontal: -8, marginTop: -6, marginBottom: -8 },
@@ -47,7 +47,7 @@ export function ChartCard({
     const { t, today } = formatter;
     const { tones } = useAppTheme();
     const [width, setWidth] = useState(0);
-    const plotHeight = useIsWideLayout() ? 260 : 180;
+    const { headerHeight, plotHeight } = useChartLayout();
     const { period, dayCount, setDayCount, setLastDate, stepPeriod } =
         selection;
     const hasChart = data.readings.length > 0 && !history.isLoading;
@@ -78,19 +78,14 @@ export function ChartCard({
             </View>
             <View
                 testID='chart-area'
-                style={{ minHeight: TOOLTIP_AREA_HEIGHT + plotHeight }}
+                style={{ minHeight: headerHeight + plotHeight }}
                 // A hidden tab reports a width of 0.
                 onLayout={({ nativeEvent }) =>
                     setWidth(nativeEvent.layout.width || width)
                 }
             >
                 {hasChart && width > 0 && (
-                    <VitalChart
-                        key={data.type}
-                        data={data}
-                        width={width}
-                        plotHeight={plotHeight}
-                    />
+                    <VitalChart key={data.type} data={data} width={width} />
                 )}
                 {history.isLoading && (
                     <ActivityIndicator

@@ -2,29 +2,30 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { AppText } from '../../components/ui/AppText';
+import {
+    AXIS_FONT_SIZE,
+    AXIS_LABEL_HEIGHT,
+    VALUE_LABEL_GAP,
+} from '../../features/vitals/chart-axes';
 import type {
     ChartGeometry,
     ChartPoint,
 } from '../../features/vitals/chart-geometry';
 import {
     buildChartPaths,
-    buildMarkerPaths,
+    buildCursorPaths,
     type ChartColors,
     type ChartPath,
 } from '../../features/vitals/chart-paths';
 import { useAppTheme } from '../../styles/theme';
 
-const LABEL_HEIGHT = 20;
-const VALUE_LABEL_GAP = 6;
-
 const styles = StyleSheet.create({
     labelBox: {
         position: 'absolute',
-        height: LABEL_HEIGHT,
         flexDirection: 'row',
         alignItems: 'center',
     },
-    label: { fontSize: 12, flexShrink: 0 },
+    label: { flexShrink: 0 },
     overlay: { position: 'absolute', pointerEvents: 'none' },
 });
 
@@ -49,12 +50,14 @@ function renderPaths(layerName: string, paths: ChartPath[]): ReactNode {
     ));
 }
 
-/** Text stays outside the SVG, where Arabic is shaped and anchors do not flip. Its size is part of the geometry. */
+/** Text stays outside the SVG, where Arabic is shaped and anchors do not flip. The geometry applies `fontScale`, so `AppText` must not. */
 function AxisLabel({
     text,
+    fontScale,
     style,
 }: {
     text: string;
+    fontScale: number;
     style: ViewStyle;
 }): ReactNode {
     return (
@@ -63,7 +66,13 @@ function AxisLabel({
                 variant='caption'
                 maxFontScale={1}
                 numberOfLines={1}
-                style={styles.label}
+                style={[
+                    styles.label,
+                    {
+                        fontSize: AXIS_FONT_SIZE * fontScale,
+                        lineHeight: AXIS_LABEL_HEIGHT * fontScale,
+                    },
+                ]}
             >
                 {text}
             </AppText>
@@ -77,7 +86,7 @@ export const ChartPlot = memo(function ChartPlot({
 }: {
     geometry: ChartGeometry;
 }): ReactNode {
-    const { width, height, plot, valueTicks, timeTicks } = geometry;
+    const { width, height, fontScale, plot, valueTicks, timeTicks } = geometry;
     return (
         <>
             <Svg width={width} height={height}>
@@ -90,8 +99,9 @@ export const ChartPlot = memo(function ChartPlot({
                 <AxisLabel
                     key={index}
                     text={label}
+                    fontScale={fontScale}
                     style={{
-                        top: y - LABEL_HEIGHT / 2,
+                        top: y - (AXIS_LABEL_HEIGHT * fontScale) / 2,
                         width: plot.left - VALUE_LABEL_GAP,
                         justifyContent: 'flex-end',
                     }}
@@ -101,6 +111,7 @@ export const ChartPlot = memo(function ChartPlot({
                 <AxisLabel
                     key={index}
                     text={label}
+                    fontScale={fontScale}
                     style={{
                         bottom: 0,
                         start: labelStart,
@@ -134,7 +145,7 @@ export function ChartCursor({
                 />
                 {renderPaths(
                     'cursor',
-                    buildMarkerPaths(geometry, useChartColors(), [point]),
+                    buildCursorPaths(geometry, useChartColors(), point),
                 )}
             </Svg>
         </View>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { clampValue } from '../../features/vitals/chart-axes';
+import { useFormatter } from '../../i18n/use-formatter';
 import { RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
 
@@ -18,7 +19,9 @@ const useStyles = createThemedStyles(({ palette }) => ({
 
 interface ChartTooltipProps {
     title: string;
-    caption: string;
+    captions: string[];
+    /** Gives each of `captions` a line of its own. */
+    isStacked: boolean;
     x: number;
     chartWidth: number;
 }
@@ -26,10 +29,15 @@ interface ChartTooltipProps {
 /** Centred on `x`, as far as it stays inside the chart. */
 export function ChartTooltip({
     title,
-    caption,
+    captions,
+    isStacked,
     x,
     chartWidth,
 }: ChartTooltipProps): ReactNode {
+    const { joinParts } = useFormatter();
+    const lines = isStacked
+        ? captions.map((caption) => joinParts(caption))
+        : [joinParts(...captions)];
     const [width, setWidth] = useState(0);
     const translateX =
         width && clampValue(x - width / 2, 0, chartWidth - width);
@@ -45,9 +53,11 @@ export function ChartTooltip({
             <AppText variant='label' color='page' isCentered>
                 {title}
             </AppText>
-            <AppText variant='caption' color='page' isCentered>
-                {caption}
-            </AppText>
+            {lines.map((line, index) => (
+                <AppText key={index} variant='caption' color='page' isCentered>
+                    {line}
+                </AppText>
+            ))}
         </View>
     );
 }

@@ -15,26 +15,32 @@ import {
 import {
     describePoint,
     summarizeChart,
+    summarizePoint,
 } from '../../features/vitals/chart-text';
 import { useFormatter } from '../../i18n/use-formatter';
-import { useFontScale } from '../../lib/font-scale';
-import { MaxFontScaleContext } from '../../styles/typography';
+import { TEXT_VARIANTS } from '../../styles/typography';
+import { useIsStackedLayout } from '../../styles/use-layout';
 import { ChartCursor, ChartPlot } from './ChartPlot';
 import { ChartTooltip } from './ChartTooltip';
+import { useChartLayout } from './use-chart-layout';
 
-export const TOOLTIP_AREA_HEIGHT = 46;
-/** The tooltip keeps two lines, so the plot does not move under the touch point during a drag. The table scales fully. */
-const MAX_FONT_SCALE = 1.3;
+/** In a narrower chart, the dates and ranges of a week take two lines. */
+const MIN_WEEK_CAPTION_WIDTH = 320;
 const PAGE_POINT_COUNT = 7;
 /** A slow press still selects. */
 const MAX_TAP_DURATION_MS = 10_000;
 
 const styles = StyleSheet.create({
-    tooltipArea: { justifyContent: 'flex-end' },
+    header: { justifyContent: 'flex-end' },
+    footer: { paddingTop: 8 },
     legend: {
         justifyContent: 'space-between',
         alignItems: 'flex-end',
         paddingBottom: 6,
+    },
+    stackedLegend: {
+        flexDirection: 'column-reverse',
+        alignItems: 'flex-start',
     },
     unit: { flexShrink: 0 },
 });
@@ -43,22 +49,23 @@ interface VitalChartProps {
     /** With at least one reading. */
     data: ChartData;
     width: number;
-    plotHeight: number;
 }
 
 /** A point is selected by a tap, a horizontal drag, the arrow keys or a screen reader's adjust gesture. */
-export function VitalChart({
-    data,
-    width,
-    plotHeight,
-}: VitalChartProps): ReactNode {
+export function VitalChart({ data, width }: VitalChartProps): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
     const getMemberName = useMemberNames();
-    const fontScale = clampValue(useFontScale(), 1, MAX_FONT_SCALE);
+    const { fontScale, plotHeight, headerHeight } = useChartLayout();
+    const isStacked = useIsStackedLayout();
     const geometry = useMemo(
-        () => buildChartGeometry(formatter, data, width, plotHeight),
-        [formatter, data, width, plotHeight],
+        () =>
+            buildChartGeometry(formatter, data, {
+                width,
+                height: plotHeight,
+                fontScale,
+            }),
+        [formatter, data, width, plotHeight, fontScale],
     );
     const summary = useMemo(
         () => summarizeChart(formatter, data),
@@ -72,11 +79,21 @@ export function VitalChart({
     const hasSelection = selectedIndex >= 0;
     const currentIndex = hasSelection ? selectedIndex : lastIndex;
     const point = points[currentIndex] as ChartPoint;
-    const description = describePoint(
-        formatter,
-        data.type,
-        point,
-        getMemberName,
+    // The plot must not move during a drag: the header reserves the tooltip's height, and a tooltip in enlarged text goes below.
+    const hasExtraLine =
+        !isStacked &&
+        geometry.granularity === 'week' &&
+        width < MIN_WEEK_CAPTION_WIDTH * fontScale;
+    const minHeight =
+        headerHeight +
+        (hasExtraLine ? TEXT_VARIANTS.caption.lineHeight * fontScale : 0);
+    const tooltip = hasSelection && (
+        <ChartTooltip
+            {...describePoint(formatter, data.type, point, getMemberName)}
+            isStacked={isStacked || hasExtraLine}
+            x={point.x}
+            chartWidth={width}
+        />
     );
 
     const gesture = useMemo(() => {
@@ -123,40 +140,28 @@ export function VitalChart({
 
     return (
         <LtrView>
-            <View
-                aria-hidden
-                style={[
-                    styles.tooltipArea,
-                    { minHeight: TOOLTIP_AREA_HEIGHT * fontScale },
-                ]}
-            >
-                <MaxFontScaleContext value={MAX_FONT_SCALE}>
-                    {hasSelection ? (
-                        <ChartTooltip
-                            {...description}
-                            x={point.x}
-                            chartWidth={width}
-                        />
-                    ) : (
-                        <Row style={styles.legend}>
-                            <AppText
-                                variant='small'
-                                color='secondary'
-                                style={styles.unit}
-                                isUserText
-                            >
-                                {t(`vitals.units.${data.type}`)}
-                            </AppText>
-                            <AppText variant='caption'>
-                                {t(
-                                    geometry.hasDailyRanges
-                                        ? 'vitals.chart.dailyRanges'
-                                        : 'vitals.chart.hint',
-                                )}
-                            </AppText>
-                        </Row>
-                    )}
-                </MaxFontScaleContext>
+            <View aria-hidden style={[styles.header, { minHeight }]}>
+                {(!isStacked && tooltip) || (
+                    <Row
+                        gap={isStacked ? 0 : 8}
+                        style={[
+                            styles.legend,
+                            isStacked && styles.stackedLegend,
+                        ]}
+                    >
+                        <AppText
+                            variant='small'
+                            color='secondary'
+                            style={styles.unit}
+                            isUserText
+                        >
+                            {t(`vitals.units.${data.type}`)}
+                        </AppText>
+                        <AppText variant='caption'>
+                            {t(`vitals.chart.legends.${geometry.granularity}`)}
+                        </AppText>
+                    </Row>
+                )}
             </View>
             <GestureDetector gesture={gesture} touchAction='pan-y'>
                 <View
@@ -168,9 +173,11 @@ export function VitalChart({
                     aria-valuemin={0}
                     aria-valuemax={lastIndex}
                     aria-valuenow={currentIndex}
-                    aria-valuetext={formatter.joinParts(
-                        description.title,
-                        description.caption,
+                    aria-valuetext={summarizePoint(
+                        formatter,
+                        data.type,
+                        point,
+                        getMemberName,
                     )}
                     accessibilityActions={[
                         { name: 'increment' },
@@ -191,6 +198,11 @@ export function VitalChart({
                     )}
                 </View>
             </GestureDetector>
+            {isStacked && tooltip && (
+                <View aria-hidden style={styles.footer}>
+                    {tooltip}
+                </View>
+            )}
         </LtrView>
     );
 }
