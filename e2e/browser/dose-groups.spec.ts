@@ -2,6 +2,7 @@ import { markDose } from '@marva/domain/medications/dose-mutations';
 import { editMedication } from '@marva/domain/medications/mutations';
 import { createMedication } from '@marva/server/testing/medications';
 import { getButton } from '../support/controls';
+import { clickDoseButton, waitUntilDosesStable } from '../support/doses';
 import { expect, test } from '../support/fixtures';
 
 const NAMES = ['Aspirin', 'Bisoprolol', 'Metformin', 'Ramipril'];
@@ -34,7 +35,9 @@ test('one tap marks the doses of one time offline, with one notification and one
     await getButton(page, 'Mark all 4 as given').waitFor();
     server.pushMessages.length = 0;
     await page.context().setOffline(true);
-    await getButton(page, 'Mark all 4 as given').dblclick();
+    await clickDoseButton(getButton(page, 'Mark all 4 as given'), {
+        clickCount: 2,
+    });
     await expect(page.getByText('Pending sync')).toHaveCount(4);
     await expect(
         page.getByText(/Last dose: 4 medications, 12:0\d, by Maria/),
@@ -49,7 +52,7 @@ test('one tap marks the doses of one time offline, with one notification and one
     ).toEqual([1, 1, 1, 1, 0, 0, 0, 0]);
     expect(server.pushMessages).toHaveLength(1);
 
-    await getButton(page, 'Undo all').dblclick();
+    await clickDoseButton(getButton(page, 'Undo all'), { clickCount: 2 });
     await expect
         .poll(() => listStates(circle))
         .toEqual(Array(8).fill('pending'));
@@ -66,16 +69,16 @@ test('the action leaves out a dose with a warning, and its Undo leaves a separat
     });
     await circle.admin.submitMutation(markDose, { ...slot, state: 'given' });
     const page = await openApp(circle.caregiver, '/today');
-    await getButton(page, 'Given').first().click();
+    await clickDoseButton(getButton(page, 'Given').first());
     await expect(page.getByTestId('dose-group')).toContainText(
         '12:00Bisoprolol · Metformin · RamiprilCheck separately: Warfarin',
     );
 
-    await getButton(page, 'Mark these 3 as given').click();
+    await clickDoseButton(getButton(page, 'Mark these 3 as given'));
     await expect
         .poll(() => listStates(circle))
         .toEqual([...Array(5).fill('given'), 'pending']);
-    await getButton(page, 'Undo all').click();
+    await clickDoseButton(getButton(page, 'Undo all'));
     await expect
         .poll(() => listStates(circle))
         .toEqual(['given', 'given', ...Array(4).fill('pending')]);
@@ -87,12 +90,14 @@ test('missed doses are marked together only after a question', async ({
 }) => {
     await createGroup(circle, ['08:00']);
     const page = await openApp(circle.caregiver, '/today');
-    await getButton(page, 'Mark all 4 as given').click();
+    await clickDoseButton(getButton(page, 'Mark all 4 as given'));
     await expect(page.getByRole('alertdialog')).toContainText(
         NAMES.join(' · '),
     );
     await getButton(page, 'Cancel').click();
-    await getButton(page, 'Mark all 4 as given').dblclick();
+    await clickDoseButton(getButton(page, 'Mark all 4 as given'), {
+        clickCount: 2,
+    });
     expect(await listStates(circle)).toEqual(Array(4).fill('missed'));
     await getButton(page, 'Mark as given').click();
     await expect.poll(() => listStates(circle)).toEqual(Array(4).fill('given'));
@@ -112,7 +117,7 @@ test('a dose that the device could not store is named and stays due', async ({
             setItem.call(this, key, value);
         };
     }, slots[2].medicationId);
-    await getButton(page, 'Mark all 4 as given').click();
+    await clickDoseButton(getButton(page, 'Mark all 4 as given'));
     await expect(
         page.getByText('Not saved, mark again: Metformin'),
     ).toBeVisible();
@@ -133,7 +138,7 @@ for (const time of ['12:00', '08:00']) {
         });
         const rows = page.getByTestId('dose-row');
         await getButton(rows.first(), 'Given').hover();
-        await expect(page.getByText('Updating…')).toHaveCount(0);
+        await waitUntilDosesStable(page);
         const expectedPositions = await listRowPositions(page);
         const { x, y, width } = await getButton(
             rows.first(),
@@ -174,9 +179,9 @@ test('marks undone offline leave no warning about another member’s marks', asy
     const page = await openApp(circle.caregiver, '/today');
     await getButton(page, 'Mark all 4 as given').waitFor();
     await page.context().setOffline(true);
-    await getButton(page, 'Mark all 4 as given').click();
+    await clickDoseButton(getButton(page, 'Mark all 4 as given'));
     await expect(page.getByText('Pending sync')).toHaveCount(4);
-    await getButton(page, 'Undo all').click();
+    await clickDoseButton(getButton(page, 'Undo all'));
     for (const slot of slots)
         await circle.admin.submitMutation(markDose, {
             ...slot,
@@ -263,7 +268,7 @@ test('a time whose doses are all given collapses when Today is next opened, unli
     };
     await getButton(page, 'Mark all 4 as given').waitFor();
     await page.context().setOffline(true);
-    await getButton(page, 'Mark all 4 as given').click();
+    await clickDoseButton(getButton(page, 'Mark all 4 as given'));
     await reopenToday();
     await expect(rows.getByText('Pending sync')).toHaveCount(4);
     await page.context().setOffline(false);
@@ -298,7 +303,7 @@ test('the conflict banner names the day of an earlier dose', async ({
         });
         await route.continue();
     });
-    await getButton(page, 'Given').click();
+    await clickDoseButton(getButton(page, 'Given'));
     await expect(
         page.getByText('Already marked by Dana Levi: Ramipril (6 Jan).'),
     ).toBeVisible();
@@ -320,7 +325,7 @@ test('the longest Undo label neither covers Given nor moves a row on a small pho
     const givenBox = await getButton(row, 'Дано').boundingBox();
     const { height: expectedHeight } = await row.boundingBox();
     await page.route('**/dose-events/mark', () => undefined);
-    await getButton(row, 'Дано').click();
+    await clickDoseButton(getButton(row, 'Дано'));
     await expect(row).toContainText('Ждёт отправки');
     expect(
         (await getButton(row, 'Снять отметку').boundingBox()).x,

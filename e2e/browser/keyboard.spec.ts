@@ -1,5 +1,6 @@
 import { createMedication } from '@marva/server/testing/medications';
 import { getButton } from '../support/controls';
+import { waitUntilDosesStable } from '../support/doses';
 import { expect, test } from '../support/fixtures';
 import { logReadings } from '../support/vitals';
 
@@ -40,6 +41,7 @@ test('the keyboard marks a dose, and dismisses and answers the dialog about an e
     await createMedication(circle.admin, { times: ['12:00', '20:00'] });
     const page = await openApp(circle.caregiver, '/today');
     const rows = page.getByTestId('dose-row');
+    await waitUntilDosesStable(page);
     await activateControl(getButton(rows.first(), 'Given'), 'Space');
     await expect(page.getByText('Doses · 1 of 2 given')).toBeVisible();
 

@@ -1,6 +1,11 @@
 import { markDose } from '@marva/domain/medications/dose-mutations';
+import {
+    editMedication,
+    medicationDeletion,
+} from '@marva/domain/medications/mutations';
 import { createMedication } from '@marva/server/testing/medications';
 import { confirmDialog, getButton } from '../support/controls';
+import { clickDoseButton } from '../support/doses';
 import { expect, test } from '../support/fixtures';
 
 const getTopSheet = (page) => page.getByRole('dialog').last();
@@ -84,7 +89,7 @@ test('a caregiver’s Given shows on a family member’s device within 5 seconds
     const page = await openApp(circle.caregiver, '/today');
     await expect(familyPage.getByTestId('dose-row')).toHaveCount(2);
 
-    await getButton(page, 'Given').first().dblclick();
+    await clickDoseButton(getButton(page, 'Given').first(), { clickCount: 2 });
     await expect(familyPage.getByTestId('dose-row').first()).toContainText(
         /Given.*Maria at 12:0\d/,
         { timeout: 5000 },
@@ -93,7 +98,7 @@ test('a caregiver’s Given shows on a family member’s device within 5 seconds
         /Last dose: Metformin, 12:0\d, by Maria/,
     );
     await expect(page.getByText('Doses · 1 of 2 given')).toBeVisible();
-    await getButton(page, 'Undo mark').click();
+    await clickDoseButton(getButton(page, 'Undo mark'));
     await expect(familyPage.getByText('Doses · 0 of 2 given')).toBeVisible();
 });
 
@@ -110,7 +115,7 @@ test('an offline Given that loses names the winner and stays on the dose', async
             /Offline\. Last updated: 12:0\d\. Someone may have given/,
         ),
     ).toBeVisible();
-    await getButton(page, 'Given').click();
+    await clickDoseButton(getButton(page, 'Given'));
     await expect(page.getByText('Pending sync')).toBeVisible();
 
     await circle.admin.submitMutation(markDose, { ...slot, state: 'skipped' });
@@ -170,7 +175,9 @@ test('Today rolls over offline and keeps last night’s unresolved dose', async 
         /07:00.*Given/,
         /23:30$/,
     ]);
-    await getButton(page.getByTestId('last-night-doses'), 'Given').click();
+    await clickDoseButton(
+        getButton(page.getByTestId('last-night-doses'), 'Given'),
+    );
     await expect(page.getByTestId('last-night-doses')).toContainText(
         'Pending sync',
     );
@@ -303,6 +310,32 @@ test('a second entry of a medication is flagged and deleted, and a form dismisse
     await expect(page.getByLabel('Medication name')).toBeVisible();
     // The timeout is shorter than the toast's own duration.
     await expect(page.getByTestId('toast')).toHaveCount(0, { timeout: 1000 });
+});
+
+test('a deleted medication is named on Today, and the timeline keeps who changed it', async ({
+    openApp,
+    circle: { admin, family, caregiver },
+}) => {
+    const { medicationId: id } = await createMedication(admin);
+    await family.submitMutation(editMedication, {
+        id,
+        doseText: '10 mg',
+        changedAt: '2027-01-07T07:00+02:00',
+    });
+    await admin.submitMutation(medicationDeletion.remove, { id });
+    const page = await openApp(caregiver, '/today');
+    await expect(page.getByText('Recently deleted')).toContainText(
+        'Ramipril · 10 mg · 08:00',
+    );
+
+    await page.goto('/notes');
+    await expect(page.getByTestId('activity-row')).toHaveText([
+        /Ramipril · 10 mgMedication deleted · Dana.*12:0\d/,
+        /Before: 5 mg\sAfter: 10 mgMedication changed · Yossi.*07:00/,
+        /Ramipril · 5 mgEvery day · 08:00Medication added · Dana.*06:00/,
+    ]);
+    await admin.submitMutation(medicationDeletion.restore, { id });
+    await expect(page.getByTestId('activity-row')).toHaveCount(2);
 });
 
 test('Give now shows who gave the last dose and the count in 24 hours', async ({

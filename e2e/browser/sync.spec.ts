@@ -1,5 +1,6 @@
 import { markDose } from '@marva/domain/medications/dose-mutations';
 import { createMedication } from '@marva/server/testing/medications';
+import { clickDoseButton } from '../support/doses';
 import { expect, test } from '../support/fixtures';
 
 async function logPulse(page, value) {
@@ -90,7 +91,9 @@ test('of three queued writes, a 422 is listed under "Not saved", a 409 names the
     await page.context().setOffline(true);
     await logPulse(page, 71);
     await page.getByRole('tab', { name: 'Today' }).click();
-    await page.getByRole('button', { name: 'Given', exact: true }).click();
+    await clickDoseButton(
+        page.getByRole('button', { name: 'Given', exact: true }),
+    );
     await page.getByRole('button', { name: 'Add a status note' }).click();
     await page.getByRole('textbox').fill('Slept well');
     await page.getByRole('button', { name: 'Save' }).click();
@@ -134,7 +137,9 @@ test('a Given whose response is lost is sent again, stored once and never "Alrea
             ? route.abort()
             : route.fulfill({ response });
     });
-    await page.getByRole('button', { name: 'Given', exact: true }).click();
+    await clickDoseButton(
+        page.getByRole('button', { name: 'Given', exact: true }),
+    );
 
     await expect.poll(() => statuses).toEqual([200, 200]);
     await expect(page.getByText('Pending sync')).toHaveCount(0);

@@ -139,6 +139,14 @@ async function writeDoses(session) {
         changedAt: now,
     });
     await deleteAndRestore(session, 'medication', asNeededId);
+    await submitWrite('medication.delete', {
+        id: await addRecord(session, 'medication.add', {
+            name: 'Amlodipine',
+            doseText: '5 mg',
+            times: ['20:00'],
+            changedAt: now,
+        }),
+    });
 }
 
 async function writeTasks(session) {

@@ -15,6 +15,7 @@ const FEED_CASES = {
     event: ['POST /events', MEMBERS],
     calendarSettings: ['PATCH /holiday-traditions/:tradition', MEMBERS],
     medication: ['POST /medications', MEMBERS],
+    deletedMedication: ['DELETE /medications/:id', MEMBERS],
     doseEvent: ['POST /dose-events/mark', MEMBERS],
     taskTemplate: ['POST /task-templates', MEMBERS],
     taskInstance: ['POST /task-instances', MEMBERS],

@@ -1,5 +1,7 @@
 import { markDose } from '@marva/domain/medications/dose-mutations';
 import { createMedication } from '@marva/server/testing/medications';
+import { getButton } from '../support/controls';
+import { clickDoseButton } from '../support/doses';
 
 /** Leaves a Given that lost to the admin's, and a status note that the server refused. */
 async function createConflicts({ page, t, circle }) {
@@ -33,7 +35,8 @@ async function createConflicts({ page, t, circle }) {
         .getByRole('textbox')
         .fill('Slept well and ate a full breakfast.');
     await clickButton('common.save');
-    await clickButton('medications.states.given');
+    await getButton(page, t('sync.review')).waitFor();
+    await clickDoseButton(getButton(page, t('medications.states.given')));
     await page
         .getByRole('button', { name: t('sync.review') })
         .nth(1)
@@ -76,15 +79,12 @@ export const screens = [
         ...caregiverCase,
         setUp: ({ circle }) => createMedication(circle.admin),
         async interact({ page, t }) {
-            await page.getByTestId('dose-row').waitFor();
-            await page.route('**/v1/**', (route) => route.abort());
-            await page
-                .getByRole('button', {
-                    name: t('medications.states.given'),
-                    exact: true,
-                })
-                .click();
+            await page.route('**/dose-events/mark', (route) => route.abort());
+            await clickDoseButton(
+                getButton(page, t('medications.states.given')),
+            );
             await page.getByText(t('sync.pending')).waitFor();
+            await page.route('**/v1/**', (route) => route.abort());
             await page.goto('/sync');
             await page.getByText(t('sync.offline')).waitFor();
         },

@@ -1,6 +1,15 @@
 import { markDose } from '@marva/domain/medications/dose-mutations';
-import { editMedication } from '@marva/domain/medications/mutations';
+import {
+    editMedication,
+    medicationDeletion,
+} from '@marva/domain/medications/mutations';
 import { createMedication } from '@marva/server/testing/medications';
+import { getButton } from '../support/controls';
+import {
+    clickDoseButton,
+    pauseClock,
+    waitUntilDosesStable,
+} from '../support/doses';
 
 const MEDICATIONS = [
     ['Aspirin', '100 mg'],
@@ -24,7 +33,9 @@ const buildGroupCase = (time) => ({
             });
     },
     interact: ({ page }) =>
-        page.getByTestId('dose-group').getByRole('button').first().click(),
+        clickDoseButton(
+            page.getByTestId('dose-group').getByRole('button').first(),
+        ),
 });
 
 export const screens = [
@@ -32,6 +43,21 @@ export const screens = [
     { name: 'empty', path: '/today', isEmpty: true },
     { name: 'group-given', ...buildGroupCase('12:00') },
     { name: 'group-missed', ...buildGroupCase('08:00') },
+    {
+        name: 'shifted',
+        ...buildGroupCase('12:00'),
+        async interact({ page, circle }) {
+            const group = page
+                .getByTestId('dose-group')
+                .filter({ hasText: 'Ramipril' });
+            await waitUntilDosesStable(page);
+            await pauseClock(page);
+            await createMedication(circle.admin, { times: ['12:00'] });
+            await group.getByRole('button').click();
+            await page.getByRole('alertdialog').waitFor();
+            await page.clock.resume();
+        },
+    },
     {
         name: 'changed',
         path: '/today',
@@ -56,6 +82,10 @@ export const screens = [
                     ...patch,
                 });
             }
+            const { medicationId: id } = await createMedication(admin, {
+                name: 'Amlodipine',
+            });
+            await admin.submitMutation(medicationDeletion.remove, { id });
         },
     },
     { name: 'status-note', path: '/today/status' },
@@ -79,13 +109,9 @@ export const screens = [
         },
         async interact({ page, t }) {
             await page.context().setOffline(true);
-            await page
-                .getByRole('button', {
-                    name: t('medications.states.given'),
-                    exact: true,
-                })
-                .nth(1)
-                .click();
+            await clickDoseButton(
+                getButton(page, t('medications.states.given')).nth(1),
+            );
             await page.getByText(t('sync.pending')).waitFor();
         },
     },

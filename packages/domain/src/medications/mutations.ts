@@ -35,6 +35,7 @@ import {
     buildChangeNotification,
     type MedicationChange,
 } from './change-notification';
+import { addDeletedCopy } from './deleted-copy';
 import { doseMutations } from './dose-mutations';
 import { markMutations } from './mark-mutations';
 import {
@@ -45,6 +46,7 @@ import {
     type Schedule,
 } from './records';
 import {
+    extractVersion,
     findOpenInterruption,
     isCurrentMedication,
     MAX_INTERVAL_DAYS,
@@ -130,7 +132,13 @@ function applyStatus(
     if (status === (open?.status ?? 'active')) return medication;
     const from = open && open.from > changedAt ? open.from : changedAt;
     const interruptions = medication.interruptions.map((item) =>
-        item === open ? { ...item, until: from } : item,
+        item === open
+            ? {
+                  ...item,
+                  until: from,
+                  resumedBy: status === 'active' ? changedBy : null,
+              }
+            : item,
     );
     if (status !== 'active')
         interruptions.push({
@@ -139,6 +147,7 @@ function applyStatus(
             from,
             until: null,
             byUser: changedBy,
+            resumedBy: null,
         });
     return { ...medication, interruptions, active: status === 'active' };
 }
@@ -232,9 +241,10 @@ export const addMedication = defineMutation({
             notifyOnMiss: input.notifyOnMiss ?? true,
             active: true,
             revisions: [{ ...schedule, timezone, effectiveFrom: date }],
-            previousLabels: [],
+            previousVersions: [],
             interruptions: [],
             createdAt: stamp.changedAt,
+            createdBy: stamp.changedBy,
             changedAt: stamp.changedAt,
             changedBy: stamp.changedBy,
         };
@@ -272,7 +282,7 @@ export const editMedication = defineMutation({
         const { now, timezone } = context;
         const medication = yield* requireRecord('medication', patch.id);
         const stamp = buildStamp(deviceTime, context);
-        const { changedAt } = stamp;
+        const { changedAt, changedBy } = stamp;
         const patched = applyPatch(medication, patch);
         const schedule = normalizeSchedule(patched);
         assertSchedule(schedule);
@@ -290,7 +300,8 @@ export const editMedication = defineMutation({
             from: toLocalDate(changedAt, timezone),
             where: { medicationId: medication.id },
         });
-        const { name, doseText, previousLabels, revisions } = medication;
+        const { previousVersions, revisions } = medication;
+        const version = extractVersion(medication);
         const edited: Medication = {
             ...patched,
             ...schedule,
@@ -305,10 +316,12 @@ export const editMedication = defineMutation({
                     timezone,
                 }),
             ],
-            previousLabels:
-                patched.name === name && patched.doseText === doseText
-                    ? previousLabels
-                    : [...previousLabels, { name, doseText, until: changedAt }],
+            previousVersions: isDeepEqual(version, extractVersion(patched))
+                ? previousVersions
+                : [
+                      ...previousVersions,
+                      { ...version, until: changedAt, replacedBy: changedBy },
+                  ],
         };
 
         return writeIfChanged(
@@ -358,14 +371,20 @@ export const setMedicationStatus = defineMutation({
     },
 });
 
-export const medicationDeletion = defineDeletionMutations({
-    type: 'medication',
-    path: '/medications',
-    permission: 'routines.edit',
-    buildNotifications: ({ id }, isDeleted, context) => [
-        buildChangeNotification(id, isDeleted ? 'deleted' : 'added', context),
-    ],
-});
+export const medicationDeletion = addDeletedCopy(
+    defineDeletionMutations({
+        type: 'medication',
+        path: '/medications',
+        permission: 'routines.edit',
+        buildNotifications: ({ id }, isDeleted, context) => [
+            buildChangeNotification(
+                id,
+                isDeleted ? 'deleted' : 'added',
+                context,
+            ),
+        ],
+    }),
+);
 
 export const medicationMutations = [
     addMedication,

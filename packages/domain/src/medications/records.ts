@@ -46,10 +46,14 @@ export interface Interruption {
     /** Null until the medication is resumed. */
     until: Instant | null;
     byUser: string;
+    /** Null while open, and if another interruption replaced this one. */
+    resumedBy: string | null;
 }
 
+export type MedicationVersion = MedicationLabel & Schedule;
+
 /** The top-level label and schedule are those of the latest edit; `revisions` says which schedule applies on a date. */
-export interface Medication extends MedicationLabel, Schedule {
+export interface Medication extends MedicationVersion {
     id: string;
     circleId: string;
     notifyOnMiss: boolean;
@@ -57,13 +61,23 @@ export interface Medication extends MedicationLabel, Schedule {
     active: boolean;
     /** Append-only. On a date, the last entry whose `effectiveFrom` has been reached applies. */
     revisions: ScheduleRevision[];
-    /** Replaced labels, oldest first. */
-    previousLabels: (MedicationLabel & { until: Instant })[];
+    /** What each edit of the label or the schedule replaced, oldest first. */
+    previousVersions: (MedicationVersion & {
+        until: Instant;
+        replacedBy: string;
+    })[];
     interruptions: Interruption[];
     /** No dose is scheduled before the minute of this instant. */
     createdAt: Instant;
+    createdBy: string;
     changedAt: Instant;
     changedBy: string;
+}
+
+/** Exists while the medication with the same id is deleted, whose tombstone carries no data. */
+export interface DeletedMedication extends Medication {
+    deletedAt: Instant;
+    deletedBy: string;
 }
 
 export interface DoseMark {
@@ -105,6 +119,9 @@ export const medicationRecords = {
     medication: defineRecord<Medication>({
         readPermission: 'care.read',
         listPath: '/medications',
+    }),
+    deletedMedication: defineRecord<DeletedMedication>({
+        readPermission: 'care.read',
     }),
     doseEvent: defineRecord<DoseEvent>({
         readPermission: 'care.read',

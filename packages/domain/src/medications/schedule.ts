@@ -7,23 +7,19 @@ import {
     type LocalDate,
     type LocalTime,
 } from '../time/local-date';
-import {
-    addMinutes,
-    toInstant,
-    toLocalDate,
-    type Instant,
-} from '../time/zoned-time';
+import { toInstant, type Instant } from '../time/zoned-time';
+import { normalizeTypedText } from '../validation/typed-text';
 import type {
     Interruption,
     Medication,
     MedicationLabel,
     MedicationStatus,
+    MedicationVersion,
     Schedule,
     ScheduleRevision,
 } from './records';
 
 export const MAX_INTERVAL_DAYS = 365;
-const RECENT_STOP_MINUTES = 48 * 60;
 
 /** Returns only the schedule fields of `source`, sorted, deduplicated and cleared where its frequency does not use them. */
 export function normalizeSchedule(source: Schedule): Schedule {
@@ -40,6 +36,11 @@ export function normalizeSchedule(source: Schedule): Schedule {
         startDate,
         endDate,
     };
+}
+
+export function extractVersion(source: MedicationVersion): MedicationVersion {
+    const { name, doseText } = source;
+    return { name, doseText, ...normalizeSchedule(source) };
 }
 
 export function getRevision(
@@ -94,23 +95,41 @@ export function findNextSlotTime(
     return undefined;
 }
 
+/** Returns the version that had last been saved at `instant`. */
+export function getVersion(
+    medication: Medication,
+    instant: Instant,
+): MedicationVersion {
+    return (
+        medication.previousVersions.find(({ until }) => instant < until) ??
+        medication
+    );
+}
+
 export function getLabel(
     medication: Medication,
     instant: Instant,
 ): MedicationLabel {
-    const { name, doseText } =
-        medication.previousLabels.find(({ until }) => instant < until) ??
-        medication;
+    const { name, doseText } = getVersion(medication, instant);
     return { name, doseText };
+}
+
+/** Compares two names or dose texts, ignoring case and spacing. */
+export function isSameText(left: string, right: string): boolean {
+    return (
+        normalizeTypedText(left).toLowerCase() ===
+        normalizeTypedText(right).toLowerCase()
+    );
 }
 
 /** Returns the instant at which the current dose text replaced another. */
 export function findDoseChangeTime({
     doseText,
-    previousLabels,
+    previousVersions,
 }: Medication): Instant | undefined {
-    return previousLabels.filter((label) => label.doseText !== doseText).at(-1)
-        ?.until;
+    return previousVersions
+        .filter((version) => version.doseText !== doseText)
+        .at(-1)?.until;
 }
 
 export function isInterrupted(
@@ -150,37 +169,6 @@ export function isCurrentMedication(
     return ['active', 'paused'].includes(
         getMedicationStatus(medication, today),
     );
-}
-
-/** Selects the `medications` that were stopped, or given a past end date, in the last 48 hours, unless a current one has the same label, times and days. */
-export function selectRecentlyStopped(
-    medications: readonly Medication[],
-    now: Instant,
-    timezone: string,
-): Medication[] {
-    const today = toLocalDate(now, timezone);
-    const cutoff = addMinutes(now, -RECENT_STOP_MINUTES);
-    return medications.filter((medication) => {
-        const { name, doseText, changedAt } = medication;
-        const interruption = findOpenInterruption(medication);
-        const stoppedAt =
-            interruption?.status === 'stopped' ? interruption.from : changedAt;
-        return (
-            stoppedAt > cutoff &&
-            !isCurrentMedication(
-                medication,
-                toLocalDate(stoppedAt, timezone),
-            ) &&
-            !medications.some(
-                (other) =>
-                    other.name === name &&
-                    other.doseText === doseText &&
-                    other.times.join() === medication.times.join() &&
-                    other.repeatDays.join() === medication.repeatDays.join() &&
-                    isCurrentMedication(other, today),
-            )
-        );
-    });
 }
 
 export function isAvailableAsNeeded(

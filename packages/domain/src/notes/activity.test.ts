@@ -9,7 +9,7 @@ import { addVital } from '../vitals/mutations';
 import { buildActivity, isUnseen } from './activity';
 import { addNote } from './mutations';
 
-test('notes, marked tasks, readings and every dose mark form one timeline, newest first', () => {
+test('notes, marked tasks, readings, medication changes and every dose mark form one timeline, newest first', () => {
     const circle = createTestCircle();
     const start = circle.now;
     const applyLater = (minuteCount, role, mutation, input) => {
@@ -42,6 +42,7 @@ test('notes, marked tasks, readings and every dose mark form one timeline, newes
         tasks: circle.listRecords('taskInstance'),
         readings: circle.listRecords('vital'),
         doses: circle.listRecords('doseEvent'),
+        medications: circle.listRecords('medication'),
     };
     const entries = buildActivity(sources, start);
     expect(entries).toMatchObject([
@@ -50,6 +51,12 @@ test('notes, marked tasks, readings and every dose mark form one timeline, newes
         { kind: 'doses', byUser: circle.userIds.family, doses: [{}] },
         { kind: 'doses', byUser: circle.userIds.caregiver, doses: [{}, {}] },
         { kind: 'vital' },
+        {
+            kind: 'medications',
+            change: 'added',
+            byUser: circle.userIds.admin,
+            items: [{}, {}],
+        },
     ]);
     expect(buildActivity(sources, circle.now)).toHaveLength(1);
     expect(

@@ -2,6 +2,7 @@ import type {
     DoseEvent,
     DoseMark,
     Medication,
+    MedicationVersion,
     Schedule,
 } from '@marva/domain/medications/records';
 import {
@@ -56,6 +57,42 @@ export function formatCourse(
         changeDate > startDate &&
             t('medications.doseSince', { date: formatDate(changeDate, style) }),
     );
+}
+
+/** `Before: 5 mg` and `After: 10 mg` on two lines, with only the fields that differ. */
+export function formatVersionChange(
+    formatter: Formatter,
+    previous: MedicationVersion,
+    next: MedicationVersion,
+    weekStart?: number,
+): string {
+    const { t, joinParts, formatDate } = formatter;
+    const listFields = (version: MedicationVersion): string[] => [
+        version.name,
+        version.doseText,
+        formatSchedule(formatter, version, weekStart),
+        t('medications.from', { date: formatDate(version.startDate) }),
+        version.endDate
+            ? t('medications.until', { date: formatDate(version.endDate) })
+            : formatter.lowercaseInitial(t('medications.form.noEndDate')),
+    ];
+    const joinDifferences = (
+        version: MedicationVersion,
+        other: MedicationVersion,
+    ): string => {
+        const otherFields = listFields(other);
+        return joinParts(
+            ...listFields(version).filter(
+                (text, index) => text !== otherFields[index],
+            ),
+        );
+    };
+    return [
+        t('medications.beforeEdit', {
+            values: joinDifferences(previous, next),
+        }),
+        t('medications.afterEdit', { values: joinDifferences(next, previous) }),
+    ].join('\n');
 }
 
 /** `Maria at 08:05`, with the day if `mark` is not of the day of `dose`. */

@@ -44,14 +44,33 @@ export function useActivity(hasNotesOnly: boolean): Activity {
     const tasks = useRecords('taskInstance');
     const readings = useRecords('vital');
     const doses = useRecords('doseEvent');
+    const medications = useRecords('medication');
+    const deletedMedications = useRecords('deletedMedication');
     const start = getDayStart(from, timezone);
     const entries = useMemo(
         () =>
             buildActivity(
-                hasNotesOnly ? { notes } : { notes, tasks, readings, doses },
+                hasNotesOnly
+                    ? { notes }
+                    : {
+                          notes,
+                          tasks,
+                          readings,
+                          doses,
+                          medications: [...medications, ...deletedMedications],
+                      },
                 start,
             ),
-        [hasNotesOnly, notes, tasks, readings, doses, start],
+        [
+            hasNotesOnly,
+            notes,
+            tasks,
+            readings,
+            doses,
+            medications,
+            deletedMedications,
+            start,
+        ],
     );
     // The circle's age is known only from its members; without its creator it may be older than all of them.
     const members = useRecords('member');

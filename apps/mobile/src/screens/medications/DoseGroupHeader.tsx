@@ -2,7 +2,8 @@ import { countGivenDoses } from '@marva/domain/medications/daily-doses';
 import { selectBatchDoses } from '@marva/domain/medications/dose-warnings';
 import { findQuickUndoMark } from '@marva/domain/medications/marks';
 import type { Instant } from '@marva/domain/time/zoned-time';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
@@ -18,6 +19,7 @@ import { useConfirmAction } from '../../stores/feedback-store';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
 import { StableHeight } from './StableHeight';
+import { useShiftGuard } from './use-shift-guard';
 
 const useStyles = createThemedStyles(({ tones }) => ({
     header: {
@@ -87,14 +89,16 @@ export function DoseGroupHeader({
     const confirmAction = useConfirmAction(
         batchDoses.map(({ id }) => id).join(),
     );
+    const actionRef = useRef<View>(null);
+    const confirmTap = useShiftGuard(actionRef, batchDoses);
     const markBatch = async (): Promise<void> => {
-        const isConfirmed =
-            batchDoses.every(({ state }) => state !== 'missed') ||
-            (await confirmAction({
-                title: t('medications.batch.missedTitle'),
-                message: `${joinNames(batchDoses)}\n\n${t('medications.batch.missedMessage')}`,
-                confirmLabel: t('medications.mark.given.submit'),
-            }));
+        const isConfirmed = batchDoses.every(({ state }) => state !== 'missed')
+            ? await confirmTap('give', batchDoses)
+            : await confirmAction({
+                  title: t('medications.batch.missedTitle'),
+                  message: `${joinNames(batchDoses)}\n\n${t('medications.batch.missedMessage')}`,
+                  confirmLabel: t('medications.mark.given.submit'),
+              });
         if (!isConfirmed) return;
         setSubmittedIds([...submittedIds, ...batchDoses.map(({ id }) => id)]);
         setFailedIds([]);
@@ -110,6 +114,8 @@ export function DoseGroupHeader({
         );
     };
     const undoBatch = async (): Promise<void> => {
+        const markedDoses = undoableMarks.map(({ dose }) => dose);
+        if (!(await confirmTap('undo', markedDoses))) return;
         await Promise.all(
             undoableMarks.map(({ dose, mark }) => undoMark(dose, mark)),
         );
@@ -151,31 +157,33 @@ export function DoseGroupHeader({
                     </AppText>
                 )}
             </Column>
-            {batchDoses.length > 0 ? (
-                <Button
-                    isCompact
-                    icon='checkmark-done'
-                    label={formatBatchLabel(
-                        formatter,
-                        batchDoses.length,
-                        doses.length,
-                    )}
-                    accessibilityHint={joinNames(batchDoses)}
-                    onPress={markBatch}
-                />
-            ) : (
-                <Row style={styles.progress}>
-                    {givenCount === doses.length && (
-                        <Icon name='checkmark-circle' color='success' />
-                    )}
-                    <AppText variant='section'>
-                        {t('medications.batch.progress', {
-                            count: givenCount,
-                            totalCount: doses.length,
-                        })}
-                    </AppText>
-                </Row>
-            )}
+            <View ref={actionRef}>
+                {batchDoses.length > 0 ? (
+                    <Button
+                        isCompact
+                        icon='checkmark-done'
+                        label={formatBatchLabel(
+                            formatter,
+                            batchDoses.length,
+                            doses.length,
+                        )}
+                        accessibilityHint={joinNames(batchDoses)}
+                        onPress={markBatch}
+                    />
+                ) : (
+                    <Row style={styles.progress}>
+                        {givenCount === doses.length && (
+                            <Icon name='checkmark-circle' color='success' />
+                        )}
+                        <AppText variant='section'>
+                            {t('medications.batch.progress', {
+                                count: givenCount,
+                                totalCount: doses.length,
+                            })}
+                        </AppText>
+                    </Row>
+                )}
+            </View>
             {failedDoses.length > 0 && (
                 <Banner
                     tone='danger'

@@ -1,7 +1,7 @@
 import { findDoseWarnings } from '@marva/domain/medications/dose-warnings';
 import { getDeadline } from '@marva/domain/medications/doses';
 import { listGivenMarks } from '@marva/domain/medications/marks';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { CARD_PADDING } from '../../components/ui/Card';
@@ -16,9 +16,10 @@ import { DosePill, MarkLines, openDose, useDoseTone } from './DoseParts';
 import { MarkButtons } from './MarkButtons';
 import { MarkSummary } from './MarkSummary';
 import { StableHeight } from './StableHeight';
+import { useShiftGuard } from './use-shift-guard';
 
 const styles = StyleSheet.create({
-    footer: { paddingHorizontal: CARD_PADDING, paddingBottom: 12 },
+    footer: { marginHorizontal: CARD_PADDING, marginBottom: 12 },
 });
 
 function WarningLines({ dose }: { dose: Dose }): ReactNode {
@@ -63,6 +64,28 @@ interface DoseRowProps {
     isInGroup?: boolean;
     /** Names the day and does not open the dose. */
     isInSheet?: boolean;
+}
+
+function DoseFooter({
+    dose,
+    isInGroup,
+}: Pick<DoseRowProps, 'dose' | 'isInGroup'>): ReactNode {
+    const ref = useRef<View>(null);
+    const confirmTap = useShiftGuard(ref, [dose]);
+    return (
+        <View ref={ref} style={styles.footer} aria-live='polite'>
+            {dose.actedAt ? (
+                <MarkSummary dose={dose} confirmTap={confirmTap} />
+            ) : (
+                <MarkButtons
+                    dose={dose}
+                    isCompact
+                    isSecondary={isInGroup}
+                    confirmTap={confirmTap}
+                />
+            )}
+        </View>
+    );
 }
 
 export function DoseRow({
@@ -120,19 +143,7 @@ export function DoseRow({
                     {t('medications.dose.duplicateWarning')}
                 </AppText>
             )}
-            {hasFooter && (
-                <View style={styles.footer} aria-live='polite'>
-                    {hasSummary ? (
-                        <MarkSummary dose={dose} />
-                    ) : (
-                        <MarkButtons
-                            dose={dose}
-                            isCompact
-                            isSecondary={isInGroup}
-                        />
-                    )}
-                </View>
-            )}
+            {hasFooter && <DoseFooter dose={dose} isInGroup={isInGroup} />}
         </StableHeight>
     );
 }

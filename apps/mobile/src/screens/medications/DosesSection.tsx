@@ -3,15 +3,10 @@ import {
     isEarly,
     selectLastNightDoses,
 } from '@marva/domain/medications/daily-doses';
-import {
-    getMedicationStatus,
-    isAvailableAsNeeded,
-    selectRecentlyStopped,
-} from '@marva/domain/medications/schedule';
+import { isAvailableAsNeeded } from '@marva/domain/medications/schedule';
 import { addDays, type LocalDate } from '@marva/domain/time/local-date';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/ui/AppText';
-import { Banner } from '../../components/ui/Banner';
 import { Card, ListCard } from '../../components/ui/Card';
 import { ErrorCard, LoadingCard } from '../../components/ui/MessageCard';
 import { Section } from '../../components/ui/Section';
@@ -26,6 +21,7 @@ import { openScreen } from '../../navigation/actions';
 import { useNow } from '../../stores/clock-store';
 import { AsNeededRow } from './AsNeededRow';
 import { DoseList } from './DoseList';
+import { MedicationBanners } from './MedicationBanners';
 
 function DaySection({ date }: { date: LocalDate }): ReactNode {
     const { t, today } = useFormatter();
@@ -68,7 +64,7 @@ function DaySection({ date }: { date: LocalDate }): ReactNode {
 
 /** Today's doses, with those on either side of midnight that still need attention. */
 function TodaySections(): ReactNode {
-    const { t, today, timezone, joinParts } = useFormatter();
+    const { t, today, timezone } = useFormatter();
     const now = useNow();
     const medications = useMedications();
     const [yesterday, tomorrow] = [addDays(today, -1), addDays(today, 1)];
@@ -83,35 +79,8 @@ function TodaySections(): ReactNode {
     const asNeededMedications = medications.filter((medication) =>
         isAvailableAsNeeded(medication, today),
     );
-    const pausedNames = medications
-        .filter(
-            (medication) => getMedicationStatus(medication, today) === 'paused',
-        )
-        .map(({ name }) => name);
-    const stoppedLabels = selectRecentlyStopped(medications, now, timezone).map(
-        ({ name, doseText }) => joinParts(name, doseText),
-    );
     return (
         <>
-            {stoppedLabels.length > 0 && (
-                <Banner
-                    tone='warning'
-                    icon='stop-circle-outline'
-                    text={[
-                        t('medications.recentlyStopped'),
-                        ...stoppedLabels,
-                    ].join('\n')}
-                />
-            )}
-            {pausedNames.length > 0 && (
-                <Banner
-                    tone='warning'
-                    icon='pause-circle-outline'
-                    text={t('medications.pausedNames', {
-                        names: joinParts(...pausedNames),
-                    })}
-                />
-            )}
             {lastNightDoses.length > 0 && (
                 <Section
                     title={t('medications.lastNight')}
@@ -148,6 +117,12 @@ export function DosesSection({ date }: { date: LocalDate }): ReactNode {
     const hasDoses = useRecords('doseEvent').some(
         ({ actedAt }) => actedAt !== null,
     );
-    if (!hasMedications && !hasDoses) return null;
-    return date === today ? <TodaySections /> : <DaySection date={date} />;
+    const hasList = hasMedications || hasDoses;
+    if (date !== today) return hasList && <DaySection date={date} />;
+    return (
+        <>
+            <MedicationBanners />
+            {hasList && <TodaySections />}
+        </>
+    );
 }

@@ -6,6 +6,7 @@ import type { Dose } from '../../features/medications/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { useConfirmEarlyMark } from './use-confirm-early-mark';
+import type { ConfirmTap } from './use-shift-guard';
 
 interface MarkButtonsProps {
     dose: Dose;
@@ -14,6 +15,8 @@ interface MarkButtonsProps {
     isCompact?: boolean;
     /** Given is outlined, because the main action is elsewhere. */
     isSecondary?: boolean;
+    /** Precedes a Given that opens no form. */
+    confirmTap?: ConfirmTap;
 }
 
 export function MarkButtons({
@@ -21,6 +24,7 @@ export function MarkButtons({
     shouldAskTime,
     isCompact,
     isSecondary,
+    confirmTap,
 }: MarkButtonsProps): ReactNode {
     const { t, joinParts, formatTimestamp } = useFormatter();
     const confirmEarlyMark = useConfirmEarlyMark(dose);
@@ -46,13 +50,16 @@ export function MarkButtons({
                     isFlexible
                     onPress={async () => {
                         if (!(await confirmEarlyMark())) return;
-                        if (state === 'given' && !shouldAskTime)
-                            await saveDoseMark(dose, { state });
-                        else
+                        if (state === 'skipped' || shouldAskTime)
                             openScreen(
                                 state === 'given' ? 'GiveDose' : 'SkipDose',
                                 { date: dose.date, id: dose.id },
                             );
+                        else if (
+                            !confirmTap ||
+                            (await confirmTap('give', [dose]))
+                        )
+                            await saveDoseMark(dose, { state });
                     }}
                 />
             ))}

@@ -13,6 +13,7 @@ import { MIN_TOUCH_SIZE, RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themed-styles';
 import { useIsStackedLayout } from '../../styles/use-layout';
 import { MarkLines } from './DoseParts';
+import type { ConfirmTap } from './use-shift-guard';
 
 const useStyles = createThemedStyles(({ tones }) => ({
     summary: {
@@ -30,7 +31,13 @@ const useStyles = createThemedStyles(({ tones }) => ({
 }));
 
 /** Replaces `MarkButtons`. No control takes the position of Given, so a second tap there does nothing. */
-export function MarkSummary({ dose }: { dose: Dose }): ReactNode {
+export function MarkSummary({
+    dose,
+    confirmTap,
+}: {
+    dose: Dose;
+    confirmTap: ConfirmTap;
+}): ReactNode {
     const { t } = useFormatter();
     const styles = useStyles();
     const isStacked = useIsStackedLayout();
@@ -58,7 +65,10 @@ export function MarkSummary({ dose }: { dose: Dose }): ReactNode {
                     label={t('medications.dose.undoMark')}
                     style={!isStacked && styles.undo}
                     accessibilityHint={dose.name}
-                    onPress={() => undoMark(dose, mark)}
+                    onPress={async () => {
+                        if (await confirmTap('undo', [dose]))
+                            await undoMark(dose, mark);
+                    }}
                 />
             )}
         </StackableRow>

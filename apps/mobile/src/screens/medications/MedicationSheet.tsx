@@ -2,10 +2,10 @@ import { addMedication } from '@marva/domain/medications/mutations';
 import { FREQUENCIES } from '@marva/domain/medications/records';
 import {
     isCurrentMedication,
+    isSameText,
     normalizeSchedule,
 } from '@marva/domain/medications/schedule';
 import { parseDecimalInput } from '@marva/domain/validation/decimal-input';
-import { normalizeTypedText } from '@marva/domain/validation/typed-text';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
@@ -50,13 +50,11 @@ function DuplicateNameBanner({
     name: string;
 }): ReactNode {
     const { t, today } = useFormatter();
-    const toComparable = (text: string): string =>
-        normalizeTypedText(text).toLowerCase();
     const duplicate = useMedications().find(
         (other) =>
             other.id !== id &&
             isCurrentMedication(other, today) &&
-            toComparable(other.name) === toComparable(name),
+            isSameText(other.name, name),
     );
     return duplicate ? (
         <Banner

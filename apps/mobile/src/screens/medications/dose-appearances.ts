@@ -1,3 +1,4 @@
+import type { MedicationChange } from '@marva/domain/medications/change-notification';
 import type { DoseState, Medication } from '@marva/domain/medications/records';
 import { getMedicationStatus } from '@marva/domain/medications/schedule';
 import type { LocalDate } from '@marva/domain/time/local-date';
@@ -9,6 +10,15 @@ export const DOSE_STATE_APPEARANCES: Record<DoseState, Appearance> = {
     skipped: { icon: 'remove', tone: 'neutral' },
     missed: { icon: 'close', tone: 'danger' },
     pending: { icon: 'time-outline', tone: 'warning' },
+};
+
+export const CHANGE_APPEARANCES: Record<MedicationChange, Appearance> = {
+    added: { icon: 'add-circle-outline', tone: 'info' },
+    changed: { icon: 'create-outline', tone: 'warning' },
+    paused: { icon: 'pause-circle-outline', tone: 'warning' },
+    resumed: { icon: 'play-circle-outline', tone: 'info' },
+    stopped: { icon: 'stop-circle-outline', tone: 'warning' },
+    deleted: { icon: 'trash-outline', tone: 'warning' },
 };
 
 export function getMedicationTone(

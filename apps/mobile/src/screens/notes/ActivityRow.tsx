@@ -9,12 +9,18 @@ import { PendingPill } from '../../components/ui/Pill';
 import { Column, Row, StackableRow } from '../../components/ui/Stack';
 import { Touchable } from '../../components/ui/Touchable';
 import { UnreadDot } from '../../components/ui/UnreadDot';
+import { useSession } from '../../features/auth/queries';
 import { useMemberNames } from '../../features/circles/queries';
+import {
+    formatSchedule,
+    formatVersionChange,
+} from '../../features/medications/format';
 import { formatReading } from '../../features/vitals/format';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { useIsStackedLayout } from '../../styles/use-layout';
+import { CHANGE_APPEARANCES } from '../medications/dose-appearances';
 import { STATE_APPEARANCES, TASK_ICON } from '../tasks/task-states';
 import { VITAL_ICONS } from '../vitals/vital-types';
 import { NoteText } from './NoteText';
@@ -25,7 +31,8 @@ interface EntryContent {
     lines: {
         title: string;
         comment?: string | null;
-        record: { id: string; isPending?: boolean };
+        /** Absent if a pending write of the record would not concern this line. */
+        record?: { id: string; isPending?: boolean };
     }[];
 }
 
@@ -47,6 +54,7 @@ function describeEntry(
     formatter: Formatter,
     entry: ActivityEntry,
     name: string,
+    weekStart: number,
 ): EntryContent {
     const { t, joinParts } = formatter;
     switch (entry.kind) {
@@ -108,6 +116,30 @@ function describeEntry(
                     record: dose,
                 })),
             };
+        case 'medications':
+            return {
+                leading: <IconTile {...CHANGE_APPEARANCES[entry.change]} />,
+                label: joinParts(
+                    t(`medications.changes.${entry.change}`),
+                    name,
+                ),
+                lines: entry.items.map(
+                    ({ medication, version, previousVersion, isLatest }) => ({
+                        title: joinParts(version.name, version.doseText),
+                        comment:
+                            entry.change === 'added'
+                                ? formatSchedule(formatter, version, weekStart)
+                                : previousVersion &&
+                                  formatVersionChange(
+                                      formatter,
+                                      previousVersion,
+                                      version,
+                                      weekStart,
+                                  ),
+                        record: isLatest ? medication : undefined,
+                    }),
+                ),
+            };
     }
 }
 
@@ -123,6 +155,7 @@ export const ActivityRow = memo(function ActivityRow({
         formatter,
         entry,
         useMemberNames()(entry.byUser),
+        useSession().user.weekStart,
     );
     const note = entry.kind === 'note' ? entry.note : undefined;
     const isStacked = useIsStackedLayout();
@@ -167,7 +200,7 @@ export const ActivityRow = memo(function ActivityRow({
                     </Row>
                 </StackableRow>
                 {note && <NoteText note={note} numberOfLines={8} />}
-                {lines.some(({ record }) => record.isPending) && (
+                {lines.some(({ record }) => record?.isPending) && (
                     <PendingPill />
                 )}
             </Column>

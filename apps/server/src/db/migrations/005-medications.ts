@@ -7,6 +7,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         course: `data->>'endDate' IS NULL OR data->>'endDate' >= data->>'startDate'`,
         revisions: `jsonb_array_length(data->'revisions') > 0`,
     });
+    await createRecordTable(db, 'deletedMedication', 'deleted_medications', {
+        actor: `data->>'deletedBy' IS NOT NULL`,
+    });
     await createRecordTable(db, 'doseEvent', 'dose_events', {
         state: `data->>'state' IN ('pending', 'given', 'skipped', 'missed')`,
         actor: `(data->>'state' IN ('given', 'skipped')) = (data->>'actedBy' IS NOT NULL)`,
