@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { TRANSLATIONS } from '../../apps/mobile/src/i18n/translator';
+import { TRANSLATIONS } from '../../apps/mobile/src/i18n/translations';
 import { listPageErrors } from '../support/app-page';
 import { applyDisplay, DISPLAYS, findLayoutFaults } from '../support/displays';
 import { SCREEN_CASES, screenTest } from '../support/screen-cases';

@@ -8,6 +8,16 @@ test.use({
     webDirectory: path.resolve(__dirname, '../../apps/mobile/dist/web'),
 });
 
+function waitForServiceWorker(page) {
+    return expect
+        .poll(() =>
+            page.evaluate(
+                async () => (await navigator.serviceWorker.ready).active.state,
+            ),
+        )
+        .toBe('activated');
+}
+
 test('the production web app offers no test login', async ({ openApp }) => {
     const page = await openApp(null);
     await expect(
@@ -22,13 +32,7 @@ test('the production web app reloads without a connection, and sends what was wr
 }) => {
     const page = await openApp(circle.caregiver);
     await page.getByTestId('status-card').waitFor();
-    await expect
-        .poll(() =>
-            page.evaluate(
-                async () => (await navigator.serviceWorker.ready).active.state,
-            ),
-        )
-        .toBe('activated');
+    await waitForServiceWorker(page);
 
     await page.context().setOffline(true);
     await page.goto('/today/status');
@@ -48,6 +52,25 @@ test('the production web app reloads without a connection, and sends what was wr
                     .items[0].statusNote,
         )
         .toBe('Resting');
+});
+
+test('without a connection, the production web app changes its language and starts in it', async ({
+    openApp,
+    circle,
+}) => {
+    const page = await openApp(circle.caregiver, '/settings');
+    await waitForServiceWorker(page);
+    await page.context().setOffline(true);
+    await page.reload();
+
+    await page.getByRole('radio', { name: 'Русский' }).click();
+    const heading = page.getByRole('heading', {
+        name: getI18n('ru').t('settings.title'),
+        exact: true,
+    });
+    await expect(heading).toBeVisible();
+    await page.reload();
+    await expect(heading).toBeVisible();
 });
 
 for (const locale of LOCALES) {

@@ -1,3 +1,4 @@
+import getPort, { portNumbers } from 'get-port';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { expect, test } from 'vitest';
@@ -11,6 +12,16 @@ import {
     writeReading,
 } from './fixtures';
 
+/** The port is below the ephemeral range, so no other socket is assigned it during a restart. */
+async function startRestartableInstance(database) {
+    return startInstance(database.url, {
+        PORT: await getPort({
+            host: '127.0.0.1',
+            port: portNumbers(20_000, 30_000),
+        }),
+    });
+}
+
 function waitUntilClosed(instance) {
     return expect
         .poll(() =>
@@ -23,7 +34,7 @@ function waitUntilClosed(instance) {
 
 test('no acknowledged write is lost when the server is killed under load', async () => {
     const database = await createDatabase();
-    let instance = await startInstance(database.url);
+    let instance = await startRestartableInstance(database);
     const { devices } = await startCircleDevices(instance);
     const load = startWriteLoad(devices);
 
@@ -38,7 +49,7 @@ test('no acknowledged write is lost when the server is killed under load', async
 
 test('SIGTERM under load ends the process with code 0, and devices continue on the next one', async () => {
     const database = await createDatabase();
-    const instance = await startInstance(database.url);
+    const instance = await startRestartableInstance(database);
     const { devices } = await startCircleDevices(instance);
     const load = startWriteLoad(devices);
     await load.waitForWrites(30);

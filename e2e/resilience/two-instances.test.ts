@@ -53,6 +53,9 @@ test('devices on different instances converge, and a removed member is cut off o
             `/members/${circle.family.id}`,
         ),
     );
+    // Relays between instances can overtake each other.
+    for (const { events } of removedSockets)
+        await expect.poll(() => events).toHaveLength(1);
     const readingId = await writeReading(circle.admin);
 
     for (const device of devices)

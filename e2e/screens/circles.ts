@@ -13,7 +13,9 @@ export const screens = [
                 .getByRole('button', { name: /Israel|Израиль|ישראל|إسرائيل/ })
                 .click();
             await page.getByLabel(t('circles.searchTimezone')).fill('new');
-            await page.getByText(/New York/).waitFor();
+            await page
+                .getByText(/New York|ניו יורק|نيويورك|Нью-Йорк/)
+                .waitFor();
         },
     },
     {

@@ -1,4 +1,4 @@
-import { TRANSLATIONS } from '../../apps/mobile/src/i18n/translator';
+import { TRANSLATIONS } from '../../apps/mobile/src/i18n/translations';
 import { listLayoutFaults } from './layout-faults';
 import { waitUntilRendered } from './screen-cases';
 

@@ -6,7 +6,7 @@ import {
 import { ConnectionError } from '../api/http-client';
 import { DeviceStorageError } from '../sync/storage';
 import type { Formatter } from './formatter';
-import { TRANSLATIONS } from './translator';
+import { TRANSLATIONS } from './translations';
 
 /** Looks `code` up in the `errors` or `validation` section of each area. Numeric parameters are localized. */
 function translateCode(

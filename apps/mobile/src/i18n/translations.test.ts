@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { detectDirection } from './bidi';
-import { TRANSLATIONS } from './translator';
+import { TRANSLATIONS } from './translations';
 
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 const SCRIPT_PATTERNS = {

@@ -3,18 +3,13 @@ import './plural-rules';
 import type { Locale } from '@marva/domain/locales';
 import { createInstance, type i18n as I18nInstance } from 'i18next';
 import { isolateText } from './bidi';
-import { ar } from './locales/ar';
-import { en } from './locales/en';
-import { he } from './locales/he';
-import { ru } from './locales/ru';
+import { TRANSLATIONS } from './translations';
 
 declare module 'i18next' {
     interface CustomTypeOptions {
-        resources: { translation: typeof en };
+        resources: { translation: typeof TRANSLATIONS.en };
     }
 }
-
-export const TRANSLATIONS = { he, ar, ru, en };
 
 /** Each language under its own name. */
 export const LANGUAGE_NAMES: Record<Locale, string> = {
@@ -26,7 +21,7 @@ export const LANGUAGE_NAMES: Record<Locale, string> = {
 
 const instances = new Map<Locale, I18nInstance>();
 
-/** Returns the i18next instance of `locale`. Interpolated values are isolated, so a name keeps its own direction. */
+/** Returns the i18next instance of `locale`, whose translations must be loaded. Interpolated values are isolated, so a name keeps its own direction. */
 export function getI18n(locale: Locale): I18nInstance {
     let instance = instances.get(locale);
     if (!instance) {

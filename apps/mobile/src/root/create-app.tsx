@@ -1,6 +1,7 @@
 // Provides crypto.getRandomValues for uuid on Hermes.
 import 'react-native-get-random-values';
 
+import { LOCALES } from '@marva/domain/locales';
 import { loadAsync as loadFonts } from 'expo-font';
 import {
     hideAsync as hideSplashScreen,
@@ -17,6 +18,7 @@ import { queryClient } from '../api/client';
 import { TIMEZONES_QUERY } from '../components/form/TimezoneField';
 import { ICON_FONTS } from '../components/ui/Icon';
 import { restoreSession } from '../features/auth/session';
+import { loadTranslations } from '../i18n/translations';
 import { setServices, type AppServices } from '../services';
 import { startClock } from '../stores/clock-store';
 import { restoreLocale, useLocaleStore } from '../stores/locale-store';
@@ -51,13 +53,16 @@ export function createApp(services: AppServices): ComponentType {
         useEffect(() => {
             if (isReady) hideSplashScreen().catch(() => undefined);
         }, [isReady]);
-        // Adding a font invalidates a browser's layout, so the other languages' fonts follow the first screen.
+        // Adding a font invalidates a browser's layout, so the other languages follow the first screen.
         const hasRendered = useDeferredValue(isReady);
         useEffect(() => {
             if (!hasRendered) return;
             void queryClient.prefetchQuery(TIMEZONES_QUERY);
             void Promise.allSettled(
-                Object.values(FONTS_BY_LOCALE).map((fonts) => loadFonts(fonts)),
+                LOCALES.flatMap((locale) => [
+                    loadTranslations(locale),
+                    loadFonts(FONTS_BY_LOCALE[locale]),
+                ]),
             );
         }, [hasRendered]);
 

@@ -2,6 +2,7 @@ import { isRtlLocale, resolveLocale, type Locale } from '@marva/domain/locales';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
+import { loadTranslations } from '../i18n/translations';
 import { applyLayoutDirection } from '../lib/layout-direction';
 
 const LOCALE_KEY = 'marva/locale';
@@ -15,6 +16,7 @@ export function useIsRtl(): boolean {
 }
 
 async function applyLocale(locale: Locale): Promise<void> {
+    await loadTranslations(locale);
     useLocaleStore.setState({ locale });
     await applyLayoutDirection(locale);
 }

@@ -31,19 +31,13 @@ export function TimezoneField<Values extends FieldValues>({
     const deferredQuery = useDeferredValue(query);
     const { data: timezones } = useQuery(TIMEZONES_QUERY);
     const timezone: string = field.value;
-    const options = useMemo(() => {
-        if (!timezones)
-            return [
-                {
-                    timezone,
-                    name: formatter.formatTimezone(timezone, getNow()),
-                    location: '',
-                },
-            ];
-        return deferredQuery?.trim()
-            ? timezones.searchTimezones(formatter, deferredQuery)
-            : [timezones.describeTimezone(formatter, timezone)];
-    }, [formatter, timezones, deferredQuery, timezone]);
+    const options = useMemo(
+        () =>
+            timezones && deferredQuery?.trim()
+                ? timezones.searchTimezones(formatter, deferredQuery)
+                : [{ timezone, location: null }],
+        [formatter, timezones, deferredQuery, timezone],
+    );
     return (
         <Field {...fieldProps} error={fieldState.error?.message}>
             {query !== null && (
@@ -68,8 +62,11 @@ export function TimezoneField<Values extends FieldValues>({
                             key={option.timezone}
                             icon='globe-outline'
                             tone='info'
-                            title={option.name}
-                            subtitle={query ? option.location : null}
+                            title={formatter.formatTimezone(
+                                option.timezone,
+                                getNow(),
+                            )}
+                            subtitle={option.location}
                             onPress={() => {
                                 field.onChange(option.timezone);
                                 setQuery(query === null ? '' : null);

@@ -1,6 +1,7 @@
 import { LOCALES, type Locale } from '@marva/domain/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { loadTranslations } from '../../i18n/translations';
 import { LANGUAGE_NAMES } from '../../i18n/translator';
 import { ChoiceGroup } from './ChoiceGroup';
 
@@ -9,6 +10,7 @@ const LANGUAGE_CHOICES = LOCALES.map((locale) => ({
     label: LANGUAGE_NAMES[locale],
 }));
 
+/** Calls `onChange` once the chosen language is loaded. */
 export function LanguagePicker({
     value,
     onChange,
@@ -21,7 +23,10 @@ export function LanguagePicker({
             label={useTranslation().t('common.language')}
             choices={LANGUAGE_CHOICES}
             selectedValues={[value]}
-            onSelect={onChange}
+            onSelect={async (locale) => {
+                await loadTranslations(locale);
+                await onChange(locale);
+            }}
             columnCount={2}
         />
     );

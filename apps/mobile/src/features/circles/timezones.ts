@@ -1,65 +1,69 @@
+import { sortBy } from '@marva/domain/collections';
+import { LOCALES } from '@marva/domain/locales';
 import { isTimezone } from '@marva/domain/time/zoned-time';
-import { rawTimeZones } from '@vvo/tzdb';
+import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
 import type { Formatter } from '../../i18n/formatter';
-import { getNow } from '../../lib/clock';
+import { listCityNames, listCountryNames } from './timezone-locations';
 
-const MAX_RESULT_COUNT = 6;
+/** Enough for every zone of any one country. */
+const MAX_RESULT_COUNT = 12;
 
-interface TimezoneOption {
+interface TimezoneMatch {
     timezone: string;
-    /** In the reader's language. */
-    name: string;
-    /** Its largest cities and its country, in English. */
+    /** Two cities, a matching one first, and the country, in the reader's language. */
     location: string;
 }
 
+/** Drops case, accents, vowel points, hamzas and apostrophes, and starts each word with one space. */
 function normalizeSearchText(text: string): string {
-    return text
-        .normalize('NFD')
-        .replace(/\p{M}/gu, '')
-        .replace(/[\s_/-]+/g, ' ')
-        .trim()
+    return ` ${text}`
+        .normalize('NFKD')
+        .replace(/[\p{M}\p{Cf}'"’׳״.ـ]/gu, '')
+        .replace(/[^\p{L}\p{N}]+/gu, ' ')
+        .trimEnd()
         .toLowerCase();
 }
 
-export function describeTimezone(
-    formatter: Formatter,
-    timezone: string,
-): TimezoneOption {
-    const zone =
-        rawTimeZones.find(({ name }) => name === timezone) ??
-        rawTimeZones.find(({ group }) => group.includes(timezone));
-    return {
-        timezone,
-        name: formatter.formatTimezone(timezone, getNow()),
-        location: zone
-            ? [...zone.mainCities.slice(0, 2), zone.countryName]
-                  .filter(Boolean)
-                  .join(', ')
-            : '',
-    };
+let searchIndex: { zone: RawTimeZone; text: string }[] | undefined;
+
+function getSearchIndex(): NonNullable<typeof searchIndex> {
+    return (searchIndex ??= rawTimeZones.map((zone) => ({
+        zone,
+        text: normalizeSearchText(
+            [
+                zone.name,
+                zone.alternativeName,
+                ...LOCALES.flatMap((locale) => [
+                    ...listCityNames(zone, locale),
+                    ...listCountryNames(zone, locale),
+                ]),
+            ].join(' '),
+        ),
+    })));
 }
 
-/** Matches `query` at the start of a word in a zone's cities, country, IANA names or localized name. */
+/** Matches `query`, in any of the four languages, at the start of a word in a zone's cities, country or English names. */
 export function searchTimezones(
-    formatter: Formatter,
+    { locale, t }: Formatter,
     query: string,
-): TimezoneOption[] {
-    const searchText = ` ${normalizeSearchText(query)}`;
-    const isMatch = (...terms: string[]): boolean =>
-        ` ${normalizeSearchText(terms.join(' '))}`.includes(searchText);
-    const matches = rawTimeZones.filter((zone) =>
-        /[a-z]/.test(searchText)
-            ? isMatch(
-                  zone.name,
-                  zone.countryName,
-                  zone.alternativeName,
-                  ...zone.mainCities,
-              ) && isTimezone(zone.name)
-            : isTimezone(zone.name) &&
-              isMatch(formatter.formatTimezone(zone.name, getNow())),
-    );
-    return matches
+): TimezoneMatch[] {
+    const searchText = normalizeSearchText(query);
+    if (!searchText) return [];
+    return getSearchIndex()
+        .filter(({ text }) => text.includes(searchText))
         .slice(0, MAX_RESULT_COUNT)
-        .map((zone) => describeTimezone(formatter, zone.name));
+        .filter(({ zone }) => isTimezone(zone.name))
+        .map(({ zone }) => {
+            const cityNames = sortBy(listCityNames(zone, locale), (name) =>
+                normalizeSearchText(name).includes(searchText) ? 0 : 1,
+            );
+            const names = new Set([
+                ...cityNames.slice(0, 2),
+                ...listCountryNames(zone, locale).slice(0, 1),
+            ]);
+            return {
+                timezone: zone.name,
+                location: [...names].join(t('common.listSeparator')),
+            };
+        });
 }

@@ -13,6 +13,7 @@ import { Column } from '../../components/ui/Stack';
 import { savePayslipLocale } from '../../features/payroll/mutations';
 import { renderPayslipDocument } from '../../features/payroll/payslip-document';
 import { Formatter } from '../../i18n/formatter';
+import { loadTranslations } from '../../i18n/translations';
 import { useFormatter } from '../../i18n/use-formatter';
 import { sharePdf } from '../../lib/share';
 
@@ -40,6 +41,7 @@ export function SharePayslipDialog({
     async function sharePayslip(): Promise<void> {
         if (payslipLocale !== caregiver.payslipLocale)
             await savePayslipLocale(caregiver.id, payslipLocale);
+        await loadTranslations(payslipLocale);
         const formatter = new Formatter(payslipLocale, timezone, today);
         await sharePdf(
             `${formatter.t('payroll.payslip.title')} ${payslip.month} ${payslip.caregiverName}`,

@@ -137,6 +137,7 @@ test.each([
             databasePoolSize: 4,
         });
         onTestFinished(() => instance.close());
+        instance.clock.setNow(server.clock.getNow());
         const connectToInstance = async ({ token }) => {
             const { socket, events } = await connectSocket(
                 `http://127.0.0.1:${instance.port}`,

@@ -1,3 +1,4 @@
+import { sortBy } from '@marva/domain/collections';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { consumeRateLimit } from '../../http/rate-limit';
@@ -25,10 +26,12 @@ async function connectClient(user, sessionId) {
                 text: 'Hello',
                 ...values,
             }),
+        // The PostgreSQL adapter can reorder events.
         listReceivedTexts: () =>
-            events
-                .filter(({ name }) => name === 'message.new')
-                .map(({ payload }) => payload.text),
+            sortBy(
+                events.filter(({ name }) => name === 'message.new'),
+                ({ payload }) => payload.sequence,
+            ).map(({ payload }) => payload.text),
     };
 }
 

@@ -3,14 +3,17 @@ import { readdir } from 'node:fs/promises';
 import { beforeEach, expect, test } from 'vitest';
 import { createDemoCircle } from '../../../../../e2e/support/app-page';
 import { createExpense, uploadReceipt } from '../../testing/receipts';
-import { connectSocket, setUpTestServer } from '../../testing/server-suite';
-import { requireSuccess } from '../../testing/test-server';
+import { connectSocket } from '../../testing/server-suite';
+import { requireSuccess, startTestServer } from '../../testing/test-server';
 
-const server = setUpTestServer();
+let server;
 let circle;
 
+// Each test searches a whole database.
 beforeEach(async () => {
+    server = await startTestServer();
     circle = await createDemoCircle(server);
+    return server.close;
 }, 180_000);
 
 /** Lists the tables that have a row whose text contains `text`. */
