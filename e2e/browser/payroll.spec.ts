@@ -26,11 +26,16 @@ test('160 regular and 8 rest-day hours give gross 6,880, deduction 688, net 6,19
     await page.getByRole('radio', { name: 'Maria Santos' }).click();
     await page.getByLabel('Start date').fill('2026-01-01');
     await clickButton(page, 'Save');
-    await expect(page.getByText('Fill in this field.')).toHaveCount(6);
+    await expect(page.getByText('Fill in this field.')).toHaveCount(2);
+    await page
+        .getByRole('switch', { name: 'A different rate for holidays' })
+        .click();
+    for (const name of ['Social security and deductions', 'Leave and holidays'])
+        await clickButton(page, name);
     for (const [name, text] of Object.entries({
         'Base rate': '₪40',
         'Rest-day rate': '٦٠',
-        'Holiday rate': '60,0',
+        'Holiday rate': '80,0',
         'Leave days per year': '14',
         'Deductions from pay': '10%',
         'Employer’s social security': '7',
@@ -39,7 +44,14 @@ test('160 regular and 8 rest-day hours give gross 6,880, deduction 688, net 6,19
     await clickButton(page, 'Save');
     await expect
         .poll(() => circle.admin.listItems('/caregivers'))
-        .toMatchObject([{ name: 'Maria Santos', userId: circle.caregiver.id }]);
+        .toMatchObject([
+            {
+                name: 'Maria Santos',
+                userId: circle.caregiver.id,
+                holidayRate: 80,
+                leaveDaysPerYear: 14,
+            },
+        ]);
     const [{ id }] = await circle.admin.listItems('/caregivers');
     await createApprovedShifts(circle, buildDecemberShiftInputs(id));
 
@@ -78,14 +90,11 @@ test('a live-in caregiver is added with daily rates, invited from the form and l
     for (const [name, text] of Object.entries({
         'Full name': 'Anita',
         'Monthly salary': '6,250',
-        'Rest-day rate': '420',
-        'Holiday rate': '420',
-        'Leave days per year': '14',
-        'Deductions from pay': '0',
-        'Employer’s social security': '3,6',
+        'Rest-day and holiday rate': '420',
     }))
         await fillField(page, name, text);
-    await clickButton(page, 'Invite the caregiver');
+    for (const name of ['Caregiver’s account', 'Invite the caregiver'])
+        await clickButton(page, name);
     await page.getByRole('button', { name: /^Create .*code$/ }).click();
     const code = await page.getByTestId('invite-code').innerText();
     await clickButton(page, 'Close');
@@ -100,7 +109,68 @@ test('a live-in caregiver is added with daily rates, invited from the form and l
     await expect
         .poll(() => circle.admin.listItems('/caregivers'))
         .toMatchObject([
-            { userId: user.id, baseRate: 6250, premiumUnit: 'day' },
+            {
+                userId: user.id,
+                baseRate: 6250,
+                premiumUnit: 'day',
+                restDayRate: 420,
+                holidayRate: 420,
+                employeeDeductPct: 0,
+                employerSsPct: null,
+                leaveDaysPerYear: null,
+            },
+        ]);
+});
+
+test('omitted social security is requested before a payslip is final, and omitted leave accrues from the start date', async ({
+    openApp,
+    circle,
+}) => {
+    const id = await createCaregiver(circle, {
+        payType: 'monthly',
+        baseRate: 6000,
+        employerSsPct: null,
+        leaveDaysPerYear: null,
+    });
+    const page = await openApp(circle.admin, `/caregivers/${id}/payroll`);
+    await expect(getFigure(page, 'employerSs')).toContainText('Not set');
+    await expect(getFigure(page, 'leaveBalance')).toHaveCount(0);
+    await expect(page.getByText('needs the leave days per year')).toBeVisible();
+    await clickButton(page, 'Enter the percentage');
+    await fillField(page, 'Employer’s social security', '3,6');
+    await clickButton(page, 'Save');
+    await expect(getFigure(page, 'employerSs')).toContainText('₪216.00');
+    for (const name of ['Save payslip', 'Finalize payslip', 'Finalize'])
+        await clickButton(page, name);
+    await expect(page.getByText('January 2027 · Final')).toBeVisible();
+
+    await page.goto(`/caregivers/${id}?tab=leave`);
+    await clickButton(page, 'Enter days');
+    await fillField(page, 'Leave days per year', '14');
+    await clickButton(page, 'Save');
+    await expect(page.getByTestId('leave-balance')).toHaveText('14');
+});
+
+test('a refused value expands its collapsed section, and a shared rate changes for holidays too', async ({
+    openApp,
+    circle,
+}) => {
+    const page = await openApp(
+        circle.admin,
+        `/caregivers/${await createCaregiver(circle, { holidayRate: 60 })}/edit`,
+    );
+    await fillField(page, 'Rest-day and holiday rate', '65');
+    await clickButton(page, 'Social security and deductions');
+    await fillField(page, 'Deductions from pay', '120');
+    for (const name of ['Social security and deductions', 'Save'])
+        await clickButton(page, name);
+    await expect(page.getByRole('alert')).toContainText('100');
+    await fillField(page, 'Deductions from pay', '');
+    await clickButton(page, 'Save');
+    await expect
+        .poll(() => circle.admin.listItems('/caregivers'))
+        .toMatchObject([
+            { restDayRate: 65, holidayRate: 65, employeeDeductPct: 0 },
         ]);
 });
 
@@ -425,7 +495,7 @@ test('a caregiver sees their own leave balance once prior leave is entered, offl
     const page = await openApp(circle.caregiver, '/hours');
     const balance = page.getByTestId('leave-balance');
     await page.getByRole('tab', { name: 'Leave' }).click();
-    await expect(page.getByText('No leave balance yet')).toBeVisible();
+    await expect(page.getByText('balance isn’t set up yet')).toBeVisible();
     await circle.admin.sendCircleRequest('PATCH', `/caregivers/${id}`, {
         priorLeaveDays: 4,
     });

@@ -18,6 +18,15 @@ const HOURLY_PATH = `/caregivers/${HOURLY_CAREGIVER_ID}`;
 
 const createHourlyCaregiver = ({ circle }) =>
     createCaregiver(circle, { id: HOURLY_CAREGIVER_ID });
+const createMinimalCaregiver = ({ circle }) =>
+    createCaregiver(circle, {
+        id: LIVE_IN_CAREGIVER_ID,
+        payType: 'monthly',
+        baseRate: 6400,
+        leaveDaysPerYear: null,
+        employeeDeductPct: 0,
+        employerSsPct: null,
+    });
 
 export const screens = [
     { name: 'caregivers', path: '/caregivers' },
@@ -45,11 +54,13 @@ export const screens = [
         path: `${LIVE_IN_PATH}/edit`,
         async interact({ page, t }) {
             await page
-                .getByRole('button', { name: t('payroll.form.more') })
+                .getByRole('switch', { name: t('payroll.form.hasHolidayRate') })
                 .click();
             await page
-                .getByText(t('payroll.documents.noticeHint'))
-                .scrollIntoViewIfNeeded();
+                .getByRole('button', {
+                    name: t('payroll.sections.contributions'),
+                })
+                .click();
         },
     },
     {
@@ -112,6 +123,13 @@ export const screens = [
             ]);
         },
     },
+    {
+        name: 'leave-unset',
+        path: '/hours?tab=leave',
+        role: 'caregiver',
+        isEmpty: true,
+        setUp: createMinimalCaregiver,
+    },
     { name: 'leave-own', path: '/hours?tab=leave', role: 'caregiver' },
     { name: 'leave-prior', path: `${LIVE_IN_PATH}/edit?section=leave` },
     { name: 'leave-new', path: '/hours/new?kind=leave', role: 'caregiver' },
@@ -142,6 +160,12 @@ export const screens = [
                 ),
             );
         },
+    },
+    {
+        name: 'payslip-incomplete',
+        path: `${LIVE_IN_PATH}/payroll`,
+        isEmpty: true,
+        setUp: createMinimalCaregiver,
     },
     { name: 'payslip-monthly', path: `${LIVE_IN_PATH}/payroll` },
     { name: 'payslip-final', path: `${LIVE_IN_PATH}/payroll?month=2026-11` },

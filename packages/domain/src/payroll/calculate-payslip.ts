@@ -134,7 +134,7 @@ export function calculatePayslip(inputs: PayslipInputs): PayslipCalculation {
     const withheldAmount = sumItems(
         adjustments.filter((adjustment) => !isAddition(adjustment)),
     );
-    const employerSs = applyPercent(gross, caregiver.employerSsPct);
+    const employerSs = applyPercent(gross, caregiver.employerSsPct ?? 0);
     const setAside = applyPercent(baseLine.amount, caregiver.setAsidePct ?? 0);
     return {
         caregiverId: caregiver.id,

@@ -63,7 +63,7 @@ const employmentFields = {
         decimalCount: 2,
     }).nullable(),
     employeeDeductPct: percentField,
-    employerSsPct: percentField,
+    employerSsPct: percentField.nullable(),
     active: createBooleanField().optional(),
     endDate: optionalDateField,
     priorLeaveDays: createNumberField({ min: 0, max: 9999, decimalCount: 2 })

@@ -30,6 +30,23 @@ const TRAVEL = {
     kind: 'addition',
 };
 
+test('a draft without employerSsPct has the full amountDue and is finalized only once it is set, even to 0', () => {
+    const circle = createMonthlyCircle({
+        employerSsPct: null,
+        leaveDaysPerYear: null,
+    });
+    const draft = circle.addDraft('2026-12');
+    expect(draft).toMatchObject({ amountDue: 5400, leaveBalance: null });
+    expect(
+        circle.applyMutation('admin', finalizePayslip, draft).error.code,
+    ).toBe('employer_ss_missing');
+    circle.requireMutation(editCaregiver, {
+        id: circle.caregiverId,
+        employerSsPct: 0,
+    });
+    expect(circle.addFinal('2026-12').state).toBe('final');
+});
+
 test('a month has one draft, and saving it again changes nothing', () => {
     const circle = createMonthlyCircle();
     circle.addDraft('2026-12');

@@ -262,6 +262,12 @@ export const finalizePayslip = defineMutation({
             );
         }
         if (payslip.state === 'final') return NO_WRITES;
+        if (payslip.terms.employerSsPct === null) {
+            throw createConflictError(
+                'employer_ss_missing',
+                `terms.employerSsPct of payslip "${id}" is null; set employerSsPct of the caregiver and save the draft again`,
+            );
+        }
         return {
             writes: [
                 putRecord('payslip', {

@@ -41,7 +41,8 @@ export interface PayTerms {
     premiumUnit: (typeof PREMIUM_UNITS)[number];
     restWeekday: number;
     employeeDeductPct: number;
-    employerSsPct: number;
+    /** A payslip cannot be finalized while it is null. */
+    employerSsPct: number | null;
     /** Pension and severance, as a percentage of base pay. */
     setAsidePct: number | null;
 }

@@ -134,18 +134,21 @@ export function buildPayslipRows(
     });
     const buildPercentRow = (
         name: 'employeeDeduct' | 'employerSs' | 'setAside',
-        percent: number,
+        percent: number | null,
         amount: Amount,
     ): PayslipRow => ({
         name,
         label: t(`payroll.rows.${name}`),
-        detail: t(
-            name === 'setAside'
-                ? 'payroll.rows.percentOfBase'
-                : 'payroll.rows.percentOfGross',
-            { percent: formatPercent(formatter, percent) },
-        ),
-        value: formatMoney(amount),
+        detail:
+            percent === null
+                ? undefined
+                : t(
+                      name === 'setAside'
+                          ? 'payroll.rows.percentOfBase'
+                          : 'payroll.rows.percentOfGross',
+                      { percent: formatPercent(formatter, percent) },
+                  ),
+        value: percent === null ? t('common.notSet') : formatMoney(amount),
     });
     const listAdjustmentRows = (isInGross: boolean): PayslipRow[] =>
         adjustments.flatMap((adjustment) => {

@@ -59,19 +59,27 @@ export function UnlinkedAccountBanner({
     );
 }
 
-export function PriorLeaveBanner({
+/** Requests the figure that the leave balance lacks. */
+export function LeaveTermsBanner({
     caregiver,
 }: {
     caregiver: Caregiver;
 }): ReactNode {
     const { t, timezone } = useFormatter();
-    if (!isPriorLeaveUnknown(caregiver, timezone)) return null;
+    const hasEntitlement = caregiver.leaveDaysPerYear !== null;
+    if (hasEntitlement && !isPriorLeaveUnknown(caregiver, timezone))
+        return null;
     return (
         <Banner
             icon='sunny-outline'
-            text={t('payroll.leave.priorQuestion')}
+            tone={hasEntitlement ? 'info' : 'warning'}
+            text={t(
+                hasEntitlement
+                    ? 'payroll.leave.priorQuestion'
+                    : 'payroll.leave.entitlementMissing',
+            )}
             action={{
-                label: t('payroll.leave.enterPrior'),
+                label: t('payroll.leave.enterDays'),
                 onPress: () =>
                     openScreen('EditCaregiver', {
                         id: caregiver.id,

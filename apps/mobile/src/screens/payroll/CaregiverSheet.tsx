@@ -18,35 +18,20 @@ import { useFormatter } from '../../i18n/use-formatter';
 import type { ScreenProps } from '../../navigation/area';
 import { confirmAction } from '../../stores/feedback-store';
 import { toCaregiverInput, toCaregiverValues } from './caregiver-form-values';
+import { IdentityFields } from './IdentityFields';
 import {
-    DocumentFields,
-    OptionalFields,
-    PayFields,
-    PriorLeaveField,
-} from './CaregiverFields';
-import { AccountField, IdentityFields } from './IdentityFields';
-
-/** The parts of the form that a banner opens on their own. */
-const SECTIONS = [
-    {
-        name: 'account',
-        titleKey: 'payroll.caregivers.linkTitle',
-        Fields: AccountField,
-    },
-    {
-        name: 'documents',
-        titleKey: 'payroll.documents.title',
-        Fields: DocumentFields,
-    },
-    { name: 'leave', titleKey: 'payroll.tabs.leave', Fields: PriorLeaveField },
-] as const;
+    OPTIONAL_SECTIONS,
+    OptionalSections,
+    type OptionalSection,
+} from './OptionalSections';
+import { PayFields } from './PayFields';
 
 function CaregiverForm({
     caregiver,
     section,
 }: {
     caregiver?: Caregiver;
-    section?: (typeof SECTIONS)[number];
+    section?: OptionalSection;
 }): ReactNode {
     const { t, today, joinParts } = useFormatter();
     const newId = useNewId();
@@ -82,14 +67,10 @@ function CaregiverForm({
         return (
             <FormSheet
                 form={form}
-                title={t(section.titleKey)}
+                title={t(`payroll.sections.${section.name}`)}
                 subtitle={subtitle}
             >
-                <section.Fields
-                    form={form}
-                    control={form.control}
-                    caregiver={caregiver}
-                />
+                <section.Fields form={form} caregiver={caregiver} />
             </FormSheet>
         );
     }
@@ -112,8 +93,8 @@ function CaregiverForm({
         >
             <IdentityFields form={form} caregiver={caregiver} />
             <Divider />
-            <PayFields control={form.control} />
-            <OptionalFields control={form.control} />
+            <PayFields form={form} />
+            <OptionalSections form={form} caregiver={caregiver} />
         </FormSheet>
     );
 }
@@ -130,7 +111,9 @@ export function EditCaregiverSheet({
     return caregiver ? (
         <CaregiverForm
             caregiver={caregiver}
-            section={SECTIONS.find(({ name }) => name === params.section)}
+            section={OPTIONAL_SECTIONS.find(
+                ({ name }) => name === params.section,
+            )}
         />
     ) : (
         <MissingRecord title={t('payroll.caregivers.title')} isSheet />

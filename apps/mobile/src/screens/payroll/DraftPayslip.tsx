@@ -23,7 +23,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
 import { confirmAction } from '../../stores/feedback-store';
 import { useAppTheme } from '../../styles/theme';
-import { PriorLeaveBanner, RatesBanner } from './CaregiverBanners';
+import { LeaveTermsBanner, RatesBanner } from './CaregiverBanners';
 import { CorrectionTermsSwitch } from './CorrectionTermsSwitch';
 import { FigureList } from './FigureList';
 import { AwaitingShiftsBanner } from './PayslipBanners';
@@ -118,7 +118,7 @@ export function DraftContent({
             <FigureList rows={rows.employer} />
             <RatesBanner />
             <FigureList rows={rows.leave} />
-            <PriorLeaveBanner caregiver={caregiver} />
+            <LeaveTermsBanner caregiver={caregiver} />
             {draft && (
                 <Button
                     variant='text'
@@ -164,6 +164,29 @@ export function DraftFooter({
         if (isConfirmed) await saveFinalPayslip(id, amountDue);
     }
 
+    if (calculation.terms.employerSsPct === null) {
+        return (
+            <>
+                <AppText
+                    variant='caption'
+                    color='warning'
+                    role='status'
+                    isCentered
+                >
+                    {t('payroll.errors.employer_ss_missing')}
+                </AppText>
+                <Button
+                    label={t('payroll.payslip.enterEmployerSs')}
+                    onPress={() =>
+                        openScreen('EditCaregiver', {
+                            id: calculation.caregiverId,
+                            section: 'contributions',
+                        })
+                    }
+                />
+            </>
+        );
+    }
     return (
         <>
             {draft && (

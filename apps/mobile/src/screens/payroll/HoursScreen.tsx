@@ -19,7 +19,7 @@ import { HoursList } from './HoursList';
 import { LeaveTab } from './LeaveTab';
 
 /** A caregiver's own tabs. An admin has them on the caregiver's screen. */
-const TABS = ['hours', 'leave'] as const;
+const TABS = ['shifts', 'leave'] as const;
 
 export function HoursMoreEntry(): ReactNode {
     const { t } = useFormatter();
@@ -71,7 +71,7 @@ export function HoursScreen({ params }: ScreenProps<'Hours'>): ReactNode {
         );
     }
 
-    const tab = !isAdmin && params?.tab === 'leave' ? 'leave' : 'hours';
+    const tab = !isAdmin && params?.tab === 'leave' ? 'leave' : 'shifts';
     const choices = profiles
         .filter((item) => item.active || item === profile)
         .map(({ id, name }) => ({ value: id, label: name }));
@@ -94,7 +94,7 @@ export function HoursScreen({ params }: ScreenProps<'Hours'>): ReactNode {
                     />
                 )
             }
-            hasOwnScroll={tab === 'hours'}
+            hasOwnScroll={tab === 'shifts'}
         >
             {tab === 'leave' ? (
                 <LeaveTab profile={profile} />

@@ -1,28 +1,25 @@
-import {
-    CAREGIVER_ORIGINS,
-    type Caregiver,
-} from '@marva/domain/payroll/records';
+import { CAREGIVER_ORIGINS } from '@marva/domain/payroll/records';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField, SwitchField } from '../../components/form/ChoiceFields';
 import { Field } from '../../components/form/Field';
 import { PickerField } from '../../components/form/PickerFields';
 import { TextField } from '../../components/form/TextField';
-import type { EntryForm } from '../../components/form/use-entry-form';
 import { Button } from '../../components/ui/Button';
 import { useLinkableMembers } from '../../features/payroll/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 import { openScreen } from '../../navigation/actions';
-import type { CaregiverValues } from './caregiver-form-values';
-import { EndDateField } from './CaregiverFields';
-
-interface IdentityProps {
-    form: EntryForm<CaregiverValues>;
-    caregiver?: Caregiver;
-}
+import type {
+    CaregiverFieldsProps,
+    CaregiverValues,
+} from './caregiver-form-values';
+import { OptionalDateField } from './OptionalFields';
 
 /** Links a member's account, or offers an invite while there is none to link. */
-export function AccountField({ form, caregiver }: IdentityProps): ReactNode {
+export function AccountField({
+    form,
+    caregiver,
+}: CaregiverFieldsProps): ReactNode {
     const { t } = useFormatter();
     const accounts = useLinkableMembers(caregiver);
     const label = t('payroll.fields.userId');
@@ -65,9 +62,13 @@ export function AccountField({ form, caregiver }: IdentityProps): ReactNode {
     );
 }
 
-export function IdentityFields({ form, caregiver }: IdentityProps): ReactNode {
+export function IdentityFields({
+    form,
+    caregiver,
+}: CaregiverFieldsProps): ReactNode {
     const { t } = useFormatter();
     const { control } = form;
+    const hasLinkableMember = useLinkableMembers(caregiver).length > 0;
     const isActive = useWatch({ control, name: 'active' });
     return (
         <>
@@ -77,7 +78,9 @@ export function IdentityFields({ form, caregiver }: IdentityProps): ReactNode {
                 label={t('payroll.fields.name')}
                 autoCapitalize='words'
             />
-            <AccountField form={form} caregiver={caregiver} />
+            {hasLinkableMember && (
+                <AccountField form={form} caregiver={caregiver} />
+            )}
             <ChoiceField
                 control={control}
                 name='origin'
@@ -102,7 +105,7 @@ export function IdentityFields({ form, caregiver }: IdentityProps): ReactNode {
                     hint={t('payroll.form.activeHint')}
                 />
             )}
-            {!isActive && <EndDateField control={control} />}
+            {!isActive && <OptionalDateField form={form} name='endDate' />}
         </>
     );
 }

@@ -9,7 +9,7 @@ import { Card } from '../../components/ui/Card';
 import { MessageCard } from '../../components/ui/MessageCard';
 import { useShifts } from '../../features/payroll/queries';
 import { useFormatter } from '../../i18n/use-formatter';
-import { PriorLeaveBanner } from './CaregiverBanners';
+import { LeaveTermsBanner } from './CaregiverBanners';
 import { FigureList } from './FigureList';
 
 export interface LeaveProps {
@@ -28,13 +28,16 @@ export function LeaveBalanceCards({
     const balance = calculateLeaveBalance(profile, useShifts(id), today, {
         includesFutureLeave: true,
     });
+    const banner = caregiver && <LeaveTermsBanner caregiver={caregiver} />;
     if (!balance) {
         return (
-            <MessageCard
-                icon='sunny-outline'
-                title={t('payroll.leave.noBalance')}
-                message={t('payroll.leave.askAdmin')}
-            />
+            banner ?? (
+                <MessageCard
+                    icon='sunny-outline'
+                    title={t('payroll.leave.noBalance')}
+                    message={t('payroll.leave.askAdmin')}
+                />
+            )
         );
     }
 
@@ -62,7 +65,7 @@ export function LeaveBalanceCards({
                     )}
                 </AppText>
             </Card>
-            {caregiver && <PriorLeaveBanner caregiver={caregiver} />}
+            {banner}
             <FigureList
                 rows={[
                     {

@@ -2,24 +2,26 @@ import type { CaregiverInput } from '@marva/domain/payroll/caregiver-mutations';
 import type { Caregiver, ExpiryDates } from '@marva/domain/payroll/records';
 import type { LocalDate } from '@marva/domain/time/local-date';
 import { toNumberText } from '../../components/form/TextField';
-import type { NumberReader } from '../../components/form/use-entry-form';
+import type {
+    EntryForm,
+    NumberReader,
+} from '../../components/form/use-entry-form';
 
-const REQUIRED_NUMBERS = [
+const NULLABLE_NUMBERS = [
+    'leaveDaysPerYear',
+    'priorLeaveDays',
+    'holidaysPerYear',
+    'employerSsPct',
+    'setAsidePct',
+] as const;
+const NUMBERS = [
     'baseRate',
     'restDayRate',
     'holidayRate',
-    'leaveDaysPerYear',
     'employeeDeductPct',
-    'employerSsPct',
-] as const;
-export const OPTIONAL_NUMBERS = [
-    'priorLeaveDays',
-    'holidaysPerYear',
-    'setAsidePct',
+    ...NULLABLE_NUMBERS,
 ] as const;
 const SATURDAY = 6;
-
-type NumberName = (typeof REQUIRED_NUMBERS | typeof OPTIONAL_NUMBERS)[number];
 
 export type CaregiverValues = Pick<
     Caregiver,
@@ -33,8 +35,17 @@ export type CaregiverValues = Pick<
     | 'restWeekday'
     | 'active'
 > &
-    Record<NumberName, string> &
-    ExpiryDates;
+    Record<(typeof NUMBERS)[number], string> &
+    ExpiryDates & {
+        /** When false, `restDayRate` is saved as `holidayRate` too. */
+        hasHolidayRate: boolean;
+    };
+
+export interface CaregiverFieldsProps {
+    form: EntryForm<CaregiverValues>;
+    /** The record to edit. */
+    caregiver?: Caregiver;
+}
 
 function mapNames<Name extends string, Value>(
     names: readonly Name[],
@@ -60,9 +71,8 @@ export function toCaregiverValues(
         premiumUnit: caregiver?.premiumUnit ?? 'hour',
         restWeekday: caregiver?.restWeekday ?? SATURDAY,
         active: caregiver?.active ?? true,
-        ...mapNames([...REQUIRED_NUMBERS, ...OPTIONAL_NUMBERS], (name) =>
-            toNumberText(caregiver?.[name]),
-        ),
+        hasHolidayRate: caregiver?.holidayRate !== caregiver?.restDayRate,
+        ...mapNames(NUMBERS, (name) => toNumberText(caregiver?.[name])),
         permitExpiryDate: caregiver?.permitExpiryDate ?? null,
         visaExpiryDate: caregiver?.visaExpiryDate ?? null,
         insuranceExpiryDate: caregiver?.insuranceExpiryDate ?? null,
@@ -71,13 +81,16 @@ export function toCaregiverValues(
 
 export function toCaregiverInput(
     id: string,
-    values: CaregiverValues,
-    reader: NumberReader<CaregiverValues>,
+    { hasHolidayRate, ...values }: CaregiverValues,
+    { readNumber, readOptionalNumber }: NumberReader<CaregiverValues>,
 ): CaregiverInput {
     return {
         ...values,
-        ...mapNames(REQUIRED_NUMBERS, reader.readNumber),
-        ...mapNames(OPTIONAL_NUMBERS, reader.readOptionalNumber),
+        baseRate: readNumber('baseRate'),
+        restDayRate: readNumber('restDayRate'),
+        holidayRate: readNumber(hasHolidayRate ? 'holidayRate' : 'restDayRate'),
+        employeeDeductPct: readOptionalNumber('employeeDeductPct') ?? 0,
+        ...mapNames(NULLABLE_NUMBERS, readOptionalNumber),
         id,
     };
 }

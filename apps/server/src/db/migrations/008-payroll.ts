@@ -6,7 +6,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         pay_type: `data->>'payType' IN ('hourly', 'monthly')`,
         rates: `data @@ '$.baseRate > 0 && $.restDayRate >= 0 && $.holidayRate >= 0'`,
         percentages: `(data->'employeeDeductPct')::numeric BETWEEN 0 AND 100
-            AND (data->'employerSsPct')::numeric BETWEEN 0 AND 100`,
+            AND coalesce((data->>'employerSsPct')::numeric, 0) BETWEEN 0 AND 100`,
     });
     await createRecordTable(db, 'caregiverProfile', 'caregiver_profiles', {
         no_pay_terms: `data - '{id,circleId,name,restWeekday,active,startDate,endDate,leaveDaysPerYear,priorLeaveDays}'::text[] = '{}'`,
