@@ -52,13 +52,13 @@ test('a tap on the Given of a new medication that displaced another asks first',
     });
     await getRowButton('Warfarin').waitFor();
     await page.mouse.click(x + 20, y + height / 2);
-    await expect(dialog).toContainText('Warfarin · 5 mg · 12:15');
+    await expect(dialog).toContainText('12:15 Warfarin · 5 mg');
     await confirmDialog(page, 'Cancel');
 
     await getRowButton('Aspirin').click();
     await expect(getRowButton('Aspirin', 'Undo mark')).toBeVisible();
     await getRowButton('Metformin').click();
-    await expect(dialog).toContainText('Metformin · 5 mg · 12:30');
+    await expect(dialog).toContainText('12:30 Metformin · 5 mg');
     await confirmDialog(page, 'Mark as given');
     await clickDoseButton(getRowButton('Ramipril'));
     await expect
@@ -98,7 +98,7 @@ test('a status note, a deleted medication and the offline banner each make the n
         await getRowButton('Metformin').click();
         await confirmDialog(page, 'Cancel');
         await getRowButton('Aspirin', 'Undo mark').click();
-        await expect(dialog).toContainText('Aspirin · 5 mg · 12:00');
+        await expect(dialog).toContainText('12:00 Aspirin · 5 mg');
         await confirmDialog(page, 'Keep it');
     }
     await expect(page.getByText('Doses · 1 of 2 given')).toBeVisible();
@@ -115,7 +115,7 @@ test('"Mark all" asks first when it has just gained a dose', async ({
     await createMedication(circle.admin, { times: ['12:00'] });
     await getButton(page, 'Mark all 3 as given').click();
     await expect(dialog).toContainText(
-        /Aspirin.*Metformin.*Ramipril · 5 mg · 12:00/s,
+        /12:00.Aspirin.*Metformin.*Ramipril · 5 mg/s,
     );
     await confirmDialog(page, 'Mark as given');
     await expect.poll(() => listGivenNames(circle)).toHaveLength(3);

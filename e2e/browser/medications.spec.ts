@@ -331,7 +331,7 @@ test('a deleted medication is named on Today, and the timeline keeps who changed
     await page.goto('/notes');
     await expect(page.getByTestId('activity-row')).toHaveText([
         /Ramipril · 10 mgMedication deleted · Dana.*12:0\d/,
-        /Before: 5 mg\sAfter: 10 mgMedication changed · Yossi.*07:00/,
+        /Was: 5 mg\sChanged to: 10 mgMedication changed · Yossi.*07:00/,
         /Ramipril · 5 mgEvery day · 08:00Medication added · Dana.*06:00/,
     ]);
     await admin.submitMutation(medicationDeletion.restore, { id });

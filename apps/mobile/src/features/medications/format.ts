@@ -59,7 +59,7 @@ export function formatCourse(
     );
 }
 
-/** `Before: 5 mg` and `After: 10 mg` on two lines, with only the fields that differ. */
+/** `Was: 5 mg` and `Changed to: 10 mg` on two lines, with only the fields that differ. */
 export function formatVersionChange(
     formatter: Formatter,
     previous: MedicationVersion,

@@ -1,7 +1,7 @@
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import {
     addShiftTarget,
-    hasRecentShift,
+    isTapAfterShift,
     SHIFT_GUARD_MS,
     startShiftMonitor,
 } from './shift-monitor';
@@ -48,24 +48,34 @@ test.each([
     ],
     ['a new subject', true, { target: { subjectKeys: ['a', 'c'] } }],
     ['a removed subject', false, { target: { subjectKeys: ['a'] } }],
-])('after %s, hasRecentShift is %s', (_name, expected, patches) => {
+])('after %s, isTapAfterShift is %s', (_name, expected, patches) => {
     const layout = createLayout();
     vi.advanceTimersByTime(SHIFT_GUARD_MS);
     for (const [name, patch] of Object.entries(patches))
         Object.assign(layout[name], patch);
-    expect(hasRecentShift(layout.target)).toBe(expected);
+    expect(isTapAfterShift(layout.target)).toBe(expected);
     vi.advanceTimersByTime(SHIFT_GUARD_MS - 1);
-    expect(hasRecentShift(layout.target)).toBe(expected);
+    expect(isTapAfterShift(layout.target)).toBe(expected);
     vi.advanceTimersByTime(1);
-    expect(hasRecentShift(layout.target)).toBe(false);
+    expect(isTapAfterShift(layout.target)).toBe(false);
 });
 
 test('the initial layout is no shift, but a target that appears later is', () => {
     const { scrollView, target } = createLayout();
     vi.advanceTimersByTime(100);
     scrollView.offsetTop += 60;
-    expect(hasRecentShift(target)).toBe(false);
-    expect(hasRecentShift(createLayout().target)).toBe(true);
+    expect(isTapAfterShift(target)).toBe(false);
+    expect(isTapAfterShift(createLayout().target)).toBe(true);
+});
+
+test('one more line of large text is a shift unless it follows a tap', () => {
+    const { button, target } = createLayout();
+    isTapAfterShift(target);
+    button.offsetTop += 38;
+    expect(isTapAfterShift(target)).toBe(false);
+    vi.advanceTimersByTime(SHIFT_GUARD_MS);
+    button.offsetTop += 38;
+    expect(isTapAfterShift(target)).toBe(true);
 });
 
 test('a shift expires without a tap', () => {
@@ -73,5 +83,5 @@ test('a shift expires without a tap', () => {
     vi.advanceTimersByTime(SHIFT_GUARD_MS);
     button.offsetTop += 120;
     vi.advanceTimersByTime(2 * SHIFT_GUARD_MS);
-    expect(hasRecentShift(target)).toBe(false);
+    expect(isTapAfterShift(target)).toBe(false);
 });

@@ -1,6 +1,8 @@
 const SAMPLE_INTERVAL_MS = 250;
 /** A tap within this time after a shift may have been aimed at the previous layout. */
 export const SHIFT_GUARD_MS = 1_000;
+/** Half the height of a button. */
+const SHIFT_TOLERANCE = 22;
 
 /** The layout properties that DOM elements and React Native's host elements share. */
 export interface LayoutElement {
@@ -33,6 +35,7 @@ const ORIGIN: Position = { layoutTop: 0, windowTop: 0, contentHeight: 0 };
 const targets = new Set<ShiftTarget>();
 /** Undefined until the first sample after `startShiftMonitor`, which is the baseline. */
 let samples: Map<ShiftTarget, Sample> | undefined;
+let tappedAt = -Infinity;
 
 function measurePosition(
     element: LayoutElement | null,
@@ -70,13 +73,16 @@ function getShiftDistance(previous: Position, next: Position): number {
 function sampleTargets(): Map<ShiftTarget, Sample> {
     const cache = new Map<LayoutElement, Position>();
     const nextSamples = new Map<ShiftTarget, Sample>();
+    const isAfterTap = performance.now() - tappedAt < SHIFT_GUARD_MS;
     for (const target of targets) {
         const { element, subjectKeys } = target;
         if (!element) continue;
         const position = measurePosition(element, cache);
         const previous = samples?.get(target);
+        // The user's own mark rewraps lines of text, and another dose's button is further away than the height of `element`.
+        const tolerance = isAfterTap ? element.offsetHeight : SHIFT_TOLERANCE;
         const hasShifted = previous
-            ? getShiftDistance(previous, position) > element.offsetHeight / 2 ||
+            ? getShiftDistance(previous, position) > tolerance ||
               subjectKeys.some((key) => !previous.subjectKeys.includes(key))
             : samples !== undefined;
         nextSamples.set(target, {
@@ -94,6 +100,7 @@ function sampleTargets(): Map<ShiftTarget, Sample> {
 /** Polls, because `onLayout` does not report the move of an ancestor. Returns the function that stops the monitor. */
 export function startShiftMonitor(): () => void {
     samples = undefined;
+    tappedAt = -Infinity;
     const timer = setInterval(sampleTargets, SAMPLE_INTERVAL_MS);
     return () => clearInterval(timer);
 }
@@ -104,8 +111,9 @@ export function addShiftTarget(target: ShiftTarget): () => void {
     return () => void targets.delete(target);
 }
 
-/** True if, within `SHIFT_GUARD_MS`, `target` appeared, gained a subject or moved by more than half its height without being scrolled. */
-export function hasRecentShift(target: ShiftTarget): boolean {
+/** Records a tap on `target`. Returns true if, within `SHIFT_GUARD_MS`, it appeared, gained a subject or moved without being scrolled. */
+export function isTapAfterShift(target: ShiftTarget): boolean {
     const shiftedAt = sampleTargets().get(target)?.shiftedAt ?? -Infinity;
-    return performance.now() - shiftedAt < SHIFT_GUARD_MS;
+    tappedAt = performance.now();
+    return tappedAt - shiftedAt < SHIFT_GUARD_MS;
 }

@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 import type { Dose } from '../../features/medications/queries';
 import {
     addShiftTarget,
-    hasRecentShift,
+    isTapAfterShift,
     type LayoutElement,
     type ShiftTarget,
 } from '../../features/today/shift-monitor';
@@ -39,13 +39,14 @@ export function useShiftGuard(
         targetRef.current.subjectKeys = subjectKeys;
     });
     return async (action, doses) =>
-        !hasRecentShift(targetRef.current) ||
+        !isTapAfterShift(targetRef.current) ||
         confirmAction({
             title: t('medications.shifted.title'),
             message: [
-                ...doses.map(({ name, doseText, scheduledAt }) =>
-                    joinParts(name, doseText, formatTimestamp(scheduledAt)),
+                ...new Set(
+                    doses.map((dose) => formatTimestamp(dose.scheduledAt)),
                 ),
+                ...doses.map(({ name, doseText }) => joinParts(name, doseText)),
                 '',
                 t('medications.shifted.message'),
             ].join('\n'),
