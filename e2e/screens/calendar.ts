@@ -140,13 +140,23 @@ export const screens = [
         name: 'duplicate-monthly',
         path: createEventResolver('Wheelchair delivery', '/duplicate'),
         async interact({ page, t }) {
-            for (const key of ['frequencies.monthly', 'ends.date'])
+            for (const [role, key] of [
+                ['radio', 'frequencies.monthly'],
+                ['button', 'intervalAndEnd'],
+                ['radio', 'ends.date'],
+            ])
                 await page
-                    .getByRole('radio', {
+                    .getByRole(role, {
                         name: t(`calendar.repeat.${key}`),
-                        exact: true,
+                        exact: role === 'radio',
                     })
                     .click();
+            await page
+                .getByRole('button', {
+                    name: t('calendar.reminder'),
+                    expanded: false,
+                })
+                .click();
         },
     },
     { name: 'no-subscription', path: '/calendar/subscription' },

@@ -16,10 +16,8 @@ import type { ScreenProps } from '../../navigation/area';
 import { parseDateParameter } from '../../navigation/parameters';
 import { useIsWideLayout } from '../../styles/use-layout';
 import { AgendaView } from './AgendaView';
-import { MonthView } from './MonthView';
+import { MonthView, WIDE_MAX_WIDTH } from './MonthView';
 import { useAssigneeFilterLabels } from './use-assignee-filter-labels';
-
-const WIDE_MAX_WIDTH = 1320;
 
 export function CalendarScreen({ params }: ScreenProps<'Calendar'>): ReactNode {
     const { t, today, joinParts } = useFormatter();
@@ -48,7 +46,7 @@ export function CalendarScreen({ params }: ScreenProps<'Calendar'>): ReactNode {
             hasTimes
             subtitle={patientName}
             maxWidth={isWide && view === 'month' ? WIDE_MAX_WIDTH : undefined}
-            hasOwnScroll={view === 'agenda'}
+            hasOwnScroll
             addAction={
                 canAdd &&
                 hasEvents && {

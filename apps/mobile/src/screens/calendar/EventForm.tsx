@@ -16,7 +16,6 @@ import {
     useEntryForm,
     type EntryForm,
 } from '../../components/form/use-entry-form';
-import { Banner } from '../../components/ui/Banner';
 import {
     shiftDependentValues,
     toEventInput,
@@ -164,9 +163,6 @@ export function EventForm({
             submitLabel={t('calendar.save')}
             onSaved={showSavedEvent}
         >
-            {scope && scope !== 'this' && (
-                <Banner icon='repeat' text={t('calendar.overridesHint')} />
-            )}
             <TextField
                 control={control}
                 name='title'

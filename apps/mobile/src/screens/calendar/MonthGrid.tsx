@@ -31,8 +31,12 @@ interface GridProps {
     /** Shows titles instead of dots. */
     hasTitles: boolean;
     onSelect(date: LocalDate): void;
+    /** Follows `onSelect` for a tap, but not for an arrow key. */
+    onDayPress(): void;
 }
 
+export const WEEK_HEIGHT = MIN_TOUCH_SIZE;
+export const WIDE_WEEK_HEIGHT = 96;
 const MAX_DOT_COUNT = 4;
 const MAX_TITLE_COUNT = 3;
 /** Seven columns leave no room for larger text; the list under the grid scales fully. */
@@ -44,14 +48,14 @@ const useStyles = createThemedStyles(({ palette, tones }) => ({
     cell: {
         flex: 1,
         minWidth: 0,
-        minHeight: MIN_TOUCH_SIZE,
+        minHeight: WEEK_HEIGHT,
         alignItems: 'center',
         gap: 1,
         paddingTop: 4,
         borderRadius: RADIUS.control,
     },
     wideCell: {
-        minHeight: 96,
+        minHeight: WIDE_WEEK_HEIGHT,
         gap: 2,
         paddingHorizontal: 2,
         paddingBottom: 2,
@@ -167,6 +171,7 @@ function DayCell({
     selectedDate,
     hasTitles,
     onSelect,
+    onDayPress,
     ...focusProps
 }: GridProps & CellFocusProps & { day: CalendarDay }): ReactNode {
     const formatter = useFormatter();
@@ -186,7 +191,10 @@ function DayCell({
             role='radio'
             aria-checked={isSelected}
             aria-label={formatDayLabel(formatter, day)}
-            onPress={() => onSelect(day.date)}
+            onPress={() => {
+                onSelect(day.date);
+                onDayPress();
+            }}
             style={[styles.cell, hasTitles && styles.wideCell]}
         >
             <View

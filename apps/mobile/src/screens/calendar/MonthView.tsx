@@ -12,8 +12,14 @@ import {
 } from '@marva/domain/time/local-date';
 import { isSupportedDate } from '@marva/domain/validation/fields';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+    ScrollView,
+    StyleSheet,
+    useWindowDimensions,
+    View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { getContentStyle } from '../../components/layout/Screen';
 import { Banner } from '../../components/ui/Banner';
 import { Card } from '../../components/ui/Card';
 import { PeriodStepper } from '../../components/ui/PeriodStepper';
@@ -34,8 +40,9 @@ import { DayHeading } from './DayHeading';
 import { EmptyDay } from './EmptyDay';
 import { EventRow } from './EventRow';
 import { HistoryNotice } from './HistoryNotice';
-import { MonthGrid } from './MonthGrid';
+import { MonthGrid, WEEK_HEIGHT, WIDE_WEEK_HEIGHT } from './MonthGrid';
 import { MonthPickerDialog } from './MonthPickerDialog';
+import { useDayListScroll } from './use-day-list-scroll';
 
 interface MonthViewProps {
     selectedDate: LocalDate;
@@ -43,12 +50,14 @@ interface MonthViewProps {
     onSelect(date: LocalDate): void;
 }
 
+export const WIDE_MAX_WIDTH = 1320;
 const SWIPE_ACTIVATION_DISTANCE = 16;
 const SWIPE_MIN_DISTANCE = 48;
 const UNASSIGNED_DAY_COUNT = 14;
 /** At the default text size. The column moves under the grid where both do not fit. */
 const DAY_COLUMN_WIDTH = 330;
 const GRID_INSET = 4;
+const GRID_BOTTOM_PADDING = 6;
 /** In a narrower window the card extends into the gutters, so that a day keeps a full touch target. */
 const INSET_CARD_MIN_WINDOW_WIDTH =
     7 * MIN_TOUCH_SIZE + 2 * (GUTTER + OUTLINE_WIDTH + GRID_INSET);
@@ -65,11 +74,13 @@ const styles = StyleSheet.create({
     card: {
         paddingHorizontal: GRID_INSET,
         paddingTop: 0,
-        paddingBottom: 6,
+        paddingBottom: GRID_BOTTOM_PADDING,
         gap: 0,
     },
     narrowCard: { paddingHorizontal: 0, marginHorizontal: GRID_INSET - GUTTER },
     wideCard: { flexGrow: 8, flexBasis: 620 },
+    // As tall as two events, so that selecting an empty day keeps the scroll offset.
+    dayList: { minHeight: 200 },
 });
 
 function UnassignedBanner(): ReactNode {
@@ -113,6 +124,14 @@ export function MonthView({
         filter,
     );
     const selectedDay = days.find(({ date }) => date === selectedDate);
+    const { scrollRef, contentRef, listRef, onViewportLayout, requestScroll } =
+        useDayListScroll(
+            isWide ? WIDE_WEEK_HEIGHT : WEEK_HEIGHT,
+            Math.ceil(
+                days.filter(({ date }) => date >= selectedDate).length / 7,
+            ),
+            GRID_BOTTOM_PADDING + OUTLINE_WIDTH,
+        );
 
     const selectMonth = (nextMonth: LocalMonth): void => {
         const date =
@@ -134,75 +153,96 @@ export function MonthView({
         });
 
     return (
-        <View
-            style={
-                isWide ? styles.wideLayout : !hasEvents && styles.emptyLayout
-            }
+        <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            contentContainerStyle={getContentStyle(
+                isWide ? WIDE_MAX_WIDTH : undefined,
+            )}
+            onLayout={onViewportLayout}
         >
-            <Card
-                style={[
-                    styles.card,
-                    isNarrow && styles.narrowCard,
-                    isWide && styles.wideCard,
-                ]}
+            <View
+                ref={contentRef}
+                collapsable={false}
+                style={
+                    isWide
+                        ? styles.wideLayout
+                        : !hasEvents && styles.emptyLayout
+                }
             >
-                <PeriodStepper
-                    title={formatMonth(month)}
-                    previousLabel={t('common.previousMonth')}
-                    nextLabel={t('common.nextMonth')}
-                    onPrevious={() => selectMonth(addMonths(month, -1))}
-                    onNext={() => selectMonth(addMonths(month, 1))}
-                    onTitlePress={() => setIsPickerOpen(true)}
-                />
-                <GestureDetector gesture={swipeGesture} touchAction='pan-y'>
-                    <View collapsable={false} testID='month-grid'>
-                        <MonthGrid
-                            days={days}
-                            weekStart={weekStart}
-                            selectedDate={selectedDate}
-                            hasTitles={isWide}
-                            onSelect={onSelect}
-                        />
-                    </View>
-                </GestureDetector>
-            </Card>
-            {selectedDay && (
-                <View
-                    style={
-                        isWide && {
-                            flexGrow: 1,
-                            flexShrink: 1,
-                            flexBasis: DAY_COLUMN_WIDTH * fontScale,
-                        }
-                    }
-                    testID='selected-day'
+                <Card
+                    style={[
+                        styles.card,
+                        isNarrow && styles.narrowCard,
+                        isWide && styles.wideCard,
+                    ]}
                 >
-                    <DayHeading day={selectedDay} />
-                    <Column gap={8}>
-                        <HistoryNotice history={history} />
-                        {/* Keyed by position, so a change of day updates the rows without remounting. */}
-                        {selectedDay.occurrences.map((occurrence, index) => (
-                            <EventRow
-                                key={index}
-                                occurrence={occurrence}
-                                date={selectedDate}
+                    <PeriodStepper
+                        title={formatMonth(month)}
+                        previousLabel={t('common.previousMonth')}
+                        nextLabel={t('common.nextMonth')}
+                        onPrevious={() => selectMonth(addMonths(month, -1))}
+                        onNext={() => selectMonth(addMonths(month, 1))}
+                        onTitlePress={() => setIsPickerOpen(true)}
+                    />
+                    <GestureDetector gesture={swipeGesture} touchAction='pan-y'>
+                        <View collapsable={false} testID='month-grid'>
+                            <MonthGrid
+                                days={days}
+                                weekStart={weekStart}
+                                selectedDate={selectedDate}
+                                hasTitles={isWide}
+                                onSelect={onSelect}
+                                onDayPress={requestScroll}
                             />
-                        ))}
-                        {selectedDay.occurrences.length === 0 &&
-                            history.isComplete && (
-                                <EmptyDay date={selectedDate} filter={filter} />
+                        </View>
+                    </GestureDetector>
+                </Card>
+                {selectedDay && (
+                    <View
+                        ref={listRef}
+                        style={[
+                            styles.dayList,
+                            isWide && {
+                                flexGrow: 1,
+                                flexShrink: 1,
+                                flexBasis: DAY_COLUMN_WIDTH * fontScale,
+                            },
+                        ]}
+                        testID='selected-day'
+                    >
+                        <DayHeading day={selectedDay} />
+                        <Column gap={8}>
+                            <HistoryNotice history={history} />
+                            {/* Keyed by position, so a change of day updates the rows without remounting. */}
+                            {selectedDay.occurrences.map(
+                                (occurrence, index) => (
+                                    <EventRow
+                                        key={index}
+                                        occurrence={occurrence}
+                                        date={selectedDate}
+                                    />
+                                ),
                             )}
-                        {!isFilterActive(filter) && <UnassignedBanner />}
-                    </Column>
-                </View>
-            )}
-            {isPickerOpen && (
-                <MonthPickerDialog
-                    month={month}
-                    onSelect={selectMonth}
-                    onDismiss={() => setIsPickerOpen(false)}
-                />
-            )}
-        </View>
+                            {selectedDay.occurrences.length === 0 &&
+                                history.isComplete && (
+                                    <EmptyDay
+                                        date={selectedDate}
+                                        filter={filter}
+                                    />
+                                )}
+                            {!isFilterActive(filter) && <UnassignedBanner />}
+                        </Column>
+                    </View>
+                )}
+                {isPickerOpen && (
+                    <MonthPickerDialog
+                        month={month}
+                        onSelect={selectMonth}
+                        onDismiss={() => setIsPickerOpen(false)}
+                    />
+                )}
+            </View>
+        </ScrollView>
     );
 }

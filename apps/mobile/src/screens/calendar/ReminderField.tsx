@@ -1,11 +1,12 @@
 import { ALL_DAY_REMINDER_TIME } from '@marva/domain/calendar/reminders';
 import { sortBy } from '@marva/domain/collections';
 import type { ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
-import { ChoiceField } from '../../components/form/ChoiceFields';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 import type { EventFormValues } from '../../features/calendar/form-values';
 import { formatReminder } from '../../features/calendar/format';
 import { useFormatter } from '../../i18n/use-formatter';
+import { DisclosureField } from './DisclosureField';
 
 const TIMED_REMINDER_MINUTES = [null, 15, 30, 60, 120, 1440];
 const ALL_DAY_REMINDER_MINUTES = [null, 0, 1440, 2880];
@@ -17,9 +18,13 @@ export function ReminderField({
 }): ReactNode {
     const formatter = useFormatter();
     const { t } = formatter;
-    const [isAllDay, reminderMin, assigneeId] = useWatch({
+    const { value: reminderMin, onChange } = useController({
         control,
-        name: ['isAllDay', 'reminderMin', 'assigneeId'],
+        name: 'reminderMin',
+    }).field;
+    const [isAllDay, assigneeId] = useWatch({
+        control,
+        name: ['isAllDay', 'assigneeId'],
     });
     const values = new Set([
         ...(isAllDay ? ALL_DAY_REMINDER_MINUTES : TIMED_REMINDER_MINUTES),
@@ -34,16 +39,24 @@ export function ReminderField({
         ? `${recipientHint} ${t('calendar.reminders.allDayHint', { time: ALL_DAY_REMINDER_TIME })}`
         : recipientHint;
     return (
-        <ChoiceField
-            control={control}
-            name='reminderMin'
+        <DisclosureField
             label={t('calendar.reminder')}
+            icon='notifications-outline'
+            summary={formatReminder(formatter, reminderMin, isAllDay)}
             hint={reminderMin === null ? undefined : hint}
-            columnCount={isAllDay ? 2 : 3}
-            choices={sortBy(values, (value) => value ?? -1).map((value) => ({
-                value,
-                label: formatReminder(formatter, value, isAllDay),
-            }))}
-        />
+        >
+            <ChoiceGroup
+                label={t('calendar.reminder')}
+                selectedValues={[reminderMin]}
+                onSelect={(value) => void onChange(value)}
+                columnCount={isAllDay ? 2 : 3}
+                choices={sortBy(values, (value) => value ?? -1).map(
+                    (value) => ({
+                        value,
+                        label: formatReminder(formatter, value, isAllDay),
+                    }),
+                )}
+            />
+        </DisclosureField>
     );
 }
