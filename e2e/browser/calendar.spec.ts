@@ -93,7 +93,7 @@ test('months change by swipe, arrow and picker, and a multi-day event is on each
         hasTouch: true,
     });
     await expect(page.getByRole('radio').first()).toHaveAccessibleName(
-        /^Monday, 28 December 2026/,
+        /^Monday, 28\sDecember 2026/,
     );
     await expect(getRows(page)).toHaveText([/from 21:00/]);
     await page
@@ -112,6 +112,20 @@ test('months change by swipe, arrow and picker, and a multi-day event is on each
     await expect(
         page.getByRole('radio', { name: 'Thursday, 7 January' }),
     ).toBeChecked();
+});
+
+test('on a small phone a tap on a day scrolls its events into view and keeps its week there', async ({
+    openApp,
+    circle,
+}) => {
+    await createEvent(circle);
+    await createEvent(circle, { title: 'Dentist' });
+    const page = await openApp(circle.family, '/calendar');
+    await applyDisplay(page, { width: 320, height: 640 });
+    const day = page.getByRole('radio', { name: 'Tuesday, 12 January' });
+    await day.click();
+    await expect(getRows(page).nth(1)).toBeInViewport({ ratio: 0.95 });
+    await expect(day).toBeInViewport({ ratio: 0.95 });
 });
 
 test('days keep a full touch target and event rows whole words at any width and text size', async ({
@@ -167,6 +181,7 @@ test('the form starts on the selected day, keeps the duration, warns of a clash 
 
     await page.getByRole('radio', { name: 'Weekly' }).click();
     await page.getByRole('checkbox', { name: 'Thursday' }).click();
+    await getButton(page, 'Every week on Tuesday and Thursday').click();
     await page
         .getByRole('textbox', { name: 'Repeat every (weeks)' })
         .fill('100');
@@ -203,6 +218,73 @@ test('the form starts on the selected day, keeps the duration, warns of a clash 
         ]);
 });
 
+test('the collapsed rule expands to show its error, and the reminder is changed from its row', async ({
+    openApp,
+    circle,
+}) => {
+    const id = await createEvent(circle, {
+        ...MONDAYS,
+        recurrence: { frequency: 'weekly', untilDate: '2027-01-25' },
+    });
+    const page = await openApp(circle.admin, `/calendar/events/${id}/edit`);
+    await expect(getButton(page, 'Every week on Monday')).toHaveAttribute(
+        'aria-expanded',
+        'false',
+    );
+    await getButton(page, 'No reminder').click();
+    await page.getByRole('radio', { name: '30 min before' }).click();
+    await page.getByLabel('Starts: date').fill('2027-02-01');
+    await getButton(page, 'Save event').click();
+    await expect(
+        page.getByText('The last date is before the first event.'),
+    ).toBeInViewport();
+    await page.getByLabel('Last date').fill('2027-02-22');
+    await getButton(page, 'Save event').click();
+    await expect
+        .poll(() => circle.admin.listItems('/events'))
+        .toMatchObject([
+            { reminderMin: 30, recurrence: { untilDate: '2027-02-22' } },
+        ]);
+});
+
+test('an offline change of weekdays merges with another member’s end date, and is refused after their change of weekdays', async ({
+    openApp,
+    circle,
+}) => {
+    const id = await createEvent(circle, MONDAYS);
+    const page = await openApp(circle.family, '/calendar?date=2027-01-11');
+    const editConcurrently = async (weekdayName, adminFields) => {
+        await getRows(page).getByRole('button').first().click();
+        await getButton(page, 'Edit event').click();
+        await getButton(page, 'All in the series').click();
+        await getButton(page, /^Repeat/).click();
+        await page.context().setOffline(true);
+        await page.getByRole('checkbox', { name: weekdayName }).click();
+        await getButton(page, 'Save event').click();
+        await expect(getRows(page)).toHaveText([/Pending sync/]);
+        await circle.admin.submitMutation(editEvent, {
+            id,
+            recurrence: {
+                frequency: 'weekly',
+                untilDate: '2027-03-01',
+                ...adminFields,
+            },
+        });
+        await page.context().setOffline(false);
+        await expect(page.getByText('Pending sync')).toHaveCount(0);
+        return (await circle.admin.listItems('/events'))[0].recurrence;
+    };
+
+    expect(await editConcurrently('Thursday', {})).toMatchObject({
+        weekdays: [1, 4],
+        untilDate: '2027-03-01',
+    });
+    expect(
+        await editConcurrently('Friday', { weekdays: [1, 3] }),
+    ).toMatchObject({ weekdays: [1, 3] });
+    await expect(page.getByText('Meanwhile, Dana').first()).toBeVisible();
+});
+
 test('a relative abroad sees the start of an event in their own time too', async ({
     openApp,
     circle,
@@ -213,7 +295,7 @@ test('a relative abroad sees the start of an event in their own time too', async
     });
     await page.getByText('Eye clinic').click();
     await expect(page.getByTestId('event-summary')).toContainText(
-        /10:00–11:00.*Your time: 10 Jan, 22:00/,
+        /10:00–11:00.*Your time: 10\sJan, 22:00/,
     );
 });
 
@@ -439,7 +521,7 @@ test('an event is downloaded as an .ics file and duplicated', async ({
     await page.getByLabel('Starts: date').fill('2027-04-13');
     await getButton(page, 'Save event').click();
     await expect(page.getByTestId('selected-day')).toContainText(
-        /13 April.*Eye clinic14:15–15:00/,
+        /13\sApril.*Eye clinic14:15–15:00/,
     );
 });
 

@@ -11,10 +11,11 @@ import {
 import { findRecord, type RecordReader } from '../sync/reads';
 import type { LocalDate } from '../time/local-date';
 import { MAX_DATE } from '../validation/fields';
+import { assertNoUnseenOverride, mergeSeriesPatch } from './concurrent-edits';
 import { buildOccurrence, getEventPath } from './occurrences';
 import type { CalendarEvent, ChangeStamp, EventDetails } from './records';
-import type { EventPatch } from './schemas';
-import { overrideOccurrence, patchSeries } from './series';
+import type { EventPatch, ExpectedValues } from './schemas';
+import { overrideOccurrence } from './series';
 
 const ASSIGNMENT_TEXT: NotificationText = {
     en: {
@@ -60,8 +61,9 @@ export function* writeSeriesPatch(
     event: CalendarEvent,
     patch: EventPatch,
     context: MutationContext,
+    expectedValues?: ExpectedValues,
 ): RecordReader<MutationOutcome> {
-    const patched = patchSeries(event, patch);
+    const patched = yield* mergeSeriesPatch(event, patch, expectedValues);
     if (isDeepEqual(patched, event)) return NO_WRITES;
     yield* assertEndsBeforeContinuation(patched);
     return {
@@ -82,9 +84,10 @@ export function* writeOccurrencePatch(
     date: LocalDate,
     patch: Partial<EventDetails>,
     context: MutationContext,
+    expectedValues?: ExpectedValues,
 ): RecordReader<MutationOutcome> {
     if (!event.recurrence)
-        return yield* writeSeriesPatch(event, patch, context);
+        return yield* writeSeriesPatch(event, patch, context, expectedValues);
     if (event.overrides[date]?.isDeleted)
         throw createNotFoundError(
             `the occurrence of event "${event.id}" on ${date} is deleted`,
@@ -97,6 +100,7 @@ export function* writeOccurrencePatch(
         createChangeStamp(context),
     );
     if (patched === event) return NO_WRITES;
+    assertNoUnseenOverride(event, patched, date, expectedValues);
     return {
         writes: [putRecord('event', patched)],
         notifications: yield* prepareAssignment(

@@ -38,6 +38,7 @@ import type { CalendarEvent } from './records';
 import {
     detailFields,
     eventFields,
+    expectedValuesField,
     newEventSchema,
     occurrenceAddressFields,
 } from './schemas';
@@ -113,10 +114,11 @@ export const editEvent = defineMutation({
     schema: createObjectSchema({
         id: createIdField(),
         ...makeOptional(eventFields),
+        expectedValues: expectedValuesField,
     }),
-    *apply({ id, ...patch }, context) {
+    *apply({ id, expectedValues, ...patch }, context) {
         const event = yield* requireEditableEvent(id, undefined, context);
-        return yield* writeSeriesPatch(event, patch, context);
+        return yield* writeSeriesPatch(event, patch, context, expectedValues);
     },
 });
 
@@ -128,10 +130,17 @@ export const editOccurrence = defineMutation({
     schema: createObjectSchema({
         ...occurrenceAddressFields,
         ...makeOptional(detailFields),
+        expectedValues: expectedValuesField,
     }),
-    *apply({ id, date, ...patch }, context) {
+    *apply({ id, date, expectedValues, ...patch }, context) {
         const event = yield* requireEditableEvent(id, date, context);
-        return yield* writeOccurrencePatch(event, date, patch, context);
+        return yield* writeOccurrencePatch(
+            event,
+            date,
+            patch,
+            context,
+            expectedValues,
+        );
     },
 });
 
@@ -143,16 +152,27 @@ export const editFollowing = defineMutation({
     schema: createObjectSchema({
         ...occurrenceAddressFields,
         ...makeOptional(eventFields),
+        expectedValues: expectedValuesField,
     }),
-    *apply({ id, date, ...patch }, context) {
+    *apply({ id, date, expectedValues, ...patch }, context) {
         const tailId = deriveId(context.mutationId, 'following');
         if (yield* findStoredRecord('event', tailId)) return NO_WRITES;
         const event = yield* requireEditableEvent(id, date, context);
         if (isFirstOccurrence(event, date))
-            return yield* writeSeriesPatch(event, patch, context);
+            return yield* writeSeriesPatch(
+                event,
+                patch,
+                context,
+                expectedValues,
+            );
 
         const { head, tail } = splitSeries(event, date, tailId);
-        const outcome = yield* writeSeriesPatch(tail, patch, context);
+        const outcome = yield* writeSeriesPatch(
+            tail,
+            patch,
+            context,
+            expectedValues,
+        );
         return outcome.writes.length === 0
             ? NO_WRITES
             : {

@@ -12,6 +12,7 @@ import {
     createOptionalTextField,
     createTextField,
     createWeekdayField,
+    makeOptional,
 } from '../validation/fields';
 import { EVENT_TYPES, FREQUENCIES, MONTHLY_MODES } from './records';
 
@@ -66,3 +67,10 @@ export const newEventSchema = createObjectSchema({
 });
 export type EventInput = InferType<typeof newEventSchema>;
 export type EventPatch = Partial<Omit<EventInput, 'id'>>;
+
+/** The values that the actor saw in the edited fields, and the `continuation.id` of the event at that time. */
+export const expectedValuesField = createObjectSchema({
+    ...makeOptional(eventFields),
+    continuationId: createIdField().nullable().optional(),
+}).optional();
+export type ExpectedValues = NonNullable<InferType<typeof expectedValuesField>>;

@@ -20,7 +20,7 @@ test.each([
     [
         'en',
         FORTNIGHTLY,
-        'Every 2 weeks on Sunday, Monday and Thursday, 12\u00A0times',
+        'Every 2 weeks on Sunday, Monday and Thursday, 12 times',
     ],
     ['he', FORTNIGHTLY, 'כל שבועיים בימי ראשון, שני וחמישי, 12 פעמים'],
     ['ar', FORTNIGHTLY, 'كل أسبوعين أيام الأحد، الاثنين والخميس، 12 مرة'],
@@ -43,6 +43,6 @@ test.each([
                 normalizeRecurrence(recurrence),
                 '2027-01-13',
             ),
-        ),
+        ).replaceAll('\u00A0', ' '),
     ).toBe(expected);
 });

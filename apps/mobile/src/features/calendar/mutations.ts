@@ -1,3 +1,4 @@
+import { buildExpectedValues } from '@marva/domain/calendar/concurrent-edits';
 import type { HolidayTradition } from '@marva/domain/calendar/holidays';
 import {
     addEvent,
@@ -14,11 +15,15 @@ import {
 } from '@marva/domain/calendar/mutations';
 import type { Occurrence } from '@marva/domain/calendar/occurrences';
 import type { EventInput, EventPatch } from '@marva/domain/calendar/schemas';
-import { isFirstOccurrence } from '@marva/domain/calendar/series';
+import {
+    isFirstOccurrence,
+    truncateSeries,
+} from '@marva/domain/calendar/series';
 import type { TFunction } from 'i18next';
 import { playLightHaptic } from '../../lib/haptics';
 import { showToast } from '../../stores/feedback-store';
 import { deleteWithUndo, submitMutation } from '../sync/mutations';
+import type { EventDraft } from './form-values';
 
 export type SeriesScope = 'this' | 'following' | 'all';
 
@@ -34,24 +39,33 @@ export function saveNewEvent(input: EventInput): Promise<void> {
     return submitMutation(addEvent, input);
 }
 
+/** `patch` holds the fields that were changed in `draft`. */
 export function saveEventChanges(
-    { event: { id }, date }: Occurrence,
+    { event, date }: Occurrence,
     scope: SeriesScope,
+    draft: EventDraft,
     patch: EventPatch,
 ): Promise<void> {
-    if (scope === 'all') return submitMutation(editEvent, { ...patch, id });
-    return submitMutation(scope === 'this' ? editOccurrence : editFollowing, {
+    const input = {
         ...patch,
-        id,
+        id: event.id,
+        expectedValues: buildExpectedValues(event, draft, patch),
+    };
+    if (scope === 'all')
+        return submitMutation(editEvent, input, event.circleId);
+    return submitMutation(scope === 'this' ? editOccurrence : editFollowing, {
+        ...input,
         date,
     });
 }
 
 export async function deleteEvent(
-    { event: { id, circleId, recurrence }, date }: Occurrence,
+    occurrence: Occurrence,
     scope: SeriesScope,
     t: TFunction,
 ): Promise<void> {
+    const { event, date } = occurrence;
+    const { id, circleId, recurrence } = event;
     const message = t(
         recurrence && scope !== 'this'
             ? 'calendar.deletedSeries'
@@ -68,7 +82,12 @@ export async function deleteEvent(
         onPress: () =>
             scope === 'this'
                 ? submitMutation(restoreOccurrence, { id, date }, circleId)
-                : submitMutation(editEvent, { id, recurrence }, circleId),
+                : saveEventChanges(
+                      occurrence,
+                      'all',
+                      truncateSeries(event, date),
+                      { recurrence },
+                  ),
     });
 }
 

@@ -124,9 +124,14 @@ export function AssigneeCard({
                         selectedValues={[assigneeId]}
                         onSelect={(value) => {
                             setIsDialogOpen(false);
-                            return saveEventChanges(occurrence, 'this', {
-                                assigneeId: value,
-                            });
+                            return saveEventChanges(
+                                occurrence,
+                                'this',
+                                occurrence,
+                                {
+                                    assigneeId: value,
+                                },
+                            );
                         }}
                     />
                 </ChoiceDialog>

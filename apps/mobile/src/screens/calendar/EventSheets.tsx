@@ -71,11 +71,12 @@ export function EditEventSheet({
     const { event } = occurrence;
     const scope =
         listScopes(occurrence).find((value) => value === params.scope) ?? 'all';
+    const draft = buildEditDraft(occurrence, scope);
     return (
         <EventForm
             id={event.id}
             title={t('calendar.editEvent')}
-            draft={buildEditDraft(occurrence, scope)}
+            draft={draft}
             scope={event.recurrence ? scope : undefined}
             returnDate={
                 event.recurrence && scope === 'all'
@@ -86,6 +87,7 @@ export function EditEventSheet({
                 saveEventChanges(
                     occurrence,
                     scope,
+                    draft,
                     pickChangedFields(initialInput, input, [PERIOD_FIELDS]),
                 )
             }
