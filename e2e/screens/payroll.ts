@@ -107,6 +107,41 @@ export const screens = [
         interact: ({ page }) =>
             page.getByTestId('shift-row').getByRole('button').first().click(),
     },
+    {
+        name: 'shift-conflict',
+        path: '/hours',
+        role: 'caregiver',
+        isEmpty: true,
+        async setUp({ circle }) {
+            await postRecord(
+                circle.caregiver,
+                '/shifts',
+                buildShiftInput(
+                    await createHourlyCaregiver({ circle }),
+                    '2027-01-04 08:00',
+                    '2027-01-04 16:00',
+                ),
+            );
+        },
+        async interact({ page, t, circle }) {
+            await page.getByTestId('shift-row').getByRole('button').click();
+            await page
+                .getByRole('radio', { name: t('payroll.kinds.holiday') })
+                .click();
+            const [{ id }] = await circle.admin.listItems('/shifts');
+            await circle.admin.sendCircleRequest('PATCH', `/shifts/${id}`, {
+                kind: 'restDay',
+            });
+            await page
+                .getByTestId('shift-row')
+                .getByText(t('payroll.kinds.restDay'))
+                .waitFor({ state: 'attached' });
+            await page
+                .getByRole('button', { name: t('payroll.shift.save') })
+                .click();
+            await page.getByRole('alert').waitFor();
+        },
+    },
     { name: 'leave', path: `${LIVE_IN_PATH}?tab=leave` },
     {
         name: 'leave-overdrawn',
