@@ -13,7 +13,7 @@ export default defineConfig({
     use: { launchOptions: getLaunchOptions(), actionTimeout: 30_000 },
     projects: [
         { name: 'browser', testDir: 'e2e/browser' },
-        // Needs the output of `npm run build`.
+        // Needs the output of `npm run build`, with the sign-in ids that `.ci/run` sets.
         { name: 'production', testDir: 'e2e/production' },
         {
             name: 'screenshots',

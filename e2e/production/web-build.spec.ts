@@ -18,12 +18,40 @@ function waitForServiceWorker(page) {
         .toBe('activated');
 }
 
-test('the production web app offers no test login', async ({ openApp }) => {
-    const page = await openApp(null);
+/** Stands in for Google's script: https://developers.google.com/identity/gsi/web/reference/js-reference */
+const GOOGLE_SCRIPT = `window.google = { accounts: { id: {
+    initialize() {},
+    renderButton: (parent) => parent.replaceChildren('Google button'),
+} } };`;
+
+test('the production web app offers the providers and no test login, and recovers from a script that did not load', async ({
+    page,
+    server,
+}) => {
+    await page.context().route(
+        (url) => url.origin !== server.url,
+        (route) => route.abort(),
+    );
+    await page.goto(server.url);
     await expect(
-        page.getByRole('heading', { name: 'Care at home' }),
+        page.getByRole('button', { name: 'Continue with Apple' }),
     ).toBeVisible();
-    await expect(page.getByText('Dana Levi')).toHaveCount(0);
+    await expect(page.getByText('Google sign-in didn’t load')).toBeVisible();
+    await expect(page.getByText(/Dana Levi|didn’t succeed/)).toHaveCount(0);
+
+    await page
+        .context()
+        .route('https://accounts.google.com/gsi/client*', (route) =>
+            route.fulfill({
+                contentType: 'text/javascript',
+                body: GOOGLE_SCRIPT,
+            }),
+        );
+    await page
+        .getByRole('button', { name: getI18n('en').t('common.retry') })
+        .click();
+    await expect(page.getByText('Google button')).toBeVisible();
+    await expect(page.getByText('Google sign-in didn’t load')).toHaveCount(0);
 });
 
 test('the production web app reloads without a connection, and sends what was written meanwhile', async ({
@@ -65,7 +93,7 @@ test('without a connection, the production web app changes its language and star
 
     await page.getByRole('radio', { name: 'Русский' }).click();
     const heading = page.getByRole('heading', {
-        name: getI18n('ru').t('settings.title'),
+        name: getI18n('ru').t('common.settings'),
         exact: true,
     });
     await expect(heading).toBeVisible();

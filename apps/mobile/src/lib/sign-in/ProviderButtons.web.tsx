@@ -18,6 +18,7 @@ export function ProviderButtons({ onSignIn }: SignInButtonsProps): ReactNode {
     const { t, i18n } = useTranslation();
     const [nonce] = useState(() => createUuid());
     const [width, setWidth] = useState(0);
+    const [hasScriptError, setHasScriptError] = useState(false);
     const appleClientId = process.env.EXPO_PUBLIC_APPLE_SERVICE_ID;
     const googleClientId = process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID;
     const reportFailure = (message: string): void =>
@@ -70,6 +71,17 @@ export function ProviderButtons({ onSignIn }: SignInButtonsProps): ReactNode {
                     }}
                 />
             ) : null}
+            {hasScriptError && (
+                <Banner
+                    tone='warning'
+                    icon='cloud-offline-outline'
+                    text={t('auth.googleUnavailable')}
+                    action={{
+                        label: t('common.retry'),
+                        onPress: () => window.location.reload(),
+                    }}
+                />
+            )}
             {googleClientId ? (
                 <View
                     style={{ alignItems: 'center' }}
@@ -80,11 +92,8 @@ export function ProviderButtons({ onSignIn }: SignInButtonsProps): ReactNode {
                     <GoogleOAuthProvider
                         clientId={googleClientId}
                         locale={i18n.language}
-                        onScriptLoadError={() =>
-                            reportFailure(
-                                'the Google sign-in script did not load',
-                            )
-                        }
+                        onScriptLoadSuccess={() => setHasScriptError(false)}
+                        onScriptLoadError={() => setHasScriptError(true)}
                     >
                         <GoogleLogin
                             nonce={nonce}
