@@ -28,6 +28,9 @@ interface Aggregation {
 
 /** Closer markers would overlap. */
 export const MIN_POINT_SPACING = 4.5;
+/** Several readings a day oscillate, and a denser line through them obscures the trend. */
+const MIN_INTRADAY_SPACING = 10;
+const INTRADAY_READINGS_PER_DAY = 1.5;
 const MIN_DENSE_POINT_COUNT = 20;
 /** The line breaks over this many usual intervals, or over half the period. */
 const GAP_FACTOR = 3;
@@ -107,7 +110,10 @@ export function aggregateReadings(
     const occupiedWidth = days.length * usualInterval * dayWidth;
     const isDense = (pointCount: number): boolean =>
         pointCount >= MIN_DENSE_POINT_COUNT &&
-        occupiedWidth / pointCount < MIN_POINT_SPACING;
+        occupiedWidth / pointCount <
+            (pointCount >= INTRADAY_READINGS_PER_DAY * days.length
+                ? MIN_INTRADAY_SPACING
+                : MIN_POINT_SPACING);
 
     let granularity: Granularity = 'reading';
     let buckets: ReadingBucket[] = days.flatMap((day) =>

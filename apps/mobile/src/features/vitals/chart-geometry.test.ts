@@ -116,6 +116,7 @@ test('a dense period has the range and mean of each local day', () => {
     ]).flat();
     const geometry = buildGeometry(entries);
     expect(countSubpaths(geometry, 'ranges-0')).toBe(30);
+    expect(buildGeometry(entries, { width: 690 }).granularity).toBe('day');
     expect(
         describePoint(
             new Formatter('en', TIMEZONE, TODAY),
