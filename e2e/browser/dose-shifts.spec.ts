@@ -139,13 +139,12 @@ for (const isOffline of [false, true]) {
     });
 }
 
-test('a pull after a start moves no row unless it is slow', async ({
+test('a start warns at once until the pull completes, and a tap as the warning leaves asks first', async ({
     openApp,
     circle,
 }) => {
-    const { page, getRowButton } = await openToday({ openApp, circle });
+    const { page, dialog, getRowButton } = await openToday({ openApp, circle });
     const warning = page.getByText('Someone may have given these doses since');
-    const expectedBox = await getRowButton('Aspirin').boundingBox();
     let releasePull;
     const release = new Promise((resolve) => (releasePull = resolve));
     await page.route('**/changes*', async (route) => {
@@ -153,14 +152,16 @@ test('a pull after a start moves no row unless it is slow', async ({
         await route.continue();
     });
     await page.reload();
-    await expect(page.getByText('Updating…')).toBeVisible();
-    await expect
-        .poll(() => getRowButton('Aspirin').boundingBox())
-        .toEqual(expectedBox);
-    await expect(warning).toBeHidden();
+    await expect(warning).toBeVisible();
 
     await page.clock.runFor(2000);
-    await expect(warning).toBeVisible();
     releasePull();
     await expect(warning).toBeHidden();
+    await getRowButton('Aspirin').click();
+    await expect(dialog).toContainText('12:00 Aspirin · 5 mg');
+
+    // A tap that was meant for the next dose must not cancel the question.
+    await page.mouse.click(40, 1200);
+    await confirmDialog(page, 'Mark as given');
+    await expect.poll(() => listGivenNames(circle)).toEqual(['Aspirin']);
 });

@@ -86,6 +86,7 @@ function CurrentConfirmation(): ReactNode {
     return (
         <AppDialog
             title={confirmation.title}
+            isAnswerRequired
             onDismiss={() => closeDialog(false)}
         >
             {confirmation.message ? (

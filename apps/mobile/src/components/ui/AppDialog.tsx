@@ -12,6 +12,8 @@ import { AppText } from './AppText';
 interface AppDialogProps {
     title: string;
     onDismiss(): void;
+    /** A tap outside does not dismiss it; Escape and Android's back button do. */
+    isAnswerRequired?: boolean;
     children: ReactNode;
 }
 
@@ -38,6 +40,7 @@ function addOpenDialogs(count: number): void {
 export function AppDialog({
     title,
     onDismiss,
+    isAnswerRequired = false,
     children,
 }: AppDialogProps): ReactNode {
     const { t } = useTranslation();
@@ -52,6 +55,8 @@ export function AppDialog({
         <Portal>
             <Modal
                 visible
+                dismissable={!isAnswerRequired}
+                dismissableBackButton
                 onDismiss={onDismiss}
                 overlayAccessibilityLabel={t('common.dismiss')}
                 contentContainerStyle={styles.surface}

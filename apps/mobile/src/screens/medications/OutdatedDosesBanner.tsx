@@ -1,23 +1,13 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Banner } from '../../components/ui/Banner';
 import { useSyncStatus } from '../../features/sync/queries';
 import { useFormatter } from '../../i18n/use-formatter';
 
-/** The usual pull after a start or a resume completes within this time, and so moves no dose row. */
-const UPDATING_DELAY_MS = 1_500;
-
-function DelayedBanner(): ReactNode {
+/** Warns, until a pull completes, that another member's marks may be absent. */
+export function OutdatedDosesBanner(): ReactNode {
     const { t, formatInlineTimestamp } = useFormatter();
-    const { isOffline, outdatedSince } = useSyncStatus();
-    const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
-    useEffect(() => {
-        const timer = setTimeout(
-            () => setHasDelayElapsed(true),
-            UPDATING_DELAY_MS,
-        );
-        return () => clearTimeout(timer);
-    }, []);
-    if (!isOffline && !hasDelayElapsed) return null;
+    const { isCurrent, isOffline, outdatedSince } = useSyncStatus();
+    if (isCurrent && !isOffline) return null;
     const sentences = [
         t(isOffline ? 'today.offline' : 'today.updating'),
         outdatedSince &&
@@ -33,10 +23,4 @@ function DelayedBanner(): ReactNode {
             text={sentences.filter(Boolean).join(' ')}
         />
     );
-}
-
-/** Warns, until a pull completes, that another member's marks may be absent. */
-export function OutdatedDosesBanner(): ReactNode {
-    const { isCurrent, isOffline } = useSyncStatus();
-    return isCurrent && !isOffline ? null : <DelayedBanner />;
 }

@@ -4,7 +4,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Banner } from '../../components/ui/Banner';
 import { IconButton } from '../../components/ui/IconButton';
 import { useCircle } from '../../features/circles/queries';
-import { useRecords, useSyncStatus } from '../../features/sync/queries';
+import { useRecords } from '../../features/sync/queries';
 import { startShiftMonitor } from '../../features/today/shift-monitor';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useAreas, type ScreenProps } from '../../navigation/area';
@@ -22,7 +22,6 @@ export function TodayScreen({ params }: ScreenProps<'Today'>): ReactNode {
     const [isSwitcherRequested, setIsSwitcherRequested] = useState(false);
     const isSwitcherOpen = isSwitcherRequested || date !== today;
     const hasMedications = useRecords('medication').length > 0;
-    const { isCurrent, isOffline } = useSyncStatus();
     useFocusEffect(startShiftMonitor);
     const parts = useAreas().flatMap((area) => area.todayParts ?? []);
     const renderSlot = (slot: (typeof parts)[number]['slot']): ReactNode =>
@@ -43,9 +42,7 @@ export function TodayScreen({ params }: ScreenProps<'Today'>): ReactNode {
             title={formatDay(date)}
             subtitle={joinParts(
                 date !== today && patientName,
-                isCurrent || isOffline
-                    ? formatDateWithWeekday(date)
-                    : t('today.updating'),
+                formatDateWithWeekday(date),
             )}
             hasTimes
             syncBanners={hasMedications ? 'refused' : 'all'}
