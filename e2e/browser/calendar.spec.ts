@@ -384,7 +384,7 @@ test('a turn taken offline is pending alone, and its loser is told who won', asy
 }) => {
     const id = await createEvent(circle, MONDAYS);
     const page = await openApp(circle.family, '/today');
-    await expect(getRows(page)).toHaveText([/11 Jan/, /18 Jan/, /25 Jan/]);
+    await expect(getRows(page)).toHaveText([/11\sJan/, /18\sJan/, /25\sJan/]);
     await page.context().setOffline(true);
     for (const index of [0, 1])
         await getRows(page)

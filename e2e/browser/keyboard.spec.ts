@@ -129,16 +129,16 @@ test('the month grid is one Tab stop, and its keys move the focus and the select
     const selectedDay = page.getByRole('radio', { checked: true });
     await tabToControl(getButton(page, 'Next month'));
     for (const [key, expectedName] of [
-        ['Tab', /^Sunday, 31 January/],
-        ['ArrowRight', /^Monday, 1 February/],
-        ['ArrowUp', /^Monday, 25 January/],
-        ['End', /^Saturday, 30 January/],
-        ['PageDown', /^Sunday, 28 February/],
-        ['ArrowDown', /^Sunday, 7 March/],
-        ['ArrowLeft', /^Saturday, 6 March/],
-        ['Home', /^Sunday, 28 February/],
-        ['PageUp', /^Thursday, 28 January/],
-        ['Shift+PageDown', /^Friday, 28 January 2028/],
+        ['Tab', /^Sunday, 31\sJanuary/],
+        ['ArrowRight', /^Monday, 1\sFebruary/],
+        ['ArrowUp', /^Monday, 25\sJanuary/],
+        ['End', /^Saturday, 30\sJanuary/],
+        ['PageDown', /^Sunday, 28\sFebruary/],
+        ['ArrowDown', /^Sunday, 7\sMarch/],
+        ['ArrowLeft', /^Saturday, 6\sMarch/],
+        ['Home', /^Sunday, 28\sFebruary/],
+        ['PageUp', /^Thursday, 28\sJanuary/],
+        ['Shift+PageDown', /^Friday, 28\sJanuary 2028/],
     ]) {
         await page.keyboard.press(key);
         await expect(selectedDay).toHaveAccessibleName(expectedName);

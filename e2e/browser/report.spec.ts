@@ -62,7 +62,7 @@ test('the report has the profile, medications, doses and charts in the reader’
         'Ramipril',
         '<10 mg>',
         /08:00/,
-        /4 января 2027.*эта дозировка с 7 января 2027/,
+        /4\sянваря 2027.*эта дозировка с 7\sянваря 2027/,
     ]);
     await expect(getCells(1)).toHaveText([
         'Ramipril',

@@ -6,10 +6,10 @@ function createFormatter(locale) {
 }
 
 test.each([
-    ['en', 'Thursday, 7 January'],
-    ['he', 'יום חמישי, 7 בינואר'],
-    ['ar', 'الخميس، 7 كانون الثاني'],
-    ['ru', 'Четверг, 7 января'],
+    ['en', 'Thursday, 7\u00A0January'],
+    ['he', 'יום חמישי, 7\u00A0בינואר'],
+    ['ar', 'الخميس، 7\u00A0كانون الثاني'],
+    ['ru', 'Четверг, 7\u00A0января'],
 ])('a date in %s is "%s"', (locale, expected) => {
     expect(createFormatter(locale).formatDateWithWeekday('2027-01-07')).toBe(
         expected,
@@ -23,7 +23,7 @@ test('instants are shown in the timezone of the circle, with the year only when 
         'Yesterday, 23:30',
     );
     expect(formatDateTime('2026-12-30T05:40:00.000Z')).toBe(
-        '30 Dec 2026, 07:40',
+        '30\u00A0Dec 2026, 07:40',
     );
 });
 
@@ -58,7 +58,7 @@ test('an interpolated name stays text and keeps its own direction', () => {
 test.each([
     ['en', '2027-01-06', 'yesterday, 20:00'],
     ['ru', '2027-01-06', 'вчера, 20:00'],
-    ['en', '2027-01-04', '4 Jan, 20:00'],
+    ['en', '2027-01-04', '4\u00A0Jan, 20:00'],
 ] as const)(
     'an inline timestamp in %s of %s is "%s"',
     (locale, date, expected) => {

@@ -94,7 +94,7 @@ export class Formatter {
         return this.isolateLtr(amount < 0 ? `−${text}` : text);
     };
 
-    /** `7 January`, or `7 Jan` if short. The year is added if it is not the current one, and always in the `full` style. */
+    /** `7 January`, or `7 Jan` if short, with a no-break space. The year is added if it is not the current one, and always in the `full` style. */
     formatDate = (
         date: LocalDate,
         style: 'short' | 'long' | 'full' = 'long',
@@ -106,7 +106,7 @@ export class Formatter {
                 style === 'full' || date.slice(0, 4) !== this.today.slice(0, 4)
                     ? 'numeric'
                     : undefined,
-        });
+        }).replace(/^(\d+) /, '$1\u00A0');
 
     /** `weekday` 0 is Sunday. */
     formatWeekday = (

@@ -80,7 +80,7 @@ test('the system pickers start at the wall time of the circle and return what wa
     const dateProps = await pickValue(/: date$/, new Date(2027, 0, 5, 0, 0));
     expect(dateProps.value.toDateString()).toBe('Thu Jan 07 2027');
     expect(screen.getByLabelText(/: date$/)).toHaveAccessibilityValue({
-        text: /5 Jan/,
+        text: /5\sJan/,
     });
 
     const timeProps = await pickValue(/: time$/, new Date(2021, 0, 13, 23, 5));
