@@ -133,3 +133,29 @@ test('abroad, only the screens with times name the timezone, and a wide window k
     await page.getByRole('tab', { name: 'Today' }).click();
     await expect(note).toHaveCount(1);
 });
+
+test('a language that did not download at the start is applied when it does', async ({
+    openApp,
+    circle,
+}) => {
+    const page = await openApp(circle.family, '/settings', { locale: 'ru' });
+    let scriptCount = 0;
+    await page.getByRole('heading', { name: 'Настройки' }).waitFor();
+    await page.goto('about:blank');
+    await page.route('**/*.js', (route) =>
+        scriptCount++ === 0 ? route.continue() : route.abort(),
+    );
+    await page.goto('/settings');
+    await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+
+    await page.unrouteAll();
+    await expect(
+        page.getByRole('heading', { name: 'Настройки' }),
+    ).toBeVisible();
+    await expect
+        .poll(
+            async () =>
+                (await circle.family.sendRequest('GET', '/v1/me')).body.locale,
+        )
+        .toBe('ru');
+});

@@ -57,6 +57,10 @@ export const careCases = {
     ...buildDeletionCases('/notes', OBSERVATION_ACCESS),
 
     'GET /medications': buildListCase('POST /medications', MEMBERS),
+    'GET /deleted-medications': buildListCase(
+        'DELETE /medications/:id',
+        MEMBERS,
+    ),
     'POST /medications': {
         allowed: FAMILY,
         buildInput: ({ text }) => ({

@@ -1,3 +1,4 @@
+import { buildExpectedValues } from '@marva/domain/calendar/concurrent-edits';
 import { HOLIDAY_TRADITIONS } from '@marva/domain/calendar/holidays';
 import {
     addEvent,
@@ -48,12 +49,18 @@ function buildOccurrenceAction(
     };
 }
 
-function pickPatch({ random, deviceUserIds }, { start }) {
-    return random.pickItem([
+/** `draft` is an event or one of its occurrences. */
+function pickPatch({ random, deviceUserIds }, draft) {
+    const { start, event = draft } = draft;
+    const patch = random.pickItem([
         { location: `Room ${random.pickInteger(1, 999)}` },
         { assigneeId: random.pickItem([null, ...deviceUserIds]) },
         { start, end: addMinutes(start, random.pickInteger(15, 180)) },
     ]);
+    return {
+        ...patch,
+        expectedValues: buildExpectedValues(event, draft, patch),
+    };
 }
 
 export const actions = [

@@ -94,6 +94,7 @@ export const actions = [
     ),
     buildRecordAction(editShift, 'shift', ({ id, start, end }, { random }) => ({
         id,
+        shouldSuggestKind: end === null,
         expectedValues: { end },
         end: addMinutes(start, random.pickInteger(30, 700)),
     })),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
+import { removeMember } from '../members/mutations';
 import { createTestCircle } from '../testing/test-circle';
 import { buildExpectedValues } from './concurrent-edits';
 import {
@@ -242,4 +243,42 @@ test('an edit of one date does not conflict with the same field of its series', 
         'Home',
         'Clinic',
     ]);
+});
+
+test('a repeat rule for a date from which the event was moved is refused', () => {
+    queueEdit('admin', editEvent, { recurrence: null })();
+    const applySecondEdit = queueEdit('family', editEvent, buildRulePatch({}));
+    queueEdit('admin', editEvent, {
+        start: '2027-01-05T08:00:00Z',
+        end: '2027-01-05T09:00:00Z',
+    })();
+    expect(applySecondEdit().error).toMatchObject({
+        code: 'event_changed',
+        details: { actorId: circle.userIds.admin },
+    });
+    expect(listOccurrences()).toMatchObject([{ firstDate: '2027-01-05' }]);
+});
+
+test('the return of one date to the value of its series is not overwritten', () => {
+    queueEdit('admin', editOccurrence, { title: 'Pool' })();
+    const applySecondEdit = queueEdit('family', editOccurrence, {
+        title: 'Gym',
+    });
+    queueEdit('admin', editOccurrence, { title: 'Physiotherapy' })();
+    expect(applySecondEdit().error).toMatchObject({
+        code: 'event_changed',
+        details: { actorId: circle.userIds.admin },
+    });
+});
+
+test('a queued reassignment applies after the assignee was removed', () => {
+    const { caregiver, family } = circle.userIds;
+    circle.now = '2027-01-01T08:00:00.000Z';
+    queueEdit('admin', editEvent, { assigneeId: caregiver })();
+    const applySecondEdit = queueEdit('family', editEvent, {
+        assigneeId: family,
+    });
+    circle.applyMutation('admin', removeMember, { userId: caregiver });
+    applySecondEdit();
+    expect(circle.getRecord('event', id).assigneeId).toBe(family);
 });

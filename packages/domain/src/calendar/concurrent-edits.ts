@@ -11,6 +11,8 @@ import type { CalendarEvent, EventDetails, Recurrence } from './records';
 import type { EventPatch, ExpectedValues, RecurrenceInput } from './schemas';
 import { patchSeries } from './series';
 
+type LastEdit = Pick<CalendarEvent, 'updatedBy' | 'createdBy'>;
+
 const CONFLICT_CODE = 'event_changed';
 /** A series has one end, given by either field. */
 const END_FIELDS = ['untilDate', 'occurrenceCount'] as const;
@@ -41,20 +43,22 @@ export function buildExpectedValues(
     patch: EventPatch,
 ): ExpectedValues {
     const values = pickExpectedValues(draft, patch);
+    const startDate = toLocalDate(draft.start, event.timezone);
     return {
         ...values,
         ...(values.recurrence && {
-            recurrence: resolveRecurrence(
-                values.recurrence,
-                toLocalDate(draft.start, event.timezone),
-            ),
+            recurrence: resolveRecurrence(values.recurrence, startDate),
         }),
+        ...(patch.recurrence &&
+            patch.recurrence.frequency !== draft.recurrence?.frequency && {
+                startDate,
+            }),
         continuationId: event.continuation?.id ?? null,
     };
 }
 
 function assertUnchanged<Value extends object>(
-    { updatedBy, createdBy }: Pick<CalendarEvent, 'updatedBy' | 'createdBy'>,
+    { updatedBy, createdBy }: LastEdit,
     stored: Value,
     edited: NoInfer<Value>,
     expectedValues: NoInfer<Partial<Value>>,
@@ -63,6 +67,19 @@ function assertUnchanged<Value extends object>(
         code: CONFLICT_CODE,
         actorId: updatedBy ?? createdBy,
     }));
+}
+
+/** An assignment overwrites nothing where there is no assignee, as after the removal of a member. */
+function assertDetailsUnchanged(
+    lastEdit: LastEdit,
+    stored: EventDetails,
+    edited: EventDetails,
+    expectedValues: Partial<EventDetails>,
+): void {
+    assertUnchanged(lastEdit, stored, edited, {
+        ...expectedValues,
+        ...(!stored.assigneeId && { assigneeId: null }),
+    });
 }
 
 /** A three-way merge: applies the fields in which `editedInput` differs from `expectedInput` to the rule of `event`. */
@@ -131,10 +148,22 @@ function* assertNoUnseenSplit(
 export function* mergeSeriesPatch(
     event: CalendarEvent,
     patch: EventPatch,
-    { recurrence, continuationId, ...expectedDetails }: ExpectedValues = {},
+    {
+        recurrence,
+        continuationId,
+        startDate,
+        ...expectedDetails
+    }: ExpectedValues = {},
 ): RecordReader<CalendarEvent> {
     if (continuationId !== undefined && Object.keys(patch).length > 0)
         yield* assertNoUnseenSplit(event, continuationId);
+    if (startDate && !patch.start)
+        assertUnchanged(
+            event,
+            { startDate: getStartDate(event) },
+            { startDate },
+            { startDate },
+        );
     const patched = patchSeries(
         event,
         patch.recurrence === undefined || recurrence === undefined
@@ -148,11 +177,11 @@ export function* mergeSeriesPatch(
                   ),
               },
     );
-    assertUnchanged<EventDetails>(event, event, patched, expectedDetails);
+    assertDetailsUnchanged(event, event, patched, expectedDetails);
     return patched;
 }
 
-/** Throws if `patched` overwrites an unseen edit of the occurrence on `date`. An override loses no edit of the series. */
+/** Throws if `patched` overwrites an unseen edit of the occurrence on `date`. A first override loses no edit of the series. */
 export function assertNoUnseenOverride(
     event: CalendarEvent,
     patched: CalendarEvent,
@@ -161,10 +190,11 @@ export function assertNoUnseenOverride(
 ): void {
     const override = event.overrides[date];
     if (!override) return;
-    assertUnchanged<EventDetails>(
-        { ...event, ...override },
+    const isSeriesNewer = (event.updatedAt ?? '') > (override.updatedAt ?? '');
+    assertDetailsUnchanged(
+        isSeriesNewer ? event : { ...event, ...override },
         buildOccurrence(event, date, event.timezone),
         buildOccurrence(patched, date, event.timezone),
-        pickExpectedValues(expectedValues, override),
+        expectedValues,
     );
 }

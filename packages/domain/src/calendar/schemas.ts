@@ -72,5 +72,7 @@ export type EventPatch = Partial<Omit<EventInput, 'id'>>;
 export const expectedValuesField = createObjectSchema({
     ...makeOptional(eventFields),
     continuationId: createIdField().nullable().optional(),
+    /** The date for which a new frequency was chosen. */
+    startDate: createDateField().optional(),
 }).optional();
 export type ExpectedValues = NonNullable<InferType<typeof expectedValuesField>>;

@@ -3,6 +3,8 @@ import { sortBy } from '../collections';
 import {
     createMedicationCircle,
     getInstant,
+    TODAY,
+    TOMORROW,
 } from '../testing/medication-circle';
 import { listHistoryItems } from './history';
 import { medicationDeletion, setMedicationStatus } from './mutations';
@@ -69,3 +71,25 @@ test('an undone deletion and a change of notifyOnMiss leave no item', () => {
         circle.applyMutation('admin', mutation, { id: circle.medicationId });
     expect(listItems(circle)).toMatchObject([{ change: 'added' }]);
 });
+
+test.each([
+    [{ endDate: '2027-02-01' }, { doseText: '2.5 mg' }, '2.5 mg'],
+    [{ name: 'Tritace' }, { doseText: '2.5 mg' }, '2.5 mg'],
+    [{ doseText: '2.5 mg' }, { endDate: '2027-02-01' }, '5 mg'],
+    [{ doseText: '2.5 mg' }, { name: 'Tritace' }, '5 mg'],
+])(
+    'when %j of 21:30 arrives before %j of 08:00, the dose of 20:00 is %s',
+    (eveningPatch, morningPatch, expectedDoseText) => {
+        const circle = createMedicationCircle({ times: ['20:00'] });
+        circle.setClock('21:30');
+        circle.editMedication(eveningPatch);
+        circle.setClock('21:40');
+        circle.editMedication({
+            ...morningPatch,
+            changedAt: getInstant('08:00'),
+        });
+        expect(
+            circle.listDoses(TODAY, TOMORROW).map(({ doseText }) => doseText),
+        ).toEqual([expectedDoseText, '2.5 mg']);
+    },
+);

@@ -5,7 +5,7 @@ import type {
     Medication,
     MedicationVersion,
 } from './records';
-import { getVersion } from './schedule';
+import { getLabel } from './schedule';
 
 export interface HistoryItem {
     medication: Medication;
@@ -17,6 +17,17 @@ export interface HistoryItem {
     previousVersion?: MedicationVersion;
     /** The item comes from the last write of `medication`. */
     isLatest: boolean;
+}
+
+function getVersion(
+    medication: Medication,
+    instant: Instant,
+): MedicationVersion {
+    return {
+        ...(medication.previousVersions.find(({ until }) => instant < until) ??
+            medication),
+        ...getLabel(medication, instant),
+    };
 }
 
 /** Lists, unordered, who added, changed, paused, resumed, stopped and deleted `medication`. */

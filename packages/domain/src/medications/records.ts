@@ -61,7 +61,7 @@ export interface Medication extends MedicationVersion {
     active: boolean;
     /** Append-only. On a date, the last entry whose `effectiveFrom` has been reached applies. */
     revisions: ScheduleRevision[];
-    /** What each edit of the label or the schedule replaced, oldest first. */
+    /** What each edit of the label or the schedule replaced, in the order of arrival. */
     previousVersions: (MedicationVersion & {
         until: Instant;
         replacedBy: string;
@@ -122,6 +122,11 @@ export const medicationRecords = {
     }),
     deletedMedication: defineRecord<DeletedMedication>({
         readPermission: 'care.read',
+        listPath: '/deleted-medications',
+        history: {
+            keyType: 'instant',
+            getSortKey: ({ deletedAt }) => deletedAt,
+        },
     }),
     doseEvent: defineRecord<DoseEvent>({
         readPermission: 'care.read',

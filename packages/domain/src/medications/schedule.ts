@@ -95,23 +95,22 @@ export function findNextSlotTime(
     return undefined;
 }
 
-/** Returns the version that had last been saved at `instant`. */
-export function getVersion(
-    medication: Medication,
-    instant: Instant,
-): MedicationVersion {
-    return (
-        medication.previousVersions.find(({ until }) => instant < until) ??
-        medication
-    );
-}
-
+/** Resolves each field by its own changes, because queued edits of different fields can arrive out of order. */
 export function getLabel(
     medication: Medication,
     instant: Instant,
 ): MedicationLabel {
-    const { name, doseText } = getVersion(medication, instant);
-    return { name, doseText };
+    const { previousVersions } = medication;
+    const getValue = (field: keyof MedicationLabel): string => {
+        const replacedVersion = previousVersions.find(
+            (version, index) =>
+                instant < version.until &&
+                version[field] !==
+                    (previousVersions[index + 1] ?? medication)[field],
+        );
+        return (replacedVersion ?? medication)[field];
+    };
+    return { name: getValue('name'), doseText: getValue('doseText') };
 }
 
 /** Compares two names or dose texts, ignoring case and spacing. */

@@ -59,6 +59,50 @@ describe('two edits of one shift', () => {
         });
     });
 
+    test('a correction applies although the edit that it corrects was refused', () => {
+        const { circle, shift } = setUpShift();
+        circle.addShift('2027-01-04 17:30', '2027-01-04 20:00');
+        const firstPatch = { end: getInstant('16') };
+        expect(
+            applyShiftEdit(circle, 'caregiver', shift, firstPatch).error.code,
+        ).not.toBe('shift_edited');
+        applyShiftEdit(
+            circle,
+            'caregiver',
+            { ...shift, ...firstPatch },
+            { end: getInstant('15') },
+        );
+        expect(circle.getRecord('shift', shift.id).end).toBe(getInstant('15'));
+    });
+
+    test.each([
+        [{}, 'restDay'],
+        [{ kind: 'holiday' }, 'holiday'],
+    ])(
+        'after an unseen edit %j, a shift that ends on the rest day becomes %s',
+        (patch, kind) => {
+            const circle = createPayrollCircle();
+            const shift = circle.requireMutation(startShift, {
+                id: randomUUID(),
+                caregiverId: circle.caregiverId,
+                start: '2027-01-01T20:00:00.000Z',
+            });
+            applyShiftEdit(circle, 'admin', shift, patch);
+            const end = '2027-01-02T06:00:00.000Z';
+            const endShift = () =>
+                applyShiftEdit(circle, 'caregiver', shift, {
+                    end,
+                    shouldSuggestKind: true,
+                });
+            endShift();
+            expect(circle.getRecord('shift', shift.id)).toMatchObject({
+                end,
+                kind,
+            });
+            expect(endShift()).toEqual({ writes: [] });
+        },
+    );
+
     test('a second end of a running shift names the editor of end, not the last editor', () => {
         const circle = createPayrollCircle();
         const shift = circle.requireMutation(startShift, {

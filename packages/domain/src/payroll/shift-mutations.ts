@@ -18,6 +18,7 @@ import {
     type RecordReader,
 } from '../sync/reads';
 import {
+    createBooleanField,
     createEnumField,
     createIdField,
     createInstantField,
@@ -133,12 +134,17 @@ export const editShift = defineMutation({
     schema: createObjectSchema({
         id: createIdField(),
         ...makeOptional(shiftFields),
+        /** A stored kind that was only suggested is suggested again from the edited times. */
+        shouldSuggestKind: createBooleanField().optional(),
         /** The values that the actor saw in the edited fields. */
         expectedValues: createObjectSchema(
             makeOptional({ ...shiftFields, end: shiftFields.end.nullable() }),
         ).optional(),
     }),
-    *apply({ expectedValues, ...patch }, { actor, timezone }) {
+    *apply(
+        { expectedValues, shouldSuggestKind, ...patch },
+        { actor, timezone },
+    ) {
         const previous = yield* requireRecord('shift', patch.id);
         assertHoursAccess(actor, previous.caregiverId);
         const edited = applyEdit(previous, patch, {
@@ -152,8 +158,15 @@ export const editShift = defineMutation({
             'caregiverProfile',
             previous.caregiverId,
         );
+        const isKindSuggested =
+            !edited.editorIds.kind &&
+            previous.kind === suggestShiftKind(previous, restWeekday, timezone);
         const shift: Shift = {
             ...edited,
+            kind:
+                shouldSuggestKind && isKindSuggested
+                    ? suggestShiftKind(edited, restWeekday, timezone)
+                    : edited.kind,
             state: 'logged',
             revision: previous.revision + 1,
             reviewedBy: null,

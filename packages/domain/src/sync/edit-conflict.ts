@@ -75,7 +75,12 @@ export function applyEdit<Value extends EditedRecord>(
     },
 ): Value {
     const edited = applyPatch(stored, patch);
-    assertNoUnseenEdit(stored, edited, expectedValues, (field) => ({
+    // A field that nobody has edited differs only from a refused edit of the actor's own.
+    const checkedValues = pickExpectedValues<Partial<Value>>(
+        expectedValues ?? {},
+        stored.editorIds,
+    );
+    assertNoUnseenEdit(stored, edited, checkedValues, (field) => ({
         code: conflictCode,
         actorId: stored.editorIds[field],
     }));

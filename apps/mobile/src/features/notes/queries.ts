@@ -39,6 +39,7 @@ export function useActivity(hasNotesOnly: boolean): Activity {
         useRecordHistory('taskInstance', otherRange),
         useRecordHistory('vital', otherRange),
         useRecordHistory('doseEvent', otherRange),
+        useRecordHistory('deletedMedication', otherRange),
     );
     const notes = useRecords('note');
     const tasks = useRecords('taskInstance');

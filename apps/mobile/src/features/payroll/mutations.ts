@@ -26,7 +26,6 @@ import {
     shiftDeletion,
     startShift,
 } from '@marva/domain/payroll/shift-mutations';
-import { suggestShiftKind } from '@marva/domain/payroll/shift-time';
 import { pickExpectedValues } from '@marva/domain/sync/edit-conflict';
 import type { InputOf } from '@marva/domain/sync/mutation';
 import { v4 as createUuid } from 'uuid';
@@ -76,19 +75,13 @@ export function startShiftNow(caregiverId: string): Promise<void> {
     });
 }
 
-/** A kind that was only suggested from the start is suggested again from the whole shift. */
-export function endShiftNow(
-    shift: Shift,
-    restWeekday: number,
-    timezone: string,
-): Promise<void> {
-    const end = getNow();
-    const isKindSuggested =
-        shift.kind === suggestShiftKind(shift, restWeekday, timezone);
-    const kind = isKindSuggested
-        ? suggestShiftKind({ ...shift, end }, restWeekday, timezone)
-        : shift.kind;
-    return saveShiftChanges({ id: shift.id, end, kind }, shift);
+export function endShiftNow(id: string): Promise<void> {
+    return submitMutation(editShift, {
+        id,
+        end: getNow(),
+        shouldSuggestKind: true,
+        expectedValues: { end: null },
+    });
 }
 
 /** Has the server apply `changes` to a month's draft and recalculate it. Without `id` the draft is new, and a correction starts with the terms of its month. */

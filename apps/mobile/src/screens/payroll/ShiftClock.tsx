@@ -66,11 +66,7 @@ export function ShiftClock({
                     )}
                     onPress={() =>
                         runningShift
-                            ? endShiftNow(
-                                  runningShift,
-                                  profile.restWeekday,
-                                  timezone,
-                              )
+                            ? endShiftNow(runningShift.id)
                             : startShiftNow(profile.id)
                     }
                     style={{ borderWidth: 0, flexGrow: 1 }}
