@@ -7,3 +7,6 @@ export const clickButton = (scope, name) =>
 
 export const confirmDialog = (page, name) =>
     getButton(page.getByRole('alertdialog'), name).click();
+
+export const fillField = (page, name, text) =>
+    page.getByRole('textbox', { name }).fill(text);

@@ -1,0 +1,1 @@
+export const getFigure = (page, name) => page.getByTestId(`figure-${name}`);
