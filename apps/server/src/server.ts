@@ -49,18 +49,19 @@ export async function createServer(
         throw explainConnectionError(error, config.databaseUrl);
     });
 
+    const { adapter, stopListening } = createSocketAdapter(pool, {
+        onError: logConnectionError,
+        // A client reconnects by itself, which checks its access again and pulls what it missed.
+        onReconnect() {
+            for (const socket of io.sockets.sockets.values())
+                socket.conn.close();
+        },
+    });
     const io: SocketServer = new SocketServer({
         serveClient: false,
         cors: { origin: config.allowedOrigins },
         maxHttpBufferSize: MAX_BODY_BYTES,
-        adapter: createSocketAdapter(pool, {
-            onError: logConnectionError,
-            // A client reconnects by itself, which checks its access again and pulls what it missed.
-            onReconnect() {
-                for (const socket of io.sockets.sockets.values())
-                    socket.conn.close();
-            },
-        }),
+        adapter,
     });
     const context: ServerContext = {
         ...services,
@@ -85,6 +86,7 @@ export async function createServer(
     const closeServer = async (): Promise<void> => {
         drainConnections(httpServer);
         await io.close();
+        stopListening();
         await Promise.allSettled(pendingHandlers);
         await context.commitAnnouncer.flushAnnouncements();
         await pool.end();

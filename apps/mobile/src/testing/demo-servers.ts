@@ -30,8 +30,9 @@ async function serveDemoCopies() {
 
     const serversByUrl = new Map();
     async function stopServer(url) {
-        await serversByUrl.get(url).close();
+        const server = serversByUrl.get(url);
         serversByUrl.delete(url);
+        await server.close();
     }
     const controlServer = express()
         .post('/servers', async (_request, response) => {
